@@ -1,0 +1,57 @@
+const PATH_ALIASES = {
+  '^@/(.*)$': '<rootDir>/src/$1',
+  '^@dev/(.*)$': '<rootDir>/dev/$1',
+};
+
+// These packages ship ES modules, Flow or JSX, which Jest cannot load without Babel.
+const UNTRANSPILED_PACKAGE_PREFIXES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  '@shopify/flash-list',
+  'lucide-react-native',
+  'make-plural',
+  'd3-',
+  'internmap',
+];
+
+const transformIgnorePatterns = [
+  `/node_modules/(?!(${UNTRANSPILED_PACKAGE_PREFIXES.join('|')}))`,
+  '/node_modules/react-native-reanimated/plugin/',
+  '/node_modules/@react-native/babel-preset/',
+];
+
+// Code without React or native modules runs once, in plain Node.
+const nodeProject = {
+  displayName: 'node',
+  testEnvironment: 'node',
+  testMatch: ['**/__tests__/**/*.test.ts'],
+  testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/services/'],
+  moduleNameMapper: PATH_ALIASES,
+  transform: { '\\.(ts|js|mjs)$': 'babel-jest' },
+  transformIgnorePatterns,
+  // Global lookups are slow in Jest's sandbox, and the motion tests call Math in hot loops.
+  sandboxInjectedGlobals: ['Math'],
+};
+
+// Screens and device adapters run once for each platform.
+const platformProjects = ['ios', 'android'].map((platform) => ({
+  preset: `jest-expo/${platform}`,
+  testMatch: ['**/__tests__/**/*.test.tsx', '**/src/services/__tests__/*.test.ts'],
+  setupFiles: ['<rootDir>/jest.setup.ts'],
+  moduleNameMapper: {
+    ...PATH_ALIASES,
+    '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns,
+}));
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [nodeProject, ...platformProjects],
+};

@@ -1,0 +1,19 @@
+import type { SpeedUnit } from './models/settings';
+
+const KMH_PER_UNIT: Record<SpeedUnit, number> = { kmh: 1, mph: 1.609344 };
+
+/** The United States and the United Kingdom, with their territories and Crown Dependencies. */
+const MPH_REGION_CODES = ['US', 'AS', 'GU', 'MP', 'PR', 'VI', 'GB', 'GG', 'IM', 'JE'];
+
+export function convertFromKmh(speedKmh: number, unit: SpeedUnit): number {
+  return speedKmh / KMH_PER_UNIT[unit];
+}
+
+export function convertToKmh(speed: number, unit: SpeedUnit): number {
+  return speed * KMH_PER_UNIT[unit];
+}
+
+/** Returns the customary speed unit for an ISO 3166-1 `regionCode`. */
+export function getRegionSpeedUnit(regionCode: string | null): SpeedUnit {
+  return regionCode !== null && MPH_REGION_CODES.includes(regionCode) ? 'mph' : 'kmh';
+}

@@ -1,0 +1,114 @@
+import type { View } from 'react-native';
+
+import type { DeviceLocale } from '@/logic/models/deviceLocale';
+import type { MotionSample } from '@/logic/motion/types';
+
+export type Unsubscribe = () => void;
+
+export interface MotionSource {
+  /** Resolves to true if the device has both an accelerometer and a gyroscope. */
+  isAvailable: () => Promise<boolean>;
+  onSample: (listener: (sample: MotionSample) => void) => Unsubscribe;
+}
+
+/** The subset of AsyncStorage that the app uses. */
+export interface KeyValueStorage {
+  getItem: (key: string) => Promise<string | null>;
+  setItem: (key: string, value: string) => Promise<void>;
+  removeItem: (key: string) => Promise<void>;
+  multiGet: (keys: readonly string[]) => Promise<readonly (readonly [string, string | null])[]>;
+  multiRemove: (keys: readonly string[]) => Promise<void>;
+  getAllKeys: () => Promise<readonly string[]>;
+}
+
+/** `reachable` and `unreachable` can be stale, so they never gate sending or set the link status. */
+export type WatchTransportStatus = 'notPaired' | 'reachable' | 'unreachable';
+
+/** One end of a transport that can lose, duplicate, delay and reorder messages. */
+export interface WatchLink {
+  sendMessage: (message: string) => void;
+  onMessage: (listener: (message: string) => void) => Unsubscribe;
+  getStatus: () => WatchTransportStatus;
+}
+
+export interface AppLifecycle {
+  /** Fires on `background`, and on iOS also on `inactive`. */
+  onBackground: (listener: () => void) => Unsubscribe;
+  onForeground: (listener: () => void) => Unsubscribe;
+}
+
+export interface HapticsService {
+  playSwingFeedback: () => void;
+  playRecordFeedback: () => void;
+}
+
+export interface KeepAwakeService {
+  /** Keeps the screen on until the returned function is called. Locks are independent. */
+  acquireWakeLock: () => () => void;
+}
+
+export interface LocaleService {
+  getDeviceLocale: () => DeviceLocale;
+}
+
+export interface SpeechVoice {
+  identifier: string;
+  languageTag: string;
+}
+
+export interface SpeechService {
+  /** Resolves to a voice for `languageTag` that is known to run on the device, or to null. */
+  findOfflineVoice: (languageTag: string) => Promise<SpeechVoice | null>;
+  /** Stops the current utterance, then speaks `text`. */
+  speakText: (text: string, voice: SpeechVoice) => void;
+}
+
+export interface ImageSize {
+  widthPx: number;
+  heightPx: number;
+}
+
+/** A cancelled share resolves like a completed one. A failed share rejects. */
+export interface ShareService {
+  isAvailable: () => Promise<boolean>;
+  /** Captures the laid-out `view` as a PNG of `size` and opens the share sheet with it. */
+  shareViewImage: (view: View, size: ImageSize) => Promise<void>;
+  shareFile: (uri: string, mimeType: string) => Promise<void>;
+}
+
+export interface FileWriter {
+  uri: string;
+  /** Appends `text` as UTF-8. */
+  appendText: (text: string) => Promise<void>;
+  closeFile: () => Promise<void>;
+}
+
+export interface PickedFile {
+  sizeBytes: number;
+  /** Resolves to the next bytes of the file, or to null at its end. */
+  readChunk: () => Promise<Uint8Array | null>;
+  closeFile: () => Promise<void>;
+}
+
+export interface FileService {
+  /** Creates or truncates `fileName` in the cache directory. */
+  createCacheFile: (fileName: string) => Promise<FileWriter>;
+  /** Opens the document picker. Resolves to null if the user cancels. */
+  pickFile: () => Promise<PickedFile | null>;
+  /** Deletes exports, picked copies and captured images. */
+  deleteCachedFiles: () => Promise<void>;
+}
+
+/** Every device capability that the app uses. Each entry point passes its own set to `App`. */
+export interface Services {
+  motionSource: MotionSource;
+  storage: KeyValueStorage;
+  watchLink: WatchLink;
+  appLifecycle: AppLifecycle;
+  haptics: HapticsService;
+  keepAwake: KeepAwakeService;
+  locale: LocaleService;
+  speech: SpeechService;
+  share: ShareService;
+  files: FileService;
+}
