@@ -1,0 +1,23 @@
+import type { DeviceLocale } from '@/logic/models/deviceLocale';
+import type { LocaleService } from '@/services/types';
+
+/** Without a region, the default speed unit is km/h. */
+const DEFAULT_DEVICE_LOCALE: DeviceLocale = {
+  languageTags: ['en'],
+  regionCode: null,
+  is24HourClock: true,
+};
+
+export interface FakeLocale extends LocaleService {
+  updateDeviceLocale: (patch: Partial<DeviceLocale>) => void;
+}
+
+export function createFakeLocale(overrides: Partial<DeviceLocale> = {}): FakeLocale {
+  let deviceLocale = { ...DEFAULT_DEVICE_LOCALE, ...overrides };
+  return {
+    getDeviceLocale: () => deviceLocale,
+    updateDeviceLocale(patch) {
+      deviceLocale = { ...deviceLocale, ...patch };
+    },
+  };
+}

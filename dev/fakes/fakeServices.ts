@@ -1,0 +1,47 @@
+import type { Services } from '@/services/types';
+
+import { createFakeAppLifecycle, type FakeAppLifecycle } from './fakeAppLifecycle';
+import { createFakeFiles, type FakeFiles } from './fakeFiles';
+import { createFakeHaptics, type FakeHaptics } from './fakeHaptics';
+import { createFakeKeepAwake, type FakeKeepAwake } from './fakeKeepAwake';
+import { createFakeLocale, type FakeLocale } from './fakeLocale';
+import { createFakeMotionSource, type FakeMotionSource } from './fakeMotionSource';
+import { createFakeShare, type FakeShare } from './fakeShare';
+import { createFakeSpeech, type FakeSpeech } from './fakeSpeech';
+import { createFakeStorage, type FakeStorage } from './fakeStorage';
+import { createFakeWatchLink, type FakeWatchLink } from './fakeWatchLink';
+
+export interface FakeServices extends Services {
+  motionSource: FakeMotionSource;
+  storage: FakeStorage;
+  watchLink: FakeWatchLink;
+  appLifecycle: FakeAppLifecycle;
+  haptics: FakeHaptics;
+  keepAwake: FakeKeepAwake;
+  locale: FakeLocale;
+  speech: FakeSpeech;
+  share: FakeShare;
+  files: FakeFiles;
+}
+
+/** `FakeServices` in which each member of `Overrides` keeps its own type. */
+export type FakeServicesWith<Overrides> = Omit<FakeServices, keyof Overrides> & Required<Overrides>;
+
+export function createFakeServices<Overrides extends Partial<Services> = object>(
+  overrides?: Overrides,
+): FakeServicesWith<Overrides>;
+export function createFakeServices(overrides?: Partial<Services>): Services {
+  return {
+    motionSource: createFakeMotionSource(),
+    storage: createFakeStorage(),
+    watchLink: createFakeWatchLink(),
+    appLifecycle: createFakeAppLifecycle(),
+    haptics: createFakeHaptics(),
+    keepAwake: createFakeKeepAwake(),
+    locale: createFakeLocale(),
+    speech: createFakeSpeech(),
+    share: createFakeShare(),
+    files: createFakeFiles(),
+    ...overrides,
+  };
+}
