@@ -1,0 +1,18 @@
+export const SETTINGS_KEY = 'settings';
+export const CALIBRATION_KEY = 'calibration';
+
+/** Followed by the swing's id. */
+export const SWING_KEY_PREFIX = 'swing:';
+
+/** Each is followed by a page number. */
+export const SWING_INDEX_KEY_PREFIX = 'swingIndex:';
+export const SESSIONS_KEY_PREFIX = 'sessions:';
+
+export function getSwingKey(swingId: string): string {
+  return SWING_KEY_PREFIX + swingId;
+}
+
+/** Returns what follows `prefix` in each of the `keys` that start with it. */
+export function getKeySuffixes(keys: readonly string[], prefix: string): string[] {
+  return keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
+}

@@ -1,0 +1,88 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { Swing, SwingEdit } from '@/logic/models/swing';
+import type { KeyValueStorage } from '@/services/types';
+import { getValidValues } from '@/storage/batchOperations';
+import { createSwingRepository } from '@/storage/swingRepository';
+
+import {
+  deleteAllSwings,
+  deleteSwing,
+  editSwing,
+  importSwings,
+  loadSwings,
+  readSwing,
+  readSwings,
+  saveSwing,
+  type SwingContext,
+} from './swings/swingActions';
+import type { SwingList } from './swings/swingList';
+import { createSwingSaver } from './swings/swingSaver';
+import type { ToastStore } from './toastStore';
+
+export interface SwingState extends SwingList {
+  /** The swings that exist only in memory, because their write and its retry failed. */
+  unsavedSwingIds: ReadonlySet<string>;
+  /** Also retries a failed load. */
+  loadSwings: () => Promise<void>;
+  /** Resolves to the ids in `summaries`, followed by those of stored swings that are unreadable. */
+  listSwingIds: () => Promise<string[]>;
+  /** Resolves to null if the swing is missing or unreadable. Rejects on a read error. */
+  readSwing: (id: string) => Promise<Swing | null>;
+  /** Omits each swing that cannot be read. */
+  readSwings: (ids: readonly string[]) => Promise<Swing[]>;
+  /**
+   * Lists `swing` synchronously and resolves after the first write attempt. A failed write shows a
+   * toast and is retried once.
+   */
+  saveSwing: (swing: Swing) => Promise<void>;
+  retryUnsavedSwings: () => Promise<void>;
+  /** Skips known ids. Resolves to the number of swings written, and rejects if a write fails. */
+  importSwings: (swings: readonly Swing[]) => Promise<number>;
+  /** Shows a toast and resolves to false if the edit cannot be saved. */
+  editSwing: (id: string, edit: SwingEdit) => Promise<boolean>;
+  /** Resolves to false if the swing cannot be removed from storage. */
+  deleteSwing: (id: string) => Promise<boolean>;
+  /** Also cancels pending retries. Rejects on a storage error. */
+  deleteAllSwings: () => Promise<void>;
+}
+
+export type SwingStore = StoreApi<SwingState>;
+
+interface SwingStoreDependencies {
+  storage: KeyValueStorage;
+  toastStore: ToastStore;
+}
+
+export function createSwingStore({ storage, toastStore }: SwingStoreDependencies): SwingStore {
+  return createStore<SwingState>((set, get) => {
+    const repository = createSwingRepository(storage);
+    const saver = createSwingSaver({
+      repository,
+      toastStore,
+      onUnsavedIdsChange: (unsavedSwingIds) => set({ unsavedSwingIds }),
+    });
+    const context: SwingContext = { repository, saver, toastStore, updateList: set };
+
+    return {
+      loadStatus: 'loading',
+      summaries: [],
+      records: {},
+      unsavedSwingIds: new Set(),
+      loadSwings: () => loadSwings(context),
+      async listSwingIds() {
+        const storedIds = await repository.listStoredIds();
+        const listedIds = get().summaries.map((summary) => summary.id);
+        return [...new Set(listedIds.concat(storedIds))];
+      },
+      readSwing: (id) => readSwing(context, id),
+      readSwings: async (ids) => getValidValues(await readSwings(context, ids)),
+      saveSwing: (swing) => saveSwing(context, swing),
+      retryUnsavedSwings: saver.retryUnsavedSwings,
+      importSwings: (swings) => importSwings(context, swings),
+      editSwing: (id, edit) => editSwing(context, id, edit),
+      deleteSwing: (id) => deleteSwing(context, id),
+      deleteAllSwings: () => deleteAllSwings(context),
+    };
+  });
+}

@@ -1,0 +1,65 @@
+import { bisector } from 'd3-array';
+
+import type { SwingSummary } from '@/logic/models/swing';
+import { findRecords, type RecordsBySport } from '@/logic/stats/records';
+
+export interface SwingList {
+  loadStatus: 'loading' | 'ready' | 'failed';
+  /** In ascending `startedAtMs`. Until `ready`, only the swings added since launch. */
+  summaries: readonly SwingSummary[];
+  /** Empty until `ready`, because an incomplete history would give false records. */
+  records: RecordsBySport;
+}
+
+const startTimeBisector = bisector((summary: SwingSummary) => summary.startedAtMs);
+
+/** Merges `added` into the ascending `summaries` without sorting the whole list again. */
+function insertSorted(
+  summaries: readonly SwingSummary[],
+  added: readonly SwingSummary[],
+): SwingSummary[] {
+  const sortedAdded = [...added].sort((first, second) => first.startedAtMs - second.startedAtMs);
+  if (summaries.length === 0) return sortedAdded;
+
+  const segments: SwingSummary[][] = [];
+  let startIndex = 0;
+  for (const summary of sortedAdded) {
+    const endIndex = startTimeBisector.right(summaries, summary.startedAtMs, startIndex);
+    segments.push(summaries.slice(startIndex, endIndex), [summary]);
+    startIndex = endIndex;
+  }
+  return [...segments, summaries.slice(startIndex)].flat();
+}
+
+function createSwingList(
+  loadStatus: SwingList['loadStatus'],
+  summaries: readonly SwingSummary[],
+): SwingList {
+  return { loadStatus, summaries, records: loadStatus === 'ready' ? findRecords(summaries) : {} };
+}
+
+function omitIds(summaries: readonly SwingSummary[], ids: readonly string[]): SwingSummary[] {
+  const omittedIds = new Set(ids);
+  return summaries.filter((summary) => !omittedIds.has(summary.id));
+}
+
+/** Adds `changed` to `list`, replacing the summaries that have the same ids. */
+export function upsertSummaries(list: SwingList, changed: readonly SwingSummary[]): SwingList {
+  if (changed.length === 0) return list;
+  const changedIds = changed.map((summary) => summary.id);
+  return createSwingList(
+    list.loadStatus,
+    insertSorted(omitIds(list.summaries, changedIds), changed),
+  );
+}
+
+export function removeSummaries(list: SwingList, ids: readonly string[]): SwingList {
+  const summaries = omitIds(list.summaries, ids);
+  if (summaries.length === list.summaries.length) return list;
+  return createSwingList(list.loadStatus, summaries);
+}
+
+/** Returns the `ready` list of the `loaded` summaries and those added to `list` meanwhile. */
+export function completeLoad(list: SwingList, loaded: readonly SwingSummary[]): SwingList {
+  return upsertSummaries(createSwingList('ready', insertSorted([], loaded)), list.summaries);
+}

@@ -1,0 +1,69 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { Swing } from '@/logic/models/swing';
+
+import type { SwingStore } from './swingStore';
+import type { ToastStore } from './toastStore';
+
+const UNDO_TIMEOUT_MS = 5000;
+
+export interface UndoState {
+  /** The swings that Undo restores. Each deletion adds one and restarts the timeout. */
+  deletedSwings: readonly Swing[];
+  /** Shows a toast and resolves to false if the swing cannot be deleted. */
+  deleteSwingWithUndo: (id: string) => Promise<boolean>;
+  undoDeletions: () => Promise<void>;
+  cancelUndo: () => void;
+}
+
+export type UndoStore = StoreApi<UndoState>;
+
+interface UndoStoreDependencies {
+  swingStore: SwingStore;
+  toastStore: ToastStore;
+}
+
+export function createUndoStore({ swingStore, toastStore }: UndoStoreDependencies): UndoStore {
+  const { readSwing, deleteSwing, saveSwing } = swingStore.getState();
+  const { showMessage, dismissToast } = toastStore.getState();
+  let undoTimer: ReturnType<typeof setTimeout> | undefined;
+
+  return createStore<UndoState>((set, get) => {
+    function offerUndo(swing: Swing): void {
+      const deletedSwings = [...get().deletedSwings.filter(({ id }) => id !== swing.id), swing];
+      set({ deletedSwings });
+      clearTimeout(undoTimer);
+      undoTimer = setTimeout(get().cancelUndo, UNDO_TIMEOUT_MS);
+      showMessage({
+        messageKey: 'storage.swingsDeleted',
+        count: deletedSwings.length,
+        durationMs: UNDO_TIMEOUT_MS,
+        action: { labelKey: 'common.undo', onPress: () => void get().undoDeletions() },
+      });
+    }
+
+    return {
+      deletedSwings: [],
+      async deleteSwingWithUndo(id) {
+        // After a read error there is no copy for Undo, so the swing is kept.
+        const swing = await readSwing(id).catch(() => 'readFailed' as const);
+        if (swing === 'readFailed' || !(await deleteSwing(id))) {
+          showMessage({ messageKey: 'storage.deleteFailed', tone: 'error' });
+          return false;
+        }
+        if (swing) offerUndo(swing);
+        return true;
+      },
+      async undoDeletions() {
+        const { deletedSwings, cancelUndo } = get();
+        cancelUndo();
+        await Promise.all(deletedSwings.map(saveSwing));
+      },
+      cancelUndo() {
+        clearTimeout(undoTimer);
+        dismissToast('storage.swingsDeleted');
+        set({ deletedSwings: [] });
+      },
+    };
+  });
+}
