@@ -1,0 +1,70 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { createStylesHook } from '@/hooks/useTheme';
+import { SPACING } from '@/theme/metrics';
+
+import { AppText } from './AppText';
+import { useSurfaceStyles } from './Card';
+import { Icon, type Glyph } from './Icon';
+import { layoutStyles } from './layoutStyles';
+import { Row } from './Row';
+import { TextButton, type LabelledAction } from './TextButton';
+
+const ICON_COLORS = { info: 'accentText', success: 'success', error: 'danger' } as const;
+
+/** With less width than this for the message, at the default text size, the action wraps. */
+const MIN_MESSAGE_WIDTH = 150;
+
+export interface BannerProps {
+  message: string;
+  title?: string;
+  tone?: keyof typeof ICON_COLORS;
+  glyph?: Glyph;
+  action?: LabelledAction;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** An inline notice, with an optional action. */
+export function Banner({
+  message,
+  title,
+  tone = 'info',
+  glyph = CircleAlert,
+  action,
+  style,
+}: BannerProps): ReactNode {
+  const surfaceStyles = useSurfaceStyles();
+  const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+
+  return (
+    <Row
+      role={tone === 'error' ? 'alert' : undefined}
+      style={[surfaceStyles.surface, styles.banner, style, tone === 'error' && styles.error]}
+    >
+      <Row style={[styles.content, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}>
+        <Icon glyph={glyph} color={ICON_COLORS[tone]} />
+        <View style={layoutStyles.fill}>
+          {title !== undefined && <AppText variant="captionStrong">{title}</AppText>}
+          <AppText variant="caption" color={title === undefined ? 'textPrimary' : 'textSecondary'}>
+            {message}
+          </AppText>
+        </View>
+      </Row>
+      {action && <TextButton {...action} />}
+    </Row>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  banner: {
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    paddingHorizontal: SPACING.md,
+  },
+  error: { backgroundColor: colors.dangerSurface, borderColor: colors.danger },
+  content: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.sm },
+}));

@@ -1,0 +1,90 @@
+import type { ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { createStylesHook } from '@/hooks/useTheme';
+import { BORDER_WIDTH, BUTTON_HEIGHT, RADIUS, SPACING } from '@/theme/metrics';
+
+import { AppText } from './AppText';
+import { useSurfaceStyles } from './Card';
+import { Row } from './Row';
+import { Touchable } from './Touchable';
+
+export interface ChoiceOption<Value> {
+  value: Value;
+  label: string;
+  /** Shown after the label. */
+  accessory?: ReactNode;
+}
+
+/** The props of every control that selects one value from a list. */
+export interface ChoiceProps<Value> {
+  accessibilityLabel: string;
+  options: readonly ChoiceOption<Value>[];
+  selectedValue: Value;
+  onSelect: (value: Value) => void;
+}
+
+interface SegmentedControlProps<Value> extends ChoiceProps<Value> {
+  style?: StyleProp<ViewStyle>;
+}
+
+export function SegmentedControl<Value>({
+  accessibilityLabel,
+  options,
+  selectedValue,
+  onSelect,
+  style,
+}: SegmentedControlProps<Value>): ReactNode {
+  const surfaceStyles = useSurfaceStyles();
+  const styles = useStyles();
+
+  return (
+    <View
+      role="radiogroup"
+      accessibilityLabel={accessibilityLabel}
+      style={[surfaceStyles.surface, styles.track, style]}
+    >
+      {options.map(({ value, label, accessory }) => {
+        const isSelected = value === selectedValue;
+        return (
+          <Touchable
+            key={label}
+            role="radio"
+            aria-checked={isSelected}
+            accessibilityLabel={label}
+            onPress={() => onSelect(value)}
+            style={styles.segment}
+          >
+            <Row gap="xs" style={[styles.thumb, isSelected && styles.selectedThumb]}>
+              <AppText variant="captionStrong" color={isSelected ? 'accentText' : 'textSecondary'}>
+                {label}
+              </AppText>
+              {accessory}
+            </Row>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const THUMB_INSET = 3;
+
+const useStyles = createStylesHook((colors) => ({
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'stretch',
+    borderRadius: BUTTON_HEIGHT / 2,
+  },
+  segment: { flexGrow: 1, padding: THUMB_INSET },
+  thumb: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.md - BORDER_WIDTH,
+    borderRadius: RADIUS.full,
+    borderWidth: BORDER_WIDTH,
+    borderColor: colors.surface,
+  },
+  selectedThumb: { backgroundColor: colors.surfaceRaised, borderColor: colors.border },
+}));

@@ -1,0 +1,11 @@
+import { StyleSheet } from 'react-native';
+
+export const layoutStyles = StyleSheet.create({
+  fill: { flex: 1 },
+  /** Lets text inside a row wrap instead of overflowing. */
+  shrink: { flexShrink: 1 },
+  /** Covers the parent without intercepting its touches. */
+  overlay: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  /** Keeps a time axis or a gauge left to right in every language. */
+  leftToRight: { direction: 'ltr' },
+});
