@@ -1,10 +1,11 @@
+import { GRAVITY_MS2 } from '@/logic/motion/physics';
 import type { MotionSample } from '@/logic/motion/types';
 import type { MotionSource } from '@/services/types';
 
 const DEFAULT_SAMPLE_RATE_HZ = 100;
 
 /** A phone that lies flat and face up, which is also the simulator's default rest pose. */
-const RESTING_READING = { ax: 0, ay: 0, az: 9.81, gx: 0, gy: 0, gz: 0 };
+const RESTING_READING = { ax: 0, ay: 0, az: GRAVITY_MS2, gx: 0, gy: 0, gz: 0 };
 
 export interface FakeMotionSource extends MotionSource {
   /**

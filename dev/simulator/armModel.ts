@@ -1,0 +1,78 @@
+import { quat, vec3, type ReadonlyQuat } from 'gl-matrix';
+
+import { easeGently, getProgress, type Easing } from './easing';
+import type { Pose, Trajectory } from './motion';
+
+/** A hand on a circular arc around a fixed pivot. */
+export interface Arm {
+  radiusM: number;
+  /** Rotates the horizontal plane, in which the arm points along x, into the plane of the arc. */
+  planeOrientation: ReadonlyQuat;
+}
+
+/** The hand is in `REST_POSE` when every angle is 0. */
+export interface JointAngles {
+  /** Position on the arc. The hand rotates with it. */
+  armRad: number;
+  /** Additional rotation of the hand in the plane of the arc. */
+  wristRad: number;
+  /** Rotation of the hand about its own x axis. */
+  rollRad: number;
+}
+
+export interface JointMovement {
+  startMs: number;
+  durationMs: number;
+  sweep: JointAngles;
+  ease: Easing;
+}
+
+export function scaleAngles(angles: JointAngles, factor: number): JointAngles {
+  return {
+    armRad: angles.armRad * factor,
+    wristRad: angles.wristRad * factor,
+    rollRad: angles.rollRad * factor,
+  };
+}
+
+export function createGentleMovement(
+  sweep: JointAngles,
+  startMs: number,
+  durationMs: number,
+): JointMovement {
+  return { startMs, durationMs, sweep, ease: easeGently };
+}
+
+export function computeArmPose({ radiusM, planeOrientation }: Arm, angles: JointAngles): Pose {
+  const positionM: vec3 = [
+    radiusM * (Math.cos(angles.armRad) - 1),
+    radiusM * Math.sin(angles.armRad),
+    0,
+  ];
+  vec3.transformQuat(positionM, positionM, planeOrientation);
+
+  const orientation = quat.rotateZ([0, 0, 0, 1], planeOrientation, angles.armRad + angles.wristRad);
+  quat.rotateX(orientation, orientation, angles.rollRad);
+  quat.multiply(orientation, orientation, quat.conjugate([0, 0, 0, 1], planeOrientation));
+
+  return { positionM, orientation };
+}
+
+function sumJointAngles(movements: readonly JointMovement[], timeMs: number): JointAngles {
+  const angles = { armRad: 0, wristRad: 0, rollRad: 0 };
+  for (const { startMs, durationMs, sweep, ease } of movements) {
+    const fraction = ease(getProgress(timeMs - startMs, durationMs));
+    angles.armRad += sweep.armRad * fraction;
+    angles.wristRad += sweep.wristRad * fraction;
+    angles.rollRad += sweep.rollRad * fraction;
+  }
+  return angles;
+}
+
+/** Superimposes `movements`, which can overlap in time. */
+export function createArmTrajectory(arm: Arm, movements: readonly JointMovement[]): Trajectory {
+  return {
+    durationMs: Math.max(...movements.map(({ startMs, durationMs }) => startMs + durationMs)),
+    getPose: (timeMs) => computeArmPose(arm, sumJointAngles(movements, timeMs)),
+  };
+}
