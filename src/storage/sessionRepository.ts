@@ -35,7 +35,7 @@ export function createSessionRepository(storage: KeyValueStorage): SessionReposi
   }
 
   async function loadSessions(): Promise<Session[]> {
-    collection = await readCollection();
+    collection ??= await readCollection();
     return listItems(collection);
   }
 

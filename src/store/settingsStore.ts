@@ -11,7 +11,8 @@ export interface SettingsState {
   settings: Settings;
   /** True once `loadSettings` has finished. After a read error, `settings` holds the defaults. */
   isLoaded: boolean;
-  loadSettings: () => Promise<void>;
+  /** Resolves to false on a read error. Does nothing after one successful read. */
+  loadSettings: () => Promise<boolean>;
   /** Applies `patch` synchronously. Shows a toast and resolves to false if it cannot be saved. */
   updateSettings: (patch: Partial<Settings>) => Promise<boolean>;
   /** Returns to the defaults, and so to onboarding. Rejects on a storage error. */
@@ -51,8 +52,9 @@ export function createSettingsStore({
       settings: defaults,
       isLoaded: false,
       async loadSettings() {
-        await mergeStoredSettings().catch(() => undefined);
+        if (unmergedChanges) await mergeStoredSettings().catch(() => undefined);
         set({ isLoaded: true });
+        return unmergedChanges === null;
       },
       async updateSettings(patch) {
         if (unmergedChanges) unmergedChanges = { ...unmergedChanges, ...patch };

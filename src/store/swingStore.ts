@@ -2,19 +2,22 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Swing, SwingEdit } from '@/logic/models/swing';
 import type { KeyValueStorage } from '@/services/types';
-import { getValidValues } from '@/storage/batchOperations';
 import { createSwingRepository } from '@/storage/swingRepository';
 
 import {
+  beginImport,
   deleteAllSwings,
   deleteSwing,
   editSwing,
   importSwings,
+  listSwingIds,
   loadSwings,
   readSwing,
   readSwings,
   saveSwing,
+  type SwingBatch,
   type SwingContext,
+  type SwingImport,
 } from './swings/swingActions';
 import type { SwingList } from './swings/swingList';
 import { createSwingSaver } from './swings/swingSaver';
@@ -25,12 +28,11 @@ export interface SwingState extends SwingList {
   unsavedSwingIds: ReadonlySet<string>;
   /** Also retries a failed load. */
   loadSwings: () => Promise<void>;
-  /** Resolves to the ids in `summaries`, followed by those of stored swings that are unreadable. */
+  /** Resolves to the ids in `summaries`, then those of unreadable swings. Rejects on an error. */
   listSwingIds: () => Promise<string[]>;
   /** Resolves to null if the swing is missing or unreadable. Rejects on a read error. */
   readSwing: (id: string) => Promise<Swing | null>;
-  /** Omits each swing that cannot be read. */
-  readSwings: (ids: readonly string[]) => Promise<Swing[]>;
+  readSwings: (ids: readonly string[]) => Promise<SwingBatch>;
   /**
    * Lists `swing` synchronously and resolves after the first write attempt. A failed write shows a
    * toast and is retried once.
@@ -39,6 +41,7 @@ export interface SwingState extends SwingList {
   retryUnsavedSwings: () => Promise<void>;
   /** Skips known ids. Resolves to the number of swings written, and rejects if a write fails. */
   importSwings: (swings: readonly Swing[]) => Promise<number>;
+  beginImport: () => SwingImport;
   /** Shows a toast and resolves to false if the edit cannot be saved. */
   editSwing: (id: string, edit: SwingEdit) => Promise<boolean>;
   /** Resolves to false if the swing cannot be removed from storage. */
@@ -62,7 +65,7 @@ export function createSwingStore({ storage, toastStore }: SwingStoreDependencies
       toastStore,
       onUnsavedIdsChange: (unsavedSwingIds) => set({ unsavedSwingIds }),
     });
-    const context: SwingContext = { repository, saver, toastStore, updateList: set };
+    const context: SwingContext = { repository, saver, toastStore, getList: get, updateList: set };
 
     return {
       loadStatus: 'loading',
@@ -70,16 +73,13 @@ export function createSwingStore({ storage, toastStore }: SwingStoreDependencies
       records: {},
       unsavedSwingIds: new Set(),
       loadSwings: () => loadSwings(context),
-      async listSwingIds() {
-        const storedIds = await repository.listStoredIds();
-        const listedIds = get().summaries.map((summary) => summary.id);
-        return [...new Set(listedIds.concat(storedIds))];
-      },
+      listSwingIds: () => listSwingIds(context),
       readSwing: (id) => readSwing(context, id),
-      readSwings: async (ids) => getValidValues(await readSwings(context, ids)),
+      readSwings: (ids) => readSwings(context, ids),
       saveSwing: (swing) => saveSwing(context, swing),
       retryUnsavedSwings: saver.retryUnsavedSwings,
       importSwings: (swings) => importSwings(context, swings),
+      beginImport: () => beginImport(context),
       editSwing: (id, edit) => editSwing(context, id, edit),
       deleteSwing: (id) => deleteSwing(context, id),
       deleteAllSwings: () => deleteAllSwings(context),

@@ -1,5 +1,10 @@
-import { summarizeSwing, type Swing, type SwingEdit } from '@/logic/models/swing';
-import type { ReadResult } from '@/storage/batchOperations';
+import {
+  summarizeSwing,
+  type Swing,
+  type SwingEdit,
+  type SwingSummary,
+} from '@/logic/models/swing';
+import { getValidValues, type ReadResult } from '@/storage/batchOperations';
 import type { SwingRepository } from '@/storage/swingRepository';
 
 import type { ToastStore } from '../toastStore';
@@ -10,7 +15,22 @@ export interface SwingContext {
   repository: SwingRepository;
   saver: SwingSaver;
   toastStore: ToastStore;
+  getList: () => SwingList;
   updateList: (update: (list: SwingList) => Partial<SwingList>) => void;
+}
+
+/** An import in batches. The list changes once, so screens do not recompute for each batch. */
+export interface SwingImport {
+  /** Skips known ids. Resolves to the number of swings written, and rejects if a write fails. */
+  importBatch: (swings: readonly Swing[]) => Promise<number>;
+  /** Lists every swing written so far. Call it also after a failure. */
+  finishImport: () => void;
+}
+
+export interface SwingBatch {
+  swings: Swing[];
+  /** The swings that exist in storage and could not be read. */
+  unreadableCount: number;
 }
 
 export async function loadSwings({ repository, updateList }: SwingContext): Promise<void> {
@@ -21,8 +41,17 @@ export async function loadSwings({ repository, updateList }: SwingContext): Prom
   );
 }
 
+export async function listSwingIds(context: SwingContext): Promise<string[]> {
+  const { repository, getList } = context;
+  if (getList().loadStatus !== 'ready') await loadSwings(context);
+  if (getList().loadStatus === 'failed') throw new Error('Loading the swing index failed');
+  const storedIds = await repository.listStoredIds();
+  const listedIds = getList().summaries.map((summary) => summary.id);
+  return [...new Set(listedIds.concat(storedIds))];
+}
+
 /** Reads pending swings from memory. A missing or invalid swing leaves the list and the index. */
-export async function readSwings(
+async function readResults(
   { repository, saver, updateList }: SwingContext,
   ids: readonly string[],
 ): Promise<ReadResult<Swing>[]> {
@@ -44,9 +73,19 @@ export async function readSwings(
 }
 
 export async function readSwing(context: SwingContext, id: string): Promise<Swing | null> {
-  const [result] = await readSwings(context, [id]);
+  const [result] = await readResults(context, [id]);
   if (result.status === 'readFailed') throw new Error(`Reading swing ${id} failed`);
   return result.status === 'valid' ? result.value : null;
+}
+
+export async function readSwings(
+  context: SwingContext,
+  ids: readonly string[],
+): Promise<SwingBatch> {
+  const results = await readResults(context, ids);
+  const swings = getValidValues(results);
+  const existingCount = results.filter((result) => result.status !== 'missing').length;
+  return { swings, unreadableCount: existingCount - swings.length };
 }
 
 export function saveSwing({ saver, updateList }: SwingContext, swing: Swing): Promise<void> {
@@ -56,18 +95,29 @@ export function saveSwing({ saver, updateList }: SwingContext, swing: Swing): Pr
   return firstAttempt;
 }
 
+export function beginImport({ repository, saver, updateList }: SwingContext): SwingImport {
+  const summaries: SwingSummary[] = [];
+  return {
+    async importBatch(swings) {
+      const previousCount = summaries.length;
+      const candidates = swings.filter((swing) => !saver.pendingSwingsById.has(swing.id));
+      await repository.importSwings(candidates, (swing) => summaries.push(summarizeSwing(swing)));
+      return summaries.length - previousCount;
+    },
+    finishImport: () => updateList((list) => upsertSummaries(list, summaries)),
+  };
+}
+
 export async function importSwings(
-  { repository, saver, updateList }: SwingContext,
+  context: SwingContext,
   swings: readonly Swing[],
 ): Promise<number> {
-  const candidates = swings.filter((swing) => !saver.pendingSwingsById.has(swing.id));
-  const writtenSwings: Swing[] = [];
+  const { importBatch, finishImport } = beginImport(context);
   try {
-    await repository.importSwings(candidates, (swing) => writtenSwings.push(swing));
+    return await importBatch(swings);
   } finally {
-    updateList((list) => upsertSummaries(list, writtenSwings.map(summarizeSwing)));
+    finishImport();
   }
-  return writtenSwings.length;
 }
 
 export async function editSwing(

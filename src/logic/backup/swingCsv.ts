@@ -1,0 +1,79 @@
+import Papa from 'papaparse';
+
+import type { Swing } from '../models/swing';
+import { roundToDisplayedSpeed } from '../speedUnits';
+import type { RecordsBySport } from '../stats/records';
+import { formatLocalDateTime } from './localDateTime';
+
+// Without it, Excel reads UTF-8 in the system's legacy encoding.
+const BYTE_ORDER_MARK = '\uFEFF';
+const LINE_BREAK = '\r\n';
+
+// Papa Parse's default pattern misses a formula that contains a line break.
+const FORMULA_PATTERN = /^[=+\-@\t\r]/;
+
+const COLUMN_NAMES = [
+  'date',
+  'time',
+  'sport',
+  'stroke',
+  'max_speed_kmh',
+  'max_speed_mph',
+  'avg_speed_kmh',
+  'avg_speed_mph',
+  'peak_accel_ms2',
+  'duration_ms',
+  'preparation_ms',
+  'acceleration_ms',
+  'follow_through_ms',
+  'is_record',
+  'sensor_limit_reached',
+  'source',
+  'note',
+  'started_at_utc',
+  'session_id',
+  'swing_id',
+] as const;
+
+type CsvRow = Record<(typeof COLUMN_NAMES)[number], string | number | boolean | null>;
+
+function buildRow(swing: Swing, records: RecordsBySport): CsvRow {
+  const { date, time } = formatLocalDateTime(Date.parse(swing.startedAt));
+  return {
+    date,
+    time,
+    sport: swing.sportId,
+    stroke: swing.strokeSide,
+    max_speed_kmh: roundToDisplayedSpeed(swing.maxSpeedKmh, 'kmh'),
+    max_speed_mph: roundToDisplayedSpeed(swing.maxSpeedKmh, 'mph'),
+    avg_speed_kmh: roundToDisplayedSpeed(swing.avgSpeedKmh, 'kmh'),
+    avg_speed_mph: roundToDisplayedSpeed(swing.avgSpeedKmh, 'mph'),
+    peak_accel_ms2: Number(swing.peakAccelMs2.toFixed(1)),
+    duration_ms: swing.durationMs,
+    preparation_ms: swing.phases.prepMs,
+    acceleration_ms: swing.phases.accelMs,
+    follow_through_ms: swing.phases.followMs,
+    is_record: records[swing.sportId]?.id === swing.id,
+    sensor_limit_reached: swing.isSaturated,
+    source: swing.source,
+    note: swing.note,
+    started_at_utc: swing.startedAt,
+    session_id: swing.sessionId,
+    swing_id: swing.id,
+  };
+}
+
+export const CSV_HEADER = BYTE_ORDER_MARK + COLUMN_NAMES.join(',') + LINE_BREAK;
+
+/** Returns one line for each swing, in the column order of `CSV_HEADER`. */
+export function formatCsvRows(swings: readonly Swing[], records: RecordsBySport): string {
+  if (swings.length === 0) return '';
+  const rows = swings.map((swing) => buildRow(swing, records));
+  const text = Papa.unparse(rows, {
+    columns: [...COLUMN_NAMES],
+    header: false,
+    newline: LINE_BREAK,
+    escapeFormulae: FORMULA_PATTERN,
+  });
+  return text + LINE_BREAK;
+}
