@@ -1,0 +1,43 @@
+import type { z } from 'zod';
+
+import { LINK_TIMEOUT_MS } from '@/logic/watch/linkState';
+import { createMessageCodec } from '@/logic/watch/messageCodec';
+import { createId } from '@/services/createId';
+import type { Unsubscribe, WatchLink } from '@/services/types';
+
+interface LinkListeners<Incoming> {
+  onMessage: (message: Incoming) => void;
+  /** Called when `LINK_TIMEOUT_MS` has passed since the latest valid message. */
+  onTimeout: () => void;
+}
+
+/** The typed end of a `WatchLink`, on the phone or on the watch. */
+export interface LinkEndpoint<Outgoing, Incoming> {
+  sendMessage: (message: Outgoing) => void;
+  startListening: (listeners: LinkListeners<Incoming>) => Unsubscribe;
+}
+
+export function createLinkEndpoint<Outgoing, Incoming extends { type: string }>(
+  link: WatchLink,
+  incomingSchema: z.ZodType<Incoming>,
+): LinkEndpoint<Outgoing, Incoming> {
+  const codec = createMessageCodec<Outgoing, Incoming>(createId(), incomingSchema);
+
+  return {
+    sendMessage: (message) => link.sendMessage(codec.encodeMessage(message)),
+    startListening({ onMessage, onTimeout }) {
+      let timeoutTimer: ReturnType<typeof setTimeout> | undefined;
+      const unsubscribe = link.onMessage((text) => {
+        const message = codec.decodeMessage(text);
+        if (message === null) return;
+        clearTimeout(timeoutTimer);
+        timeoutTimer = setTimeout(onTimeout, LINK_TIMEOUT_MS);
+        onMessage(message);
+      });
+      return () => {
+        unsubscribe();
+        clearTimeout(timeoutTimer);
+      };
+    },
+  };
+}

@@ -1,0 +1,67 @@
+import { shallow } from 'zustand/vanilla/shallow';
+
+import type { Session } from '@/logic/models/session';
+import type { BatchMessage, PingMessage, WatchMessage } from '@/logic/watch/messages';
+
+import type { SpeedPoint } from '../liveSpeedStore';
+import type { SessionStore } from '../sessionStore';
+import { updateLinkState } from './linkStateActions';
+import type { WatchContext } from './watchContext';
+
+/** A watch app that was killed or reinstalled never sends the end of its session. */
+function interruptAbandonedSessions(sessionStore: SessionStore, current: Session | null): void {
+  const { sessionsById, saveSession } = sessionStore.getState();
+  for (const session of sessionsById.values()) {
+    if (session.source === 'watch' && session.state === 'measuring' && session.id !== current?.id) {
+      void saveSession({ ...session, state: 'interrupted' });
+    }
+  }
+}
+
+function handlePing(context: WatchContext, ping: PingMessage): void {
+  const { session, error } = ping;
+  const previousSession = context.getSnapshot().session;
+  if (session?.state === 'measuring' && session.id !== previousSession?.id) {
+    context.liveSpeedStore.getState().clearSpeeds();
+  }
+  if (!shallow(session, previousSession)) context.updateSnapshot({ session });
+  updateLinkState(context, { error });
+  interruptAbandonedSessions(context.sessionStore, session);
+  context.remoteControl.answerPing(ping);
+}
+
+function handleSpeedPoints(context: WatchContext, points: readonly SpeedPoint[]): void {
+  if (context.getSnapshot().session?.state !== 'measuring') return;
+  const { pushSpeed } = context.liveSpeedStore.getState();
+  for (const { timeMs, speedKmh } of points) pushSpeed(timeMs, speedKmh);
+}
+
+/** An unsaved batch gets no acknowledgement, so the watch retransmits it. */
+async function handleBatch(context: WatchContext, batch: BatchMessage): Promise<void> {
+  if (await context.inbox.receiveBatch(batch)) {
+    const entryIds = batch.entries.map((entry) => entry.id);
+    context.endpoint.sendMessage({ type: 'acknowledgement', entryIds });
+  } else {
+    context.toastStore.getState().showMessage({ messageKey: 'watch.saveFailed', tone: 'error' });
+  }
+}
+
+export function handleMessage(context: WatchContext, message: WatchMessage): void {
+  updateLinkState(context, { status: 'connected', lastMessageAt: new Date().toISOString() });
+  switch (message.type) {
+    case 'ping':
+      handlePing(context, message);
+      break;
+    case 'speed':
+      handleSpeedPoints(context, message.points);
+      break;
+    case 'rejection':
+      context.toastStore
+        .getState()
+        .showMessage({ messageKey: `measure.rejection.${message.reason}` });
+      break;
+    case 'batch':
+      void handleBatch(context, message);
+      break;
+  }
+}

@@ -1,0 +1,94 @@
+import type { Session } from '@/logic/models/session';
+import type { Swing } from '@/logic/models/swing';
+import type { BatchMessage, OutboxEntry } from '@/logic/watch/messages';
+import type { KeyValueStorage, Unsubscribe } from '@/services/types';
+import { createTaskQueue } from '@/storage/taskQueue';
+
+import type { SessionStore } from '../sessionStore';
+import type { SwingStore } from '../swingStore';
+import { createArrivalNotifier, type ArrivalNotifierDependencies } from './arrivalNotifier';
+import { createDeliveryLog } from './deliveryLog';
+
+export interface SwingInboxDependencies extends ArrivalNotifierDependencies {
+  storage: KeyValueStorage;
+  sessionStore: SessionStore;
+  swingStore: SwingStore;
+}
+
+/** Saves each of the watch's outbox entries exactly once. */
+export interface SwingInbox {
+  /** Starts to repair the delivery log after a stop or a failed write during a batch. */
+  openInbox: () => Unsubscribe;
+  /** Resolves to true if the watch can remove the batch's entries from its outbox. */
+  receiveBatch: (batch: BatchMessage) => Promise<boolean>;
+  /** Waits for the batches in progress. Rejects on a read error, but not on a full disk. */
+  discardEntriesBefore: (timeMs: number) => Promise<void>;
+}
+
+function getSwings(entries: readonly OutboxEntry[]): Swing[] {
+  return entries.map((entry) => entry.swing).filter((swing) => swing !== null);
+}
+
+async function saveLatestSessions(
+  sessionStore: SessionStore,
+  entries: readonly OutboxEntry[],
+): Promise<void> {
+  const sessionsById = new Map<string, Session>(
+    entries.map(({ session }) => [session.id, session]),
+  );
+  for (const session of sessionsById.values()) {
+    const isSaved = await sessionStore.getState().saveSession(session);
+    if (!isSaved) throw new Error(`Writing session ${session.id} failed`);
+  }
+}
+
+export function createSwingInbox(dependencies: SwingInboxDependencies): SwingInbox {
+  const { storage, sessionStore, swingStore } = dependencies;
+  const log = createDeliveryLog(storage);
+  const notifyArrival = createArrivalNotifier(dependencies);
+  const enqueueTask = createTaskQueue();
+
+  // A swing is listed before it can be deleted, so this confirms it before it can be redelivered.
+  // A failed write is retried at the next change of the list.
+  async function reconcileLog(): Promise<void> {
+    log.confirmPendingSwings(swingStore.getState().summaries);
+    await log.writeLog().catch(() => undefined);
+  }
+
+  async function saveBatch(batch: BatchMessage): Promise<void> {
+    await log.loadLog();
+    const entries = batch.entries.filter(log.isNewEntry);
+    if (entries.length === 0) return;
+    const swings = getSwings(entries);
+
+    // Written ahead, so that the ids are known if the app stops right after the swings' write.
+    log.markPending(swings.map((swing) => swing.id));
+    await log.writeLog();
+    await saveLatestSessions(sessionStore, entries);
+    await swingStore.getState().importSwings(swings);
+    log.markDelivered(entries.map((entry) => entry.id));
+    await reconcileLog();
+    notifyArrival(swings, batch.hasMoreEntries);
+  }
+
+  return {
+    openInbox() {
+      enqueueTask(log.loadLog).then(reconcileLog, () => undefined);
+      return swingStore.subscribe(reconcileLog);
+    },
+    async receiveBatch(batch) {
+      try {
+        await enqueueTask(() => saveBatch(batch));
+        return true;
+      } catch {
+        return false;
+      }
+    },
+    discardEntriesBefore: (timeMs) =>
+      enqueueTask(async () => {
+        await log.loadLog();
+        log.discardEntriesBefore(timeMs);
+        await reconcileLog();
+      }),
+  };
+}

@@ -1,0 +1,108 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { PING_INTERVAL_MS } from '@/logic/watch/linkState';
+import { watchMessageSchema } from '@/logic/watch/messages';
+import type { Unsubscribe } from '@/services/types';
+import { createLinkStateRepository } from '@/storage/watchLinkRepositories';
+
+import { createLinkEndpoint } from './watch/linkEndpoint';
+import {
+  getDisconnectedStatus,
+  interruptSession,
+  markDisconnected,
+  restoreLinkState,
+} from './watch/linkStateActions';
+import { handleMessage } from './watch/messageHandler';
+import { createRemoteControl } from './watch/remoteControl';
+import { createSwingInbox } from './watch/swingInbox';
+import type { WatchContext, WatchSnapshot, WatchStoreDependencies } from './watch/watchContext';
+
+export interface WatchState extends WatchSnapshot {
+  /** Call at launch, after the settings have loaded. */
+  openLink: () => Unsubscribe;
+  /** `session` changes when the watch confirms. A toast reports a command that times out. */
+  requestStart: () => void;
+  requestStop: () => void;
+  dismissError: () => void;
+  /**
+   * Drops every swing that started before now and arrives later. Await it before deleting the
+   * stored swings. Rejects on a storage error.
+   */
+  discardEarlierSwings: () => Promise<void>;
+}
+
+export type WatchStore = StoreApi<WatchState>;
+
+function openLink(context: WatchContext): Unsubscribe {
+  void restoreLinkState(context);
+  const closeInbox = context.inbox.openInbox();
+  const stopObservingSettings = context.remoteControl.observeSettings();
+  const stopListening = context.endpoint.startListening({
+    onMessage: (message) => handleMessage(context, message),
+    onTimeout: () => markDisconnected(context),
+  });
+  // `WatchLink` has no event for pairing and unpairing.
+  const pairingTimer = setInterval(() => {
+    if (context.getSnapshot().status !== 'connected') markDisconnected(context);
+  }, PING_INTERVAL_MS);
+
+  return () => {
+    clearInterval(pairingTimer);
+    stopListening();
+    stopObservingSettings();
+    closeInbox();
+    context.remoteControl.cancelCommand();
+  };
+}
+
+function handleCommandTimeout(context: WatchContext): void {
+  context.toastStore.getState().showMessage({ messageKey: 'watch.noAnswer', tone: 'error' });
+  interruptSession(context);
+}
+
+async function discardEarlierSwings(context: WatchContext): Promise<void> {
+  // Without a watch nothing can arrive, so no record of the deletion needs to stay in storage.
+  if (context.getSnapshot().status !== 'notPaired') {
+    await context.inbox.discardEntriesBefore(Date.now());
+  }
+  context.updateSnapshot({ lastMessageAt: null, error: null });
+  await context.linkStateRepository.removeValue();
+}
+
+export function createWatchStore(dependencies: WatchStoreDependencies): WatchStore {
+  const { watchLink, storage, settingsStore } = dependencies;
+
+  return createStore<WatchState>((set, get) => {
+    const endpoint: WatchContext['endpoint'] = createLinkEndpoint(watchLink, watchMessageSchema);
+    const remoteControl = createRemoteControl({
+      settingsStore,
+      sendMessage: endpoint.sendMessage,
+      onCommandTimeout: () => handleCommandTimeout(context),
+    });
+    const context: WatchContext = {
+      ...dependencies,
+      endpoint,
+      remoteControl,
+      inbox: createSwingInbox(dependencies),
+      linkStateRepository: createLinkStateRepository(storage),
+      getSnapshot: get,
+      updateSnapshot: set,
+    };
+
+    return {
+      status: getDisconnectedStatus(watchLink),
+      lastMessageAt: null,
+      error: null,
+      isErrorDismissed: false,
+      session: null,
+      openLink: () => openLink(context),
+      requestStart() {
+        set({ isErrorDismissed: false });
+        remoteControl.sendCommand('start');
+      },
+      requestStop: () => remoteControl.sendCommand('stop'),
+      dismissError: () => set({ isErrorDismissed: true }),
+      discardEarlierSwings: () => discardEarlierSwings(context),
+    };
+  });
+}
