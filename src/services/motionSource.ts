@@ -1,6 +1,7 @@
 import { Accelerometer, Gyroscope } from 'expo-sensors';
 import { Platform } from 'react-native';
 
+import { MS_PER_S } from '@/logic/motion/physics';
 import { createSampleMerger, type SensorReading } from '@/logic/motion/sampleMerger';
 
 import type { MotionSource } from './types';
@@ -21,7 +22,7 @@ const ACCELERATION_SCALE = Platform.OS === 'ios' ? -STANDARD_GRAVITY_MS2 : STAND
 const UPDATE_INTERVAL_MS = Platform.OS === 'android' ? 7 : 10;
 
 function convertEvent({ x, y, z, timestamp }: SensorEvent, scale = 1): SensorReading {
-  return { t: timestamp * 1000, x: x * scale, y: y * scale, z: z * scale };
+  return { t: timestamp * MS_PER_S, x: x * scale, y: y * scale, z: z * scale };
 }
 
 export function createMotionSource(): MotionSource {

@@ -67,11 +67,13 @@ function interpolateAxis(
   axis: Axis,
   timeMs: number,
 ): number {
+  const isBesidePlateau =
+    readings[nextIndex - 2]?.[axis] === readings[nextIndex - 1][axis] ||
+    readings[nextIndex + 1]?.[axis] === readings[nextIndex][axis];
   const cubicNodes = readings.slice(Math.max(0, nextIndex - 2), nextIndex + 2);
-  const isSmooth = pairs(cubicNodes).every(
-    ([earlier, later]) => earlier[axis] !== later[axis] && !isGap(earlier, later),
-  );
-  const nodes = isSmooth ? cubicNodes : readings.slice(nextIndex - 1, nextIndex + 1);
+  const isBesideGap = pairs(cubicNodes, isGap).includes(true);
+  const nodes =
+    isBesidePlateau || isBesideGap ? readings.slice(nextIndex - 1, nextIndex + 1) : cubicNodes;
   return interpolatePolynomial(nodes, axis, timeMs);
 }
 

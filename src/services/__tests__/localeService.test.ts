@@ -1,0 +1,42 @@
+import { createLocaleService } from '../localeService';
+
+const mockGetLocales = jest.fn();
+const mockGetCalendars = jest.fn();
+
+jest.mock('expo-localization', () => ({
+  getLocales: () => mockGetLocales(),
+  getCalendars: () => mockGetCalendars(),
+}));
+
+beforeEach(() => {
+  mockGetLocales.mockReturnValue([
+    { languageTag: 'de-CH', regionCode: 'CH' },
+    { languageTag: 'zh-Hant-TW', regionCode: 'TW' },
+  ]);
+  mockGetCalendars.mockReturnValue([{ uses24hourClock: true }]);
+});
+
+describe('createLocaleService', () => {
+  it('lists full language tags in order of preference', () => {
+    expect(createLocaleService().getDeviceLocale().languageTags).toEqual(['de-CH', 'zh-Hant-TW']);
+  });
+
+  it('takes the region from the first locale', () => {
+    expect(createLocaleService().getDeviceLocale().regionCode).toBe('CH');
+  });
+
+  it.each([true, false, null])('reports a 24-hour clock preference of %s', (uses24hourClock) => {
+    mockGetCalendars.mockReturnValue([{ uses24hourClock }]);
+
+    expect(createLocaleService().getDeviceLocale().is24HourClock).toBe(uses24hourClock);
+  });
+
+  it('reports a language that changed while the app was running', () => {
+    const locale = createLocaleService();
+    locale.getDeviceLocale();
+
+    mockGetLocales.mockReturnValue([{ languageTag: 'fr-FR', regionCode: 'FR' }]);
+
+    expect(locale.getDeviceLocale().languageTags).toEqual(['fr-FR']);
+  });
+});
