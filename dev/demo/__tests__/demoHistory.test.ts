@@ -1,0 +1,52 @@
+import { extent, mean } from 'd3-array';
+
+import { sessionSchema } from '@/logic/models/session';
+import { SPORT_IDS } from '@/logic/models/sport';
+import { swingSchema } from '@/logic/models/swing';
+
+import { createDemoHistory } from '../demoHistory';
+
+const NOW_MS = Date.parse('2026-03-14T09:00:00Z');
+const { swings, sessions } = createDemoHistory(300, NOW_MS);
+
+it('creates the requested number of distinct swings', () => {
+  expect(new Set(swings.map((swing) => swing.id)).size).toBe(300);
+});
+
+it('creates values that satisfy the storage schemas', () => {
+  expect(swingSchema.array().parse(swings)).toEqual(swings);
+  expect(sessionSchema.array().parse(sessions)).toEqual(sessions);
+});
+
+it('includes every sport', () => {
+  expect(new Set(swings.map((swing) => swing.sportId))).toEqual(new Set(SPORT_IDS));
+});
+
+it('spans months and ends before the current time', () => {
+  const [firstMs, lastMs] = extent(swings, (swing) => Date.parse(swing.startedAt));
+
+  expect(firstMs).toBeLessThan(Date.parse('2026-01-01'));
+  expect(lastMs).toBeLessThan(NOW_MS);
+});
+
+it('records the number of swings in each session', () => {
+  const swingCounts = sessions.map(
+    (session) => swings.filter((swing) => swing.sessionId === session.id).length,
+  );
+
+  expect(sessions.map((session) => session.swingCount)).toEqual(swingCounts);
+});
+
+it('makes recent swings faster than early ones', () => {
+  const speedsKmh = swings
+    .filter((swing) => swing.sportId === 'tennis')
+    .map((swing) => swing.maxSpeedKmh);
+
+  expect(mean(speedsKmh.slice(0, 30))).toBeGreaterThan(mean(speedsKmh.slice(-30))!);
+});
+
+it('keeps the sum of the phases equal to the duration', () => {
+  const phaseSumsMs = swings.map(({ phases }) => phases.prepMs + phases.accelMs + phases.followMs);
+
+  expect(phaseSumsMs).toEqual(swings.map((swing) => swing.durationMs));
+});

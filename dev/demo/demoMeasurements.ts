@@ -1,0 +1,88 @@
+import type { SportId } from '@/logic/models/sport';
+import type { SwingMeasurement } from '@/logic/models/swing';
+import { createMotionPipeline } from '@/logic/motion/motionPipeline';
+import { concatenateMotions, createRest } from '@dev/simulator/motion';
+import { recordMotion } from '@dev/simulator/sensorModel';
+import type { StrokeOptions, StrokeType } from '@dev/simulator/stroke';
+import { createSwing } from '@dev/simulator/swings';
+
+/** Lets the orientation filter find gravity before the backswing. */
+const INITIAL_REST_MS = 300;
+
+/** Simulating every swing would take minutes on a phone, so nearby speeds share a simulation. */
+const SIMULATED_SPEED_STEP_KMH = 10;
+
+export type MeasurementFactory = (
+  sportId: SportId,
+  strokeType: StrokeType,
+  speedKmh: number,
+) => SwingMeasurement;
+
+/** Runs one simulated swing through the app's motion pipeline. */
+export function measureSimulatedSwing(options: StrokeOptions): SwingMeasurement {
+  const measurements: SwingMeasurement[] = [];
+  const pipeline = createMotionPipeline({
+    sportId: options.sportId,
+    handedness: options.handedness ?? 'right',
+    onSwing: ({ startMs, ...measurement }) => measurements.push(measurement),
+  });
+  const motion = concatenateMotions([createRest(INITIAL_REST_MS), createSwing(options)]);
+  for (const sample of recordMotion(motion)) pipeline.pushSample(sample);
+  pipeline.flushPendingSwing();
+
+  if (measurements.length !== 1) {
+    const description = JSON.stringify(options);
+    throw new Error(`Expected 1 swing for options ${description}, found ${measurements.length}`);
+  }
+  return measurements[0];
+}
+
+function roundToTenth(value: number): number {
+  return Math.round(value * 10) / 10;
+}
+
+/** Returns the measurement of the same path, travelled faster or slower to reach `speedKmh`. */
+function scaleToSpeed(measurement: SwingMeasurement, speedKmh: number): SwingMeasurement {
+  const speedRatio = speedKmh / measurement.maxSpeedKmh;
+  const durationMs = Math.round(measurement.durationMs / speedRatio);
+  const prepMs = Math.round(measurement.phases.prepMs / speedRatio);
+  const accelMs = Math.round(measurement.phases.accelMs / speedRatio);
+  return {
+    ...measurement,
+    durationMs,
+    maxSpeedKmh: speedKmh,
+    avgSpeedKmh: roundToTenth(measurement.avgSpeedKmh * speedRatio),
+    handSpeedAtPeakKmh: roundToTenth(measurement.handSpeedAtPeakKmh * speedRatio),
+    peakAccelMs2: roundToTenth(measurement.peakAccelMs2 * speedRatio ** 2),
+    phases: { prepMs, accelMs, followMs: durationMs - prepMs - accelMs },
+    samples: measurement.samples.map((sample) => ({
+      tMs: Math.round(sample.tMs / speedRatio),
+      accelMs2: roundToTenth(sample.accelMs2 * speedRatio ** 2),
+      speedKmh: roundToTenth(sample.speedKmh * speedRatio),
+    })),
+  };
+}
+
+function memoizeFactory(createMeasurement: MeasurementFactory): MeasurementFactory {
+  const measurementsByKey = new Map<string, SwingMeasurement>();
+  return (...parameters) => {
+    const key = parameters.join();
+    const measurement = measurementsByKey.get(key) ?? createMeasurement(...parameters);
+    measurementsByKey.set(key, measurement);
+    return measurement;
+  };
+}
+
+/** Equal speeds share one measurement, so the samples of 100,000 swings fit in memory. */
+export function createMeasurementFactory(): MeasurementFactory {
+  const getSimulatedMeasurement = memoizeFactory((sportId, strokeType, speedKmh) =>
+    measureSimulatedSwing({ sportId, strokeType, speedKmh, seed: speedKmh }),
+  );
+  const getScaledMeasurement = memoizeFactory((sportId, strokeType, speedKmh) => {
+    const stepCount = Math.round(speedKmh / SIMULATED_SPEED_STEP_KMH);
+    const simulatedSpeedKmh = stepCount * SIMULATED_SPEED_STEP_KMH;
+    return scaleToSpeed(getSimulatedMeasurement(sportId, strokeType, simulatedSpeedKmh), speedKmh);
+  });
+  return (sportId, strokeType, speedKmh) =>
+    getScaledMeasurement(sportId, strokeType, roundToTenth(speedKmh));
+}
