@@ -1,0 +1,39 @@
+import type { DevOptions } from '@dev/environment/devOptions';
+import type { TransportState } from '@dev/fakes/fakeWatchTransport';
+import type { StrokeOptions } from '@dev/simulator/stroke';
+import type { StorageSeed } from '@dev/testing/seedStorage';
+
+export interface LaunchSeed extends StorageSeed {
+  /** Adds a demo history with this many swings. */
+  demoSwingCount?: number;
+}
+
+/** What the dev entry applies before it renders the app. */
+export interface LaunchConfig {
+  seed?: LaunchSeed;
+  /** For seeds that exceed the 5 MB of localStorage. A reload discards the data. */
+  isStorageInMemory?: boolean;
+  devOptions?: Partial<DevOptions>;
+}
+
+/** The functions that a browser test calls inside the page. */
+export interface TestBridge {
+  setDevOptions: (patch: Partial<DevOptions>) => void;
+  /** `sportId` and `handedness` default to the app's settings. */
+  playSwing: (options: Partial<StrokeOptions>) => void;
+  playFlick: () => void;
+  playShake: () => void;
+  /** False once the queued motion has been delivered, and while the app reads no sensors. */
+  isMotionPlaying: () => boolean;
+  interruptApp: () => void;
+  setWatchTransportState: (state: TransportState) => void;
+}
+
+declare global {
+  interface Window {
+    /** Defined by the Playwright fixture before the page loads. */
+    readLaunchConfig?: () => Promise<LaunchConfig>;
+    /** Defined by the dev entry once the app has launched. */
+    testBridge: TestBridge;
+  }
+}

@@ -1,0 +1,101 @@
+import type { Page } from '@playwright/test';
+
+import type { Settings } from '@/logic/models/settings';
+import type { LaunchConfig, LaunchSeed } from '@dev/browser/testBridge';
+import type { DevOptions } from '@dev/environment/devOptions';
+import type { TransportState } from '@dev/fakes/fakeWatchTransport';
+import type { StrokeOptions } from '@dev/simulator/stroke';
+
+const DEFAULT_DEV_OPTIONS: Partial<DevOptions> = {
+  isAutoplayEnabled: false,
+  isPanelVisible: false,
+};
+
+interface OpenAppOptions extends LaunchSeed, Omit<LaunchConfig, 'seed'> {
+  url?: string;
+}
+
+interface LaunchControls {
+  /** Seeds storage and resolves after launch. Onboarding is done unless `settings` says otherwise. */
+  openApp: (options?: OpenAppOptions) => Promise<void>;
+  /** Launches the app again on what it stored, with the current dev options. */
+  reloadApp: () => Promise<void>;
+  setDevOptions: (patch: Partial<DevOptions>) => Promise<void>;
+}
+
+/** Each `play` function resolves when the motion ends. It only queues if no sensor is in use. */
+interface FakeControls {
+  /** `sportId` and `handedness` default to the app's settings. */
+  playSwing: (options?: Partial<StrokeOptions>) => Promise<void>;
+  playFlick: () => Promise<void>;
+  playShake: () => Promise<void>;
+  /** Sends the app to the background and back. */
+  interruptApp: () => Promise<void>;
+  setWatchTransportState: (state: TransportState) => Promise<void>;
+}
+
+export type AppDriver = LaunchControls & FakeControls;
+
+async function createLaunchControls(
+  page: Page,
+  defaultSettings: Partial<Settings>,
+): Promise<LaunchControls> {
+  let launchConfig: LaunchConfig = { devOptions: DEFAULT_DEV_OPTIONS };
+  await page.exposeFunction('readLaunchConfig', () => launchConfig);
+
+  async function waitForLaunch(): Promise<void> {
+    await page.waitForFunction(() => 'testBridge' in window);
+  }
+
+  return {
+    async openApp({ url = '/', settings, devOptions, isStorageInMemory, ...seed } = {}) {
+      launchConfig = {
+        seed: { ...seed, settings: { onboardingDone: true, ...defaultSettings, ...settings } },
+        devOptions: { ...DEFAULT_DEV_OPTIONS, ...devOptions },
+        isStorageInMemory,
+      };
+      await page.goto(url);
+      await waitForLaunch();
+      if (!isStorageInMemory) launchConfig.seed = undefined;
+    },
+    async reloadApp() {
+      await page.reload();
+      await waitForLaunch();
+    },
+    async setDevOptions(patch) {
+      launchConfig.devOptions = { ...launchConfig.devOptions, ...patch };
+      await page.evaluate((options) => window.testBridge.setDevOptions(options), patch);
+    },
+  };
+}
+
+function createFakeControls(page: Page): FakeControls {
+  async function waitForMotionEnd(): Promise<void> {
+    await page.waitForFunction(() => !window.testBridge.isMotionPlaying());
+  }
+
+  return {
+    async playSwing(options = {}) {
+      await page.evaluate((strokeOptions) => window.testBridge.playSwing(strokeOptions), options);
+      await waitForMotionEnd();
+    },
+    async playFlick() {
+      await page.evaluate(() => window.testBridge.playFlick());
+      await waitForMotionEnd();
+    },
+    async playShake() {
+      await page.evaluate(() => window.testBridge.playShake());
+      await waitForMotionEnd();
+    },
+    interruptApp: () => page.evaluate(() => window.testBridge.interruptApp()),
+    setWatchTransportState: (state) =>
+      page.evaluate((nextState) => window.testBridge.setWatchTransportState(nextState), state),
+  };
+}
+
+export async function createAppDriver(
+  page: Page,
+  defaultSettings: Partial<Settings>,
+): Promise<AppDriver> {
+  return { ...(await createLaunchControls(page, defaultSettings)), ...createFakeControls(page) };
+}

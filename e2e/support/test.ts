@@ -1,0 +1,28 @@
+import { test as baseTest, expect } from '@playwright/test';
+
+import type { Settings } from '@/logic/models/settings';
+
+import { createAppDriver, type AppDriver } from './appDriver';
+
+export { expect };
+
+export interface AppOptions {
+  /** Settings that `openApp` seeds unless its own `settings` override them. */
+  defaultSettings: Partial<Settings>;
+}
+
+/** Adds the `app` fixture, which fails the test on any page error or console error. */
+export const test = baseTest.extend<AppOptions & { app: AppDriver }>({
+  defaultSettings: [{}, { option: true }],
+  async app({ page, defaultSettings }, runTest) {
+    const errorMessages: string[] = [];
+    page.on('pageerror', (error) => errorMessages.push(error.stack ?? error.message));
+    page.on('console', (message) => {
+      if (message.type() === 'error') errorMessages.push(message.text());
+    });
+
+    await runTest(await createAppDriver(page, defaultSettings));
+
+    expect(errorMessages, 'page errors and console errors').toEqual([]);
+  },
+});

@@ -1,0 +1,28 @@
+import path from 'node:path';
+
+import type { Page } from '@playwright/test';
+
+import type { AppDriver } from '../../e2e/support/appDriver';
+import { test } from '../../e2e/support/test';
+
+const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
+
+/** Longer than the app's transitions, some of which run in JavaScript and cannot be awaited. */
+const TRANSITION_TIMEOUT_MS = 400;
+
+interface SceneFixtures {
+  app: AppDriver;
+  page: Page;
+}
+
+/** Saves the state that `arrangeScene` leaves as `screenshots/<theme>-<width>/<name>.png`. */
+export function defineScene(
+  name: string,
+  arrangeScene: (fixtures: SceneFixtures) => Promise<void>,
+): void {
+  test(name, async ({ app, page }, { project }) => {
+    await arrangeScene({ app, page });
+    await page.waitForTimeout(TRANSITION_TIMEOUT_MS);
+    await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, project.name, `${name}.png`) });
+  });
+}
