@@ -13,7 +13,6 @@ import { createUnpairedWatchLink } from './unpairedWatchLink';
 
 /** Creates the phone's adapters. None calls a native module until one of its methods is called. */
 export function createDeviceServices(): Services {
-  const locale = createLocaleService();
   return {
     motionSource: createMotionSource(),
     storage: AsyncStorage,
@@ -21,8 +20,8 @@ export function createDeviceServices(): Services {
     appLifecycle: createAppLifecycle(),
     haptics: createHapticsService(),
     keepAwake: createKeepAwakeService(),
-    locale,
-    speech: createSpeechService(locale),
+    locale: createLocaleService(),
+    speech: createSpeechService(),
     share: createShareService(),
     files: createFileService(),
   };

@@ -1,7 +1,7 @@
 import * as Speech from 'expo-speech';
 import { Platform } from 'react-native';
 
-import type { LocaleService, SpeechService, SpeechVoice } from './types';
+import type { SpeechService, SpeechVoice } from './types';
 import { warnOnRejection } from './warnOnRejection';
 
 // A voice's tag has a region but no script, and on Android it can have a legacy language code.
@@ -15,6 +15,8 @@ const VOICE_TAG_PREFIXES: Partial<Record<string, readonly string[]>> = {
   'zh-Hant': ['zh-TW'],
 };
 
+const REGION_SUFFIX_PATTERN = /-([A-Z]{2}|\d{3})$/;
+
 // iOS lists only installed voices. Android also lists network voices, and expo-speech omits
 // `isNetworkConnectionRequired`, which leaves the suffix that Google's engine gives its own.
 function isOfflineVoice(voice: Speech.Voice): boolean {
@@ -22,8 +24,22 @@ function isOfflineVoice(voice: Speech.Voice): boolean {
 }
 
 function hasLanguage(voice: Speech.Voice, languageTag: string): boolean {
-  const prefixes = VOICE_TAG_PREFIXES[languageTag] ?? [languageTag];
+  const language = languageTag.replace(REGION_SUFFIX_PATTERN, '');
+  const prefixes = VOICE_TAG_PREFIXES[language] ?? [language];
   return prefixes.some((prefix) => `${voice.language}-`.startsWith(`${prefix}-`));
+}
+
+async function findOfflineVoice(languageTag: string): Promise<SpeechVoice | null> {
+  // Android rejects if the speech engine cannot list its voices.
+  const voices = await Speech.getAvailableVoicesAsync().catch(() => []);
+  const candidates = voices.filter(
+    (voice) => isOfflineVoice(voice) && hasLanguage(voice, languageTag),
+  );
+  if (candidates.length === 0) return null;
+
+  const regionalVoice = candidates.find((voice) => voice.language === languageTag);
+  const { identifier, language } = regionalVoice ?? candidates[0];
+  return { identifier, languageTag: language };
 }
 
 function createSpeechOptions(voice: SpeechVoice): Speech.SpeechOptions {
@@ -42,20 +58,6 @@ function speakText(text: string, voice: SpeechVoice): void {
   Speech.speak(text, createSpeechOptions(voice));
 }
 
-export function createSpeechService(locale: LocaleService): SpeechService {
-  async function findOfflineVoice(languageTag: string): Promise<SpeechVoice | null> {
-    // Android rejects if the speech engine cannot list its voices.
-    const voices = await Speech.getAvailableVoicesAsync().catch(() => []);
-    const candidates = voices.filter(
-      (voice) => isOfflineVoice(voice) && hasLanguage(voice, languageTag),
-    );
-    if (candidates.length === 0) return null;
-
-    const { regionCode } = locale.getDeviceLocale();
-    const regionalVoice = candidates.find((voice) => voice.language.split('-')[1] === regionCode);
-    const { identifier, language } = regionalVoice ?? candidates[0];
-    return { identifier, languageTag: language };
-  }
-
+export function createSpeechService(): SpeechService {
   return { findOfflineVoice, speakText };
 }

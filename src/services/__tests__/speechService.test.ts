@@ -1,8 +1,6 @@
 import * as Speech from 'expo-speech';
 import { Platform } from 'react-native';
 
-import { createFakeLocale } from '@dev/fakes/fakeLocale';
-
 import { createSpeechService } from '../speechService';
 import { waitForWarning } from './waitForWarning';
 
@@ -14,9 +12,9 @@ function buildVoice(language: string, identifier = `${language}-x-abc-local`): S
   return { identifier, language, name: identifier, quality: Speech.VoiceQuality.Default };
 }
 
-function createServiceWithVoices(voices: Speech.Voice[], regionCode: string | null = null) {
+function createServiceWithVoices(voices: Speech.Voice[]) {
   jest.mocked(Speech.getAvailableVoicesAsync).mockResolvedValue(voices);
-  return createSpeechService(createFakeLocale({ regionCode }));
+  return createSpeechService();
 }
 
 beforeEach(() => {
@@ -34,10 +32,10 @@ describe('findOfflineVoice', () => {
     expect(await speech.findOfflineVoice('de')).toEqual(GERMAN_VOICE);
   });
 
-  it('prefers the voice of the device region', async () => {
-    const speech = createServiceWithVoices([buildVoice('en-AU'), buildVoice('en-GB')], 'GB');
+  it('prefers the voice of the requested region', async () => {
+    const speech = createServiceWithVoices([buildVoice('en-AU'), buildVoice('en-GB')]);
 
-    expect(await speech.findOfflineVoice('en')).toMatchObject({ languageTag: 'en-GB' });
+    expect(await speech.findOfflineVoice('en-GB')).toMatchObject({ languageTag: 'en-GB' });
   });
 
   it.each(['en-us-x-sfg-network', 'en-US-language', 'com.apple.voice.compact.en-US.Samantha'])(
@@ -52,12 +50,14 @@ describe('findOfflineVoice', () => {
   );
 
   it.each([
-    ['he', 'iw-IL'],
+    ['de-CH', 'de-DE'],
+    ['es-419', 'es-US'],
+    ['he-IL', 'iw-IL'],
     ['id', 'in-ID'],
     ['nb', 'no-NO'],
     ['fil', 'tl-PH'],
     ['zh-Hans', 'zh-CN'],
-    ['zh-Hant', 'zh-TW'],
+    ['zh-Hant-TW', 'zh-TW'],
   ])('matches %s to a voice tagged %s', async (languageTag, voiceTag) => {
     const speech = createServiceWithVoices([buildVoice(voiceTag)]);
 
@@ -77,12 +77,12 @@ describe('findOfflineVoice', () => {
   it('finds no voice when the engine cannot list its voices', async () => {
     jest.mocked(Speech.getAvailableVoicesAsync).mockRejectedValue(new Error('No voice list'));
 
-    expect(await createSpeechService(createFakeLocale()).findOfflineVoice('en')).toBeNull();
+    expect(await createSpeechService().findOfflineVoice('en')).toBeNull();
   });
 });
 
 describe('speakText', () => {
-  const speech = createSpeechService(createFakeLocale());
+  const speech = createSpeechService();
 
   it('stops the current utterance before speaking', () => {
     speech.speakText('90 km/h', GERMAN_VOICE);
