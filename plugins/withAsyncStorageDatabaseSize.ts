@@ -1,7 +1,8 @@
 import type { ExpoConfig } from 'expo/config';
 import { AndroidConfig, withGradleProperties } from 'expo/config-plugins';
 
-// The default limit of 6 MB holds about 1,000 swings. The database grows only as it is used.
+// A regular player would reach the default of 6 MB in months.
+// The database grows only as it is used.
 const DATABASE_SIZE_LIMIT_MB = 1024;
 
 /** Raises the size limit of AsyncStorage's SQLite database on Android. */
