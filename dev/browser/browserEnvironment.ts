@@ -1,0 +1,46 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { createAppLifecycle } from '@/services/appLifecycle';
+import { createLocaleService } from '@/services/localeService';
+import type { KeyValueStorage } from '@/services/types';
+import { createDemoHistory } from '@dev/demo/demoHistory';
+import { createDevEnvironment, type DevEnvironment } from '@dev/environment/devEnvironment';
+import { createFakeServices } from '@dev/fakes/fakeServices';
+import { createFakeShare } from '@dev/fakes/fakeShare';
+import { createFakeStorage } from '@dev/fakes/fakeStorage';
+import { seedStorage } from '@dev/testing/seedStorage';
+
+import { createBrowserFiles } from './browserFiles';
+import type { LaunchConfig, LaunchSeed } from './testBridge';
+
+/** `?demoSwingCount=10000` launches the app on an in-memory demo history of that size. */
+function parseLaunchConfig(queryString: string): LaunchConfig {
+  const demoSwingCount = Number(new URLSearchParams(queryString).get('demoSwingCount'));
+  if (!Number.isInteger(demoSwingCount) || demoSwingCount <= 0) return {};
+  return { isStorageInMemory: true, seed: { demoSwingCount, settings: { onboardingDone: true } } };
+}
+
+async function applySeed(storage: KeyValueStorage, seed: LaunchSeed): Promise<void> {
+  await seedStorage(storage, seed);
+  if (seed.demoSwingCount) {
+    await seedStorage(storage, createDemoHistory(seed.demoSwingCount, Date.now()));
+  }
+}
+
+/** Resolves after storage is seeded, so the app launches on the seeded data. */
+export async function createBrowserEnvironment(): Promise<DevEnvironment> {
+  const { seed, isStorageInMemory, devOptions } =
+    (await window.readLaunchConfig?.()) ?? parseLaunchConfig(window.location.search);
+  const storage = isStorageInMemory ? createFakeStorage() : AsyncStorage;
+  if (seed) await applySeed(storage, seed);
+
+  const files = createBrowserFiles();
+  const browserServices = createFakeServices({
+    storage,
+    files,
+    appLifecycle: createAppLifecycle(),
+    locale: createLocaleService(),
+    share: { ...createFakeShare(), shareFile: files.downloadFile },
+  });
+  return createDevEnvironment(browserServices, { ...devOptions, isSimulated: true });
+}

@@ -1,0 +1,25 @@
+import { useEffect } from 'react';
+
+import { useStores } from '@/hooks/useStores';
+import type { DevEnvironment } from '@dev/environment/devEnvironment';
+
+/** Defines `window.testBridge`, through which Playwright drives the fakes. */
+export function useTestBridge(environment: DevEnvironment): void {
+  const { settingsStore } = useStores();
+
+  useEffect(() => {
+    const { optionsStore, fakeMotionSource, motionPlayer, interruptApp } = environment;
+    window.testBridge = {
+      setDevOptions: (patch) => optionsStore.setState(patch),
+      playSwing(options) {
+        const { defaultSport, handed } = settingsStore.getState().settings;
+        motionPlayer.playSwing({ sportId: defaultSport, handedness: handed, ...options });
+      },
+      playFlick: motionPlayer.playFlick,
+      playShake: motionPlayer.playShake,
+      isMotionPlaying: () =>
+        fakeMotionSource.isPlaying() && fakeMotionSource.getListenerCount() > 0,
+      interruptApp,
+    };
+  }, [environment, settingsStore]);
+}

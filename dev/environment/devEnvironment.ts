@@ -1,0 +1,58 @@
+import type { Services } from '@/services/types';
+import { createFakeAppLifecycle } from '@dev/fakes/fakeAppLifecycle';
+import { createFakeMotionSource, type FakeMotionSource } from '@dev/fakes/fakeMotionSource';
+
+import { createDevOptionsStore, type DevOptions, type DevOptionsStore } from './devOptions';
+import { createMotionPlayer, type MotionPlayer } from './motionPlayer';
+import { createPreviewShare, type PreviewShare } from './previewShare';
+import { addStorageFaults } from './storageFaults';
+import {
+  createSwitchedMotionSource,
+  createSwitchedShare,
+  mergeAppLifecycles,
+} from './switchedServices';
+
+/** The services that the dev entry passes to the app, and the handles that control them. */
+export interface DevEnvironment {
+  services: Services;
+  optionsStore: DevOptionsStore;
+  fakeMotionSource: FakeMotionSource;
+  motionPlayer: MotionPlayer;
+  previewShare: PreviewShare;
+  /** Sends the app to the background and back. */
+  interruptApp: () => void;
+}
+
+export interface DevEnvironmentProps {
+  environment: DevEnvironment;
+}
+
+/** Adds the fakes and the faults of `DevOptions` to the services of a phone or a browser. */
+export function createDevEnvironment(
+  hostServices: Services,
+  initialOptions?: Partial<DevOptions>,
+): DevEnvironment {
+  const optionsStore = createDevOptionsStore(initialOptions);
+  const fakeMotionSource = createFakeMotionSource();
+  const fakeAppLifecycle = createFakeAppLifecycle();
+  const { motionSource, storage, appLifecycle, share } = hostServices;
+  const previewShare = createPreviewShare(share.shareFile);
+
+  return {
+    services: {
+      ...hostServices,
+      motionSource: createSwitchedMotionSource(motionSource, fakeMotionSource, optionsStore),
+      storage: addStorageFaults(storage, optionsStore),
+      appLifecycle: mergeAppLifecycles([appLifecycle, fakeAppLifecycle]),
+      share: createSwitchedShare(share, previewShare, optionsStore),
+    },
+    optionsStore,
+    fakeMotionSource,
+    motionPlayer: createMotionPlayer(fakeMotionSource),
+    previewShare,
+    interruptApp() {
+      fakeAppLifecycle.enterBackground();
+      fakeAppLifecycle.enterForeground();
+    },
+  };
+}

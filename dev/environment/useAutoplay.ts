@@ -1,0 +1,38 @@
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+
+import { useMeasurementStore, useSettingsStore } from '@/hooks/useStores';
+
+import type { DevEnvironment } from './devEnvironment';
+
+/** Also the longest pause between the end of one swing and the next backswing. */
+const POLL_INTERVAL_MS = 1000;
+
+/** Plays swings of the selected sport while the phone measures. Calibration gets a still phone. */
+export function useAutoplay({
+  optionsStore,
+  fakeMotionSource,
+  motionPlayer,
+}: DevEnvironment): void {
+  const isEnabled = useStore(
+    optionsStore,
+    (options) => options.isSimulated && options.isAutoplayEnabled,
+  );
+  const sportId = useMeasurementStore(({ session }) =>
+    session?.state === 'measuring' ? session.sportId : null,
+  );
+  const handedness = useSettingsStore(({ settings }) => settings.handed);
+
+  useEffect(() => {
+    if (!isEnabled || sportId === null) return;
+    const swingOptions = { sportId, handedness };
+
+    function playSwingIfIdle(): void {
+      if (!fakeMotionSource.isPlaying()) motionPlayer.playRandomSwing(swingOptions);
+    }
+
+    playSwingIfIdle();
+    const timer = setInterval(playSwingIfIdle, POLL_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [isEnabled, sportId, handedness, fakeMotionSource, motionPlayer]);
+}

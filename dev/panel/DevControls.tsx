@@ -1,0 +1,123 @@
+import Activity from 'lucide-react-native/icons/activity';
+import DatabaseZap from 'lucide-react-native/icons/database-zap';
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import Gauge from 'lucide-react-native/icons/gauge';
+import Hand from 'lucide-react-native/icons/hand';
+import PhoneIncoming from 'lucide-react-native/icons/phone-incoming';
+import Repeat from 'lucide-react-native/icons/repeat';
+import SaveOff from 'lucide-react-native/icons/save-off';
+import Vibrate from 'lucide-react-native/icons/vibrate';
+import type { ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { AppText } from '@/components/AppText';
+import { Row } from '@/components/Row';
+import { useSettingsStore, useStores } from '@/hooks/useStores';
+import { SPACING } from '@/theme/metrics';
+import type { DevEnvironmentProps } from '@dev/environment/devEnvironment';
+import type { DevOptions } from '@dev/environment/devOptions';
+
+import { DevTile } from './DevTile';
+import { importDemoHistory } from './importDemoHistory';
+
+export const DEV_PANEL_TITLE = 'Dev tools';
+
+interface DevControlsProps extends DevEnvironmentProps {
+  /** Called after a button is pressed, so that a panel that covers the app can close. */
+  onAction?: () => void;
+}
+
+function TileSection({ title, children }: { title: string; children: ReactNode }): ReactNode {
+  return (
+    <View style={styles.section}>
+      <AppText variant="label" color="textSecondary">
+        {title}
+      </AppText>
+      <Row>{children}</Row>
+    </View>
+  );
+}
+
+export function DevControls({ environment, onAction }: DevControlsProps): ReactNode {
+  const { optionsStore, motionPlayer, interruptApp } = environment;
+  const options = useStore(optionsStore);
+  const stores = useStores();
+  const { defaultSport, handed } = useSettingsStore((state) => state.settings);
+
+  function getButtonProps(runAction: () => void): { onPress: () => void } {
+    return {
+      onPress() {
+        runAction();
+        onAction?.();
+      },
+    };
+  }
+
+  function getSwitchProps(name: keyof DevOptions): { isChecked: boolean; onPress: () => void } {
+    return {
+      isChecked: options[name],
+      onPress: () => optionsStore.setState({ [name]: !options[name] }),
+    };
+  }
+
+  function playSwing(): void {
+    motionPlayer.playRandomSwing({ sportId: defaultSport, handedness: handed });
+  }
+
+  const isDisabled = !options.isSimulated;
+  return (
+    <>
+      <TileSection title="Play">
+        <DevTile
+          glyph={Gauge}
+          label="Swing"
+          isDisabled={isDisabled}
+          {...getButtonProps(playSwing)}
+        />
+        <DevTile
+          glyph={Hand}
+          label="Flick"
+          isDisabled={isDisabled}
+          {...getButtonProps(motionPlayer.playFlick)}
+        />
+        <DevTile
+          glyph={Vibrate}
+          label="Shake"
+          isDisabled={isDisabled}
+          {...getButtonProps(motionPlayer.playShake)}
+        />
+      </TileSection>
+      <TileSection title="Switches">
+        {Platform.OS !== 'web' && (
+          <DevTile glyph={FlaskConical} label="Fakes" {...getSwitchProps('isSimulated')} />
+        )}
+        <DevTile
+          glyph={Repeat}
+          label="Autoplay"
+          isDisabled={isDisabled}
+          {...getSwitchProps('isAutoplayEnabled')}
+        />
+        <DevTile
+          glyph={Activity}
+          label="Sensors"
+          isDisabled={isDisabled}
+          {...getSwitchProps('isSensorAvailable')}
+        />
+        <DevTile glyph={SaveOff} label="Fail writes" {...getSwitchProps('isWriteFailing')} />
+      </TileSection>
+      <TileSection title="App">
+        <DevTile glyph={PhoneIncoming} label="Interrupt" {...getButtonProps(interruptApp)} />
+        <DevTile
+          glyph={DatabaseZap}
+          label="Seed history"
+          {...getButtonProps(() => void importDemoHistory(stores))}
+        />
+      </TileSection>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: SPACING.sm },
+});

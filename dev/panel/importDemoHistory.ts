@@ -1,0 +1,12 @@
+import type { Stores } from '@/store/createStores';
+import { createDemoHistory } from '@dev/demo/demoHistory';
+
+/** About four months of sessions, which fit in the 5 MB of a browser's localStorage. */
+export const DEMO_SWING_COUNT = 360;
+
+/** Rejects if a write fails. */
+export async function importDemoHistory({ sessionStore, swingStore }: Stores): Promise<void> {
+  const { sessions, swings } = createDemoHistory(DEMO_SWING_COUNT, Date.now());
+  await sessionStore.getState().importSessions(sessions);
+  await swingStore.getState().importSwings(swings);
+}
