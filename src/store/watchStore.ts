@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { PING_INTERVAL_MS } from '@/logic/watch/linkState';
-import { watchMessageSchema } from '@/logic/watch/messages';
+import { watchMessageSchema, type WatchCommand } from '@/logic/watch/messages';
 import type { Unsubscribe } from '@/services/types';
 import { createLinkStateRepository } from '@/storage/watchLinkRepositories';
 
@@ -23,7 +23,6 @@ export interface WatchState extends WatchSnapshot {
   /** `session` changes when the watch confirms. A toast reports a command that times out. */
   requestStart: () => void;
   requestStop: () => void;
-  dismissError: () => void;
   /**
    * Drops every swing that started before now and arrives later. Await it before deleting the
    * stored swings. Rejects on a storage error.
@@ -55,7 +54,8 @@ function openLink(context: WatchContext): Unsubscribe {
   };
 }
 
-function handleCommandTimeout(context: WatchContext): void {
+function handleCommandTimeout(context: WatchContext, action: WatchCommand['action']): void {
+  if (action === 'stop' && context.getSnapshot().session?.state !== 'measuring') return;
   context.toastStore.getState().showMessage({ messageKey: 'watch.noAnswer', tone: 'error' });
   interruptSession(context);
 }
@@ -77,7 +77,7 @@ export function createWatchStore(dependencies: WatchStoreDependencies): WatchSto
     const remoteControl = createRemoteControl({
       settingsStore,
       sendMessage: endpoint.sendMessage,
-      onCommandTimeout: () => handleCommandTimeout(context),
+      onCommandTimeout: (action) => handleCommandTimeout(context, action),
     });
     const context: WatchContext = {
       ...dependencies,
@@ -93,15 +93,10 @@ export function createWatchStore(dependencies: WatchStoreDependencies): WatchSto
       status: getDisconnectedStatus(watchLink),
       lastMessageAt: null,
       error: null,
-      isErrorDismissed: false,
       session: null,
       openLink: () => openLink(context),
-      requestStart() {
-        set({ isErrorDismissed: false });
-        remoteControl.sendCommand('start');
-      },
+      requestStart: () => remoteControl.sendCommand('start'),
       requestStop: () => remoteControl.sendCommand('stop'),
-      dismissError: () => set({ isErrorDismissed: true }),
       discardEarlierSwings: () => discardEarlierSwings(context),
     };
   });

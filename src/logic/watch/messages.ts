@@ -72,8 +72,7 @@ const commandSchema = z.object({
 });
 export type WatchCommand = z.infer<typeof commandSchema>;
 
-const preferencesSchema = settingsSchema.pick({ unit: true, language: true, handed: true });
-export type WatchPreferences = z.infer<typeof preferencesSchema>;
+export const preferencesSchema = settingsSchema.pick({ unit: true, language: true, handed: true });
 
 const replySchema = z.object({
   type: z.literal('reply'),

@@ -1,5 +1,6 @@
 import type { Swing } from '@/logic/models/swing';
 
+import type { AnnounceSwing } from '../measurement/swingAnnouncer';
 import type { ToastStore } from '../toastStore';
 
 /** Covers the longest swing and one retransmission. Feedback for an older swing would mislead. */
@@ -7,7 +8,7 @@ const MAX_LIVE_SWING_AGE_MS = 6000;
 
 export interface ArrivalNotifierDependencies {
   toastStore: ToastStore;
-  announceSwing: (swing: Swing) => void;
+  announceSwing: AnnounceSwing;
 }
 
 type NotifyArrival = (swings: readonly Swing[], hasMoreEntries: boolean) => void;

@@ -18,15 +18,28 @@ function interruptAbandonedSessions(sessionStore: SessionStore, current: Session
   }
 }
 
-function handlePing(context: WatchContext, ping: PingMessage): void {
-  const { session, error } = ping;
-  const previousSession = context.getSnapshot().session;
-  if (session?.state === 'measuring' && session.id !== previousSession?.id) {
+function getRunningSessionId(session: Session | null): string | null {
+  return session?.state === 'measuring' ? session.id : null;
+}
+
+function applySession(context: WatchContext, session: Session | null): void {
+  const knownSession = context.getSnapshot().session;
+  const runningSessionId = getRunningSessionId(session);
+  if (runningSessionId === knownSession?.id && knownSession.state !== 'measuring') {
+    // The phone ended this session while the link was down.
+    context.remoteControl.sendCommand('stop');
+    return;
+  }
+  if (runningSessionId !== getRunningSessionId(knownSession)) {
     context.liveSpeedStore.getState().clearSpeeds();
   }
-  if (!shallow(session, previousSession)) context.updateSnapshot({ session });
-  updateLinkState(context, { error });
-  interruptAbandonedSessions(context.sessionStore, session);
+  if (!shallow(session, knownSession)) context.updateSnapshot({ session });
+}
+
+function handlePing(context: WatchContext, ping: PingMessage): void {
+  applySession(context, ping.session);
+  updateLinkState(context, { error: ping.error });
+  interruptAbandonedSessions(context.sessionStore, ping.session);
   context.remoteControl.answerPing(ping);
 }
 

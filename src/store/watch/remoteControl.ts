@@ -13,7 +13,7 @@ import type { SettingsState, SettingsStore } from '../settingsStore';
 interface RemoteControlDependencies {
   settingsStore: SettingsStore;
   sendMessage: (reply: ReplyMessage) => void;
-  onCommandTimeout: () => void;
+  onCommandTimeout: (action: WatchCommand['action']) => void;
 }
 
 /** Repeats the settings, the sport and the unconfirmed command in the reply to every ping. */
@@ -75,7 +75,7 @@ export function createRemoteControl(dependencies: RemoteControlDependencies): Re
       command = { id: createId(), action, expiresAtMs: Date.now() + LINK_TIMEOUT_MS };
       commandTimer = setTimeout(() => {
         cancelCommand();
-        onCommandTimeout();
+        onCommandTimeout(action);
       }, LINK_TIMEOUT_MS);
       sendReply();
     },

@@ -14,8 +14,6 @@ import type { SwingInbox, SwingInboxDependencies } from './swingInbox';
 export interface WatchSnapshot extends LinkState {
   /** The watch's running or latest session. It stays `measuring` while the link is down. */
   session: Session | null;
-  /** True from `dismissError` until `error` changes or the phone requests Start. */
-  isErrorDismissed: boolean;
 }
 
 export interface WatchStoreDependencies extends SwingInboxDependencies {

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useDayFormatter } from '@/hooks/useDayFormatter';
+import { useLocalization } from '@/hooks/useLocalization';
+import { useWatchStore } from '@/hooks/useStores';
+import { isWorkoutError } from '@/logic/watch/linkState';
+import { SPACING } from '@/theme/metrics';
+
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { Sheet, type SheetVisibilityProps } from '../Sheet';
+import { LinkDiagram } from './LinkDiagram';
+import { LINK_STATUS_COLORS } from './linkStatusColors';
+import { WatchFixSteps } from './WatchFixSteps';
+
+function LastContact(): ReactNode {
+  const { translate, formatDate } = useLocalization();
+  const formatDay = useDayFormatter();
+  const lastMessageAt = useWatchStore((state) => state.lastMessageAt);
+  if (lastMessageAt === null) return null;
+
+  const timeMs = Date.parse(lastMessageAt);
+  return (
+    <AppText variant="caption" color="textSecondary" align="center">
+      {translate('watch.lastContact', { day: formatDay(timeMs), time: formatDate(timeMs, 'time') })}
+    </AppText>
+  );
+}
+
+/** Explains the link status or, if Start is blocked on the watch, how to fix that. */
+export function WatchStatusSheet({ isVisible, onClose }: SheetVisibilityProps): ReactNode {
+  const { translate } = useLocalization();
+  const status = useWatchStore((state) => state.status);
+  const error = useWatchStore((state) => state.error);
+
+  return (
+    <Sheet isVisible={isVisible} onClose={onClose} title={translate('watch.title')}>
+      <View style={styles.status}>
+        <LinkDiagram status={status} />
+        <AppText
+          aria-live="polite"
+          variant="button"
+          color={LINK_STATUS_COLORS[status]}
+          align="center"
+        >
+          {translate(`watch.status.${status}`)}
+        </AppText>
+        {status === 'notConnected' && <LastContact />}
+      </View>
+      {isWorkoutError(error) ? (
+        <WatchFixSteps error={error} />
+      ) : (
+        <AppText align="center">{translate(`watch.explanation.${status}`)}</AppText>
+      )}
+      <Button
+        variant="secondary"
+        label={translate('common.done')}
+        onPress={onClose}
+        style={styles.button}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { gap: SPACING.xs },
+  button: { marginTop: SPACING.sm },
+});

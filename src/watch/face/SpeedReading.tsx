@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { AppText } from '@/components/AppText';
+import { useLocalization } from '@/hooks/useLocalization';
+import type { Translate } from '@/i18n/translator';
+import { convertFromKmh } from '@/logic/speedUnits';
+import { SPACING } from '@/theme/metrics';
+
+import type { FaceState } from '../controllerContext';
+import type { ControllerProps } from '../watchController';
+
+/** Returns the most urgent fact about the session, or null if there is none. */
+function getStatusText(state: FaceState, translate: Translate): string | null {
+  const { session, isLastStrokeRejected, isPhoneConnected, queuedSwingCount } = state;
+  if (isLastStrokeRejected) return translate('watch.face.notCounted');
+  if (session?.state === 'interrupted') return translate('measure.status.interrupted');
+  if (!isPhoneConnected && queuedSwingCount > 0) {
+    return translate('watch.face.queuedSwings', { count: queuedSwingCount });
+  }
+  if (session !== null && session.swingCount > 0) {
+    return translate('common.swingCount', { count: session.swingCount });
+  }
+  return session?.state === 'measuring' ? translate('measure.status.measuring') : null;
+}
+
+/** The live speed, which holds each swing's max speed, above the session's status. */
+export function SpeedReading({ controller }: ControllerProps): ReactNode {
+  const { faceStore, liveSpeedStore } = controller;
+  const { translate, formatNumber, unit } = useLocalization();
+  const isMeasuring = useStore(faceStore, ({ session }) => session?.state === 'measuring');
+  const statusText = useStore(faceStore, (state) => getStatusText(state, translate));
+  const speed = useStore(liveSpeedStore, ({ heldSpeedKmh, points }) =>
+    Math.round(convertFromKmh(heldSpeedKmh ?? points.at(-1)?.speedKmh ?? 0, unit)),
+  );
+
+  return (
+    <View accessible style={styles.reading}>
+      <AppText
+        variant="reading"
+        color={isMeasuring ? 'accentText' : 'textSecondary'}
+        align="center"
+        style={styles.speed}
+      >
+        {formatNumber(speed)}
+      </AppText>
+      <AppText variant="caption" color="textSecondary" align="center">
+        {translate(`units.${unit}`)}
+      </AppText>
+      <AppText variant="captionStrong" align="center" numberOfLines={1} adjustsFontSizeToFit>
+        {statusText}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  reading: { flex: 1, gap: SPACING.xs, paddingHorizontal: SPACING.sm, pointerEvents: 'box-only' },
+  // Digits fill only the middle of their line box.
+  speed: { marginTop: -SPACING.sm, marginBottom: -SPACING.md },
+});
