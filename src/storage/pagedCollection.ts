@@ -29,6 +29,8 @@ export interface PagedCollection<Item> {
   nextPageNumber: number;
   pagesByItemId: Map<string, Page<Item>>;
   dirtyPages: Set<Page<Item>>;
+  /** The ids of removed items that a stored page may still hold. */
+  unwrittenRemovalIds: Set<string>;
   /** The keys of pages that are corrupt or failed to read. Newer versions are not included. */
   damagedPageKeys: string[];
 }
@@ -53,7 +55,7 @@ export async function readPagedCollection<Item extends Identified>({
     .filter(Number.isInteger)
     .sort((first, second) => first - second);
   const pageKeys = pageNumbers.map((pageNumber) => keyPrefix + pageNumber);
-  const results = await readValues(storage, pageKeys, z.array(itemSchema));
+  const results = await readValues(storage, pageKeys, z.compile(z.array(itemSchema)));
   const collection: PagedCollection<Item> = {
     storage,
     keyPrefix,
@@ -62,6 +64,7 @@ export async function readPagedCollection<Item extends Identified>({
     nextPageNumber: Math.max(-1, ...pageNumbers) + 1,
     pagesByItemId: new Map(),
     dirtyPages: new Set(),
+    unwrittenRemovalIds: new Set(),
     damagedPageKeys: [],
   };
 
@@ -126,6 +129,7 @@ export function removeItem<Item extends Identified>(
   if (!page) return;
   page.items = page.items.filter((item) => item.id !== id);
   collection.pagesByItemId.delete(id);
+  collection.unwrittenRemovalIds.add(id);
   collection.dirtyPages.add(page);
 }
 
@@ -137,4 +141,5 @@ export async function writeDirtyPages<Item>(collection: PagedCollection<Item>): 
     else await storage.setItem(page.key, encodeValue(page.items));
     dirtyPages.delete(page);
   }
+  collection.unwrittenRemovalIds.clear();
 }

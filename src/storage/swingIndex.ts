@@ -18,22 +18,22 @@ import { readSwingValues } from './swingValues';
 // Bounds the samples held in memory, and the time that the JS thread is blocked, in a rebuild.
 const REBUILD_BATCH_SWING_COUNT = 100;
 
+// The ids skip their pattern, which is most of the validation time. Each `id` must match a key.
 const swingSummarySchema = swingSchema
-  .pick({
-    id: true,
-    sessionId: true,
-    sportId: true,
-    durationMs: true,
-    maxSpeedKmh: true,
-    strokeSide: true,
-  })
-  .extend({ startedAtMs: z.number(), hasNote: z.boolean() });
+  .pick({ sportId: true, durationMs: true, maxSpeedKmh: true, strokeSide: true })
+  .extend({ id: z.string(), sessionId: z.string(), startedAtMs: z.number(), hasNote: z.boolean() });
 
 export type SwingIndex = PagedCollection<SwingSummary>;
 
 /** Ignores a failed write: the pages stay dirty, and the next launch repairs the stored index. */
 export async function tryWriteIndex(index: SwingIndex): Promise<void> {
   await writeDirtyPages(index).catch(() => undefined);
+}
+
+function removeOrphanedSummaries(index: SwingIndex, storedIds: ReadonlySet<string>): void {
+  for (const id of index.pagesByItemId.keys()) {
+    if (!storedIds.has(id)) removeItem(index, id);
+  }
 }
 
 /** Adds the summary of each readable swing in `ids`. Resolves to the number of read errors. */
@@ -61,10 +61,10 @@ export async function loadSwingIndex(storage: KeyValueStorage): Promise<SwingInd
     itemSchema: swingSummarySchema,
   });
 
-  const storedIds = new Set(getKeySuffixes(storedKeys, SWING_KEY_PREFIX));
-  const orphanedIds = [...index.pagesByItemId.keys()].filter((id) => !storedIds.has(id));
-  const unindexedIds = [...storedIds].filter((id) => !index.pagesByItemId.has(id));
-  for (const id of orphanedIds) removeItem(index, id);
+  const storedIds = getKeySuffixes(storedKeys, SWING_KEY_PREFIX);
+  const unindexedIds = storedIds.filter((id) => !index.pagesByItemId.has(id));
+  const matchedCount = storedIds.length - unindexedIds.length;
+  if (matchedCount < index.pagesByItemId.size) removeOrphanedSummaries(index, new Set(storedIds));
   const readErrorCount = await indexStoredSwings(index, unindexedIds);
   if (readErrorCount > 0 && index.pagesByItemId.size === 0) {
     throw new Error(`No swing is readable, and ${readErrorCount} reads failed`);

@@ -62,7 +62,7 @@ async function writeSwings(
   const { storage, index } = state;
 
   for (const swing of swings) removeItem(index, swing.id);
-  await writeDirtyPages(index);
+  if (swings.some((swing) => index.unwrittenRemovalIds.has(swing.id))) await writeDirtyPages(index);
   for (const swing of swings) {
     await writeSwingValue(storage, swing);
     putItem(index, summarizeSwing(swing));

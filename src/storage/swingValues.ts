@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import { swingSchema, type Swing } from '@/logic/models/swing';
 import type { KeyValueStorage } from '@/services/types';
 
@@ -9,6 +11,9 @@ import { encodeValue } from './versionedValue';
 // new key. Trailing spaces, which JSON ignores, keep a short swing out of that file.
 const MIN_SWING_VALUE_LENGTH = 1025;
 
+// On Hermes, validating the samples with an uncompiled schema takes most of a read's time.
+const compiledSwingSchema = z.compile(swingSchema);
+
 export function writeSwingValue(storage: KeyValueStorage, swing: Swing): Promise<void> {
   return storage.setItem(getSwingKey(swing.id), encodeValue(swing).padEnd(MIN_SWING_VALUE_LENGTH));
 }
@@ -18,5 +23,5 @@ export function readSwingValues(
   storage: KeyValueStorage,
   ids: readonly string[],
 ): Promise<ReadResult<Swing>[]> {
-  return readValues(storage, ids.map(getSwingKey), swingSchema);
+  return readValues(storage, ids.map(getSwingKey), compiledSwingSchema);
 }

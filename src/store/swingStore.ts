@@ -5,22 +5,24 @@ import type { KeyValueStorage } from '@/services/types';
 import { createSwingRepository } from '@/storage/swingRepository';
 
 import {
+  listSwingIds,
+  loadSwings,
+  readSwing,
+  readSwings,
+  type SwingBatch,
+} from './swings/readActions';
+import type { SwingContext } from './swings/swingContext';
+import type { SwingList } from './swings/swingList';
+import { createSwingSaver } from './swings/swingSaver';
+import {
   beginImport,
   deleteAllSwings,
   deleteSwing,
   editSwing,
   importSwings,
-  listSwingIds,
-  loadSwings,
-  readSwing,
-  readSwings,
   saveSwing,
-  type SwingBatch,
-  type SwingContext,
   type SwingImport,
-} from './swings/swingActions';
-import type { SwingList } from './swings/swingList';
-import { createSwingSaver } from './swings/swingSaver';
+} from './swings/writeActions';
 import type { ToastStore } from './toastStore';
 
 export interface SwingState extends SwingList {

@@ -1,8 +1,12 @@
+import { z } from 'zod';
+
 import type { Session } from '../models/session';
 import type { Settings } from '../models/settings';
 import type { Swing } from '../models/swing';
 import { parseJson } from '../parseJson';
 import { BACKUP_VERSION, backupEntrySchema, backupHeaderSchema } from './backupFormat';
+
+const compiledEntrySchema = z.compile(backupEntrySchema);
 
 /** The entries of consecutive lines of a backup. */
 export interface BackupBatch {
@@ -34,7 +38,7 @@ export function parseBackupEntries(lines: readonly string[]): BackupBatch {
     declaredItemCount: null,
   };
   for (const line of lines) {
-    const entry = backupEntrySchema.safeParse(parseJson(line)).data;
+    const entry = compiledEntrySchema.safeParse(parseJson(line)).data;
     if (!entry) batch.unreadableCount += 1;
     else if (entry.type === 'goals') batch.goalsKmh = entry.goalsKmh;
     else if (entry.type === 'session') batch.sessions.push(interruptIfMeasuring(entry.session));

@@ -2,8 +2,8 @@ import Papa from 'papaparse';
 
 import type { Swing } from '../models/swing';
 import { roundToDisplayedSpeed } from '../speedUnits';
-import type { RecordsBySport } from '../stats/records';
 import { formatLocalDateTime } from './localDateTime';
+import type { RecordsBySport } from '../stats/records';
 
 // Without it, Excel reads UTF-8 in the system's legacy encoding.
 const BYTE_ORDER_MARK = '\uFEFF';

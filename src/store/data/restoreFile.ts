@@ -8,8 +8,8 @@ import { createLineDecoder } from '@/logic/backup/lineDecoder';
 import type { RestoreResult } from '@/logic/backup/transferResults';
 import type { PickedFile } from '@/services/types';
 
-import type { SwingImport } from '../swings/swingActions';
 import { loadGoalsAndSessions, type TransferContext } from './transferContext';
+import type { SwingImport } from '../swings/writeActions';
 
 /** Resolves to the next lines, to an empty array at the end of the file, or to null on an error. */
 type ReadLines = () => Promise<string[] | null>;

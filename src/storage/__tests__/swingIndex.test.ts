@@ -1,0 +1,139 @@
+import { range } from 'd3-array';
+
+import { summarizeSwing } from '@/logic/models/swing';
+import { createFakeStorage, type FakeStorage } from '@dev/fakes/fakeStorage';
+import { buildSwing } from '@dev/fixtures/builders';
+import { seedStorage } from '@dev/testing/seedStorage';
+
+import { listItems, MAX_PAGE_ITEM_COUNT } from '../pagedCollection';
+import { getSwingKey } from '../storageKeys';
+import { loadSwingIndex } from '../swingIndex';
+import { writeSwingValue } from '../swingValues';
+
+const FIRST_PAGE_KEY = 'swingIndex:0';
+const SWING_KEYS = /^swing:/;
+const CORRUPT_VALUE = '{"version":1,"data":[{"id"';
+const NEWER_VALUE = '{"version":2,"data":{}}';
+
+async function createSeededStorage(swingCount: number) {
+  const storage = createFakeStorage();
+  const swings = range(swingCount).map(() => buildSwing());
+  await seedStorage(storage, { swings });
+  return { storage, summaries: swings.map(summarizeSwing) };
+}
+
+async function loadSummaries(storage: FakeStorage) {
+  const summaries = listItems(await loadSwingIndex(storage));
+  return summaries.sort((first, second) => first.id.localeCompare(second.id));
+}
+
+describe('loadSwingIndex', () => {
+  it('reads no swing when the index matches the keys', async () => {
+    const { storage, summaries } = await createSeededStorage(MAX_PAGE_ITEM_COUNT + 1);
+    storage.failReads(SWING_KEYS);
+
+    expect(await loadSummaries(storage)).toEqual(summaries);
+  });
+
+  it('writes nothing when the index matches the keys', async () => {
+    const { storage } = await createSeededStorage(3);
+    const setItem = jest.spyOn(storage, 'setItem');
+
+    await loadSummaries(storage);
+
+    expect(setItem).not.toHaveBeenCalled();
+  });
+
+  it('adds a swing that has a key and no summary', async () => {
+    const { storage, summaries } = await createSeededStorage(2);
+    const swing = buildSwing();
+    await writeSwingValue(storage, swing);
+
+    expect(await loadSummaries(storage)).toEqual([...summaries, summarizeSwing(swing)]);
+  });
+
+  it('removes a summary that has no key', async () => {
+    const { storage, summaries } = await createSeededStorage(2);
+    storage.values.delete(getSwingKey(summaries[0].id));
+
+    expect(await loadSummaries(storage)).toEqual([summaries[1]]);
+  });
+
+  it.each<[string, (storage: FakeStorage) => unknown]>([
+    ['is missing', (storage) => storage.values.delete(FIRST_PAGE_KEY)],
+    ['is corrupt', (storage) => storage.values.set(FIRST_PAGE_KEY, CORRUPT_VALUE)],
+    ['has a newer version', (storage) => storage.values.set(FIRST_PAGE_KEY, NEWER_VALUE)],
+    ['fails to read', (storage) => storage.failReads(new RegExp(FIRST_PAGE_KEY))],
+  ])('rebuilds a page that %s', async (_, injectFault) => {
+    const { storage, summaries } = await createSeededStorage(MAX_PAGE_ITEM_COUNT + 1);
+    injectFault(storage);
+
+    expect(await loadSummaries(storage)).toEqual(summaries);
+  });
+
+  it('stores a rebuilt page, so that the next launch reads no swing', async () => {
+    const { storage, summaries } = await createSeededStorage(3);
+    storage.values.set(FIRST_PAGE_KEY, CORRUPT_VALUE);
+
+    await loadSummaries(storage);
+
+    storage.failReads(SWING_KEYS);
+    expect(await loadSummaries(storage)).toEqual(summaries);
+  });
+
+  it('rebuilds in memory when the disk is full', async () => {
+    const { storage, summaries } = await createSeededStorage(3);
+    storage.values.set(FIRST_PAGE_KEY, CORRUPT_VALUE);
+    storage.failWrites();
+
+    expect(await loadSummaries(storage)).toEqual(summaries);
+  });
+
+  it('removes a corrupt page', async () => {
+    const { storage } = await createSeededStorage(3);
+    storage.values.set(FIRST_PAGE_KEY, CORRUPT_VALUE);
+
+    await loadSummaries(storage);
+
+    expect(storage.values.has(FIRST_PAGE_KEY)).toBe(false);
+  });
+
+  it('leaves a page of a newer version intact', async () => {
+    const { storage } = await createSeededStorage(3);
+    storage.values.set(FIRST_PAGE_KEY, NEWER_VALUE);
+
+    await loadSummaries(storage);
+
+    expect(storage.values.get(FIRST_PAGE_KEY)).toBe(NEWER_VALUE);
+  });
+
+  it.each([
+    ['corrupt', CORRUPT_VALUE],
+    ['newer', NEWER_VALUE],
+  ])('skips an unindexed %s swing and leaves it in storage', async (_, swingText) => {
+    const { storage, summaries } = await createSeededStorage(2);
+    const key = getSwingKey(buildSwing().id);
+    storage.values.set(key, swingText);
+
+    expect(await loadSummaries(storage)).toEqual(summaries);
+    expect(storage.values.get(key)).toBe(swingText);
+  });
+
+  it('skips a swing that fails to read during a rebuild', async () => {
+    const { storage, summaries } = await createSeededStorage(3);
+    storage.values.delete(FIRST_PAGE_KEY);
+    storage.failReads(new RegExp(summaries[0].id));
+
+    expect(await loadSummaries(storage)).toEqual(summaries.slice(1));
+  });
+
+  it('rejects and changes nothing when every read fails', async () => {
+    const { storage } = await createSeededStorage(3);
+    const expectedValues = new Map(storage.values);
+    storage.failReads();
+
+    await expect(loadSummaries(storage)).rejects.toThrow('3 reads failed');
+
+    expect(storage.values).toEqual(expectedValues);
+  });
+});

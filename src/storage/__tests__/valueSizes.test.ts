@@ -1,0 +1,59 @@
+import { max, range, sum } from 'd3-array';
+
+import { MAX_NOTE_LENGTH, MAX_SWING_SAMPLE_COUNT } from '@/logic/models/swing';
+import { createFakeStorage } from '@dev/fakes/fakeStorage';
+import { buildSession, buildSwing } from '@dev/fixtures/builders';
+import { seedStorage } from '@dev/testing/seedStorage';
+
+import { MAX_PAGE_ITEM_COUNT } from '../pagedCollection';
+import { createSessionRepository } from '../sessionRepository';
+import { getSwingKey } from '../storageKeys';
+import { createSwingRepository } from '../swingRepository';
+
+/** One more swing and session fill the last page of each, which makes the largest save. */
+async function createLargeStorage() {
+  const itemIndexes = range(16 * MAX_PAGE_ITEM_COUNT - 1);
+  const storage = createFakeStorage();
+  await seedStorage(storage, {
+    swings: itemIndexes.map(() => buildSwing({ sportId: 'tableTennis', maxSpeedKmh: 100 / 3 })),
+    sessions: itemIndexes.map(() => buildSession({ sportId: 'tableTennis', state: 'interrupted' })),
+  });
+  return storage;
+}
+
+describe('stored value sizes', () => {
+  it('writes at most 200 KB to save the largest swing and its session', async () => {
+    const storage = await createLargeStorage();
+    const swingRepository = createSwingRepository(storage);
+    await swingRepository.loadSummaries();
+    const sample = { tMs: 1000, accelMs2: 100 / 3, speedKmh: 100 / 3 };
+    const swing = buildSwing({
+      note: '速'.repeat(MAX_NOTE_LENGTH),
+      samples: Array(MAX_SWING_SAMPLE_COUNT).fill(sample),
+    });
+    const setItem = jest.spyOn(storage, 'setItem');
+
+    await swingRepository.writeSwing(swing);
+    await createSessionRepository(storage).writeSessions([buildSession()]);
+
+    const writtenBytes = sum(setItem.mock.calls, ([, value]) => Buffer.byteLength(value));
+    expect(writtenBytes).toBeLessThanOrEqual(200_000);
+  });
+
+  it('stores no value above 512 KB', async () => {
+    const storage = await createLargeStorage();
+
+    const largestValueBytes = max(storage.values.values(), (value) => Buffer.byteLength(value));
+
+    expect(largestValueBytes).toBeLessThanOrEqual(512_000);
+  });
+
+  it('keeps a short swing above the 1024 characters that iOS stores in its manifest', async () => {
+    const storage = createFakeStorage();
+    const swing = buildSwing({ samples: [] });
+
+    await createSwingRepository(storage).writeSwing(swing);
+
+    expect(storage.values.get(getSwingKey(swing.id))?.length).toBeGreaterThan(1024);
+  });
+});

@@ -1,0 +1,189 @@
+import { getSwingKey } from '@/storage/storageKeys';
+import { createFakeFiles } from '@dev/fakes/fakeFiles';
+import { buildCalibration, buildSession, buildSwing } from '@dev/fixtures/builders';
+
+import {
+  createBackupText,
+  launchApp,
+  launchSeededApp,
+  readListedSwings,
+  relaunchApp,
+  restoreBackup,
+  type TestApp,
+} from './testApp';
+
+const session = buildSession();
+const goalsKmh = { tennis: 96.56064, golf: 150 };
+const swings = [
+  buildSwing({ startedAt: '2026-03-14T10:00:00.000Z', note: '新しいラケット 🎾\nمضرب' }),
+  buildSwing({ startedAt: '2026-03-14T10:01:00.000Z', maxSpeedKmh: 95, strokeSide: 'backhand' }),
+  buildSwing({ startedAt: '2026-03-14T10:02:00.000Z', sportId: 'golf', source: 'watch' }),
+];
+const COMPLETE_RESULT = {
+  outcome: 'restored',
+  addedCount: 3,
+  existingCount: 0,
+  unreadableCount: 0,
+  isTruncated: false,
+};
+
+let backupText: string;
+
+function replaceSecondSwingLine(replacement: string) {
+  return backupText.replace(new RegExp(`.*${swings[1].id}.*`), replacement);
+}
+
+beforeAll(async () => {
+  jest.useFakeTimers();
+  backupText = await createBackupText({
+    swings,
+    sessions: [session],
+    settings: { goalsKmh },
+    calibration: buildCalibration(),
+  });
+});
+
+describe('a backup restored byte by byte into an empty install', () => {
+  let app: TestApp;
+
+  beforeAll(async () => {
+    const emptyApp = await launchApp({ files: createFakeFiles({ chunkSizeBytes: 1 }) });
+    await restoreBackup(emptyApp, backupText);
+    app = await relaunchApp(emptyApp);
+  });
+
+  it('reproduces every swing and note', async () => {
+    expect(await readListedSwings(app)).toEqual(swings);
+  });
+
+  it('reproduces the sessions', () => {
+    expect([...app.sessionStore.getState().sessionsById.values()]).toEqual([session]);
+  });
+
+  it('reproduces the goals', () => {
+    expect(app.settingsStore.getState().settings.goalsKmh).toEqual(goalsKmh);
+  });
+
+  it('reproduces the records', () => {
+    expect(app.swingStore.getState().records).toMatchObject({
+      tennis: { id: swings[1].id },
+      golf: { id: swings[2].id },
+    });
+  });
+
+  it('has no calibration', () => {
+    expect(app.calibrationStore.getState().calibration).toBeNull();
+  });
+});
+
+describe('merging', () => {
+  it('adds nothing when it is repeated', async () => {
+    const app = await launchApp();
+    await restoreBackup(app, backupText);
+
+    expect(await restoreBackup(app, backupText)).toEqual({
+      ...COMPLETE_RESULT,
+      addedCount: 0,
+      existingCount: 3,
+    });
+  });
+
+  it("keeps the phone's version of a swing", async () => {
+    const editedSwing = { ...swings[0], note: 'Edited on the phone' };
+    const app = await launchSeededApp({ swings: [editedSwing] });
+
+    await restoreBackup(app, backupText);
+
+    expect(await readListedSwings(app)).toEqual([editedSwing, swings[1], swings[2]]);
+  });
+
+  it("keeps the phone's version of a session", async () => {
+    const app = await launchSeededApp({ sessions: [{ ...session, swingCount: 40 }] });
+
+    await restoreBackup(app, backupText);
+
+    expect(app.sessionStore.getState().sessionsById.get(session.id)?.swingCount).toBe(40);
+  });
+
+  it("keeps the phone's goal for a sport", async () => {
+    const app = await launchSeededApp({ settings: { goalsKmh: { tennis: 120 } } });
+
+    await restoreBackup(app, backupText);
+
+    expect(app.settingsStore.getState().settings.goalsKmh).toEqual({ tennis: 120, golf: 150 });
+  });
+
+  it('repairs a swing that is corrupt on the phone', async () => {
+    const app = await launchSeededApp({ swings });
+    app.storage.values.set(getSwingKey(swings[0].id), '{');
+
+    await restoreBackup(app, backupText);
+
+    expect(await readListedSwings(app)).toEqual(swings);
+  });
+
+  it('leaves a swing of a newer format version intact', async () => {
+    const app = await launchApp();
+    const newerText = '{"version":2,"data":{}}';
+    app.storage.values.set(getSwingKey(swings[0].id), newerText);
+
+    await restoreBackup(app, backupText);
+
+    expect(app.storage.values.get(getSwingKey(swings[0].id))).toBe(newerText);
+  });
+
+  it('interrupts a session that was running during the backup', async () => {
+    const app = await launchApp();
+
+    await restoreBackup(app, backupText.replace('"stopped"', '"measuring"'));
+
+    expect(app.sessionStore.getState().sessionsById.get(session.id)?.state).toBe('interrupted');
+  });
+});
+
+describe('file variations', () => {
+  it.each<[string, (text: string) => string]>([
+    ['a byte-order mark', (text) => `\uFEFF${text}`],
+    ['CRLF line breaks', (text) => text.replaceAll('\n', '\r\n')],
+    ['blank lines', (text) => `\n${text.replaceAll('\n', '\n \n')}`],
+    ['no final line break', (text) => text.trimEnd()],
+  ])('restores a file with %s', async (_, changeText) => {
+    expect(await restoreBackup(await launchApp(), changeText(backupText))).toEqual(COMPLETE_RESULT);
+  });
+
+  it('skips and counts an invalid line', async () => {
+    const result = await restoreBackup(
+      await launchApp(),
+      replaceSecondSwingLine('{"type":"swing"}'),
+    );
+
+    expect(result).toEqual({ ...COMPLETE_RESULT, addedCount: 2, unreadableCount: 1 });
+  });
+
+  it('restores the complete lines of a truncated file', async () => {
+    const truncatedText = backupText.slice(0, backupText.indexOf(swings[2].id));
+
+    const result = await restoreBackup(await launchApp(), truncatedText);
+
+    expect(result).toMatchObject({ addedCount: 2, isTruncated: true });
+  });
+
+  it('reports a file with fewer lines than its counts as truncated', async () => {
+    const result = await restoreBackup(await launchApp(), replaceSecondSwingLine(''));
+
+    expect(result).toMatchObject({ addedCount: 2, isTruncated: true });
+  });
+
+  it.each<[string, string, () => string | Uint8Array]>([
+    ['an empty file', 'wrongFile', () => ''],
+    ['a CSV file', 'wrongFile', () => 'date,time\r\n2026-03-14,10:00:00\r\n'],
+    ['an image', 'wrongFile', () => Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0xff)],
+    ['a backup without its header', 'wrongFile', () => backupText.replace(/.*\n/, '')],
+    ['a version 2 backup', 'newerVersion', () => backupText.replace('"version":1', '"version":2')],
+  ])('rejects %s as %s and writes nothing', async (_, outcome, getContents) => {
+    const app = await launchApp();
+
+    expect(await restoreBackup(app, getContents())).toEqual({ outcome });
+    expect(app.storage.values.size).toBe(0);
+  });
+});

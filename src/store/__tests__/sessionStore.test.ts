@@ -1,0 +1,69 @@
+import { buildSession } from '@dev/fixtures/builders';
+
+import {
+  createSeededStorage,
+  createTestApp,
+  launchApp,
+  launchSeededApp,
+  relaunchApp,
+  type TestApp,
+} from './testApp';
+
+const stoppedSession = buildSession();
+const runningSession = buildSession({ state: 'measuring', endedAt: null });
+
+function getSessions({ sessionStore }: TestApp) {
+  return [...sessionStore.getState().sessionsById.values()];
+}
+
+describe('sessions', () => {
+  it('keeps the latest version of a session after a relaunch', async () => {
+    const app = await launchSeededApp({ sessions: [stoppedSession] });
+    const updatedSession = { ...stoppedSession, swingCount: 12 };
+
+    await app.sessionStore.getState().saveSession(updatedSession);
+
+    expect(getSessions(await relaunchApp(app))).toEqual([updatedSession]);
+  });
+
+  it('interrupts a phone session that is measuring at launch', async () => {
+    const app = await launchSeededApp({ sessions: [runningSession] });
+
+    expect(getSessions(app)).toEqual([{ ...runningSession, state: 'interrupted' }]);
+  });
+
+  it('does not interrupt a watch session that is measuring at launch', async () => {
+    const app = await launchSeededApp({ sessions: [{ ...runningSession, source: 'watch' }] });
+
+    expect(getSessions(app)).toMatchObject([{ state: 'measuring' }]);
+  });
+
+  it('does not interrupt a session that starts before the load', async () => {
+    const app = createTestApp();
+    await app.sessionStore.getState().saveSession(runningSession);
+
+    await app.sessionStore.getState().loadSessions();
+
+    expect(getSessions(app)).toEqual([runningSession]);
+  });
+
+  it('reports a failed write and keeps the session in memory', async () => {
+    const app = await launchApp();
+    app.storage.failWrites();
+
+    expect(await app.sessionStore.getState().saveSession(stoppedSession)).toBe(false);
+    expect(getSessions(app)).toEqual([stoppedSession]);
+  });
+
+  it('does not overwrite the stored sessions after a failed load', async () => {
+    const storage = await createSeededStorage({ sessions: [stoppedSession] });
+    storage.failKeyListing();
+    const app = await launchApp({ storage });
+    storage.clearFaults();
+    const newSession = buildSession();
+
+    await app.sessionStore.getState().saveSession(newSession);
+
+    expect(getSessions(await relaunchApp(app))).toEqual([stoppedSession, newSession]);
+  });
+});

@@ -1,0 +1,246 @@
+import { getSwingKey } from '@/storage/storageKeys';
+import { buildSwing } from '@dev/fixtures/builders';
+
+import {
+  createSeededStorage,
+  getListedIds,
+  getToastKeys,
+  launchApp,
+  launchSeededApp,
+  pressToastAction,
+  readListedSwings,
+  relaunchApp,
+  saveSwingOnFullDisk,
+} from './testApp';
+import { SAVE_RETRY_DELAY_MS } from '../swings/swingSaver';
+
+const CORRUPT_VALUE = '{"version":1,"data":{"id"';
+const NEWER_VALUE = '{"version":2,"data":{}}';
+
+const swing = buildSwing({ maxSpeedKmh: 80, startedAt: '2026-03-14T10:00:00.000Z' });
+const recordSwing = buildSwing({ maxSpeedKmh: 95, startedAt: '2026-03-14T10:01:00.000Z' });
+
+beforeEach(() => jest.useFakeTimers());
+
+describe('saving on a full disk', () => {
+  it('shows a toast after the first failure', async () => {
+    const app = await launchApp();
+    app.storage.failWrites();
+
+    await app.swingStore.getState().saveSwing(swing);
+
+    expect(getToastKeys(app)).toEqual(['storage.swingSaveRetrying']);
+  });
+
+  it('stores the swing if the retry succeeds', async () => {
+    const app = await launchApp();
+    app.storage.failWrites();
+    await app.swingStore.getState().saveSwing(swing);
+    app.storage.clearFaults();
+
+    await jest.advanceTimersByTimeAsync(SAVE_RETRY_DELAY_MS);
+
+    expect(getListedIds(await relaunchApp(app))).toEqual([swing.id]);
+  });
+
+  it('retries only once', async () => {
+    const app = await launchApp();
+    const setItem = jest.spyOn(app.storage, 'setItem');
+
+    await saveSwingOnFullDisk(app, swing);
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect(setItem).toHaveBeenCalledTimes(2);
+  });
+
+  it('saves the swing when only its index page does not fit', async () => {
+    const app = await launchApp();
+    app.storage.failWrites(/^swingIndex:/);
+
+    await app.swingStore.getState().saveSwing(swing);
+    await app.swingStore.getState().saveSwing(recordSwing);
+
+    expect(getListedIds(await relaunchApp(app))).toEqual([swing.id, recordSwing.id]);
+  });
+});
+
+describe('an unsaved swing', () => {
+  async function launchWithUnsavedSwing() {
+    const app = await launchApp();
+    await saveSwingOnFullDisk(app, swing);
+    return app;
+  }
+
+  it('is marked as unsaved', async () => {
+    const { swingStore } = await launchWithUnsavedSwing();
+
+    expect([...swingStore.getState().unsavedSwingIds]).toEqual([swing.id]);
+  });
+
+  it('stays listed and readable', async () => {
+    expect(await readListedSwings(await launchWithUnsavedSwing())).toEqual([swing]);
+  });
+
+  it("is stored by the toast's Retry action", async () => {
+    const app = await launchWithUnsavedSwing();
+    app.storage.clearFaults();
+
+    await pressToastAction(app);
+
+    expect(getListedIds(await relaunchApp(app))).toEqual([swing.id]);
+  });
+
+  it('loses its mark and its toast once it is stored', async () => {
+    const app = await launchWithUnsavedSwing();
+    app.storage.clearFaults();
+
+    await app.swingStore.getState().retryUnsavedSwings();
+
+    expect(app.swingStore.getState().unsavedSwingIds.size).toBe(0);
+    expect(getToastKeys(app)).toEqual([]);
+  });
+
+  it('is stored with an edit made meanwhile', async () => {
+    const app = await launchWithUnsavedSwing();
+    await app.swingStore.getState().editSwing(swing.id, { note: 'Wind' });
+    app.storage.clearFaults();
+
+    await app.swingStore.getState().retryUnsavedSwings();
+
+    expect(await readListedSwings(await relaunchApp(app))).toEqual([{ ...swing, note: 'Wind' }]);
+  });
+
+  it('is not stored after it is deleted', async () => {
+    const app = await launchWithUnsavedSwing();
+    await app.swingStore.getState().deleteSwing(swing.id);
+    app.storage.clearFaults();
+
+    await app.swingStore.getState().retryUnsavedSwings();
+
+    expect(getListedIds(await relaunchApp(app))).toEqual([]);
+  });
+});
+
+describe('other failed writes', () => {
+  it('reports a failed edit', async () => {
+    const app = await launchSeededApp({ swings: [swing] });
+    app.storage.failWrites();
+
+    expect(await app.swingStore.getState().editSwing(swing.id, { note: 'Wind' })).toBe(false);
+    expect(getToastKeys(app)).toEqual(['storage.saveFailed']);
+  });
+
+  it.each([/^swing:/, /^swingIndex:/])(
+    'changes nothing if an edit fails at %s',
+    async (keyPattern) => {
+      const app = await launchSeededApp({ swings: [swing, recordSwing] });
+      app.storage.failWrites(keyPattern);
+
+      await app.swingStore.getState().editSwing(swing.id, { note: 'Wind' });
+      await app.swingStore.getState().editSwing(swing.id, { note: 'Wind' });
+
+      expect(await readListedSwings(await relaunchApp(app))).toEqual([swing, recordSwing]);
+    },
+  );
+
+  it('lists the swings that an import wrote before it failed', async () => {
+    const app = await launchApp();
+    app.storage.failWrites(new RegExp(recordSwing.id));
+
+    await expect(app.swingStore.getState().importSwings([swing, recordSwing])).rejects.toThrow();
+
+    expect(getListedIds(app)).toEqual([swing.id]);
+  });
+});
+
+describe('a failed load', () => {
+  async function launchWithFailedLoad() {
+    const storage = await createSeededStorage({ swings: [recordSwing] });
+    storage.failKeyListing();
+    return launchApp({ storage });
+  }
+
+  it('has the status failed', async () => {
+    const { swingStore } = await launchWithFailedLoad();
+
+    expect(swingStore.getState().loadStatus).toBe('failed');
+  });
+
+  it('does not make a new swing the record', async () => {
+    const { swingStore } = await launchWithFailedLoad();
+
+    await swingStore.getState().saveSwing(swing);
+
+    expect(swingStore.getState().records).toEqual({});
+  });
+
+  it('does not prevent saving', async () => {
+    const app = await launchWithFailedLoad();
+
+    await app.swingStore.getState().saveSwing(swing);
+
+    expect(getListedIds(await relaunchApp(app))).toEqual([swing.id, recordSwing.id]);
+  });
+
+  it('can be retried', async () => {
+    const { storage, swingStore } = await launchWithFailedLoad();
+    storage.clearFaults();
+
+    await swingStore.getState().loadSwings();
+
+    expect(swingStore.getState().records.tennis?.id).toBe(recordSwing.id);
+  });
+});
+
+describe.each([
+  ['corrupt', CORRUPT_VALUE],
+  ['newer', NEWER_VALUE],
+])('an indexed swing whose value is %s', (_, storedText) => {
+  async function launchWithUnreadableSwing(id: string) {
+    const storage = await createSeededStorage({ swings: [swing, recordSwing] });
+    storage.values.set(getSwingKey(id), storedText);
+    return launchApp({ storage });
+  }
+
+  it('does not hold the record after launch', async () => {
+    const { swingStore } = await launchWithUnreadableSwing(recordSwing.id);
+
+    expect(swingStore.getState().records.tennis?.id).toBe(swing.id);
+  });
+
+  it('does not inherit a deleted record', async () => {
+    const { swingStore } = await launchWithUnreadableSwing(swing.id);
+
+    await swingStore.getState().deleteSwing(recordSwing.id);
+
+    expect(swingStore.getState().records).toEqual({});
+  });
+
+  it('leaves the list and the stored index when it is read', async () => {
+    const app = await launchWithUnreadableSwing(swing.id);
+
+    await app.swingStore.getState().readSwing(swing.id);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(getListedIds(app)).toEqual([recordSwing.id]);
+    expect(getListedIds(await relaunchApp(app))).toEqual([recordSwing.id]);
+  });
+
+  it('stays intact when it is read and edited', async () => {
+    const { storage, swingStore } = await launchWithUnreadableSwing(swing.id);
+
+    await swingStore.getState().readSwing(swing.id);
+    await swingStore.getState().editSwing(swing.id, { note: 'Wind' });
+
+    expect(storage.values.get(getSwingKey(swing.id))).toBe(storedText);
+  });
+});
+
+it('rejects and keeps the swing listed after a read error', async () => {
+  const app = await launchSeededApp({ swings: [swing] });
+  app.storage.failReads();
+
+  await expect(app.swingStore.getState().readSwing(swing.id)).rejects.toThrow(swing.id);
+
+  expect(getListedIds(app)).toEqual([swing.id]);
+});
