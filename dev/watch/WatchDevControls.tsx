@@ -12,6 +12,7 @@ import { useStore } from 'zustand';
 import { AppText } from '@/components/AppText';
 import { Row } from '@/components/Row';
 import type { WorkoutError } from '@/logic/watch/linkState';
+import { SPACING } from '@/theme/metrics';
 import type { TransportState } from '@dev/fakes/fakeWatchTransport';
 import { DevTile } from '@dev/panel/DevTile';
 
