@@ -1,6 +1,13 @@
 import { deviation, mean } from 'd3-array';
 
-import { GRAVITY_MS2 } from './physics';
+import { GRAVITY_MS2, RAD_PER_DEG } from './physics';
+import {
+  ACCEL_AXES,
+  computeAngularSpeedRadS,
+  GYRO_AXES,
+  isValidSample,
+  type SensorAxis,
+} from './signal/samples';
 import type { MotionSample } from './types';
 import type { SensorOffsets } from '../models/calibration';
 
@@ -14,18 +21,15 @@ const MAX_ACCEL_DEVIATION_MS2 = 0.15;
 const MAX_GYRO_DEVIATION_RAD_S = 0.03;
 /** Above the 0.11 rad/s that raw gyroscope bias reaches on real phones. */
 const MAX_MEAN_ANGULAR_SPEED_RAD_S = 0.2;
-const MAX_TILT_RAD = (15 * Math.PI) / 180;
-
-const ACCEL_AXES = ['ax', 'ay', 'az'] as const;
-const GYRO_AXES = ['gx', 'gy', 'gz'] as const;
+const MAX_TILT_RAD = 15 * RAD_PER_DEG;
 
 export type CalibrationResult =
   { outcome: 'valid'; offsets: SensorOffsets } | { outcome: 'moved' | 'notFlat' | 'tooFewSamples' };
 
 /** Derives sensor offsets from `CALIBRATION_DURATION_MS` of samples of a device that lies flat. */
 export function evaluateCalibration(samples: readonly MotionSample[]): CalibrationResult {
-  const finiteSamples = samples.filter((sample) => Object.values(sample).every(Number.isFinite));
-  const settledSamples = finiteSamples.filter(({ t }) => t - finiteSamples[0].t >= TAP_SETTLING_MS);
+  const validSamples = samples.filter(isValidSample);
+  const settledSamples = validSamples.filter(({ t }) => t - validSamples[0].t >= TAP_SETTLING_MS);
   if (settledSamples.length < MIN_SAMPLE_COUNT) return { outcome: 'tooFewSamples' };
   if (!isStill(settledSamples)) return { outcome: 'moved' };
 
@@ -47,7 +51,7 @@ export function evaluateCalibration(samples: readonly MotionSample[]): Calibrati
 }
 
 function isStill(samples: readonly MotionSample[]): boolean {
-  const meanAngularSpeedRadS = mean(samples, ({ gx, gy, gz }) => Math.hypot(gx, gy, gz)) ?? 0;
+  const meanAngularSpeedRadS = mean(samples, computeAngularSpeedRadS) ?? 0;
   return (
     meanAngularSpeedRadS <= MAX_MEAN_ANGULAR_SPEED_RAD_S &&
     ACCEL_AXES.every((axis) => computeAxisDeviation(samples, axis) <= MAX_ACCEL_DEVIATION_MS2) &&
@@ -55,10 +59,10 @@ function isStill(samples: readonly MotionSample[]): boolean {
   );
 }
 
-function computeAxisMean(samples: readonly MotionSample[], axis: keyof MotionSample): number {
+function computeAxisMean(samples: readonly MotionSample[], axis: SensorAxis): number {
   return mean(samples, (sample) => sample[axis]) ?? 0;
 }
 
-function computeAxisDeviation(samples: readonly MotionSample[], axis: keyof MotionSample): number {
+function computeAxisDeviation(samples: readonly MotionSample[], axis: SensorAxis): number {
   return deviation(samples, (sample) => sample[axis]) ?? 0;
 }

@@ -1,0 +1,63 @@
+export type Interpolator = (timeMs: number) => number;
+
+interface SplineOptions {
+  /** Prevents the overshoot of about 10 % that a spline has beside a step in the values. */
+  isRingingSuppressed?: boolean;
+}
+
+/** Solves the tridiagonal system for the second derivative at each knot, which is 0 at both ends. */
+function solveCurvatures(timesMs: readonly number[], values: readonly number[]): number[] {
+  const lastIndex = timesMs.length - 1;
+  const curvatures = [0];
+  const upperFactors = [0];
+  for (let index = 1; index < lastIndex; index++) {
+    const beforeMs = timesMs[index] - timesMs[index - 1];
+    const afterMs = timesMs[index + 1] - timesMs[index];
+    const slopeChange =
+      (values[index + 1] - values[index]) / afterMs -
+      (values[index] - values[index - 1]) / beforeMs;
+    const pivot = 2 * (beforeMs + afterMs) - beforeMs * upperFactors[index - 1];
+    upperFactors.push(afterMs / pivot);
+    curvatures.push((6 * slopeChange - beforeMs * curvatures[index - 1]) / pivot);
+  }
+  curvatures.push(0);
+  for (let index = lastIndex - 1; index > 0; index--) {
+    curvatures[index] -= upperFactors[index] * curvatures[index + 1];
+  }
+  return curvatures;
+}
+
+/**
+ * Returns the natural cubic spline through at least two knots with ascending `timesMs`.
+ * A series of evaluations at nearby times takes constant time each.
+ */
+export function createCubicSpline(
+  timesMs: readonly number[],
+  values: readonly number[],
+  { isRingingSuppressed = false }: SplineOptions = {},
+): Interpolator {
+  const curvatures = solveCurvatures(timesMs, values);
+  const lastSegmentIndex = timesMs.length - 2;
+  let index = 0;
+
+  return function interpolateValue(timeMs) {
+    while (index < lastSegmentIndex && timeMs > timesMs[index + 1]) index++;
+    while (index > 0 && timeMs < timesMs[index]) index--;
+    const startValue = values[index];
+    const endValue = values[index + 1];
+    const widthMs = timesMs[index + 1] - timesMs[index];
+    const endWeight = (timeMs - timesMs[index]) / widthMs;
+    const startWeight = 1 - endWeight;
+    const curvature =
+      (1 + startWeight) * curvatures[index] + (1 + endWeight) * curvatures[index + 1];
+    const cubicTerm = (startWeight * endWeight * curvature * widthMs * widthMs) / 6;
+    const value = startWeight * startValue + endWeight * endValue - cubicTerm;
+
+    // Curvature keeps its sign across a real peak, and alternates where the spline rings.
+    if (!isRingingSuppressed || curvatures[index] * curvatures[index + 1] > 0) return value;
+    return Math.min(
+      Math.max(value, Math.min(startValue, endValue)),
+      Math.max(startValue, endValue),
+    );
+  };
+}

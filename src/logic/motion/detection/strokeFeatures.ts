@@ -1,0 +1,94 @@
+import { greatest, max, mean } from 'd3-array';
+import { vec3 } from 'gl-matrix';
+
+import {
+  computeMeanVector,
+  integrateFrames,
+  sliceFrames,
+  type MotionFrame,
+  type TimeSpan,
+} from '../motionFrames';
+import { GRAVITY_MS2, MS_PER_S } from '../physics';
+
+/** Longer than one running step, so that the background of a step contains the previous one. */
+const BACKGROUND_WINDOW_MS = 500;
+/** The fast part of a stroke lasts about this long. */
+const SWEEP_WINDOW_MS = 400;
+/** Longer than a collision, and about as long as the shortest push of an arm. */
+const PEAK_WINDOW_MS = 80;
+/** A falling device measures less than this, even while it tumbles. */
+const MAX_FREE_FALL_READING_MS2 = 3;
+/** A fall from 20 cm takes this long. */
+const FREE_FALL_WINDOW_MS = 200;
+
+export interface StrokeFeatures {
+  /** Mean acceleration before and after the stroke, as a fraction of its peak. */
+  backgroundFraction: number;
+  /** The largest net rotation within `SWEEP_WINDOW_MS`. */
+  sweepRad: number;
+  /** Mean acceleration vector over `PEAK_WINDOW_MS`, as a fraction of the highest acceleration. */
+  peakWidthFraction: number;
+  /** Highest hand speed, as a fraction of what the acceleration would give in one direction. */
+  speedGainFraction: number;
+  isAfterFreeFall: boolean;
+}
+
+function computeMeanAccelMs2(frames: readonly MotionFrame[]): number {
+  return mean(frames, (frame) => frame.accelMs2) ?? 0;
+}
+
+function computeSweepRad(frames: readonly MotionFrame[]): number {
+  const rotations = integrateFrames(frames, 'angularVelocity');
+  let sweepRad = 0;
+  let startIndex = 0;
+  frames.forEach((frame, index) => {
+    while (frame.timeMs - frames[startIndex].timeMs > SWEEP_WINDOW_MS) startIndex++;
+    sweepRad = Math.max(sweepRad, vec3.distance(rotations[startIndex], rotations[index]));
+  });
+  return sweepRad;
+}
+
+function computePeakWidthFraction(frames: readonly MotionFrame[], highest: MotionFrame): number {
+  const marginMs = PEAK_WINDOW_MS / 2;
+  const peakFrames = sliceFrames(frames, highest.timeMs - marginMs, highest.timeMs + marginMs);
+  return vec3.length(computeMeanVector(peakFrames, 'linearAccel')) / highest.accelMs2;
+}
+
+function computeSpeedGainFraction(
+  strokeFrames: readonly MotionFrame[],
+  durationMs: number,
+): number {
+  const maxHandSpeed =
+    max(integrateFrames(strokeFrames, 'linearAccel'), (velocity) => vec3.length(velocity)) ?? 0;
+  return maxHandSpeed / ((computeMeanAccelMs2(strokeFrames) * durationMs) / MS_PER_S);
+}
+
+function isFreeFall(frames: readonly MotionFrame[]): boolean {
+  const fallingFrames = frames.filter(
+    (frame) => vec3.distance(frame.linearAccel, [0, 0, -GRAVITY_MS2]) < MAX_FREE_FALL_READING_MS2,
+  );
+  // The last frame can already contain the onset of the impact.
+  return frames.length > 1 && fallingFrames.length >= frames.length - 1;
+}
+
+export function computeStrokeFeatures(
+  frames: readonly MotionFrame[],
+  { startMs, endMs }: TimeSpan,
+  peak: MotionFrame,
+): StrokeFeatures {
+  const strokeFrames = sliceFrames(frames, startMs, endMs);
+  const highest = greatest(strokeFrames, (frame) => frame.accelMs2) ?? peak;
+  const beforeMs2 = computeMeanAccelMs2(
+    sliceFrames(frames, startMs - BACKGROUND_WINDOW_MS, startMs),
+  );
+  const afterMs2 = computeMeanAccelMs2(sliceFrames(frames, endMs, endMs + BACKGROUND_WINDOW_MS));
+  return {
+    backgroundFraction: (beforeMs2 + afterMs2) / 2 / peak.smoothedAccelMs2,
+    sweepRad: computeSweepRad(
+      sliceFrames(frames, peak.timeMs - SWEEP_WINDOW_MS, peak.timeMs + SWEEP_WINDOW_MS),
+    ),
+    peakWidthFraction: computePeakWidthFraction(frames, highest),
+    speedGainFraction: computeSpeedGainFraction(strokeFrames, endMs - startMs),
+    isAfterFreeFall: isFreeFall(sliceFrames(frames, startMs - FREE_FALL_WINDOW_MS, startMs)),
+  };
+}

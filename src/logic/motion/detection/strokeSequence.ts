@@ -1,0 +1,73 @@
+import type { SwingCandidate } from './swingCandidate';
+import type { SportId } from '../../models/sport';
+
+/** No swing starts within this time of the end of a saved swing. */
+const REFRACTORY_PERIOD_MS = 400;
+/** A forward stroke peaks at two to six times its backswing. Consecutive strokes differ less. */
+const MIN_DOMINANCE_RATIO = 1.7;
+
+/** How the motions around a forward stroke look in one sport. */
+export interface SequenceRules {
+  /** A backswing or a recovery peaks under this acceleration. */
+  maxWeakPeakMs2: number;
+  /** The forward stroke starts within this time of the end of its backswing. */
+  backswingWindowMs: number;
+  /** A recovery starts within this time of the end of its stroke. */
+  recoveryWindowMs: number;
+}
+
+/** A longer implement has a larger and slower backswing. Table tennis strokes follow closely. */
+export const SEQUENCE_RULES: Readonly<Record<SportId, SequenceRules>> = {
+  tennis: { maxWeakPeakMs2: 50, backswingWindowMs: 700, recoveryWindowMs: 1000 },
+  badminton: { maxWeakPeakMs2: 50, backswingWindowMs: 600, recoveryWindowMs: 800 },
+  tableTennis: { maxWeakPeakMs2: 35, backswingWindowMs: 500, recoveryWindowMs: 600 },
+  baseball: { maxWeakPeakMs2: 50, backswingWindowMs: 700, recoveryWindowMs: 1000 },
+  golf: { maxWeakPeakMs2: 90, backswingWindowMs: 850, recoveryWindowMs: 1500 },
+};
+
+export function isWeak({ peak }: SwingCandidate, rules: SequenceRules): boolean {
+  return peak.smoothedAccelMs2 < rules.maxWeakPeakMs2;
+}
+
+function isDominatedBy(
+  candidate: SwingCandidate,
+  stroke: SwingCandidate,
+  rules: SequenceRules,
+): boolean {
+  const ratio = stroke.peak.smoothedAccelMs2 / candidate.peak.smoothedAccelMs2;
+  return isWeak(candidate, rules) && ratio >= MIN_DOMINANCE_RATIO;
+}
+
+export function isBackswingOf(
+  candidate: SwingCandidate,
+  stroke: SwingCandidate,
+  rules: SequenceRules,
+): boolean {
+  const pauseMs = stroke.startMs - candidate.endMs;
+  return pauseMs <= rules.backswingWindowMs && isDominatedBy(candidate, stroke, rules);
+}
+
+export function isRecoveryOf(
+  candidate: SwingCandidate,
+  stroke: SwingCandidate,
+  rules: SequenceRules,
+): boolean {
+  const pauseMs = candidate.startMs - stroke.endMs;
+  return pauseMs <= rules.recoveryWindowMs && isDominatedBy(candidate, stroke, rules);
+}
+
+/**
+ * In a fast rally the next stroke is already rising when the refractory period ends, and starts
+ * then. Any other candidate that starts within the period is rejected.
+ */
+export function applyRefractoryPeriod(
+  candidate: SwingCandidate,
+  saved: SwingCandidate,
+): SwingCandidate {
+  const refractoryEndMs = saved.endMs + REFRACTORY_PERIOD_MS;
+  if (candidate.startMs >= refractoryEndMs) return candidate;
+  const isRally = saved.endCause === 'recovery' && candidate.peak.timeMs > refractoryEndMs;
+  return isRally
+    ? { ...candidate, startMs: refractoryEndMs }
+    : { ...candidate, defect: 'refractoryPeriod' };
+}

@@ -1,0 +1,63 @@
+import { findFrameIndex, type MotionFrame } from '../motionFrames';
+import { SPORT_PROFILES } from '../sportProfiles';
+import type { MotionPipelineOptions } from '../types';
+import { advanceSegmenter, IDLE_STATE, stopSegmenter } from './strokeSegmenter';
+import { createSwingArbiter } from './swingArbiter';
+import { buildCandidate, judgeCandidate } from './swingCandidate';
+
+/** Covers the longest swing, its background and the time that it takes to confirm its end. */
+const HISTORY_MS = 5000;
+
+export interface SwingDetector {
+  pushFrame: (frame: MotionFrame) => void;
+  /** Samples are missing after the latest frame. Rejects a stroke in progress. */
+  markGap: () => void;
+  /** Emits a stroke that has finished. One in progress was cut by the user, and is not reported. */
+  endStream: () => void;
+  /** Returns when the stroke in progress began, or null if there is none. */
+  getStrokeStartMs: () => number | null;
+}
+
+export function createSwingDetector(options: MotionPipelineOptions): SwingDetector {
+  const profile = SPORT_PROFILES[options.sportId];
+  let frames: MotionFrame[] = [];
+  let state = IDLE_STATE;
+  const arbiter = createSwingArbiter(options, (candidate) =>
+    judgeCandidate(frames, candidate, profile, options.handedness),
+  );
+
+  function getStrokeStartMs(): number | null {
+    return state.name === 'stroke' || state.name === 'decay' ? state.progress.first.timeMs : null;
+  }
+
+  function recordFrame(frame: MotionFrame): void {
+    frames.push(frame);
+    if (frame.timeMs - frames[0].timeMs < 2 * HISTORY_MS) return;
+    frames = frames.slice(findFrameIndex(frames, frame.timeMs - HISTORY_MS));
+  }
+
+  function pushFrame(frame: MotionFrame): void {
+    recordFrame(frame);
+    state = advanceSegmenter(state, frame, profile);
+    if (state.name === 'ended') arbiter.submitCandidate(buildCandidate(frames, state, profile));
+    const earliestValidStartMs = frame.timeMs - profile.maxDurationMs;
+    arbiter.expirePending(Math.max(getStrokeStartMs() ?? frame.timeMs, earliestValidStartMs));
+  }
+
+  function closeStream({ isGap }: { isGap: boolean }): void {
+    const stroke = stopSegmenter(state, profile);
+    state = IDLE_STATE;
+    if (stroke.name === 'ended' && (isGap || stroke.cause !== 'interruption')) {
+      arbiter.submitCandidate(buildCandidate(frames, stroke, profile));
+    }
+    arbiter.emitPending();
+    frames = [];
+  }
+
+  return {
+    pushFrame,
+    markGap: () => closeStream({ isGap: true }),
+    endStream: () => closeStream({ isGap: false }),
+    getStrokeStartMs,
+  };
+}

@@ -1,0 +1,69 @@
+import { vec3 } from 'gl-matrix';
+
+import { createCubicSpline, type Interpolator } from '../cubicSpline';
+import { findFrameIndex, type MotionFrame, type TimeSpan } from '../motionFrames';
+import { KMH_PER_MS, MS_PER_S } from '../physics';
+import type { SportProfile } from '../sportProfiles';
+
+/** At this step, the sampled maximum of the fastest stroke is within 0.1 % of the curve's. */
+export const CURVE_STEP_MS = 2;
+/** Frames beyond each end of the swing, so that the spline's end conditions fall outside it. */
+const MARGIN_FRAME_COUNT = 3;
+
+export interface CurvePoint {
+  /** From the swing start. */
+  elapsedMs: number;
+  accelMs2: number;
+  handSpeedKmh: number;
+  speedKmh: number;
+}
+
+/** The wrist term of the speed model. The arm term is the speed of the hand. */
+export function computeWristSpeedKmh(angularSpeedRadS: number, profile: SportProfile): number {
+  return angularSpeedRadS * profile.leverM * profile.wristWeight * KMH_PER_MS;
+}
+
+function interpolateFrames(
+  frames: readonly MotionFrame[],
+  getValue: (frame: MotionFrame) => number,
+): Interpolator {
+  const timesMs = frames.map((frame) => frame.timeMs);
+  return createCubicSpline(timesMs, frames.map(getValue), { isRingingSuppressed: true });
+}
+
+/** Evaluates the speed model at even steps over the span. Hand velocity is zero at its start. */
+export function computeSwingCurve(
+  frames: readonly MotionFrame[],
+  { startMs, endMs }: TimeSpan,
+  profile: SportProfile,
+): CurvePoint[] {
+  const knots = frames.slice(
+    Math.max(findFrameIndex(frames, startMs) - MARGIN_FRAME_COUNT, 0),
+    findFrameIndex(frames, endMs) + MARGIN_FRAME_COUNT,
+  );
+  const [getAccelX, getAccelY, getAccelZ] = [0, 1, 2].map((axis) =>
+    interpolateFrames(knots, (frame) => frame.linearAccel[axis]),
+  );
+  const getAngularSpeed = interpolateFrames(knots, (frame) => frame.angularSpeedRadS);
+  const stepCount = Math.ceil((endMs - startMs) / CURVE_STEP_MS);
+  const stepMs = (endMs - startMs) / stepCount;
+  const halfStepS = stepMs / MS_PER_S / 2;
+
+  const curve: CurvePoint[] = [];
+  const accel: vec3 = [0, 0, 0];
+  const velocity: vec3 = [0, 0, 0];
+  for (let step = 0; step <= stepCount; step++) {
+    const elapsedMs = step * stepMs;
+    const timeMs = startMs + elapsedMs;
+    vec3.set(accel, getAccelX(timeMs), getAccelY(timeMs), getAccelZ(timeMs));
+    // Trapezoidal rule: each point contributes to the half step on either side of it.
+    if (step > 0) vec3.scaleAndAdd(velocity, velocity, accel, halfStepS);
+    const handSpeedKmh = vec3.length(velocity) * KMH_PER_MS;
+    vec3.scaleAndAdd(velocity, velocity, accel, halfStepS);
+
+    const speedKmh =
+      handSpeedKmh + computeWristSpeedKmh(Math.abs(getAngularSpeed(timeMs)), profile);
+    curve.push({ elapsedMs, accelMs2: vec3.length(accel), handSpeedKmh, speedKmh });
+  }
+  return curve;
+}

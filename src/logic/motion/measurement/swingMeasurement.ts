@@ -1,0 +1,69 @@
+import { maxIndex, sum } from 'd3-array';
+
+import type { Handedness } from '../../models/settings';
+import type { SwingSample } from '../../models/swing';
+import { sliceFrames, type MotionFrame, type TimeSpan } from '../motionFrames';
+import type { SportProfile } from '../sportProfiles';
+import type { DetectedSwing } from '../types';
+import { computeSwingCurve, CURVE_STEP_MS, type CurvePoint } from './speedModel';
+import { classifyStrokeSide } from './strokeSide';
+import { computePhases } from './swingPhases';
+
+/** The phone's sample interval. The longest swing, 2.5 s, then stays under the 400 stored samples. */
+const STORED_INTERVAL_MS = 10;
+
+function roundMetric(value: number): number {
+  return Math.round(value * 100) / 100;
+}
+
+function convertToSample({ elapsedMs, accelMs2, speedKmh }: CurvePoint): SwingSample {
+  return {
+    tMs: Math.round(elapsedMs),
+    accelMs2: Math.round(accelMs2 * 10) / 10,
+    speedKmh: Math.round(speedKmh * 10) / 10,
+  };
+}
+
+function selectSamples(
+  curve: readonly CurvePoint[],
+  requiredPoints: readonly CurvePoint[],
+): SwingSample[] {
+  const stride = Math.round(STORED_INTERVAL_MS / CURVE_STEP_MS);
+  return curve
+    .filter((point, index) => index % stride === 0 || requiredPoints.includes(point))
+    .map(convertToSample);
+}
+
+/** Trapezoidal rule over evenly spaced points, of which the two at the ends count half. */
+function computeAverageSpeedKmh(curve: readonly CurvePoint[]): number {
+  const lastIndex = curve.length - 1;
+  const endCorrectionKmh = (curve[0].speedKmh + curve[lastIndex].speedKmh) / 2;
+  return (sum(curve, (point) => point.speedKmh) - endCorrectionKmh) / lastIndex;
+}
+
+export function measureSwing(
+  frames: readonly MotionFrame[],
+  span: TimeSpan,
+  profile: SportProfile,
+  handedness: Handedness,
+): DetectedSwing {
+  const curve = computeSwingCurve(frames, span, profile);
+  const accelPeak = curve[maxIndex(curve, (point) => point.accelMs2)];
+  const speedPeak = curve[maxIndex(curve, (point) => point.speedKmh)];
+  const lastPoint = curve[curve.length - 1];
+  const durationMs = Math.round(lastPoint.elapsedMs);
+  const peakTimeMs = span.startMs + accelPeak.elapsedMs;
+
+  return {
+    startMs: span.startMs,
+    durationMs,
+    maxSpeedKmh: roundMetric(speedPeak.speedKmh),
+    avgSpeedKmh: roundMetric(computeAverageSpeedKmh(curve)),
+    peakAccelMs2: roundMetric(accelPeak.accelMs2),
+    handSpeedAtPeakKmh: roundMetric(speedPeak.handSpeedKmh),
+    isSaturated: sliceFrames(frames, span.startMs, span.endMs).some((frame) => frame.isSaturated),
+    strokeSide: profile.id === 'tennis' ? classifyStrokeSide(frames, peakTimeMs, handedness) : null,
+    phases: computePhases(curve, { accelPeak, speedPeak }, durationMs),
+    samples: selectSamples(curve, [accelPeak, speedPeak, lastPoint]),
+  };
+}

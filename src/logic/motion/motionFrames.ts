@@ -1,0 +1,68 @@
+import { bisector } from 'd3-array';
+import { vec3, type ReadonlyVec3 } from 'gl-matrix';
+
+import { MS_PER_S } from './physics';
+
+/** One sample in the world frame, whose z axis points up. */
+export interface MotionFrame {
+  /** On the sensor clock. */
+  timeMs: number;
+  /** Acceleration without gravity, in m/s². */
+  linearAccel: ReadonlyVec3;
+  /** The magnitude of `linearAccel`. The sport's thresholds apply to this value. */
+  accelMs2: number;
+  /** `accelMs2` after a low-pass filter. Peaks and troughs are located on this value. */
+  smoothedAccelMs2: number;
+  /** In rad/s. */
+  angularVelocity: ReadonlyVec3;
+  angularSpeedRadS: number;
+  isSaturated: boolean;
+}
+
+/** On the sensor clock. */
+export interface TimeSpan {
+  startMs: number;
+  endMs: number;
+}
+
+type VectorField = 'linearAccel' | 'angularVelocity';
+
+const timeBisector = bisector((frame: MotionFrame) => frame.timeMs);
+
+/** Returns the index of the first frame at or after `timeMs`, or `frames.length` if there is none. */
+export function findFrameIndex(frames: readonly MotionFrame[], timeMs: number): number {
+  return timeBisector.left(frames, timeMs);
+}
+
+/** Returns the frames from `startMs` to `endMs`, both included. */
+export function sliceFrames(
+  frames: readonly MotionFrame[],
+  startMs: number,
+  endMs: number,
+): MotionFrame[] {
+  return frames.slice(findFrameIndex(frames, startMs), timeBisector.right(frames, endMs));
+}
+
+/** Returns the running integral of `field` at each frame: a velocity in m/s or a rotation in rad. */
+export function integrateFrames(
+  frames: readonly MotionFrame[],
+  field: VectorField,
+): ReadonlyVec3[] {
+  const integrals: ReadonlyVec3[] = [[0, 0, 0]];
+  for (let index = 1; index < frames.length; index++) {
+    const intervalS = (frames[index].timeMs - frames[index - 1].timeMs) / MS_PER_S;
+    const sum = vec3.add([0, 0, 0], frames[index - 1][field], frames[index][field]);
+    integrals.push(vec3.scaleAndAdd(sum, integrals[index - 1], sum, intervalS / 2));
+  }
+  return integrals;
+}
+
+export function computeMeanVector(
+  frames: readonly MotionFrame[],
+  field: VectorField,
+): ReadonlyVec3 {
+  const meanVector: vec3 = [0, 0, 0];
+  for (const frame of frames)
+    vec3.scaleAndAdd(meanVector, meanVector, frame[field], 1 / frames.length);
+  return meanVector;
+}

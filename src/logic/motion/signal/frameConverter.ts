@@ -1,0 +1,50 @@
+import { vec3 } from 'gl-matrix';
+
+import type { MotionFrame } from '../motionFrames';
+import { GRAVITY_MS2 } from '../physics';
+import type { MotionSample } from '../types';
+import { createOrientationFilter } from './orientationFilter';
+import { computeAngularSpeedRadS } from './samples';
+
+/** Flattens ball contact and grip rattle, and is short against the fastest stroke. */
+const SMOOTHING_TIME_CONSTANT_MS = 25;
+
+export interface FrameConverter {
+  convertSample: (sample: MotionSample, isSaturated: boolean) => MotionFrame;
+}
+
+/** Rotates the samples of one continuous stream into the world frame and removes gravity. */
+export function createFrameConverter(): FrameConverter {
+  const orientationFilter = createOrientationFilter();
+  let previous: MotionFrame | null = null;
+
+  function smoothAccel(timeMs: number, accelMs2: number): number {
+    if (!previous) return accelMs2;
+    const intervalMs = timeMs - previous.timeMs;
+    const gain = intervalMs / (SMOOTHING_TIME_CONSTANT_MS + intervalMs);
+    return previous.smoothedAccelMs2 + gain * (accelMs2 - previous.smoothedAccelMs2);
+  }
+
+  function convertSample(sample: MotionSample, isSaturated: boolean): MotionFrame {
+    const orientation = orientationFilter.updateOrientation(sample);
+    const linearAccel: vec3 = [sample.ax, sample.ay, sample.az];
+    vec3.transformQuat(linearAccel, linearAccel, orientation);
+    linearAccel[2] -= GRAVITY_MS2;
+    const angularVelocity: vec3 = [sample.gx, sample.gy, sample.gz];
+    vec3.transformQuat(angularVelocity, angularVelocity, orientation);
+    const accelMs2 = vec3.length(linearAccel);
+
+    previous = {
+      timeMs: sample.t,
+      linearAccel,
+      accelMs2,
+      smoothedAccelMs2: smoothAccel(sample.t, accelMs2),
+      angularVelocity,
+      angularSpeedRadS: computeAngularSpeedRadS(sample),
+      isSaturated,
+    };
+    return previous;
+  }
+
+  return { convertSample };
+}

@@ -1,0 +1,84 @@
+import { quat, vec3, type ReadonlyQuat, type ReadonlyVec3 } from 'gl-matrix';
+
+import { MS_PER_S } from '../physics';
+import type { MotionSample } from '../types';
+import { createGravityEstimator } from './gravityEstimator';
+import { computeAngularSpeedRadS } from './samples';
+
+/** The complementary filter's weight on the gyroscope term, for each `GYRO_WEIGHT_INTERVAL_MS`. */
+const GYRO_WEIGHT = 0.98;
+const GYRO_WEIGHT_INTERVAL_MS = 10;
+
+const WORLD_UP: ReadonlyVec3 = [0, 0, 1];
+const NO_ROTATION: ReadonlyQuat = [0, 0, 0, 1];
+
+// Reused to avoid allocation for each sample. Plain arrays hold 64-bit values, unlike `create()`.
+const scratchVector: vec3 = [0, 0, 0];
+const scratchRotation: quat = [0, 0, 0, 1];
+
+export interface OrientationFilter {
+  /**
+   * Returns the rotation from the device frame to the world frame, whose z axis points up and whose
+   * heading is arbitrary. The next call overwrites the result.
+   */
+  updateOrientation: (sample: MotionSample) => ReadonlyQuat;
+}
+
+/** The cross product is the coning term: it accounts for an axis that moves between the samples. */
+function integrateGyro(orientation: quat, from: MotionSample, to: MotionSample): void {
+  const intervalS = (to.t - from.t) / MS_PER_S;
+  const meanScale = intervalS / 2;
+  const coningScale = (intervalS * intervalS) / 12;
+  const x = (from.gx + to.gx) * meanScale + (from.gy * to.gz - from.gz * to.gy) * coningScale;
+  const y = (from.gy + to.gy) * meanScale + (from.gz * to.gx - from.gx * to.gz) * coningScale;
+  const z = (from.gz + to.gz) * meanScale + (from.gx * to.gy - from.gy * to.gx) * coningScale;
+  const angleRad = Math.sqrt(x * x + y * y + z * z);
+  if (angleRad === 0) return;
+
+  const axis = vec3.set(scratchVector, x / angleRad, y / angleRad, z / angleRad);
+  quat.multiply(orientation, orientation, quat.setAxisAngle(scratchRotation, axis, angleRad));
+}
+
+/** Turns `tiltCorrection` by the fraction `weight` of the rotation that makes `gravity` vertical. */
+function correctTilt(tiltCorrection: quat, gravity: ReadonlyVec3, weight: number): void {
+  const measuredUp = vec3.transformQuat(scratchVector, gravity, tiltCorrection);
+  const tiltError = quat.rotationTo(
+    scratchRotation,
+    vec3.normalize(measuredUp, measuredUp),
+    WORLD_UP,
+  );
+  const step = quat.lerp(scratchRotation, NO_ROTATION, tiltError, weight);
+  quat.normalize(tiltCorrection, quat.multiply(tiltCorrection, step, tiltCorrection));
+}
+
+/**
+ * A complementary filter. During a swing the accelerometer measures mostly centripetal
+ * acceleration, so the tilt reference is its low-passed value in the gyro-integrated frame.
+ */
+export function createOrientationFilter(): OrientationFilter {
+  const gravityEstimator = createGravityEstimator();
+  const gyroOrientation: quat = [0, 0, 0, 1];
+  const tiltCorrection: quat = [0, 0, 0, 1];
+  const orientation: quat = [0, 0, 0, 1];
+  let previous: MotionSample | null = null;
+
+  function updateOrientation(sample: MotionSample): ReadonlyQuat {
+    const intervalMs = previous ? sample.t - previous.t : 0;
+    if (previous) integrateGyro(gyroOrientation, previous, sample);
+
+    const accel = vec3.set(scratchVector, sample.ax, sample.ay, sample.az);
+    vec3.transformQuat(accel, accel, gyroOrientation);
+    const gravity = gravityEstimator.updateGravity(
+      accel,
+      computeAngularSpeedRadS(sample),
+      intervalMs,
+    );
+
+    const tiltWeight = previous ? 1 - GYRO_WEIGHT ** (intervalMs / GYRO_WEIGHT_INTERVAL_MS) : 1;
+    correctTilt(tiltCorrection, gravity, tiltWeight);
+    previous = sample;
+    return quat.multiply(orientation, tiltCorrection, gyroOrientation);
+  }
+
+  return { updateOrientation };
+}

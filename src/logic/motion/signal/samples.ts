@@ -1,0 +1,33 @@
+import type { SensorOffsets } from '../../models/calibration';
+import type { MotionSample } from '../types';
+
+export const ACCEL_AXES = ['ax', 'ay', 'az'] as const;
+export const GYRO_AXES = ['gx', 'gy', 'gz'] as const;
+export type SensorAxis = Exclude<keyof MotionSample, 't'>;
+
+/** Far beyond any sensor's range, in m/s² and in rad/s. Arithmetic on larger values can overflow. */
+const MAX_READING = 100_000;
+
+export function computeAngularSpeedRadS({ gx, gy, gz }: MotionSample): number {
+  return Math.sqrt(gx * gx + gy * gy + gz * gz);
+}
+
+export function isValidSample({ t, ax, ay, az, gx, gy, gz }: MotionSample): boolean {
+  const squareSum = ax * ax + ay * ay + az * az + gx * gx + gy * gy + gz * gz;
+  return Number.isFinite(t) && squareSum < MAX_READING * MAX_READING;
+}
+
+export function subtractOffsets(
+  sample: MotionSample,
+  { accelBias, gyroBias }: SensorOffsets,
+): MotionSample {
+  return {
+    t: sample.t,
+    ax: sample.ax - accelBias.x,
+    ay: sample.ay - accelBias.y,
+    az: sample.az - accelBias.z,
+    gx: sample.gx - gyroBias.x,
+    gy: sample.gy - gyroBias.y,
+    gz: sample.gz - gyroBias.z,
+  };
+}
