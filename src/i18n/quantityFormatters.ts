@@ -21,12 +21,15 @@ export interface QuantityFormatters {
   formatSpeedSpread: (spreadKmh: number) => Quantity;
   formatAcceleration: (accelMs2: number) => Quantity;
   formatDuration: (durationMs: number) => Quantity;
+  formatCount: (count: number) => Quantity;
+  /** A whole number with a plus or minus sign. */
+  formatSignedNumber: (value: number) => string;
 }
 
 const NO_BREAK_SPACE = '\u00A0';
 
-function createQuantity(value: string, unit: string): Quantity {
-  return { value, unit, text: `${value}${NO_BREAK_SPACE}${unit}` };
+function createQuantity(value: string, unit = ''): Quantity {
+  return { value, unit, text: unit === '' ? value : value + NO_BREAK_SPACE + unit };
 }
 
 function getChangeSign(change: number): string {
@@ -63,5 +66,7 @@ export function createQuantityFormatters(
     formatSpeedSpread: (spreadKmh) => formatSignedSpeed('±', spreadKmh),
     formatAcceleration: (accelMs2) => createQuantity(formatNumber(accelMs2), accelerationUnitLabel),
     formatDuration: (durationMs) => createQuantity(formatNumber(durationMs), durationUnitLabel),
+    formatCount: (count) => createQuantity(formatNumber(count)),
+    formatSignedNumber: (value) => getChangeSign(value) + formatNumber(Math.abs(value)),
   };
 }

@@ -24,12 +24,12 @@ export function createTranslator(
   formatNumber: (value: number) => string,
 ): Translate {
   const i18n = new I18n(
-    {
-      [DEFAULT_LANGUAGE]: LANGUAGES[DEFAULT_LANGUAGE].loadTranslations(),
-      [language]: LANGUAGES[language].loadTranslations(),
-    },
+    {},
     { locale: language, defaultLocale: DEFAULT_LANGUAGE, enableFallback: true },
   );
+  for (const tag of new Set([DEFAULT_LANGUAGE, language])) {
+    i18n.store({ [tag]: LANGUAGES[tag].loadTranslations() });
+  }
 
   // i18n-js applies English plural rules to every language unless a rule is registered.
   const getPluralCategory = pluralRules[language.split('-')[0] as keyof typeof pluralRules];

@@ -1,0 +1,92 @@
+import type { Session } from '@/logic/models/session';
+import { createId } from '@/services/createId';
+import type { Services } from '@/services/types';
+
+import type { AnnounceSwing } from './swingAnnouncer';
+import { startSwingCapture, type SensorFault, type SwingCapture } from './swingCapture';
+import type { CalibrationStore } from '../calibrationStore';
+import type { LiveSpeedStore } from '../liveSpeedStore';
+import type { SessionStore } from '../sessionStore';
+import type { SettingsStore } from '../settingsStore';
+import type { SwingStore } from '../swingStore';
+import type { ToastStore } from '../toastStore';
+
+export type Interruption = 'background' | SensorFault;
+
+export interface PhoneSessionDependencies {
+  services: Pick<Services, 'motionSource' | 'appLifecycle' | 'keepAwake'>;
+  settingsStore: SettingsStore;
+  calibrationStore: CalibrationStore;
+  sessionStore: SessionStore;
+  swingStore: SwingStore;
+  liveSpeedStore: LiveSpeedStore;
+  toastStore: ToastStore;
+  announceSwing: AnnounceSwing;
+}
+
+interface PhoneSessionListeners {
+  onSessionChange: (session: Session) => void;
+  onInterruption: (interruption: Interruption) => void;
+}
+
+export interface PhoneSession extends Pick<SwingCapture, 'hasSwungSince'> {
+  endSession: (state: 'stopped' | 'interrupted') => void;
+}
+
+/** Starts a session of the selected sport on the phone's sensors, and saves each swing as it ends. */
+export function startPhoneSession(
+  dependencies: PhoneSessionDependencies,
+  { onSessionChange, onInterruption }: PhoneSessionListeners,
+): PhoneSession {
+  const { services, sessionStore, swingStore, liveSpeedStore, toastStore } = dependencies;
+  const { settings } = dependencies.settingsStore.getState();
+  const { calibration } = dependencies.calibrationStore.getState();
+
+  let session: Session = {
+    id: createId(),
+    sportId: settings.defaultSport,
+    source: 'phone',
+    startedAt: new Date().toISOString(),
+    endedAt: null,
+    swingCount: 0,
+    state: 'idle',
+  };
+
+  function updateSession(patch: Partial<Session>): void {
+    session = { ...session, ...patch };
+    void sessionStore.getState().saveSession(session);
+    onSessionChange(session);
+  }
+
+  const capture = startSwingCapture({
+    motionSource: services.motionSource,
+    session,
+    handedness: settings.handed,
+    offsets: calibration ?? undefined,
+    onSwing: (swing) => {
+      void swingStore.getState().saveSwing(swing);
+      updateSession({ swingCount: session.swingCount + 1 });
+      dependencies.announceSwing(swing);
+    },
+    onRejection: ({ reason }) =>
+      toastStore.getState().showMessage({ messageKey: `measure.rejection.${reason}` }),
+    onLiveSpeed: liveSpeedStore.getState().pushSpeed,
+    onFault: onInterruption,
+  });
+  const releaseWakeLock = services.keepAwake.acquireWakeLock();
+  const unsubscribeLifecycle = services.appLifecycle.onBackground(() =>
+    onInterruption('background'),
+  );
+  updateSession({ state: 'measuring' });
+
+  return {
+    hasSwungSince: capture.hasSwungSince,
+    endSession: (state) => {
+      capture.stopCapture();
+      releaseWakeLock();
+      unsubscribeLifecycle();
+      liveSpeedStore.getState().clearSpeeds();
+      updateSession({ state, endedAt: new Date().toISOString() });
+    },
+  };
+}

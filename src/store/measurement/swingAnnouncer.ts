@@ -1,0 +1,51 @@
+import { createLocalization } from '@/i18n/localization';
+import type { Swing } from '@/logic/models/swing';
+import { convertFromKmh } from '@/logic/speedUnits';
+import type { Services } from '@/services/types';
+
+import type { LiveSpeedStore } from '../liveSpeedStore';
+import type { SettingsStore } from '../settingsStore';
+import type { SwingStore } from '../swingStore';
+import type { ToastStore } from '../toastStore';
+
+/** Confirms a swing by toast, gauge, haptic and speech. `swing` must already be in the swing store. */
+export type AnnounceSwing = (swing: Swing) => void;
+
+interface SwingAnnouncerDependencies {
+  services: Pick<Services, 'haptics' | 'speech' | 'locale'>;
+  settingsStore: SettingsStore;
+  swingStore: SwingStore;
+  liveSpeedStore: LiveSpeedStore;
+  toastStore: ToastStore;
+}
+
+export function createSwingAnnouncer({
+  services: { haptics, speech, locale },
+  settingsStore,
+  swingStore,
+  liveSpeedStore,
+  toastStore,
+}: SwingAnnouncerDependencies): AnnounceSwing {
+  async function speakSpeed(speedKmh: number, isRecord: boolean): Promise<void> {
+    const { settings } = settingsStore.getState();
+    const { translate, localeTag, unit } = createLocalization(settings, locale.getDeviceLocale());
+    const voice = await speech.findOfflineVoice(localeTag);
+    if (voice === null) return;
+
+    const speed = translate(`speech.${unit}`, {
+      count: Math.round(convertFromKmh(speedKmh, unit)),
+    });
+    speech.speakText(isRecord ? translate('speech.newRecord', { speed }) : speed, voice);
+  }
+
+  return ({ id, sportId, maxSpeedKmh }) => {
+    const { isHapticsEnabled, isSpeechEnabled } = settingsStore.getState().settings;
+    const isRecord = swingStore.getState().records[sportId]?.id === id;
+    const playFeedback = isRecord ? haptics.playRecordFeedback : haptics.playSwingFeedback;
+
+    toastStore.getState().showSwing(id, maxSpeedKmh);
+    liveSpeedStore.getState().holdSpeed(maxSpeedKmh);
+    if (isHapticsEnabled) playFeedback();
+    if (isSpeechEnabled) void speakSpeed(maxSpeedKmh, isRecord);
+  };
+}

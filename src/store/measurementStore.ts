@@ -1,0 +1,98 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { SensorSource } from '@/logic/models/fields';
+import type { Session } from '@/logic/models/session';
+
+import {
+  startPhoneSession,
+  type Interruption,
+  type PhoneSession,
+  type PhoneSessionDependencies,
+} from './measurement/phoneSession';
+import type { WatchStore } from './watchStore';
+
+export interface MeasurementState {
+  source: SensorSource;
+  sensorAvailability: 'checking' | 'available' | 'unavailable';
+  /** The phone's running session, or its latest one since launch. */
+  session: Session | null;
+  /** The reason that `session` was interrupted. */
+  interruption: Interruption | null;
+  checkSensors: () => Promise<void>;
+  /** Starts a session of the selected sport on `source`. */
+  startMeasuring: () => void;
+  stopMeasuring: () => void;
+  /** Stops a session that is running on the other source. */
+  selectSource: (source: SensorSource) => void;
+  /** True if the phone is measuring and was swinging at or after the Unix time `timeMs`. */
+  hasSwungSince: (timeMs: number) => boolean;
+}
+
+export type MeasurementStore = StoreApi<MeasurementState>;
+
+interface MeasurementStoreDependencies extends PhoneSessionDependencies {
+  watchStore: WatchStore;
+}
+
+export function createMeasurementStore(
+  dependencies: MeasurementStoreDependencies,
+): MeasurementStore {
+  const { services, settingsStore, watchStore } = dependencies;
+  let phoneSession: PhoneSession | null = null;
+
+  function startOnPhone(): void {
+    if (phoneSession !== null || store.getState().sensorAvailability === 'unavailable') return;
+    phoneSession = startPhoneSession(dependencies, {
+      onSessionChange: (session) => store.setState({ session, interruption: null }),
+      onInterruption: endOnPhone,
+    });
+  }
+
+  function endOnPhone(interruption: Interruption | null): void {
+    const endingSession = phoneSession;
+    phoneSession = null;
+    endingSession?.endSession(interruption === null ? 'stopped' : 'interrupted');
+    store.setState({ interruption });
+  }
+
+  const store = createStore<MeasurementState>((set, get) => ({
+    source: 'phone',
+    sensorAvailability: 'checking',
+    session: null,
+    interruption: null,
+    async checkSensors() {
+      const isAvailable = await services.motionSource.isAvailable();
+      set({ sensorAvailability: isAvailable ? 'available' : 'unavailable' });
+    },
+    startMeasuring() {
+      if (get().source === 'phone') startOnPhone();
+      else watchStore.getState().requestStart();
+    },
+    stopMeasuring() {
+      if (get().source === 'phone') endOnPhone(null);
+      else watchStore.getState().requestStop();
+    },
+    selectSource(source) {
+      if (source === get().source) return;
+      get().stopMeasuring();
+      set({ source });
+    },
+    hasSwungSince: (timeMs) => phoneSession?.hasSwungSince(timeMs) ?? false,
+  }));
+
+  settingsStore.subscribe(({ settings }, { settings: previousSettings }) => {
+    if (!settings.onboardingDone) {
+      store.setState({ source: 'phone', session: null, interruption: null });
+    } else if (phoneSession !== null && settings.defaultSport !== previousSettings.defaultSport) {
+      endOnPhone(null);
+      startOnPhone();
+    }
+  });
+
+  watchStore.subscribe(({ session }, { session: previousSession }) => {
+    const hasWatchStarted = session?.state === 'measuring' && session.id !== previousSession?.id;
+    if (hasWatchStarted) store.getState().selectSource('watch');
+  });
+
+  return store;
+}
