@@ -8,6 +8,7 @@ import { DevApp } from '@dev/DevApp';
 import type { DevEnvironment, DevEnvironmentProps } from '@dev/environment/devEnvironment';
 import { DevPanelCard } from '@dev/panel/DevPanelCard';
 import { DevPanelTab } from '@dev/panel/DevPanelTab';
+import { WatchPreview } from '@dev/watch/WatchPreview';
 
 import { FrameSidebar, MIN_SIDEBAR_WINDOW_WIDTH } from './FrameSidebar';
 import { useFrameColors } from './useFrameColors';
@@ -22,9 +23,14 @@ function BrowserDevTools({ environment }: DevEnvironmentProps): ReactNode {
   if (!isPanelVisible) return null;
   if (width < MIN_SIDEBAR_WINDOW_WIDTH) return <DevPanelTab environment={environment} />;
   return (
-    <FrameSidebar side="left">
-      <DevPanelCard environment={environment} />
-    </FrameSidebar>
+    <>
+      <FrameSidebar side="left">
+        <DevPanelCard environment={environment} />
+      </FrameSidebar>
+      <FrameSidebar side="right">
+        <WatchPreview fakeWatch={environment.fakeWatch} />
+      </FrameSidebar>
+    </>
   );
 }
 

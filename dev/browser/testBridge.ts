@@ -1,7 +1,7 @@
 import type { DevOptions } from '@dev/environment/devOptions';
-import type { TransportState } from '@dev/fakes/fakeWatchTransport';
 import type { StrokeOptions } from '@dev/simulator/stroke';
 import type { StorageSeed } from '@dev/testing/seedStorage';
+import type { FakeWatch } from '@dev/watch/fakeWatch';
 
 export interface LaunchSeed extends StorageSeed {
   /** Adds a demo history with this many swings. */
@@ -26,7 +26,7 @@ export interface TestBridge {
   /** False once the queued motion has been delivered, and while the app reads no sensors. */
   isMotionPlaying: () => boolean;
   interruptApp: () => void;
-  setWatchTransportState: (state: TransportState) => void;
+  fakeWatch: FakeWatch;
 }
 
 declare global {

@@ -8,7 +8,7 @@ export function useTestBridge(environment: DevEnvironment): void {
   const { settingsStore } = useStores();
 
   useEffect(() => {
-    const { optionsStore, fakeMotionSource, motionPlayer, interruptApp } = environment;
+    const { optionsStore, fakeMotionSource, motionPlayer, interruptApp, fakeWatch } = environment;
     window.testBridge = {
       setDevOptions: (patch) => optionsStore.setState(patch),
       playSwing(options) {
@@ -20,6 +20,7 @@ export function useTestBridge(environment: DevEnvironment): void {
       isMotionPlaying: () =>
         fakeMotionSource.isPlaying() && fakeMotionSource.getListenerCount() > 0,
       interruptApp,
+      fakeWatch,
     };
   }, [environment, settingsStore]);
 }

@@ -1,6 +1,7 @@
 import type { Services } from '@/services/types';
 import { createFakeAppLifecycle } from '@dev/fakes/fakeAppLifecycle';
 import { createFakeMotionSource, type FakeMotionSource } from '@dev/fakes/fakeMotionSource';
+import { createFakeWatch, type FakeWatch } from '@dev/watch/fakeWatch';
 
 import { createDevOptionsStore, type DevOptions, type DevOptionsStore } from './devOptions';
 import { createMotionPlayer, type MotionPlayer } from './motionPlayer';
@@ -18,6 +19,7 @@ export interface DevEnvironment {
   optionsStore: DevOptionsStore;
   fakeMotionSource: FakeMotionSource;
   motionPlayer: MotionPlayer;
+  fakeWatch: FakeWatch;
   previewShare: PreviewShare;
   /** Sends the app to the background and back. */
   interruptApp: () => void;
@@ -35,20 +37,31 @@ export function createDevEnvironment(
   const optionsStore = createDevOptionsStore(initialOptions);
   const fakeMotionSource = createFakeMotionSource();
   const fakeAppLifecycle = createFakeAppLifecycle();
+  const fakeWatch = createFakeWatch();
   const { motionSource, storage, appLifecycle, share } = hostServices;
   const previewShare = createPreviewShare(share.shareFile);
+
+  function applyOptions(options: DevOptions): void {
+    fakeMotionSource.setAvailable(options.isSensorAvailable);
+    fakeMotionSource.setStalled(options.isSensorStalled);
+    fakeWatch.setAutoplayEnabled(options.isAutoplayEnabled);
+  }
+  applyOptions(optionsStore.getState());
+  optionsStore.subscribe(applyOptions);
 
   return {
     services: {
       ...hostServices,
       motionSource: createSwitchedMotionSource(motionSource, fakeMotionSource, optionsStore),
       storage: addStorageFaults(storage, optionsStore),
+      watchLink: fakeWatch.phoneLink,
       appLifecycle: mergeAppLifecycles([appLifecycle, fakeAppLifecycle]),
       share: createSwitchedShare(share, previewShare, optionsStore),
     },
     optionsStore,
     fakeMotionSource,
     motionPlayer: createMotionPlayer(fakeMotionSource),
+    fakeWatch,
     previewShare,
     interruptApp() {
       fakeAppLifecycle.enterBackground();

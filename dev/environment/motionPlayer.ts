@@ -21,9 +21,9 @@ export interface MotionPlayer {
 
 export function createMotionPlayer(motionSource: FakeMotionSource): MotionPlayer {
   function playMotion(motion: Motion): void {
-    motionSource.playSamples(
-      recordMotion(concatenateMotions([createRest(INITIAL_REST_MS), motion])),
-    );
+    const paddedMotion = concatenateMotions([createRest(INITIAL_REST_MS), motion]);
+    const { sampleRateHz } = motionSource;
+    motionSource.playSamples(recordMotion(paddedMotion, { sampleRateHz }));
   }
 
   return {

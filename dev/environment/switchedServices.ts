@@ -1,25 +1,17 @@
 import type { AppLifecycle, MotionSource, ShareService, Unsubscribe } from '@/services/types';
-import type { FakeMotionSource } from '@dev/fakes/fakeMotionSource';
 
-import type { DevOptions, DevOptionsStore } from './devOptions';
+import type { DevOptionsStore } from './devOptions';
 
 /** A listener stays on the source that `isSimulated` selected when it subscribed. */
 export function createSwitchedMotionSource(
   deviceSource: MotionSource,
-  fakeSource: FakeMotionSource,
+  fakeSource: MotionSource,
   optionsStore: DevOptionsStore,
 ): MotionSource {
-  function applyOptions({ isSensorAvailable, isSensorStalled }: DevOptions): void {
-    fakeSource.setAvailable(isSensorAvailable);
-    fakeSource.setStalled(isSensorStalled);
-  }
-
   function getSource(): MotionSource {
     return optionsStore.getState().isSimulated ? fakeSource : deviceSource;
   }
 
-  applyOptions(optionsStore.getState());
-  optionsStore.subscribe(applyOptions);
   return {
     isAvailable: () => getSource().isAvailable(),
     onSample: (listener) => getSource().onSample(listener),

@@ -8,6 +8,7 @@ const DEFAULT_SAMPLE_RATE_HZ = 100;
 const RESTING_READING = { ax: 0, ay: 0, az: GRAVITY_MS2, gx: 0, gy: 0, gz: 0 };
 
 export interface FakeMotionSource extends MotionSource {
+  sampleRateHz: number;
   /**
    * Queues a recording, whose `t` values are shifted onto the source's clock. Playback waits for
    * a listener, and the queue is cleared when the last listener unsubscribes.
@@ -52,6 +53,7 @@ export function createFakeMotionSource(sampleRateHz = DEFAULT_SAMPLE_RATE_HZ): F
   }
 
   return {
+    sampleRateHz,
     isAvailable: () => Promise.resolve(isSourceAvailable),
     onSample(listener) {
       if (listeners.size === 0) {

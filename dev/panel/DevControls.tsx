@@ -17,6 +17,7 @@ import { useSettingsStore, useStores } from '@/hooks/useStores';
 import { SPACING } from '@/theme/metrics';
 import type { DevEnvironmentProps } from '@dev/environment/devEnvironment';
 import type { DevOptions } from '@dev/environment/devOptions';
+import { WatchDevControls } from '@dev/watch/WatchDevControls';
 
 import { DevTile } from './DevTile';
 import { importDemoHistory } from './importDemoHistory';
@@ -92,12 +93,7 @@ export function DevControls({ environment, onAction }: DevControlsProps): ReactN
         {Platform.OS !== 'web' && (
           <DevTile glyph={FlaskConical} label="Fakes" {...getSwitchProps('isSimulated')} />
         )}
-        <DevTile
-          glyph={Repeat}
-          label="Autoplay"
-          isDisabled={isDisabled}
-          {...getSwitchProps('isAutoplayEnabled')}
-        />
+        <DevTile glyph={Repeat} label="Autoplay" {...getSwitchProps('isAutoplayEnabled')} />
         <DevTile
           glyph={Activity}
           label="Sensors"
@@ -114,6 +110,7 @@ export function DevControls({ environment, onAction }: DevControlsProps): ReactN
           {...getButtonProps(() => void importDemoHistory(stores))}
         />
       </TileSection>
+      <WatchDevControls fakeWatch={environment.fakeWatch} />
     </>
   );
 }

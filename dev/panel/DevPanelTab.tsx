@@ -6,6 +6,7 @@ import { Touchable } from '@/components/Touchable';
 import { createStylesHook } from '@/hooks/useTheme';
 import { SPACING } from '@/theme/metrics';
 import type { DevEnvironmentProps } from '@dev/environment/devEnvironment';
+import { WatchPreview } from '@dev/watch/WatchPreview';
 
 import { DEV_PANEL_TITLE, DevControls } from './DevControls';
 import { DevSheet } from './DevSheet';
@@ -27,6 +28,7 @@ export function DevPanelTab({ environment }: DevEnvironmentProps): ReactNode {
     return (
       <DevSheet title={DEV_PANEL_TITLE} onClose={closePanel}>
         <DevControls environment={environment} onAction={closePanel} />
+        <WatchPreview fakeWatch={environment.fakeWatch} />
       </DevSheet>
     );
   }

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { Settings } from '@/logic/models/settings';
+import type { WatchError } from '@/logic/watch/linkState';
 import type { LaunchConfig, LaunchSeed } from '@dev/browser/testBridge';
 import type { DevOptions } from '@dev/environment/devOptions';
 import type { TransportState } from '@dev/fakes/fakeWatchTransport';
@@ -32,18 +33,30 @@ interface FakeControls {
   /** Sends the app to the background and back. */
   interruptApp: () => Promise<void>;
   setWatchTransportState: (state: TransportState) => Promise<void>;
+  setWatchWorkoutError: (error: WatchError) => Promise<void>;
+  /** Resolves as soon as the swing is queued. */
+  queueWatchSwing: (speedKmh?: number) => Promise<void>;
 }
 
 export type AppDriver = LaunchControls & FakeControls;
 
-async function createLaunchControls(
-  page: Page,
-  defaultSettings: Partial<Settings>,
-): Promise<LaunchControls> {
+interface AppDriverOptions {
+  page: Page;
+  defaultSettings: Partial<Settings>;
+  assertNoErrors: () => void;
+}
+
+async function createLaunchControls({
+  page,
+  defaultSettings,
+  assertNoErrors,
+}: AppDriverOptions): Promise<LaunchControls> {
   let launchConfig: LaunchConfig = { devOptions: DEFAULT_DEV_OPTIONS };
   await page.exposeFunction('readLaunchConfig', () => launchConfig);
 
   async function waitForLaunch(): Promise<void> {
+    // A bundle that fails to load fails the test here, instead of at its timeout.
+    assertNoErrors();
     await page.waitForFunction(() => 'testBridge' in window);
   }
 
@@ -89,13 +102,14 @@ function createFakeControls(page: Page): FakeControls {
     },
     interruptApp: () => page.evaluate(() => window.testBridge.interruptApp()),
     setWatchTransportState: (state) =>
-      page.evaluate((nextState) => window.testBridge.setWatchTransportState(nextState), state),
+      page.evaluate((value) => window.testBridge.fakeWatch.setTransportState(value), state),
+    setWatchWorkoutError: (error) =>
+      page.evaluate((value) => window.testBridge.fakeWatch.setWorkoutError(value), error),
+    queueWatchSwing: (speedKmh) =>
+      page.evaluate((value) => window.testBridge.fakeWatch.playSwing(value), speedKmh),
   };
 }
 
-export async function createAppDriver(
-  page: Page,
-  defaultSettings: Partial<Settings>,
-): Promise<AppDriver> {
-  return { ...(await createLaunchControls(page, defaultSettings)), ...createFakeControls(page) };
+export async function createAppDriver(options: AppDriverOptions): Promise<AppDriver> {
+  return { ...(await createLaunchControls(options)), ...createFakeControls(options.page) };
 }

@@ -15,14 +15,20 @@ export interface AppOptions {
 export const test = baseTest.extend<AppOptions & { app: AppDriver }>({
   defaultSettings: [{}, { option: true }],
   async app({ page, defaultSettings }, runTest) {
+    // Disconnects Fast Refresh, so that saving a file cannot reload the page during a test.
+    await page.routeWebSocket(/\/(hot|message)$/, () => {});
+
     const errorMessages: string[] = [];
     page.on('pageerror', (error) => errorMessages.push(error.stack ?? error.message));
     page.on('console', (message) => {
       if (message.type() === 'error') errorMessages.push(message.text());
     });
 
-    await runTest(await createAppDriver(page, defaultSettings));
+    function assertNoErrors(): void {
+      expect(errorMessages, 'page errors and console errors').toEqual([]);
+    }
 
-    expect(errorMessages, 'page errors and console errors').toEqual([]);
+    await runTest(await createAppDriver({ page, defaultSettings, assertNoErrors }));
+    assertNoErrors();
   },
 });
