@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { createStylesHook } from '@/hooks/useTheme';
 import { SPACING } from '@/theme/metrics';
@@ -11,10 +11,10 @@ import { Icon, type Glyph } from './Icon';
 import { layoutStyles } from './layoutStyles';
 import { Row } from './Row';
 import { TextButton, type LabelledAction } from './TextButton';
+import { TextColumn } from './TextColumn';
 
 const ICON_COLORS = { info: 'accentText', success: 'success', error: 'danger' } as const;
 
-/** With less width than this for the message, at the default text size, the action wraps. */
 const MIN_MESSAGE_WIDTH = 150;
 
 export interface BannerProps {
@@ -37,14 +37,13 @@ export function Banner({
 }: BannerProps): ReactNode {
   const surfaceStyles = useSurfaceStyles();
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
 
   return (
     <Row
       role={tone === 'error' ? 'alert' : undefined}
       style={[surfaceStyles.surface, styles.banner, style, tone === 'error' && styles.error]}
     >
-      <Row style={[styles.content, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}>
+      <TextColumn minWidth={MIN_MESSAGE_WIDTH} style={styles.content}>
         <Icon glyph={glyph} color={ICON_COLORS[tone]} />
         <View style={layoutStyles.fill}>
           {title !== undefined && <AppText variant="captionStrong">{title}</AppText>}
@@ -52,7 +51,7 @@ export function Banner({
             {message}
           </AppText>
         </View>
-      </Row>
+      </TextColumn>
       {action && <TextButton {...action} />}
     </Row>
   );
@@ -66,5 +65,10 @@ const useStyles = createStylesHook((colors) => ({
     paddingHorizontal: SPACING.md,
   },
   error: { backgroundColor: colors.dangerSurface, borderColor: colors.danger },
-  content: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.sm },
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.sm,
+  },
 }));

@@ -3,7 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { useColors } from '@/hooks/useTheme';
 import type { ColorName } from '@/theme/colors';
-import { RADIUS, SPACING } from '@/theme/metrics';
+import { RADIUS } from '@/theme/metrics';
+
+export const DOT_SIZE = 8;
 
 /** A status or legend marker. */
 export function Dot({ color }: { color: ColorName }): ReactNode {
@@ -12,5 +14,5 @@ export function Dot({ color }: { color: ColorName }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  dot: { width: SPACING.sm, height: SPACING.sm, borderRadius: RADIUS.full },
+  dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: RADIUS.full },
 });

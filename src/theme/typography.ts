@@ -23,7 +23,6 @@ const SANS: Font = {
 };
 const SANS_SEMIBOLD: Font = { ...SANS, family: 'Sora_600SemiBold', systemWeight: '600' };
 const SANS_BOLD: Font = { ...SANS, family: 'Sora_700Bold', systemWeight: '700' };
-const SYSTEM: Font = { ...SANS, writingSystems: [] };
 
 /** Sets digits only, so it serves every writing system that uses Western digits. */
 const NUMERIC: Font = {
@@ -51,14 +50,13 @@ export const TEXT_VARIANTS = {
   captionStrong: { font: SANS_SEMIBOLD, fontSize: 12, lineHeight: 17, maxScale: 2 },
   label: { font: SANS_SEMIBOLD, fontSize: 11, lineHeight: 16, maxScale: 2 },
   iconLabel: { font: SANS_SEMIBOLD, fontSize: 11, lineHeight: 16, maxScale: 2 },
+  unit: { font: SANS, fontSize: 11, lineHeight: 16, maxScale: 1.6 },
   axis: { font: SANS, fontSize: 11, lineHeight: 16, maxScale: 1 },
   button: { font: SANS_BOLD, fontSize: 16, lineHeight: 22, maxScale: 1.6 },
   reading: { font: NUMERIC, fontSize: 84, lineHeight: 92, maxScale: 1 },
   metric: { font: NUMERIC, fontSize: 56, lineHeight: 64, maxScale: 1 },
   value: { font: NUMERIC, fontSize: 24, lineHeight: 30, maxScale: 1.6 },
   valueSmall: { font: NUMERIC, fontSize: 19, lineHeight: 24, maxScale: 1.8 },
-  /** Typed text can be in any script, whatever the app's language. */
-  userText: { font: SYSTEM, fontSize: 16, lineHeight: 24, maxScale: 2 },
 } satisfies Record<string, TextVariantDefinition>;
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RADIUS, SPACING } from '@/theme/metrics';
+
+import { AppText } from './AppText';
+import { useSurfaceStyles } from './Card';
+import { ChipGroup } from './ChipGroup';
+import type { ChoiceProps } from './SegmentedControl';
+
+export function FilterPills<Value>(choiceProps: ChoiceProps<Value>): ReactNode {
+  const { surface, selected } = useSurfaceStyles();
+
+  return (
+    <ChipGroup
+      {...choiceProps}
+      renderChip={({ label }, isSelected) => (
+        <View style={[surface, styles.pill, isSelected && selected]}>
+          <AppText
+            variant="captionStrong"
+            color={isSelected ? 'accentText' : 'textSecondary'}
+            align="center"
+          >
+            {label}
+          </AppText>
+        </View>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    paddingHorizontal: SPACING.md + 2,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.full,
+  },
+});

@@ -1,0 +1,26 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { PropsWithChildren, ReactNode } from 'react';
+
+import { useLocalization } from '@/hooks/useLocalization';
+import { useSwingStore } from '@/hooks/useStores';
+
+import { EmptyState } from './EmptyState';
+import { LoadingState } from './LoadingState';
+
+/** Renders `children` once the swings have loaded, and the loading or error state until then. */
+export function HistoryLoadGate({ children }: PropsWithChildren): ReactNode {
+  const { translate } = useLocalization();
+  const loadStatus = useSwingStore((state) => state.loadStatus);
+  const loadSwings = useSwingStore((state) => state.loadSwings);
+
+  if (loadStatus === 'ready') return children;
+  if (loadStatus === 'loading') return <LoadingState />;
+  return (
+    <EmptyState
+      glyph={CircleAlert}
+      title={translate('history.loadFailed')}
+      message={translate('history.loadFailedHint')}
+      action={{ label: translate('common.retry'), onPress: loadSwings }}
+    />
+  );
+}

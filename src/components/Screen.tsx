@@ -1,0 +1,68 @@
+import type { PropsWithChildren, ReactNode, Ref } from 'react';
+import { ScrollView, View, type ScrollViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStylesHook } from '@/hooks/useTheme';
+import { SPACING } from '@/theme/metrics';
+
+import { ArcBackdrop } from './ArcBackdrop';
+
+/** The background of every screen. Its children start below the status bar. */
+export function Screen({ children }: PropsWithChildren): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
+      <ArcBackdrop />
+      {children}
+    </View>
+  );
+}
+
+interface ScreenScrollViewProps extends ScrollViewProps {
+  ref?: Ref<ScrollView>;
+  /** Keeps the content clear of the home indicator, on a screen with no tab bar or footer. */
+  hasBottomInset?: boolean;
+}
+
+export function ScreenScrollView({
+  hasBottomInset,
+  contentContainerStyle,
+  ...scrollViewProps
+}: ScreenScrollViewProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const paddingBottom = SPACING.lg + (hasBottomInset ? insets.bottom : 0);
+
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, { paddingBottom }, contentContainerStyle]}
+      {...scrollViewProps}
+    />
+  );
+}
+
+/** Extends a child of `ScreenScrollView` to the edges of the screen. */
+export function FullBleed({ children }: PropsWithChildren): ReactNode {
+  const styles = useStyles();
+  return <View style={styles.fullBleed}>{children}</View>;
+}
+
+/** Pins a screen's main action above the home indicator. */
+export function ScreenFooter({ children }: PropsWithChildren): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const paddingBottom = Math.max(insets.bottom + SPACING.xs, SPACING.lg);
+
+  return <View style={[styles.footer, { paddingBottom }]}>{children}</View>;
+}
+
+const useStyles = createStylesHook((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg },
+  fullBleed: { marginHorizontal: -SPACING.lg },
+  footer: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+}));

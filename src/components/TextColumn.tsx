@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View, type ViewProps } from 'react-native';
+
+interface TextColumnProps extends ViewProps {
+  /** At the default text size. */
+  minWidth?: number;
+}
+
+/**
+ * Takes the free width of a wrapping row. Its minimum width grows with the system text size, so
+ * large text moves its neighbours to the next line instead of breaking words.
+ */
+export function TextColumn({ minWidth = 110, style, ...viewProps }: TextColumnProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
+
+  return (
+    <View
+      style={[{ flexGrow: 1, flexShrink: 1, flexBasis: minWidth * fontScale }, style]}
+      {...viewProps}
+    />
+  );
+}

@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg from 'react-native-svg';
+
+import { joinSpokenDetails } from '@/i18n/joinDetails';
+import type { Quantity } from '@/i18n/quantityFormatters';
+import type { ColorName } from '@/theme/colors';
+
+import { LineCurve } from './Curves';
+import type { PlotPoint } from './plot';
+import { AppText } from '../AppText';
+import { Dot, DOT_SIZE } from '../Dot';
+import { QuantityText } from '../QuantityText';
+import { Row } from '../Row';
+
+const DOT_GAP = 6;
+const LINE_SYMBOL_POINTS = [1.5, 2 * DOT_SIZE - 1.5].map((x): PlotPoint => [x, DOT_SIZE / 2]);
+
+interface LegendItemProps {
+  color: ColorName;
+  label: string;
+  symbol?: 'dot' | 'line' | 'dashes';
+}
+
+export function LegendItem({ color, label, symbol = 'dot' }: LegendItemProps): ReactNode {
+  return (
+    <Row style={styles.item}>
+      {symbol === 'dot' ? (
+        <Dot color={color} />
+      ) : (
+        <Svg width={2 * DOT_SIZE} height={DOT_SIZE}>
+          <LineCurve points={LINE_SYMBOL_POINTS} color={color} isSecondary={symbol === 'dashes'} />
+        </Svg>
+      )}
+      <AppText variant="unit" color="textSecondary">
+        {label}
+      </AppText>
+    </Row>
+  );
+}
+
+/** A legend entry above the value that it stands for. */
+export function LegendValue({
+  quantity,
+  ...itemProps
+}: LegendItemProps & { quantity: Quantity }): ReactNode {
+  return (
+    <View
+      accessible
+      role="group"
+      accessibilityLabel={joinSpokenDetails(itemProps.label, quantity.text)}
+    >
+      <LegendItem {...itemProps} />
+      <View style={styles.value}>
+        <QuantityText quantity={quantity} variant="valueSmall" />
+      </View>
+    </View>
+  );
+}
+
+export function Legend({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Row gap="lg" style={styles.legend}>
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  legend: { flexWrap: 'wrap' },
+  item: { columnGap: DOT_GAP },
+  value: { paddingStart: DOT_SIZE + DOT_GAP },
+});

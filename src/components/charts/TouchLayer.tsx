@@ -1,0 +1,71 @@
+import { minIndex } from 'd3-array';
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { ChartTooltip, type PointDescription } from './ChartTooltip';
+import type { ChartPoint, Plot } from './plot';
+
+/** The value stays after the finger lifts, because the finger can cover it. */
+const TOOLTIP_TIMEOUT_MS = 2500;
+
+/** A horizontal drag of this length scrubs the chart. A vertical one scrolls the screen. */
+const DRAG_THRESHOLD: [number, number] = [-8, 8];
+
+export interface TouchLayerProps {
+  plot: Plot;
+  /** The points that a touch can select. */
+  points: readonly ChartPoint[];
+  describePoint: (pointIndex: number) => PointDescription;
+  onPointPress?: (pointIndex: number) => void;
+}
+
+/** Shows the value of the point nearest to the finger. */
+export function TouchLayer({
+  plot,
+  points,
+  describePoint,
+  onPointPress,
+}: TouchLayerProps): ReactNode {
+  const [touch, setTouch] = useState<{ x: number; isReleased: boolean } | null>(null);
+
+  useEffect(() => {
+    if (!touch?.isReleased) return;
+    const tooltipTimer = setTimeout(() => setTouch(null), TOOLTIP_TIMEOUT_MS);
+    return () => clearTimeout(tooltipTimer);
+  }, [touch]);
+
+  if (points.length === 0) return null;
+
+  function findNearestIndex(touchX: number): number {
+    return minIndex(points, (point) => Math.abs(plot.xScale(point.x) - touchX));
+  }
+
+  const scrubGesture = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX(DRAG_THRESHOLD)
+    .failOffsetY(DRAG_THRESHOLD)
+    .onBegin(({ x }) => setTouch({ x, isReleased: false }))
+    .onUpdate(({ x }) => setTouch({ x, isReleased: false }))
+    .onFinalize(() => setTouch((lastTouch) => lastTouch && { ...lastTouch, isReleased: true }));
+  const tapGesture = Gesture.Tap()
+    .runOnJS(true)
+    .maxDistance(DRAG_THRESHOLD[1])
+    .onStart(({ x }) => onPointPress?.(findNearestIndex(x)));
+
+  const selectedIndex = touch && findNearestIndex(touch.x);
+
+  return (
+    <GestureDetector gesture={Gesture.Race(scrubGesture, tapGesture)} touchAction="pan-y">
+      <View collapsable={false} style={StyleSheet.absoluteFill}>
+        {selectedIndex !== null && (
+          <ChartTooltip
+            plot={plot}
+            point={points[selectedIndex]}
+            {...describePoint(selectedIndex)}
+          />
+        )}
+      </View>
+    </GestureDetector>
+  );
+}

@@ -1,0 +1,44 @@
+import { usePathname } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useToastStore } from '@/hooks/useStores';
+import type { Toast } from '@/store/toastStore';
+import { BUTTON_HEIGHT, SPACING } from '@/theme/metrics';
+
+import { MessageToastCard } from './MessageToastCard';
+import { SwingToastCard } from './SwingToastCard';
+
+/** Clears both the tab bar and a screen's pinned button. */
+const BOTTOM_OFFSET = BUTTON_HEIGHT + SPACING.xl;
+
+function renderToast(toast: Toast): ReactNode {
+  return toast.kind === 'swing' ? (
+    <SwingToastCard key={toast.swingId} toast={toast} />
+  ) : (
+    <MessageToastCard key={toast.key} toast={toast} />
+  );
+}
+
+/** Shows toasts at the bottom of the screen, and on Measure at the top, where they leave Stop free. */
+export function ToastHost(): ReactNode {
+  const toasts = useToastStore((state) => state.toasts);
+  const insets = useSafeAreaInsets();
+  const isOnMeasure = usePathname() === '/';
+  const position = isOnMeasure
+    ? { top: insets.top + 2 }
+    : { bottom: insets.bottom + BOTTOM_OFFSET };
+
+  return <View style={[styles.host, position]}>{toasts.map(renderToast)}</View>;
+}
+
+const styles = StyleSheet.create({
+  host: {
+    position: 'absolute',
+    left: SPACING.lg,
+    right: SPACING.lg,
+    gap: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
+});

@@ -1,0 +1,51 @@
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+
+import { createStylesHook, useColors } from '@/hooks/useTheme';
+import type { ColorName } from '@/theme/colors';
+import { BORDER_WIDTH, RADIUS, SPACING, TRANSITION_DURATION_MS } from '@/theme/metrics';
+
+interface ToastSurfaceProps {
+  /** Read out by screen readers when the toast appears or changes. */
+  announcement: string;
+  borderColor: ColorName;
+  children: ReactNode;
+}
+
+export function ToastSurface({
+  announcement,
+  borderColor,
+  children,
+}: ToastSurfaceProps): ReactNode {
+  const colors = useColors();
+  const styles = useStyles();
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(announcement);
+  }, [announcement]);
+
+  return (
+    <Animated.View
+      role="alert"
+      entering={FadeIn.duration(TRANSITION_DURATION_MS)}
+      style={[styles.surface, { borderColor: colors[borderColor] }]}
+    >
+      {children}
+    </Animated.View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  surface: {
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    backgroundColor: colors.surfaceRaised,
+    borderRadius: RADIUS.md,
+    borderWidth: BORDER_WIDTH,
+    boxShadow: `0 6px 18px ${colors.shadow}`,
+  },
+}));
