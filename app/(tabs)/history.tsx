@@ -1,0 +1,63 @@
+import { useState, type ReactNode } from 'react';
+
+import { EmptyState } from '@/components/EmptyState';
+import { FilterPills } from '@/components/FilterPills';
+import { HistoryList } from '@/components/history/HistoryList';
+import { HistoryLoadGate } from '@/components/HistoryLoadGate';
+import { openMeasure } from '@/components/navigation';
+import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { SPORT_GLYPHS } from '@/components/sportGlyphs';
+import { useLocalization } from '@/hooks/useLocalization';
+import { useSportOptions } from '@/hooks/useSportOptions';
+import { useSportSwings } from '@/hooks/useSportSwings';
+import { useSwingStore } from '@/hooks/useStores';
+import type { SportId } from '@/logic/models/sport';
+
+export default function HistoryScreen(): ReactNode {
+  const { translate } = useLocalization();
+  const hasSwings = useSwingStore((state) => state.summaries.length > 0);
+
+  return (
+    <Screen>
+      <ScreenHeader title={translate('tabs.history')} />
+      <HistoryLoadGate>
+        {hasSwings ? (
+          <FilteredHistory />
+        ) : (
+          <EmptyState
+            title={translate('history.empty')}
+            action={{ label: translate('common.goToMeasure'), onPress: openMeasure }}
+          />
+        )}
+      </HistoryLoadGate>
+    </Screen>
+  );
+}
+
+function FilteredHistory(): ReactNode {
+  const { translate } = useLocalization();
+  const [sportId, setSportId] = useState<SportId | null>(null);
+  const sportOptions = useSportOptions();
+  const swings = useSportSwings(sportId);
+
+  return (
+    <>
+      <FilterPills
+        accessibilityLabel={translate('measure.sport')}
+        options={[{ value: null, label: translate('history.allSports') }, ...sportOptions]}
+        selectedValue={sportId}
+        onSelect={setSportId}
+      />
+      {sportId !== null && swings.length === 0 ? (
+        <EmptyState
+          glyph={SPORT_GLYPHS[sportId]}
+          title={translate('history.emptyFilter')}
+          action={{ label: translate('history.showAll'), onPress: () => setSportId(null) }}
+        />
+      ) : (
+        <HistoryList key={sportId} swings={swings} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,81 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useLocalization } from '@/hooks/useLocalization';
+import { useSettingsStore } from '@/hooks/useStores';
+import type { Settings } from '@/logic/models/settings';
+import type { SportId } from '@/logic/models/sport';
+import { stepGoal, suggestGoal } from '@/logic/stats/goals';
+import { SPACING } from '@/theme/metrics';
+
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { layoutStyles } from '../layoutStyles';
+import { QuantityText } from '../QuantityText';
+import { Row } from '../Row';
+import { TextButton } from '../TextButton';
+
+/** In the user's unit. */
+const GOAL_STEPS = [-5, -1, 1, 5];
+
+interface GoalEditorProps {
+  sportId: SportId;
+  recordKmh: number | undefined;
+  onDone: () => void;
+}
+
+export function GoalEditor({ sportId, recordKmh, onDone }: GoalEditorProps): ReactNode {
+  const { translate, formatGoalSpeed, formatSpeed, formatSignedNumber, unit } = useLocalization();
+  const updateSettings = useSettingsStore((state) => state.updateSettings);
+  const { [sportId]: savedGoalKmh, ...otherGoalsKmh } = useSettingsStore(
+    (state) => state.settings.goalsKmh,
+  );
+  const [draftKmh, setDraftKmh] = useState(savedGoalKmh ?? suggestGoal(recordKmh, sportId, unit));
+
+  function saveGoals(goalsKmh: Settings['goalsKmh']): void {
+    void updateSettings({ goalsKmh });
+    onDone();
+  }
+
+  return (
+    <>
+      <View accessible aria-live="polite" style={[layoutStyles.centered, styles.draft]}>
+        <QuantityText quantity={formatGoalSpeed(draftKmh)} variant="metric" color="accentText" />
+        {recordKmh !== undefined && (
+          <AppText variant="caption" color="textSecondary" align="center">
+            {translate('goal.currentRecord', { speed: formatSpeed(recordKmh).text })}
+          </AppText>
+        )}
+      </View>
+      <Row>
+        {GOAL_STEPS.map((step) => (
+          <Button
+            key={step}
+            variant="secondary"
+            label={formatSignedNumber(step)}
+            onPress={() => setDraftKmh(stepGoal(draftKmh, step, sportId, unit))}
+            style={styles.stepButton}
+          />
+        ))}
+      </Row>
+      <Button
+        label={translate('common.save')}
+        onPress={() => saveGoals({ ...otherGoalsKmh, [sportId]: draftKmh })}
+      />
+      {savedGoalKmh !== undefined && (
+        <View style={layoutStyles.centered}>
+          <TextButton
+            label={translate('goal.clear')}
+            color="danger"
+            onPress={() => saveGoals(otherGoalsKmh)}
+          />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  draft: { paddingVertical: SPACING.sm },
+  stepButton: { flex: 1, paddingHorizontal: 0 },
+});

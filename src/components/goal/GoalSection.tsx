@@ -1,0 +1,50 @@
+import Target from 'lucide-react-native/icons/target';
+import { useState, type ReactNode } from 'react';
+
+import { useGoalKmh } from '@/hooks/useGoalKmh';
+import { useLocalization } from '@/hooks/useLocalization';
+import { useSwingStore } from '@/hooks/useStores';
+import { joinDetails } from '@/i18n/joinDetails';
+import type { SportId } from '@/logic/models/sport';
+
+import { GoalEditor } from './GoalEditor';
+import { GoalProgressCard } from './GoalProgressCard';
+import { CardList } from '../CardSegment';
+import { LinkRow } from '../ListRow';
+import { Sheet } from '../Sheet';
+
+/** The sport's goal, or the offer to set one, with the sheet that edits it. */
+export function GoalSection({ sportId }: { sportId: SportId }): ReactNode {
+  const { translate } = useLocalization();
+  const goalKmh = useGoalKmh(sportId);
+  const recordKmh = useSwingStore((state) => state.records[sportId]?.maxSpeedKmh);
+  const [isEditing, setIsEditing] = useState(false);
+
+  return (
+    <>
+      {goalKmh === undefined ? (
+        <CardList>
+          <LinkRow
+            glyph={Target}
+            label={translate('goal.set')}
+            description={translate('goal.prompt')}
+            onPress={() => setIsEditing(true)}
+          />
+        </CardList>
+      ) : (
+        <GoalProgressCard
+          goalKmh={goalKmh}
+          bestKmh={recordKmh ?? 0}
+          onEdit={() => setIsEditing(true)}
+        />
+      )}
+      <Sheet
+        title={joinDetails(translate('goal.title'), translate(`sports.${sportId}`))}
+        isVisible={isEditing}
+        onClose={() => setIsEditing(false)}
+      >
+        <GoalEditor sportId={sportId} recordKmh={recordKmh} onDone={() => setIsEditing(false)} />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { memo, useRef, type ReactNode } from 'react';
+import { View } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { useLocalization } from '@/hooks/useLocalization';
+import { useUndoStore } from '@/hooks/useStores';
+import { createStylesHook } from '@/hooks/useTheme';
+import type { SwingSummary } from '@/logic/models/swing';
+
+import { SwingRow } from './SwingRow';
+import { Icon } from '../Icon';
+import { layoutStyles, LEFT_TO_RIGHT_STYLE } from '../layoutStyles';
+
+/** A swipe past half of this width deletes the swing. */
+const DELETE_ACTION_WIDTH = 120;
+
+/** A row that a swipe against the reading direction, or a screen-reader action, deletes. */
+export const DeletableSwingRow = memo(function DeletableSwingRow({
+  swing,
+}: {
+  swing: SwingSummary;
+}): ReactNode {
+  const styles = useStyles();
+  const { translate, direction } = useLocalization();
+  const deleteSwingWithUndo = useUndoStore((state) => state.deleteSwingWithUndo);
+  const swipeableRef = useRef<SwipeableMethods>(null);
+
+  async function deleteSwing(): Promise<void> {
+    await deleteSwingWithUndo(swing.id);
+    // The list recycles this row for another swing, and a failed deletion leaves it in place.
+    swipeableRef.current?.reset();
+  }
+
+  function renderDeleteAction(): ReactNode {
+    return (
+      <View style={[layoutStyles.centered, styles.deleteAction]}>
+        <Icon glyph={Trash2} color="onDanger" />
+      </View>
+    );
+  }
+
+  return (
+    <Swipeable
+      ref={swipeableRef}
+      renderLeftActions={direction === 'rtl' ? renderDeleteAction : undefined}
+      renderRightActions={direction === 'ltr' ? renderDeleteAction : undefined}
+      overshootLeft={false}
+      overshootRight={false}
+      onSwipeableWillOpen={deleteSwing}
+      // Swipeable measures its actions in the native direction, which is always left to right.
+      containerStyle={LEFT_TO_RIGHT_STYLE}
+      childrenContainerStyle={{ direction }}
+    >
+      <SwingRow
+        swing={swing}
+        accessibilityActions={[{ name: 'delete', label: translate('common.delete') }]}
+        onAccessibilityAction={deleteSwing}
+      />
+    </Swipeable>
+  );
+});
+
+const useStyles = createStylesHook((colors) => ({
+  deleteAction: { width: DELETE_ACTION_WIDTH, backgroundColor: colors.danger },
+}));

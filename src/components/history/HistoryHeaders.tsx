@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useDayFormatter } from '@/hooks/useDayFormatter';
+import { useLocalization } from '@/hooks/useLocalization';
+import { joinDetails, joinSpokenDetails } from '@/i18n/joinDetails';
+import type { SwingSummary } from '@/logic/models/swing';
+import { computeSpeedStats } from '@/logic/stats/speedStats';
+import { SPACING } from '@/theme/metrics';
+
+import { AppText } from '../AppText';
+import { Chevron } from '../Chevron';
+import { layoutStyles } from '../layoutStyles';
+import { openSession } from '../navigation';
+import { Row } from '../Row';
+import { Touchable } from '../Touchable';
+
+interface HeaderProps {
+  /** The swings under the header. Never empty. */
+  swings: SwingSummary[];
+}
+
+export function DayHeader({ swings }: HeaderProps): ReactNode {
+  const { translate, formatSpeed } = useLocalization();
+  const formatDay = useDayFormatter();
+  const { swingCount, bestKmh } = computeSpeedStats(swings);
+
+  return (
+    <Row isJustified style={styles.dayHeader}>
+      <AppText role="heading" variant="sectionTitle">
+        {formatDay(swings[0].startedAtMs, 'weekdayMonthDay')}
+      </AppText>
+      <AppText variant="caption" color="textSecondary">
+        {joinDetails(
+          translate('common.swingCount', { count: swingCount }),
+          translate('session.bestSpeed', { speed: formatSpeed(bestKmh).text }),
+        )}
+      </AppText>
+    </Row>
+  );
+}
+
+export function SessionHeader({ swings }: HeaderProps): ReactNode {
+  const { translate } = useLocalization();
+  const [{ sessionId, sportId }] = swings;
+  const title = translate(`session.title.${sportId}`);
+  const swingCount = translate('common.swingCount', { count: swings.length });
+
+  return (
+    <Touchable
+      accessibilityLabel={joinSpokenDetails(title, swingCount)}
+      onPress={() => openSession(sessionId)}
+      style={styles.sessionHeader}
+    >
+      <Row isJustified style={layoutStyles.fill}>
+        <AppText variant="label" color="accentText">
+          {title}
+        </AppText>
+        <AppText variant="caption" color="textSecondary">
+          {swingCount}
+        </AppText>
+      </Row>
+      <Chevron />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  dayHeader: { alignItems: 'baseline', paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
+  sessionHeader: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingVertical: SPACING.xs,
+    paddingStart: SPACING.md,
+    paddingEnd: SPACING.sm,
+  },
+});

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+
+import { useIsRecord } from '@/hooks/useIsRecord';
+import { useLocalization } from '@/hooks/useLocalization';
+import { joinDetails } from '@/i18n/joinDetails';
+import type { SessionStats } from '@/logic/stats/sessionStats';
+
+import { ShareCard } from './ShareCard';
+import { Bars } from '../charts/Bars';
+
+/** Aligns the outer bars with the card's text, as a fraction of the width of all bars. */
+const SIDE_MARGIN_RATIO = 0.075;
+
+export function SessionShareCard({ stats }: { stats: SessionStats }): ReactNode {
+  const { translate, formatSpeed } = useLocalization();
+  const { sportId, swings, swingCount, bestSwingIndex } = stats;
+  const isRecord = useIsRecord(swings[bestSwingIndex].id);
+  const points = swings.map((swing, swingIndex) => ({ x: swingIndex + 0.5, y: swing.maxSpeedKmh }));
+  const sideMargin = swingCount * SIDE_MARGIN_RATIO;
+
+  return (
+    <ShareCard
+      sportId={sportId}
+      title={translate(`session.title.${sportId}`)}
+      speedLabel={translate('common.best')}
+      speedKmh={stats.bestKmh}
+      isRecord={isRecord}
+      startedAtMs={swings[0].startedAtMs}
+      details={joinDetails(
+        translate('common.swingCount', { count: swingCount }),
+        translate('session.averageSpeed', { speed: formatSpeed(stats.averageKmh).text }),
+      )}
+      xDomain={[-sideMargin, swingCount + sideMargin]}
+      renderSeries={(plot) => (
+        <Bars
+          plot={plot}
+          points={points}
+          xStep={1}
+          color="accent"
+          highlightedIndex={bestSwingIndex}
+        />
+      )}
+    />
+  );
+}

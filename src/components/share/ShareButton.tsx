@@ -1,0 +1,83 @@
+import Share from 'lucide-react-native/icons/share';
+import { useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import { useImageShare } from '@/hooks/useImageShare';
+import { useLocalization } from '@/hooks/useLocalization';
+import { ColorSchemeContext } from '@/hooks/useTheme';
+import { COLOR_PALETTES } from '@/theme/colors';
+import { BORDER_WIDTH, SPACING } from '@/theme/metrics';
+
+import { SHARE_CARD_SIZE } from './ShareCard';
+import { FontScalingContext } from '../AppText';
+import { Button } from '../Button';
+import { useSurfaceStyles } from '../Card';
+import { layoutStyles } from '../layoutStyles';
+import { Sheet } from '../Sheet';
+
+const IMAGE_SIZE = { widthPx: 1080, heightPx: 1350 };
+
+interface ShareButtonProps {
+  label: string;
+  /** A `ShareCard`. */
+  children: ReactNode;
+}
+
+/** Opens a preview of `children`, and shares it as an image. */
+export function ShareButton({ label, children }: ShareButtonProps): ReactNode {
+  const { surface } = useSurfaceStyles();
+  const { translate } = useLocalization();
+  const { isSharing, shareImage } = useImageShare();
+  const [isPreviewVisible, setIsPreviewVisible] = useState(false);
+  const captureViewRef = useRef<View>(null);
+
+  const availableWidth = useSafeAreaFrame().width - 2 * (SPACING.lg + 2 * BORDER_WIDTH);
+  const scale = Math.min(availableWidth / SHARE_CARD_SIZE.width, 1);
+  const previewSize = {
+    width: SHARE_CARD_SIZE.width * scale,
+    height: SHARE_CARD_SIZE.height * scale,
+  };
+
+  async function sharePreview(): Promise<void> {
+    if (captureViewRef.current !== null) await shareImage(captureViewRef.current, IMAGE_SIZE);
+    // Also after a failure, because the sheet would cover its toast.
+    setIsPreviewVisible(false);
+  }
+
+  return (
+    <>
+      <Button glyph={Share} label={label} onPress={() => setIsPreviewVisible(true)} />
+      <Sheet
+        title={translate('share.preview')}
+        isVisible={isPreviewVisible}
+        onClose={() => setIsPreviewVisible(false)}
+      >
+        <View style={[surface, styles.frame]}>
+          <View
+            ref={captureViewRef}
+            collapsable={false}
+            style={[layoutStyles.centered, styles.captureView, previewSize]}
+          >
+            <View style={{ transform: [{ scale }] }}>
+              <ColorSchemeContext value="dark">
+                <FontScalingContext value={false}>{children}</FontScalingContext>
+              </ColorSchemeContext>
+            </View>
+          </View>
+        </View>
+        <Button
+          glyph={Share}
+          label={translate('share.action')}
+          isDisabled={isSharing}
+          onPress={sharePreview}
+        />
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { alignSelf: 'center', overflow: 'hidden' },
+  captureView: { backgroundColor: COLOR_PALETTES.dark.background },
+});

@@ -1,0 +1,45 @@
+import { maxIndex } from 'd3-array';
+import type { ReactNode } from 'react';
+
+import { useIsRecord } from '@/hooks/useIsRecord';
+import { useLocalization } from '@/hooks/useLocalization';
+import { joinDetails } from '@/i18n/joinDetails';
+import type { Swing } from '@/logic/models/swing';
+
+import { ShareCard } from './ShareCard';
+import { AreaCurve, PointMarker } from '../charts/Curves';
+import { projectPoints, type Plot } from '../charts/plot';
+
+export function SwingShareCard({ swing }: { swing: Swing }): ReactNode {
+  const { translate, formatDuration, formatAcceleration } = useLocalization();
+  const isRecord = useIsRecord(swing.id);
+  const points = swing.samples.map(({ tMs, speedKmh }) => ({ x: tMs, y: speedKmh }));
+
+  function renderSeries(plot: Plot): ReactNode {
+    const plotPoints = projectPoints(plot, points);
+    const peakPoint = plotPoints[maxIndex(points, ({ y }) => y)];
+    return (
+      <>
+        <AreaCurve points={plotPoints} baselineY={plot.bottom} />
+        {peakPoint && <PointMarker point={peakPoint} color="textPrimary" />}
+      </>
+    );
+  }
+
+  return (
+    <ShareCard
+      sportId={swing.sportId}
+      title={translate(`sports.${swing.sportId}`)}
+      speedLabel={translate('swing.maxSpeed')}
+      speedKmh={swing.maxSpeedKmh}
+      isRecord={isRecord}
+      startedAtMs={Date.parse(swing.startedAt)}
+      details={joinDetails(
+        formatDuration(swing.durationMs).text,
+        formatAcceleration(swing.peakAccelMs2).text,
+      )}
+      xDomain={[0, swing.durationMs]}
+      renderSeries={renderSeries}
+    />
+  );
+}

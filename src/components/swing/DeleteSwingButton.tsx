@@ -1,0 +1,41 @@
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useState, type ReactNode } from 'react';
+
+import { useLocalization } from '@/hooks/useLocalization';
+import { useUndoStore } from '@/hooks/useStores';
+
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { IconButton } from '../IconButton';
+import { closeScreen } from '../navigation';
+import { Sheet } from '../Sheet';
+
+export function DeleteSwingButton({ swingId }: { swingId: string }): ReactNode {
+  const { translate } = useLocalization();
+  const deleteSwingWithUndo = useUndoStore((state) => state.deleteSwingWithUndo);
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function closeSheet(): void {
+    setIsConfirming(false);
+  }
+
+  async function deleteSwing(): Promise<void> {
+    closeSheet();
+    if (await deleteSwingWithUndo(swingId)) closeScreen();
+  }
+
+  return (
+    <>
+      <IconButton
+        glyph={Trash2}
+        accessibilityLabel={translate('common.delete')}
+        onPress={() => setIsConfirming(true)}
+      />
+      <Sheet title={translate('swing.deleteTitle')} isVisible={isConfirming} onClose={closeSheet}>
+        <AppText color="textSecondary">{translate('swing.deleteBody')}</AppText>
+        <Button variant="danger" label={translate('swing.deleteAction')} onPress={deleteSwing} />
+        <Button variant="secondary" label={translate('common.cancel')} onPress={closeSheet} />
+      </Sheet>
+    </>
+  );
+}

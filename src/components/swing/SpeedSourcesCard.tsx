@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+
+import { useLocalization } from '@/hooks/useLocalization';
+import type { Swing } from '@/logic/models/swing';
+
+import { Card } from '../Card';
+import { LegendValue } from '../charts/Legend';
+import { ProgressBar } from '../ProgressBar';
+import { Row } from '../Row';
+
+/** Splits the max speed into the speed model's arm term and wrist term. */
+export function SpeedSourcesCard({ swing }: { swing: Swing }): ReactNode {
+  const { translate, formatSpeed } = useLocalization();
+  const { maxSpeedKmh, handSpeedAtPeakKmh: armKmh } = swing;
+
+  return (
+    <Card title={translate('swing.speedSources')}>
+      <ProgressBar
+        accessibilityLabel={translate('swing.arm')}
+        ratio={maxSpeedKmh > 0 ? armKmh / maxSpeedKmh : 0}
+        trackColor="textSecondary"
+      />
+      <Row isJustified>
+        <LegendValue color="accent" label={translate('swing.arm')} quantity={formatSpeed(armKmh)} />
+        <LegendValue
+          color="textSecondary"
+          label={translate('swing.wrist')}
+          quantity={formatSpeed(maxSpeedKmh - armKmh)}
+        />
+      </Row>
+    </Card>
+  );
+}

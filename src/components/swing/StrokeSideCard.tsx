@@ -1,0 +1,34 @@
+import { useState, type ReactNode } from 'react';
+
+import { useLocalization } from '@/hooks/useLocalization';
+import { useSwingStore } from '@/hooks/useStores';
+import { strokeSideSchema, type StrokeSide, type Swing } from '@/logic/models/swing';
+
+import { Card } from '../Card';
+import { SegmentedControl } from '../SegmentedControl';
+
+/** Shows the detected stroke side, and lets the user correct it. */
+export function StrokeSideCard({ swing }: { swing: Swing }): ReactNode {
+  const { translate } = useLocalization();
+  const editSwing = useSwingStore((state) => state.editSwing);
+  const [savedSide, setSavedSide] = useState(swing.strokeSide);
+  const options = [...strokeSideSchema.options, null].map((value) => ({
+    value,
+    label: translate(`strokeSides.${value ?? 'unlabelled'}`),
+  }));
+
+  async function saveSide(strokeSide: StrokeSide | null): Promise<void> {
+    if (await editSwing(swing.id, { strokeSide })) setSavedSide(strokeSide);
+  }
+
+  return (
+    <Card title={translate('swing.stroke')}>
+      <SegmentedControl
+        accessibilityLabel={translate('swing.stroke')}
+        options={options}
+        selectedValue={savedSide}
+        onSelect={saveSide}
+      />
+    </Card>
+  );
+}

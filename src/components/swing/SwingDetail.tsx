@@ -1,0 +1,88 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { KeyboardAvoidingView, type ScrollView } from 'react-native';
+
+import { useDayFormatter } from '@/hooks/useDayFormatter';
+import { useLocalization } from '@/hooks/useLocalization';
+import { useSessionStats } from '@/hooks/useSessionStats';
+import { joinDetails } from '@/i18n/joinDetails';
+import type { Swing } from '@/logic/models/swing';
+
+import { DeleteSwingButton } from './DeleteSwingButton';
+import { MaxSpeedCard } from './MaxSpeedCard';
+import { NoteCard } from './NoteCard';
+import { SpeedSourcesCard } from './SpeedSourcesCard';
+import { StrokeSideCard } from './StrokeSideCard';
+import { SwingCurveCard } from './SwingCurveCard';
+import { Banner } from '../Banner';
+import { layoutStyles } from '../layoutStyles';
+import { ScreenFooter, ScreenScrollView } from '../Screen';
+import { BackHeader } from '../ScreenHeader';
+import { SessionLink } from '../session/SessionLink';
+import { ShareButton } from '../share/ShareButton';
+import { SwingShareCard } from '../share/SwingShareCard';
+import { StatTile, TileGrid } from '../StatTile';
+import { UnsavedSwingsBanner } from '../UnsavedSwingsBanner';
+
+export function SwingDetail({ swing }: { swing: Swing }): ReactNode {
+  const { translate, formatDate, formatSpeed, formatAcceleration, formatDuration } =
+    useLocalization();
+  const formatDay = useDayFormatter();
+  const sessionStats = useSessionStats(swing.sessionId);
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [isEditingNote, setIsEditingNote] = useState(false);
+  const startedAtMs = Date.parse(swing.startedAt);
+
+  // The keyboard shortens the scroll view, and the note is its last card.
+  function revealNote(): void {
+    if (isEditingNote) scrollViewRef.current?.scrollToEnd();
+  }
+
+  return (
+    <>
+      <BackHeader
+        title={translate(`swing.title.${swing.sportId}`)}
+        subtitle={joinDetails(
+          formatDay(startedAtMs),
+          formatDate(startedAtMs, 'time'),
+          translate(`sources.${swing.source}`),
+        )}
+        accessory={<DeleteSwingButton swingId={swing.id} />}
+      />
+      <KeyboardAvoidingView behavior="padding" style={layoutStyles.fill}>
+        <ScreenScrollView
+          ref={scrollViewRef}
+          onLayout={revealNote}
+          onContentSizeChange={revealNote}
+        >
+          <UnsavedSwingsBanner />
+          <MaxSpeedCard swing={swing} />
+          <TileGrid>
+            <StatTile
+              label={translate('common.average')}
+              quantity={formatSpeed(swing.avgSpeedKmh)}
+            />
+            <StatTile
+              label={translate('swing.peakAcceleration')}
+              quantity={formatAcceleration(swing.peakAccelMs2)}
+            />
+            <StatTile
+              label={translate('swing.duration')}
+              quantity={formatDuration(swing.durationMs)}
+            />
+          </TileGrid>
+          {swing.isSaturated && <Banner message={translate('swing.saturated')} />}
+          <SwingCurveCard swing={swing} />
+          <SpeedSourcesCard swing={swing} />
+          {swing.sportId === 'tennis' && <StrokeSideCard swing={swing} />}
+          {sessionStats && <SessionLink stats={sessionStats} />}
+          <NoteCard swing={swing} onFocusChange={setIsEditingNote} />
+        </ScreenScrollView>
+      </KeyboardAvoidingView>
+      <ScreenFooter>
+        <ShareButton label={translate('common.share')}>
+          <SwingShareCard swing={swing} />
+        </ShareButton>
+      </ScreenFooter>
+    </>
+  );
+}
