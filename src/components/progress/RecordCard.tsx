@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useDayFormatter } from '@/hooks/useDayFormatter';
+import { useLocalization } from '@/hooks/useLocalization';
+import { useSwingStore } from '@/hooks/useStores';
+import { joinSpokenDetails } from '@/i18n/joinDetails';
+import type { SportId } from '@/logic/models/sport';
+import { SPACING } from '@/theme/metrics';
+
+import { AppText } from '../AppText';
+import { useSurfaceStyles } from '../Card';
+import { Chevron } from '../Chevron';
+import { Icon } from '../Icon';
+import { layoutStyles } from '../layoutStyles';
+import { openSwing } from '../navigation';
+import { QuantityText } from '../QuantityText';
+import { Row } from '../Row';
+import { SPORT_GLYPHS } from '../sportGlyphs';
+import { TextColumn } from '../TextColumn';
+import { Touchable } from '../Touchable';
+
+/** Two cards fit in a row on any phone, and three on none. */
+const MIN_CARD_WIDTH = 140;
+
+export function RecordCard({ sportId }: { sportId: SportId }): ReactNode {
+  const { surface } = useSurfaceStyles();
+  const { translate, formatSpeed } = useLocalization();
+  const formatDay = useDayFormatter();
+  const record = useSwingStore((state) => state.records[sportId]);
+  const sportName = translate(`sports.${sportId}`);
+  const speed = record && formatSpeed(record.maxSpeedKmh);
+  const caption = record ? formatDay(record.startedAtMs) : translate('common.noValue');
+
+  const cardProps = {
+    accessibilityLabel: joinSpokenDetails(
+      translate('common.record'),
+      sportName,
+      speed?.text,
+      caption,
+    ),
+    style: [surface, styles.card],
+    children: (
+      <>
+        <Row>
+          <Icon
+            glyph={SPORT_GLYPHS[sportId]}
+            size="md"
+            color={record ? 'accentText' : 'textSecondary'}
+          />
+          <AppText variant="captionStrong" color="textSecondary" style={layoutStyles.fill}>
+            {sportName}
+          </AppText>
+        </Row>
+        <QuantityText quantity={speed} color="accentText" />
+        <Row isJustified>
+          <AppText variant="caption" color="textSecondary">
+            {caption}
+          </AppText>
+          {record && <Chevron />}
+        </Row>
+      </>
+    ),
+  };
+
+  return (
+    <TextColumn minWidth={MIN_CARD_WIDTH}>
+      {record ? (
+        <Touchable {...cardProps} onPress={() => openSwing(record.id)} />
+      ) : (
+        <View accessible role="group" {...cardProps} />
+      )}
+    </TextColumn>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, justifyContent: 'space-between', gap: 2, padding: SPACING.md },
+});

@@ -1,0 +1,118 @@
+import { extent } from 'd3-array';
+import { curveLinear } from 'd3-shape';
+import type { ReactNode } from 'react';
+
+import { useLocalization } from '@/hooks/useLocalization';
+import { convertFromKmh } from '@/logic/speedUnits';
+import type { Progress } from '@/logic/stats/progress';
+
+import { buildTimeAxis, formatPeriod, getPeriodCenter } from './timeAxis';
+import { Chart } from '../charts/Chart';
+import { AreaCurve, LineCurve, PointMarker } from '../charts/Curves';
+import { GoalLine } from '../charts/GoalLine';
+import { projectPoints, type ChartPoint, type Domain, type Plot } from '../charts/plot';
+
+const CHART_HEIGHT = 164;
+const EMPTY_Y_DOMAIN: Domain = [0, 100];
+
+/** In the user's unit. Keeps the lines off the edges, and gives a single value a range. */
+const Y_PADDING = 2;
+
+/** With more points than this, their markers would merge into a thick line. */
+const MAX_MARKED_POINT_COUNT = 31;
+
+function getYDomain(values: (number | undefined)[]): Domain {
+  const [lowest, highest] = extent(values, (value) => value);
+  return lowest === undefined
+    ? EMPTY_Y_DOMAIN
+    : [Math.max(lowest - Y_PADDING, 0), highest + Y_PADDING];
+}
+
+interface SpeedHistoryChartProps {
+  progress: Progress;
+  goalKmh: number | undefined;
+}
+
+/** The best and the average speed of each period, and the goal. */
+export function SpeedHistoryChart({ progress, goalKmh }: SpeedHistoryChartProps): ReactNode {
+  const localization = useLocalization();
+  const { translate, formatSpeed, unit } = localization;
+  const { periods, total, activeDayCount } = progress;
+
+  function getPoints(field: 'bestKmh' | 'averageKmh'): ChartPoint[] {
+    return periods.map((period) => ({
+      x: getPeriodCenter(period),
+      y: convertFromKmh(period[field], unit),
+    }));
+  }
+
+  const bestPoints = getPoints('bestKmh');
+  const averagePoints = getPoints('averageKmh');
+  const goal = goalKmh === undefined ? undefined : convertFromKmh(goalKmh, unit);
+  const summary =
+    periods.length === 0
+      ? translate('progress.empty')
+      : translate('progress.bestSummary', {
+          count: activeDayCount,
+          speed: formatSpeed(total.bestKmh).text,
+        });
+
+  return (
+    <Chart
+      {...buildTimeAxis(progress, localization)}
+      accessibilityLabel={summary}
+      height={CHART_HEIGHT}
+      yDomain={getYDomain([goal, ...[...bestPoints, ...averagePoints].map(({ y }) => y)])}
+      yUnit={translate(`units.${unit}`)}
+      points={bestPoints}
+      describePoint={(periodIndex) => ({
+        value: formatSpeed(periods[periodIndex].bestKmh).text,
+        details: [
+          translate('session.averageSpeed', {
+            speed: formatSpeed(periods[periodIndex].averageKmh).text,
+          }),
+          formatPeriod(progress, periodIndex, localization),
+        ],
+      })}
+      renderSeries={(plot) => (
+        <>
+          {goal !== undefined && <GoalLine plot={plot} goal={goal} />}
+          {periods.length > 0 && (
+            <SpeedSeries plot={plot} bestPoints={bestPoints} averagePoints={averagePoints} />
+          )}
+        </>
+      )}
+    />
+  );
+}
+
+interface SpeedSeriesProps {
+  plot: Plot;
+  bestPoints: ChartPoint[];
+  averagePoints: ChartPoint[];
+}
+
+function SpeedSeries({ plot, bestPoints, averagePoints }: SpeedSeriesProps): ReactNode {
+  const best = projectPoints(plot, bestPoints);
+  const average = projectPoints(plot, averagePoints);
+  const lastIndex = best.length - 1;
+
+  return (
+    <>
+      {/* A single point has no line, so a stem ties it to its date. */}
+      {lastIndex === 0 && (
+        <LineCurve
+          points={[[best[0][0], plot.bottom], best[0]]}
+          interpolation={curveLinear}
+          color="accentMuted"
+        />
+      )}
+      <AreaCurve points={best} baselineY={plot.bottom} interpolation={curveLinear} />
+      <LineCurve points={average} interpolation={curveLinear} color="textSecondary" isSecondary />
+      {best.length <= MAX_MARKED_POINT_COUNT &&
+        best.map((point) => <PointMarker key={point[0]} point={point} radius={3.5} />)}
+      <PointMarker point={average[lastIndex]} color="textSecondary" radius={3.5} />
+      <PointMarker point={best[lastIndex]} />
+    </>
+  );
+}

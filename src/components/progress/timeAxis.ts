@@ -1,0 +1,43 @@
+import type { Localization } from '@/i18n/localization';
+import { getDayStart } from '@/logic/stats/localDays';
+import type { DayRange } from '@/logic/stats/periods';
+import type { Progress } from '@/logic/stats/progress';
+
+import type { AxisTick, Domain } from '../charts/plot';
+
+/** On a longer axis, a day and month without the year would be ambiguous. */
+const MAX_YEARLESS_DAY_COUNT = 330;
+
+/** Returns the x value of `period`, in days. */
+export function getPeriodCenter({ firstDayIndex, lastDayIndex }: DayRange): number {
+  return (firstDayIndex + lastDayIndex) / 2;
+}
+
+/** Returns a linear axis in days, labelled at its first, middle and last day. */
+export function buildTimeAxis(
+  { axis }: Progress,
+  { formatDate }: Localization,
+): { xDomain: Domain; xTicks: AxisTick[] } {
+  const { firstDayIndex, lastDayIndex } = axis;
+  const style = lastDayIndex - firstDayIndex > MAX_YEARLESS_DAY_COUNT ? 'monthYear' : 'monthDay';
+
+  return {
+    xDomain: [firstDayIndex - 0.5, lastDayIndex + 0.5],
+    xTicks: [firstDayIndex, Math.round(getPeriodCenter(axis)), lastDayIndex].map((value) => ({
+      value,
+      label: formatDate(getDayStart(value).getTime(), style),
+    })),
+  };
+}
+
+export function formatPeriod(
+  { periods, periodUnit }: Progress,
+  periodIndex: number,
+  { formatDate, translate }: Localization,
+): string {
+  const startMs = getDayStart(periods[periodIndex].firstDayIndex).getTime();
+  if (periodUnit === 'week') {
+    return translate('progress.weekOf', { date: formatDate(startMs, 'mediumDate') });
+  }
+  return formatDate(startMs, periodUnit === 'day' ? 'weekdayMonthDay' : 'monthYear');
+}
