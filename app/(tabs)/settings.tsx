@@ -1,0 +1,61 @@
+import Constants from 'expo-constants';
+import { router } from 'expo-router';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import Upload from 'lucide-react-native/icons/upload';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Wordmark } from '@/components/BrandMark';
+import { LinkRow } from '@/components/ListRow';
+import { Screen, ScreenScrollView } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { AppSettings } from '@/components/settings/AppSettings';
+import { DeleteAllSheet } from '@/components/settings/DeleteAllSheet';
+import { MeasuringSettings } from '@/components/settings/MeasuringSettings';
+import { SettingsSection } from '@/components/settings/SettingsSection';
+import { SheetRow } from '@/components/settings/SheetRow';
+import { useLocalization } from '@/hooks/useLocalization';
+import { joinDetails } from '@/i18n/joinDetails';
+import { SPACING } from '@/theme/metrics';
+
+export default function SettingsScreen(): ReactNode {
+  const { translate } = useLocalization();
+  const version = Constants.expoConfig?.version;
+
+  return (
+    <Screen>
+      <ScreenHeader title={translate('tabs.settings')} />
+      <ScreenScrollView>
+        <MeasuringSettings />
+        <AppSettings />
+        <SettingsSection title={translate('settings.sections.data')}>
+          <LinkRow
+            glyph={Upload}
+            label={translate('data.title')}
+            onPress={() => router.navigate('/data')}
+          />
+          <SheetRow
+            glyph={Trash2}
+            label={translate('settings.deleteAll.title')}
+            isDestructive
+            sheet={DeleteAllSheet}
+          />
+        </SettingsSection>
+        <View style={styles.about}>
+          <Wordmark />
+          <AppText variant="caption" color="textSecondary" align="center">
+            {joinDetails(
+              translate('common.tagline'),
+              version && translate('settings.version', { version }),
+            )}
+          </AppText>
+        </View>
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  about: { alignItems: 'center', paddingVertical: SPACING.md },
+});

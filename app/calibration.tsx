@@ -1,0 +1,42 @@
+import CircleOff from 'lucide-react-native/icons/circle-off';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+
+import { CalibrationSteps } from '@/components/calibration/CalibrationSteps';
+import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
+import { closeScreen } from '@/components/navigation';
+import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { useLocalization } from '@/hooks/useLocalization';
+import { useMeasurementStore } from '@/hooks/useStores';
+
+export default function CalibrationScreen(): ReactNode {
+  const { translate } = useLocalization();
+  const sensorAvailability = useMeasurementStore((state) => state.sensorAvailability);
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={translate('calibration.title')}
+        accessory={
+          <IconButton
+            glyph={X}
+            accessibilityLabel={translate('common.close')}
+            onPress={closeScreen}
+          />
+        }
+      />
+      {sensorAvailability === 'unavailable' ? (
+        <EmptyState
+          glyph={CircleOff}
+          title={translate('measure.sensorsUnavailable')}
+          message={translate('measure.sensorsUnavailableHint')}
+          action={{ label: translate('common.goBack'), onPress: closeScreen }}
+        />
+      ) : (
+        <CalibrationSteps />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,105 @@
+import Check from 'lucide-react-native/icons/check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useEffect, type ReactNode } from 'react';
+import { View } from 'react-native';
+import Animated, {
+  Easing,
+  ReduceMotion,
+  useAnimatedProps,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import Svg, { Circle, G, Path } from 'react-native-svg';
+
+import type { CalibrationStatus } from '@/hooks/useCalibrationFlow';
+import { useColors } from '@/hooks/useTheme';
+import { CALIBRATION_DURATION_MS } from '@/logic/motion/calibration';
+import type { ColorName } from '@/theme/colors';
+
+import { LevelBubble } from './LevelBubble';
+import { Icon, type Glyph } from '../Icon';
+import { layoutStyles } from '../layoutStyles';
+
+const AnimatedCircle = Animated.createAnimatedComponent(Circle);
+
+const DIAL_SIZE = 272;
+const RING_PROPS = { r: 129, strokeWidth: 12, strokeLinecap: 'round', fill: 'none' } as const;
+const RING_LENGTH = 2 * Math.PI * RING_PROPS.r;
+const LEVEL_RADIUS = 104;
+const CROSSHAIR_PATH = `M${-LEVEL_RADIUS} 0H${LEVEL_RADIUS}M0 ${-LEVEL_RADIUS}V${LEVEL_RADIUS}`;
+
+/** A status without a glyph shows the level. */
+const STATUS_APPEARANCES: Record<CalibrationStatus, { color: ColorName; glyph?: Glyph }> = {
+  ready: { color: 'surfaceRaised' },
+  sampling: { color: 'surfaceRaised' },
+  saved: { color: 'success', glyph: Check },
+  moved: { color: 'danger' },
+  notFlat: { color: 'danger' },
+  tooFewSamples: { color: 'danger', glyph: TriangleAlert },
+  saveFailed: { color: 'danger', glyph: TriangleAlert },
+};
+
+/** A spirit level inside a ring that shows the progress or the outcome. */
+export function CalibrationDial({ status }: { status: CalibrationStatus }): ReactNode {
+  const colors = useColors();
+  const { color, glyph } = STATUS_APPEARANCES[status];
+
+  return (
+    <View aria-hidden>
+      <Svg width={DIAL_SIZE} height={DIAL_SIZE}>
+        <G transform={`translate(${DIAL_SIZE / 2} ${DIAL_SIZE / 2}) rotate(-90)`}>
+          <Circle {...RING_PROPS} stroke={colors[color]} />
+          {status === 'sampling' && <ProgressRing />}
+          <Circle r={LEVEL_RADIUS} fill={colors.surface} stroke={colors.border} />
+          {glyph ? (
+            <Circle r={LEVEL_RADIUS / 2} fill={colors[color]} fillOpacity={0.14} />
+          ) : (
+            <>
+              <Circle r={LEVEL_RADIUS * 0.66} fill="none" stroke={colors.border} />
+              <Path d={CROSSHAIR_PATH} stroke={colors.border} />
+              <Circle
+                r={LEVEL_RADIUS * 0.33}
+                fill={colors.success}
+                fillOpacity={0.1}
+                stroke={colors.success}
+              />
+            </>
+          )}
+        </G>
+      </Svg>
+      <View style={[layoutStyles.overlay, layoutStyles.centered]}>
+        {glyph ? (
+          <Icon glyph={glyph} size="xl" color={color} />
+        ) : (
+          <LevelBubble travel={LEVEL_RADIUS * 0.85} />
+        )}
+      </View>
+    </View>
+  );
+}
+
+function ProgressRing(): ReactNode {
+  const { accent } = useColors();
+  const remainingLength = useSharedValue(RING_LENGTH);
+  const animatedProps = useAnimatedProps(() => ({ strokeDashoffset: remainingLength.get() }));
+
+  useEffect(() => {
+    // The ring conveys the remaining time, so it also moves with reduced motion.
+    remainingLength.set(
+      withTiming(0, {
+        duration: CALIBRATION_DURATION_MS,
+        easing: Easing.linear,
+        reduceMotion: ReduceMotion.Never,
+      }),
+    );
+  }, [remainingLength]);
+
+  return (
+    <AnimatedCircle
+      {...RING_PROPS}
+      stroke={accent}
+      strokeDasharray={RING_LENGTH}
+      animatedProps={animatedProps}
+    />
+  );
+}

@@ -1,0 +1,60 @@
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+
+import { useCalibrationFlow } from '@/hooks/useCalibrationFlow';
+import { useLocalization } from '@/hooks/useLocalization';
+import { SPACING } from '@/theme/metrics';
+
+import { CalibrationDial } from './CalibrationDial';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { closeScreen } from '../navigation';
+import { ScreenFooter, ScreenScrollView } from '../Screen';
+
+export function CalibrationSteps(): ReactNode {
+  const { translate } = useLocalization();
+  const { status, startSampling } = useCalibrationFlow();
+  const title = translate(`calibration.${status}.title`);
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
+  function renderButton(): ReactNode {
+    switch (status) {
+      case 'ready':
+        return <Button label={translate('calibration.calibrate')} onPress={startSampling} />;
+      case 'sampling':
+        return (
+          <Button variant="secondary" label={translate('common.cancel')} onPress={closeScreen} />
+        );
+      case 'saved':
+        return <Button label={translate('common.done')} onPress={closeScreen} />;
+      default:
+        return <Button label={translate('common.retry')} onPress={startSampling} />;
+    }
+  }
+
+  return (
+    <>
+      <ScreenScrollView contentContainerStyle={styles.content}>
+        <CalibrationDial status={status} />
+        <View style={styles.instructions}>
+          <AppText role="heading" variant="headerTitle" align="center">
+            {title}
+          </AppText>
+          <AppText variant="bodyLarge" color="textSecondary" align="center">
+            {translate(`calibration.${status}.body`)}
+          </AppText>
+        </View>
+      </ScreenScrollView>
+      <ScreenFooter>{renderButton()}</ScreenFooter>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { alignItems: 'center', justifyContent: 'space-evenly' },
+  // The minimum keeps the dial in place as the instructions change length.
+  instructions: { minHeight: 112, gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+});

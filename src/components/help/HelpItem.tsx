@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ColorName } from '@/theme/colors';
+import { SPACING } from '@/theme/metrics';
+import { TEXT_VARIANTS } from '@/theme/typography';
+
+import { AppText } from '../AppText';
+import { Dot } from '../Dot';
+import { Icon, type Glyph } from '../Icon';
+import { layoutStyles } from '../layoutStyles';
+
+interface HelpItemProps {
+  title?: string;
+  text: string;
+  /** Replaces the bullet. */
+  glyph?: Glyph;
+  color?: ColorName;
+}
+
+/** One bulleted entry of a help topic. */
+export function HelpItem({ title, text, glyph, color = 'accentText' }: HelpItemProps): ReactNode {
+  return (
+    <View accessible style={styles.item}>
+      <View style={styles.bullet}>
+        {glyph ? <Icon glyph={glyph} color={color} /> : <Dot color={color} />}
+      </View>
+      <View style={layoutStyles.fill}>
+        {title !== undefined && <AppText variant="bodyStrong">{title}</AppText>}
+        <AppText color="textSecondary">{text}</AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { flexDirection: 'row', gap: SPACING.md },
+  bullet: { height: TEXT_VARIANTS.body.lineHeight, justifyContent: 'center' },
+});

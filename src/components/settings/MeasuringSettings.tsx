@@ -1,0 +1,77 @@
+import Gauge from 'lucide-react-native/icons/gauge';
+import Hand from 'lucide-react-native/icons/hand';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import Vibrate from 'lucide-react-native/icons/vibrate';
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import type { ReactNode } from 'react';
+
+import { useDayFormatter } from '@/hooks/useDayFormatter';
+import { useHasOfflineVoice } from '@/hooks/useHasOfflineVoice';
+import { useLocalization } from '@/hooks/useLocalization';
+import { useCalibrationStore, useSettingsStore } from '@/hooks/useStores';
+import { settingsSchema } from '@/logic/models/settings';
+
+import { SettingsSection } from './SettingsSection';
+import { SwitchRow } from './SwitchRow';
+import { LinkRow, ListRow } from '../ListRow';
+import { openCalibration } from '../navigation';
+import { SegmentedControl } from '../SegmentedControl';
+
+export function MeasuringSettings(): ReactNode {
+  const { translate } = useLocalization();
+  const formatDay = useDayFormatter();
+  const settings = useSettingsStore((state) => state.settings);
+  const updateSettings = useSettingsStore((state) => state.updateSettings);
+  const calibration = useCalibrationStore((state) => state.calibration);
+  const hasOfflineVoice = useHasOfflineVoice();
+
+  const unitOptions = settingsSchema.shape.unit.options.map((value) => ({
+    value,
+    label: translate(`units.${value}`),
+  }));
+  const handOptions = settingsSchema.shape.handed.options.map((value) => ({
+    value,
+    label: translate(`settings.hands.${value}`),
+  }));
+
+  return (
+    <SettingsSection title={translate('settings.sections.measuring')}>
+      <ListRow glyph={Gauge} label={translate('settings.unit')}>
+        <SegmentedControl
+          accessibilityLabel={translate('settings.unit')}
+          options={unitOptions}
+          selectedValue={settings.unit}
+          onSelect={(unit) => updateSettings({ unit })}
+        />
+      </ListRow>
+      <ListRow glyph={Hand} label={translate('settings.handedness')}>
+        <SegmentedControl
+          accessibilityLabel={translate('settings.handedness')}
+          options={handOptions}
+          selectedValue={settings.handed}
+          onSelect={(handed) => updateSettings({ handed })}
+        />
+      </ListRow>
+      <SwitchRow
+        glyph={Vibrate}
+        label={translate('settings.haptics')}
+        isOn={settings.isHapticsEnabled}
+        onChange={(isHapticsEnabled) => updateSettings({ isHapticsEnabled })}
+      />
+      <SwitchRow
+        glyph={Volume2}
+        label={translate('settings.speech')}
+        description={hasOfflineVoice ? undefined : translate('settings.speechUnavailable')}
+        isOn={settings.isSpeechEnabled && hasOfflineVoice}
+        isDisabled={!hasOfflineVoice}
+        onChange={(isSpeechEnabled) => updateSettings({ isSpeechEnabled })}
+      />
+      <LinkRow
+        glyph={LocateFixed}
+        label={translate(calibration ? 'settings.recalibrate' : 'calibration.calibrate')}
+        value={calibration ? formatDay(Date.parse(calibration.createdAt)) : undefined}
+        onPress={openCalibration}
+      />
+    </SettingsSection>
+  );
+}
