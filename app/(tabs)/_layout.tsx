@@ -1,0 +1,13 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+
+import { TabBar } from '@/components/shell/TabBar';
+
+export default function TabsLayout(): ReactNode {
+  return (
+    <Tabs
+      tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}
+      screenOptions={{ headerShown: false }}
+    />
+  );
+}

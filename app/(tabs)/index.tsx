@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ActivityPanel } from '@/components/measure/ActivityPanel';
+import { CalibrationBanner } from '@/components/measure/CalibrationBanner';
+import { GaugePanel } from '@/components/measure/GaugePanel';
+import { MeasureControls } from '@/components/measure/MeasureControls';
+import { MeasureTiles } from '@/components/measure/MeasureTiles';
+import { SportChips } from '@/components/measure/SportChips';
+import { FullBleed, Screen, ScreenScrollView } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { UnsavedSwingsBanner } from '@/components/UnsavedSwingsBanner';
+import { WatchBadge } from '@/components/watch/WatchBadge';
+import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
+import { useLocalization } from '@/hooks/useLocalization';
+import { useCurrentSession } from '@/hooks/useMeasurementStatus';
+import { useSelectedSport } from '@/hooks/useSelectedSport';
+import { useSessionStats } from '@/hooks/useSessionStats';
+import { SPACING } from '@/theme/metrics';
+
+export default function MeasureScreen(): ReactNode {
+  const { translate } = useLocalization();
+  const styles = useIsCompactScreen() ? compactStyles : regularStyles;
+  const sportId = useSelectedSport();
+  const session = useCurrentSession();
+  const sessionStats = useSessionStats(session?.sportId === sportId ? session.id : null);
+
+  return (
+    <Screen>
+      <ScreenHeader title={translate('tabs.measure')} accessory={<WatchBadge />} />
+      <ScreenScrollView contentContainerStyle={styles.content}>
+        <FullBleed>
+          <SportChips />
+        </FullBleed>
+        <UnsavedSwingsBanner />
+        <CalibrationBanner />
+        <GaugePanel />
+        <MeasureTiles sessionSwingCount={sessionStats?.swingCount ?? 0} />
+        <View style={styles.activity}>
+          <ActivityPanel sessionStats={sessionStats} />
+        </View>
+      </ScreenScrollView>
+      <MeasureControls />
+    </Screen>
+  );
+}
+
+const regularStyles = StyleSheet.create({
+  content: { paddingBottom: 0 },
+  activity: { minHeight: 100 },
+});
+
+const compactStyles = StyleSheet.create({
+  content: { paddingBottom: 0, gap: SPACING.sm },
+  activity: { minHeight: 70 },
+});

@@ -1,0 +1,21 @@
+import { router } from 'expo-router';
+import Compass from 'lucide-react-native/icons/compass';
+import type { ReactNode } from 'react';
+
+import { EmptyState } from '@/components/EmptyState';
+import { Screen } from '@/components/Screen';
+import { useLocalization } from '@/hooks/useLocalization';
+
+export default function NotFoundScreen(): ReactNode {
+  const { translate } = useLocalization();
+
+  return (
+    <Screen>
+      <EmptyState
+        glyph={Compass}
+        title={translate('errors.notFound')}
+        action={{ label: translate('common.goToMeasure'), onPress: () => router.dismissTo('/') }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import { DarkTheme, DefaultTheme, LocaleProvider, Stack, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useContext, type ReactNode } from 'react';
+
+import { GripGuard } from '@/components/shell/GripGuard';
+import { ToastHost } from '@/components/toasts/ToastHost';
+import { useLocalization } from '@/hooks/useLocalization';
+import { useSettingsStore } from '@/hooks/useStores';
+import { ColorSchemeContext } from '@/hooks/useTheme';
+import { COLOR_PALETTES } from '@/theme/colors';
+
+export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
+
+// The navigator paints its theme's background behind the screens during a transition.
+const NAVIGATION_THEMES = {
+  dark: {
+    ...DarkTheme,
+    colors: { ...DarkTheme.colors, background: COLOR_PALETTES.dark.background },
+  },
+  light: {
+    ...DefaultTheme,
+    colors: { ...DefaultTheme.colors, background: COLOR_PALETTES.light.background },
+  },
+};
+
+export default function RootLayout(): ReactNode {
+  const colorScheme = useContext(ColorSchemeContext);
+  const { direction } = useLocalization();
+  const isOnboardingDone = useSettingsStore((state) => state.settings.onboardingDone);
+
+  return (
+    <ThemeProvider value={NAVIGATION_THEMES[colorScheme]}>
+      <LocaleProvider direction={direction}>
+        <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
+        <GripGuard>
+          <Stack screenOptions={{ headerShown: false }}>
+            <Stack.Protected guard={isOnboardingDone}>
+              <Stack.Screen name="(tabs)" />
+              <Stack.Screen name="calibration" options={{ presentation: 'fullScreenModal' }} />
+              <Stack.Screen name="swing/[id]" />
+              <Stack.Screen name="session/[id]" />
+              <Stack.Screen name="data" />
+              <Stack.Screen name="help" />
+            </Stack.Protected>
+            <Stack.Protected guard={!isOnboardingDone}>
+              <Stack.Screen name="onboarding" />
+            </Stack.Protected>
+          </Stack>
+          <ToastHost />
+        </GripGuard>
+      </LocaleProvider>
+    </ThemeProvider>
+  );
+}

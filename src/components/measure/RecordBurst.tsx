@@ -1,0 +1,74 @@
+import { range } from 'd3-array';
+import { useEffect, type ReactNode } from 'react';
+import { View } from 'react-native';
+import Animated, {
+  Easing,
+  interpolate,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { useSelectedSport } from '@/hooks/useSelectedSport';
+import { useSwingStore, useToastStore } from '@/hooks/useStores';
+import { createStylesHook } from '@/hooks/useTheme';
+import { RADIUS } from '@/theme/metrics';
+
+import { layoutStyles } from '../layoutStyles';
+
+const BURST_ANIMATION = { duration: 700, easing: Easing.out(Easing.cubic) };
+const SPARK_ANGLES_DEG = range(0, 360, 20);
+
+interface RecordBurstProps {
+  radius: number;
+}
+
+/** Celebrates a new record once, as its toast appears. */
+export function RecordBurst({ radius }: RecordBurstProps): ReactNode {
+  const sportId = useSelectedSport();
+  const recordId = useSwingStore((state) => state.records[sportId]?.id);
+  const isNewRecord = useToastStore((state) =>
+    state.toasts.some((toast) => toast.kind === 'swing' && toast.swingId === recordId),
+  );
+
+  return isNewRecord && <Sparks key={recordId} radius={radius} />;
+}
+
+/** With reduced motion the animation jumps to its end, where the sparks are transparent. */
+function Sparks({ radius }: RecordBurstProps): ReactNode {
+  const styles = useStyles();
+  const progress = useSharedValue(0);
+  useEffect(() => progress.set(withTiming(1, BURST_ANIMATION)), [progress]);
+
+  const animatedStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(progress.get(), [0, 0.6, 1], [0, 1, 0]),
+    transform: [{ scale: interpolate(progress.get(), [0, 1], [0.4, 1.05]) }],
+  }));
+
+  return (
+    <Animated.View style={[layoutStyles.overlay, layoutStyles.centered, animatedStyle]}>
+      {SPARK_ANGLES_DEG.map((angleDeg, sparkIndex) => {
+        const distance = sparkIndex % 2 === 0 ? radius : radius * 0.8;
+        return (
+          <View
+            key={angleDeg}
+            style={[
+              styles.spark,
+              { transform: [{ rotate: `${angleDeg}deg` }, { translateY: -distance }] },
+            ]}
+          />
+        );
+      })}
+    </Animated.View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  spark: {
+    position: 'absolute',
+    width: 4,
+    height: 16,
+    borderRadius: RADIUS.full,
+    backgroundColor: colors.accent,
+  },
+}));

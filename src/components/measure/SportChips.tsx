@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
+import { useLocalization } from '@/hooks/useLocalization';
+import { useSelectedSport } from '@/hooks/useSelectedSport';
+import { useSportOptions } from '@/hooks/useSportOptions';
+import { useSettingsStore } from '@/hooks/useStores';
+import { RADIUS, SPACING } from '@/theme/metrics';
+
+import { AppText } from '../AppText';
+import { useSurfaceStyles } from '../Card';
+import { ChipGroup } from '../ChipGroup';
+import { Icon } from '../Icon';
+import { SPORT_GLYPHS } from '../sportGlyphs';
+
+export function SportChips(): ReactNode {
+  const { surface, selected } = useSurfaceStyles();
+  const { translate } = useLocalization();
+  const isCompact = useIsCompactScreen();
+  const updateSettings = useSettingsStore((state) => state.updateSettings);
+  const sportOptions = useSportOptions();
+  const selectedSportId = useSelectedSport();
+
+  return (
+    <ChipGroup
+      accessibilityLabel={translate('measure.sport')}
+      options={sportOptions}
+      selectedValue={selectedSportId}
+      onSelect={(defaultSport) => updateSettings({ defaultSport })}
+      contentStyle={styles.chips}
+      renderChip={({ value: sportId, label }, isSelected) => {
+        const color = isSelected ? 'accentText' : 'textSecondary';
+        return (
+          <View
+            style={[surface, styles.chip, isCompact && styles.compactChip, isSelected && selected]}
+          >
+            <Icon glyph={SPORT_GLYPHS[sportId]} size={isCompact ? 'md' : 'lg'} color={color} />
+            <AppText variant="iconLabel" color={color}>
+              {label}
+            </AppText>
+          </View>
+        );
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { gap: SPACING.xs },
+  chip: {
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: SPACING.sm,
+  },
+  compactChip: { gap: 0, paddingVertical: SPACING.xs, borderRadius: RADIUS.sm },
+});
