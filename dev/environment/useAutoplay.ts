@@ -5,8 +5,8 @@ import { useMeasurementStore, useSettingsStore } from '@/hooks/useStores';
 
 import type { DevEnvironment } from './devEnvironment';
 
-/** Also the longest pause between the end of one swing and the next backswing. */
-const POLL_INTERVAL_MS = 1000;
+/** Longer than a simulated swing, and than the 3 s for which the reading holds its result. */
+const SWING_INTERVAL_MS = 4500;
 
 /** Plays swings of the selected sport while the phone measures. Calibration gets a still phone. */
 export function useAutoplay({
@@ -32,7 +32,7 @@ export function useAutoplay({
     }
 
     playSwingIfIdle();
-    const timer = setInterval(playSwingIfIdle, POLL_INTERVAL_MS);
+    const timer = setInterval(playSwingIfIdle, SWING_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [isEnabled, sportId, handedness, fakeMotionSource, motionPlayer]);
 }

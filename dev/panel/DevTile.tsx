@@ -40,5 +40,11 @@ export function DevTile({ glyph, label, onPress, isChecked, isDisabled }: DevTil
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, alignItems: 'center', gap: SPACING.xs, paddingVertical: SPACING.sm },
+  tile: {
+    flex: 1,
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: SPACING.sm,
+  },
 });

@@ -1,0 +1,47 @@
+import 'react-native-gesture-handler/jestSetup';
+
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+
+import { AppProviders } from '@/AppProviders';
+import { createDevEnvironment } from '@dev/environment/devEnvironment';
+import { createFakeServices } from '@dev/fakes/fakeServices';
+import { advanceTime } from '@dev/testing/renderApp';
+
+import { DevControls } from '../DevControls';
+
+async function renderPhoneControls() {
+  const deviceServices = createFakeServices();
+  const environment = createDevEnvironment(deviceServices);
+  render(
+    <AppProviders services={environment.services}>
+      <DevControls environment={environment} />
+    </AppProviders>,
+  );
+  await advanceTime(0);
+  return { deviceServices, environment };
+}
+
+beforeEach(() => jest.useFakeTimers());
+
+it('starts on the sensors of the phone', async () => {
+  const { deviceServices, environment } = await renderPhoneControls();
+
+  environment.services.motionSource.onSample(jest.fn());
+
+  expect(deviceServices.motionSource.getListenerCount()).toBe(1);
+});
+
+it('disables Swing while the sensors of the phone are selected', async () => {
+  await renderPhoneControls();
+
+  expect(screen.getByRole('button', { name: 'Swing' })).toBeDisabled();
+});
+
+it('switches to the fake sensors', async () => {
+  const { environment } = await renderPhoneControls();
+
+  await act(async () => fireEvent.press(screen.getByRole('switch', { name: 'Fakes' })));
+  environment.services.motionSource.onSample(jest.fn());
+
+  expect(environment.fakeMotionSource.getListenerCount()).toBe(1);
+});

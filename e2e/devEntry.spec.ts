@@ -1,0 +1,139 @@
+import type { Page } from '@playwright/test';
+
+import { SWING_KEY_PREFIX } from '@/storage/storageKeys';
+import { DEMO_SWING_COUNT } from '@dev/panel/importDemoHistory';
+
+import { expect, test } from './support/test';
+import { DESKTOP_VIEWPORT, LARGE_PHONE_VIEWPORT, SMALL_PHONE_VIEWPORT } from './support/viewports';
+
+const VISIBLE_PANEL = { devOptions: { isPanelVisible: true } };
+
+function getButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+async function countStoredSwings(page: Page) {
+  const keys = await page.evaluate(() => Object.keys(localStorage));
+  return keys.filter((key) => key.startsWith(SWING_KEY_PREFIX)).length;
+}
+
+test.describe('autoplay', () => {
+  const devOptions = { isAutoplayEnabled: true };
+
+  test('plays one swing after another while measuring', async ({ app, page }) => {
+    await app.openApp({ devOptions });
+
+    await getButton(page, 'Start').click();
+
+    await expect.poll(() => countStoredSwings(page)).toBeGreaterThanOrEqual(2);
+  });
+
+  test('leaves the phone flat and still for calibration', async ({ app, page }) => {
+    await app.openApp({ url: '/calibration', devOptions });
+
+    await getButton(page, 'Calibrate').click();
+
+    await expect(page.getByText('Calibration saved')).toBeVisible();
+  });
+});
+
+test.describe('seeding', () => {
+  test('does not repeat on a reload', async ({ app, page }) => {
+    await app.openApp({ settings: { defaultSport: 'badminton' } });
+    await page.getByRole('radio', { name: 'Golf' }).click();
+
+    await app.reloadApp();
+
+    await expect(page.getByRole('radio', { name: 'Golf' })).toBeChecked();
+  });
+
+  test('keeps an in-memory history out of localStorage', async ({ app, page }) => {
+    await app.openApp({ demoSwingCount: 10_000, isStorageInMemory: true });
+
+    expect(await countStoredSwings(page)).toBe(0);
+  });
+});
+
+test.describe('the dev panel', () => {
+  test('plays a swing', async ({ app, page }) => {
+    await app.openApp(VISIBLE_PANEL);
+    await getButton(page, 'Start').click();
+
+    await getButton(page, 'Dev tools').click();
+    await getButton(page, 'Swing').click();
+
+    await expect(page.getByText('New record')).toBeVisible();
+  });
+
+  test('turns the sensors off', async ({ app, page }) => {
+    await app.openApp(VISIBLE_PANEL);
+
+    await getButton(page, 'Dev tools').click();
+    await page.getByRole('switch', { name: 'Sensors' }).click();
+
+    await expect(page.getByText('Motion sensors not available on this device')).toBeVisible();
+  });
+
+  test('interrupts a session', async ({ app, page }) => {
+    await app.openApp(VISIBLE_PANEL);
+    await getButton(page, 'Start').click();
+
+    await getButton(page, 'Dev tools').click();
+    await getButton(page, 'Interrupt').click();
+
+    await expect(getButton(page, 'Resume')).toBeVisible();
+  });
+
+  test('seeds a demo history that fits in localStorage', async ({ app, page }) => {
+    await app.openApp(VISIBLE_PANEL);
+
+    await getButton(page, 'Dev tools').click();
+    await getButton(page, 'Seed history').click();
+
+    await expect.poll(() => countStoredSwings(page)).toBe(DEMO_SWING_COUNT);
+  });
+});
+
+for (const { viewport, bottomInset } of [
+  { viewport: LARGE_PHONE_VIEWPORT, bottomInset: 34 },
+  { viewport: SMALL_PHONE_VIEWPORT, bottomInset: 0 },
+]) {
+  test(`has a bottom inset of ${bottomInset} at a height of ${viewport.height}`, async ({
+    app,
+    page,
+  }) => {
+    await page.setViewportSize(viewport);
+    await app.openApp();
+
+    const tab = page.getByRole('tab', { name: 'Measure' });
+
+    await expect
+      .poll(() => tab.evaluate((element) => element.getBoundingClientRect().bottom))
+      .toBe(viewport.height - bottomInset);
+  });
+}
+
+test.describe('in a wide window', () => {
+  test.use({ viewport: DESKTOP_VIEWPORT });
+
+  test('confines a sheet to a centred phone frame', async ({ app, page }) => {
+    await app.openApp();
+
+    await page.getByRole('button', { name: /Not paired/ }).click();
+
+    expect(await page.getByRole('dialog').boundingBox()).toEqual({
+      ...LARGE_PHONE_VIEWPORT,
+      x: (DESKTOP_VIEWPORT.width - LARGE_PHONE_VIEWPORT.width) / 2,
+      y: (DESKTOP_VIEWPORT.height - LARGE_PHONE_VIEWPORT.height) / 2,
+    });
+  });
+
+  test('leaves the app usable while the dev panel is expanded', async ({ app, page }) => {
+    await app.openApp(VISIBLE_PANEL);
+    await getButton(page, 'Dev tools').click();
+
+    await getButton(page, 'Start').click();
+
+    await expect(getButton(page, 'Stop')).toBeVisible();
+  });
+});
