@@ -41,7 +41,8 @@ export function createSessionRepository(storage: KeyValueStorage): SessionReposi
 
   async function writeSessions(sessions: readonly Session[]): Promise<void> {
     collection ??= await readCollection();
-    for (const session of sessions) putItem(collection, session);
+    // An invalid session would make its whole page unreadable.
+    for (const session of sessions) putItem(collection, sessionSchema.parse(session));
     await writeDirtyPages(collection);
   }
 

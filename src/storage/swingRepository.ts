@@ -1,5 +1,6 @@
 import {
   summarizeSwing,
+  swingSchema,
   type Swing,
   type SwingEdit,
   type SwingSummary,
@@ -92,7 +93,8 @@ async function editSwing(state: RepositoryState, id: string, edit: SwingEdit): P
   if (result.status !== 'valid') {
     throw new Error(`Cannot edit swing ${id}, whose read status is ${result.status}`);
   }
-  const editedSwing = { ...result.value, ...edit };
+  // An invalid edit would make the whole swing unreadable.
+  const editedSwing = swingSchema.parse({ ...result.value, ...edit });
   await writeSwings(state, [editedSwing]);
   return editedSwing;
 }

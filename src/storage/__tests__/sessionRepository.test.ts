@@ -62,6 +62,17 @@ describe('createSessionRepository', () => {
     expect(await createSessionRepository(storage).loadSessions()).toEqual([unchanged, updated]);
   });
 
+  it('rejects an invalid session and keeps its page readable', async () => {
+    const storage = createFakeStorage();
+    const repository = createSessionRepository(storage);
+    const session = buildSession();
+    await repository.writeSessions([session]);
+
+    await expect(repository.writeSessions([buildSession({ swingCount: -1 })])).rejects.toThrow();
+
+    expect(await createSessionRepository(storage).loadSessions()).toEqual([session]);
+  });
+
   it('writes a session whose write failed together with the next one', async () => {
     const storage = createFakeStorage();
     const repository = createSessionRepository(storage);

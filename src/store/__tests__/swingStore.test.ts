@@ -118,6 +118,14 @@ describe('editing', () => {
     ]);
   });
 
+  it('leaves the swing unchanged if the note is too long', async () => {
+    const app = await launchSeededApp({ swings: [recordSwing] });
+
+    await app.swingStore.getState().editSwing(recordSwing.id, { note: 'x'.repeat(201) });
+
+    expect(await readListedSwings(app)).toEqual([recordSwing]);
+  });
+
   it('does not bring back a swing that is being deleted', async () => {
     const app = await launchSeededApp({ swings: [recordSwing] });
     const { deleteSwing, editSwing } = app.swingStore.getState();

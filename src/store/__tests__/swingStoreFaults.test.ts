@@ -143,6 +143,17 @@ describe('other failed writes', () => {
     },
   );
 
+  it('does not write a swing over the stale summary of its deleted version', async () => {
+    const app = await launchSeededApp({ swings: [swing, recordSwing] });
+    const { deleteSwing, importSwings } = app.swingStore.getState();
+    app.storage.failWrites(/^swingIndex:/);
+    await deleteSwing(swing.id);
+
+    await expect(importSwings([{ ...swing, note: 'Imported' }])).rejects.toThrow();
+
+    expect(getListedIds(await relaunchApp(app))).toEqual([recordSwing.id]);
+  });
+
   it('lists the swings that an import wrote before it failed', async () => {
     const app = await launchApp();
     app.storage.failWrites(new RegExp(recordSwing.id));

@@ -19,8 +19,6 @@ function insertSorted(
   added: readonly SwingSummary[],
 ): SwingSummary[] {
   const sortedAdded = [...added].sort((first, second) => first.startedAtMs - second.startedAtMs);
-  if (summaries.length === 0) return sortedAdded;
-
   const segments: SwingSummary[][] = [];
   let startIndex = 0;
   for (const summary of sortedAdded) {
@@ -29,6 +27,22 @@ function insertSorted(
     startIndex = endIndex;
   }
   return [...segments, summaries.slice(startIndex)].flat();
+}
+
+/** The index is nearly in time order already, so only the exceptions go through a sort. */
+function sortLoadedSummaries(loaded: readonly SwingSummary[]): SwingSummary[] {
+  const ascending: SwingSummary[] = [];
+  const outOfOrder: SwingSummary[] = [];
+  let latestStartMs = -Infinity;
+  for (const summary of loaded) {
+    if (summary.startedAtMs < latestStartMs) {
+      outOfOrder.push(summary);
+    } else {
+      ascending.push(summary);
+      latestStartMs = summary.startedAtMs;
+    }
+  }
+  return insertSorted(ascending, outOfOrder);
 }
 
 function createSwingList(
@@ -61,5 +75,5 @@ export function removeSummaries(list: SwingList, ids: readonly string[]): SwingL
 
 /** Returns the `ready` list of the `loaded` summaries and those added to `list` meanwhile. */
 export function completeLoad(list: SwingList, loaded: readonly SwingSummary[]): SwingList {
-  return upsertSummaries(createSwingList('ready', insertSorted([], loaded)), list.summaries);
+  return upsertSummaries(createSwingList('ready', sortLoadedSummaries(loaded)), list.summaries);
 }
