@@ -1,5 +1,3 @@
-import { difference } from 'd3-array';
-
 import type { OutboxEntry } from '@/logic/watch/messages';
 import type { KeyValueStorage } from '@/services/types';
 import { createTaskQueue } from '@/storage/taskQueue';
@@ -16,8 +14,8 @@ export interface Outbox {
   writeOutbox: () => Promise<void>;
 }
 
-function getEntryIds(records: readonly OutboxRecord[]): string[] {
-  return records.map(({ entry }) => entry.id);
+function getEntryIds(records: readonly OutboxRecord[]): Set<string> {
+  return new Set(records.map(({ entry }) => entry.id));
 }
 
 /** Entries that cannot be read stay in storage for the next launch. */
@@ -26,10 +24,11 @@ export async function loadOutbox(storage: KeyValueStorage): Promise<Outbox> {
   const enqueueTask = createTaskQueue();
   let records: OutboxRecord[] = await repository.readRecords().catch(() => []);
   let lastIndex = records.at(-1)?.index ?? 0;
-  const storedIds = new Set(getEntryIds(records));
+  const storedIds = getEntryIds(records);
 
   async function removeAcknowledgedRecords(): Promise<void> {
-    for (const entryId of difference(storedIds, getEntryIds(records))) {
+    const queuedIds = getEntryIds(records);
+    for (const entryId of [...storedIds].filter((id) => !queuedIds.has(id))) {
       await repository.removeRecord(entryId);
       storedIds.delete(entryId);
     }

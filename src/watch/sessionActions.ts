@@ -40,6 +40,7 @@ export function applySportSelection(context: ControllerContext, selection: Sport
 
 /** Clears or updates a reported error. Only a blocked Start reports a new one. */
 export function refreshError({ services, faceStore }: ControllerContext): void {
-  if (faceStore.getState().error !== 'none')
+  if (faceStore.getState().error !== 'none') {
     faceStore.setState({ error: services.getWorkoutError() });
+  }
 }

@@ -64,8 +64,9 @@ async function loadFaceStore(storage: KeyValueStorage): Promise<WatchController[
 
   faceStore.subscribe(({ settings }, previous) => {
     // The phone's next reply restores settings whose write failed.
-    if (!shallow(settings, previous.settings))
+    if (!shallow(settings, previous.settings)) {
       repository.writeValue(settings).catch(() => undefined);
+    }
   });
   return faceStore;
 }

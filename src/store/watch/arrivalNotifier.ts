@@ -11,28 +11,38 @@ export interface ArrivalNotifierDependencies {
   announceSwing: AnnounceSwing;
 }
 
-type NotifyArrival = (swings: readonly Swing[], hasMoreEntries: boolean) => void;
+interface ArrivalNotifier {
+  /** Announces a single live swing like a phone swing, and a backlog with one toast at its end. */
+  reportSaved: (swings: readonly Swing[], hasMoreEntries: boolean) => void;
+  /** Shows one toast for a series of failures, because the watch retransmits every 2 s. */
+  reportFailure: () => void;
+}
 
 function isLiveSwing(swing: Swing): boolean {
   return Date.now() - Date.parse(swing.startedAt) <= MAX_LIVE_SWING_AGE_MS;
 }
 
-/** Announces a single live swing like a phone swing, and a backlog with one toast at its end. */
 export function createArrivalNotifier({
   toastStore,
   announceSwing,
-}: ArrivalNotifierDependencies): NotifyArrival {
+}: ArrivalNotifierDependencies): ArrivalNotifier {
+  const { showMessage } = toastStore.getState();
   let swingCount = 0;
+  let isFailing = false;
 
-  return function notifyArrival(swings, hasMoreEntries) {
-    swingCount += swings.length;
-    if (hasMoreEntries || swingCount === 0) return;
+  return {
+    reportSaved(swings, hasMoreEntries) {
+      isFailing = false;
+      swingCount += swings.length;
+      if (hasMoreEntries || swingCount === 0) return;
 
-    if (swingCount === 1 && swings.some(isLiveSwing)) {
-      announceSwing(swings[0]);
-    } else {
-      toastStore.getState().showMessage({ messageKey: 'watch.swingsReceived', count: swingCount });
-    }
-    swingCount = 0;
+      if (swingCount === 1 && swings.some(isLiveSwing)) announceSwing(swings[0]);
+      else showMessage({ messageKey: 'watch.swingsReceived', count: swingCount });
+      swingCount = 0;
+    },
+    reportFailure() {
+      if (!isFailing) showMessage({ messageKey: 'watch.saveFailed', tone: 'error' });
+      isFailing = true;
+    },
   };
 }

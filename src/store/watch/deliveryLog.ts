@@ -1,5 +1,3 @@
-import { difference, union } from 'd3-array';
-
 import type { SwingSummary } from '@/logic/models/swing';
 import type { OutboxEntry } from '@/logic/watch/messages';
 import type { KeyValueStorage } from '@/services/types';
@@ -27,6 +25,10 @@ export interface DeliveryLog {
   discardEntriesBefore: (timeMs: number) => void;
 }
 
+function appendUnique(ids: readonly string[], addedIds: readonly string[]): string[] {
+  return [...new Set([...ids, ...addedIds])];
+}
+
 function isDiscarded({ swing, session }: OutboxEntry, discardBeforeMs: number): boolean {
   // A future `discardBeforeMs` means that the clock was set back. It would discard new swings.
   if (discardBeforeMs > Date.now()) return false;
@@ -42,8 +44,8 @@ export function createDeliveryLog(storage: KeyValueStorage): DeliveryLog {
     if (entryIds.length === 0) return;
     record = {
       ...record,
-      deliveredIds: [...union(record.deliveredIds, entryIds)].slice(-MAX_DELIVERED_ID_COUNT),
-      pendingSwingIds: [...difference(record.pendingSwingIds, entryIds)],
+      deliveredIds: appendUnique(record.deliveredIds, entryIds).slice(-MAX_DELIVERED_ID_COUNT),
+      pendingSwingIds: record.pendingSwingIds.filter((id) => !entryIds.includes(id)),
     };
   }
 
@@ -62,7 +64,7 @@ export function createDeliveryLog(storage: KeyValueStorage): DeliveryLog {
     isNewEntry: (entry) =>
       !record.deliveredIds.includes(entry.id) && !isDiscarded(entry, record.discardBeforeMs),
     markPending(swingIds) {
-      record = { ...record, pendingSwingIds: [...union(record.pendingSwingIds, swingIds)] };
+      record = { ...record, pendingSwingIds: appendUnique(record.pendingSwingIds, swingIds) };
     },
     markDelivered,
     confirmPendingSwings(savedSwings) {

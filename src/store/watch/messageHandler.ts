@@ -51,12 +51,9 @@ function handleSpeedPoints(context: WatchContext, points: readonly SpeedPoint[])
 
 /** An unsaved batch gets no acknowledgement, so the watch retransmits it. */
 async function handleBatch(context: WatchContext, batch: BatchMessage): Promise<void> {
-  if (await context.inbox.receiveBatch(batch)) {
-    const entryIds = batch.entries.map((entry) => entry.id);
-    context.endpoint.sendMessage({ type: 'acknowledgement', entryIds });
-  } else {
-    context.toastStore.getState().showMessage({ messageKey: 'watch.saveFailed', tone: 'error' });
-  }
+  if (!(await context.inbox.receiveBatch(batch))) return;
+  const entryIds = batch.entries.map((entry) => entry.id);
+  context.endpoint.sendMessage({ type: 'acknowledgement', entryIds });
 }
 
 export function handleMessage(context: WatchContext, message: WatchMessage): void {

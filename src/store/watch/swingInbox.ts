@@ -45,7 +45,7 @@ async function saveLatestSessions(
 export function createSwingInbox(dependencies: SwingInboxDependencies): SwingInbox {
   const { storage, sessionStore, swingStore } = dependencies;
   const log = createDeliveryLog(storage);
-  const notifyArrival = createArrivalNotifier(dependencies);
+  const notifier = createArrivalNotifier(dependencies);
   const enqueueTask = createTaskQueue();
 
   // A swing is listed before it can be deleted, so this confirms it before it can be redelivered.
@@ -68,7 +68,7 @@ export function createSwingInbox(dependencies: SwingInboxDependencies): SwingInb
     await swingStore.getState().importSwings(swings);
     log.markDelivered(entries.map((entry) => entry.id));
     await reconcileLog();
-    notifyArrival(swings, batch.hasMoreEntries);
+    notifier.reportSaved(swings, batch.hasMoreEntries);
   }
 
   return {
@@ -81,6 +81,7 @@ export function createSwingInbox(dependencies: SwingInboxDependencies): SwingInb
         await enqueueTask(() => saveBatch(batch));
         return true;
       } catch {
+        notifier.reportFailure();
         return false;
       }
     },

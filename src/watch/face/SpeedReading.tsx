@@ -56,7 +56,7 @@ export function SpeedReading({ controller }: ControllerProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  reading: { flex: 1, gap: SPACING.xs, paddingHorizontal: SPACING.sm, pointerEvents: 'box-only' },
+  reading: { flex: 1, paddingHorizontal: SPACING.sm, pointerEvents: 'box-only' },
   // Digits fill only the middle of their line box.
-  speed: { marginTop: -SPACING.sm, marginBottom: -SPACING.md },
+  speed: { marginVertical: -SPACING.sm },
 });

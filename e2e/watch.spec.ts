@@ -1,0 +1,106 @@
+import type { Page } from '@playwright/test';
+
+import { expect, test } from './support/test';
+import { DESKTOP_VIEWPORT, SMALL_PHONE_VIEWPORT } from './support/viewports';
+
+function getWatchFace(page: Page) {
+  return page.getByTestId('watch-preview');
+}
+
+/** Both faces have a Start and a Stop. */
+function getPhoneButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true }).and(page.locator(':not(aside *)'));
+}
+
+test.describe('beside the phone', () => {
+  test.use({ viewport: DESKTOP_VIEWPORT });
+
+  test.beforeEach(async ({ app, page }) => {
+    await app.openApp({ devOptions: { isPanelVisible: true } });
+    await getWatchFace(page).getByRole('button', { name: 'Pair' }).click();
+    await expect(getPhoneButton(page, 'Watch: Connected')).toBeVisible();
+  });
+
+  test('both faces show a denied workout permission and stay connected', async ({ app, page }) => {
+    await app.setWatchWorkoutError('workoutPermissionDenied');
+
+    await getWatchFace(page).getByRole('button', { name: 'Start' }).click();
+
+    await expect(getWatchFace(page).getByText('Allow Workouts')).toBeVisible();
+    await expect(page.getByText('Your watch needs the Workouts permission.')).toBeVisible();
+    await expect(getWatchFace(page).getByLabel('Phone, Connected')).toBeVisible();
+    await expect(getPhoneButton(page, 'Watch: Connected')).toBeVisible();
+  });
+
+  test('both faces show that another workout is running', async ({ app, page }) => {
+    await app.setWatchWorkoutError('otherWorkoutActive');
+
+    await getWatchFace(page).getByRole('button', { name: 'Start' }).click();
+
+    await expect(getWatchFace(page).getByText('Workout running')).toBeVisible();
+    await expect(page.getByText('Another workout is running on your watch.')).toBeVisible();
+  });
+
+  test('swings made out of range are saved when the watch returns', async ({ app, page }) => {
+    await getWatchFace(page).getByRole('button', { name: 'Start' }).click();
+    await app.setWatchTransportState('unreachable');
+    await app.queueWatchSwing(80);
+    await app.queueWatchSwing(95);
+    await getWatchFace(page)
+      .getByText(/^2 swings/)
+      .waitFor();
+
+    await app.setWatchTransportState('reachable');
+
+    await expect(page.getByText('2 swings received from your watch')).toBeVisible();
+    await app.reloadApp();
+    await page.getByRole('tab', { name: 'History' }).click();
+    await expect(page.getByText(/^2 swings/)).toBeVisible();
+  });
+
+  test('a swing arrives while a stale flag reports the watch unreachable', async ({
+    app,
+    page,
+  }) => {
+    await app.setWatchTransportState('staleUnreachable');
+    await getWatchFace(page).getByRole('button', { name: 'Start' }).click();
+
+    await app.queueWatchSwing(90);
+
+    await expect(page.getByRole('button', { name: /New record/ })).toBeVisible();
+  });
+
+  test('both faces show Not connected after silence', async ({ app, page }) => {
+    await app.setWatchTransportState('unreachable');
+
+    await expect(getPhoneButton(page, 'Watch: Not connected')).toBeVisible();
+    await expect(getWatchFace(page).getByText('Not connected')).toBeVisible();
+  });
+
+  test('Start on the phone starts the watch', async ({ page }) => {
+    await page.getByRole('radio', { name: 'Watch' }).click();
+
+    await getPhoneButton(page, 'Start').click();
+
+    await expect(getWatchFace(page).getByRole('button', { name: 'Stop' })).toBeVisible();
+  });
+
+  test('a sport picked on the watch is selected on the phone', async ({ page }) => {
+    await getWatchFace(page).getByRole('button', { name: 'Next sport' }).click();
+
+    await expect(page.getByRole('radio', { name: 'Badminton' })).toBeChecked();
+  });
+});
+
+test.describe('on a phone-sized window', () => {
+  test.use({ viewport: SMALL_PHONE_VIEWPORT });
+
+  test('the watch face runs in the dev panel', async ({ app, page }) => {
+    await app.openApp({ devOptions: { isPanelVisible: true } });
+    await page.getByRole('button', { name: 'Dev tools' }).click();
+
+    await getWatchFace(page).getByRole('button', { name: 'Pair' }).click();
+
+    await expect(getWatchFace(page).getByLabel('Phone, Connected')).toBeVisible();
+  });
+});

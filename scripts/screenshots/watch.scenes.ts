@@ -1,0 +1,91 @@
+import type { Locator, Page } from '@playwright/test';
+
+import { defineScene } from './defineScene';
+import type { AppDriver } from '../../e2e/support/appDriver';
+import { DESKTOP_VIEWPORT } from '../../e2e/support/viewports';
+
+const WORKOUT_ERRORS = [
+  ['permission', 'workoutPermissionDenied'],
+  ['other-workout', 'otherWorkoutActive'],
+] as const;
+
+async function pairWatch(app: AppDriver, page: Page, isPanelVisible = false): Promise<void> {
+  await app.openApp({ devOptions: { isPanelVisible } });
+  await app.setWatchTransportState('reachable');
+  await page.waitForFunction(
+    () =>
+      window.testBridge.fakeWatch.stateStore.getState().controller?.faceStore.getState()
+        .isPhoneConnected,
+  );
+}
+
+async function openBothFaces(app: AppDriver, page: Page): Promise<Locator> {
+  await page.setViewportSize(DESKTOP_VIEWPORT);
+  await pairWatch(app, page, true);
+  return page.getByTestId('watch-preview');
+}
+
+async function startOnWatch(page: Page): Promise<void> {
+  await page.evaluate(() =>
+    window.testBridge.fakeWatch.stateStore.getState().controller?.startMeasuring(),
+  );
+}
+
+defineScene('watch-not-paired', async ({ app, page }) => {
+  await app.openApp();
+  await page.getByRole('button', { name: 'Watch: Not paired' }).click();
+});
+
+defineScene('watch-connected', async ({ app, page }) => {
+  await pairWatch(app, page);
+  await page.getByRole('button', { name: 'Watch: Connected' }).click();
+});
+
+defineScene('watch-not-connected', async ({ app, page }) => {
+  await pairWatch(app, page);
+  await app.setWatchTransportState('unreachable');
+  await page.getByRole('button', { name: 'Watch: Not connected' }).click();
+});
+
+for (const [name, error] of WORKOUT_ERRORS) {
+  defineScene(`watch-${name}`, async ({ app, page }) => {
+    await pairWatch(app, page);
+    await app.setWatchWorkoutError(error);
+    await startOnWatch(page);
+  });
+
+  defineScene(`watch-${name}-steps`, async ({ app, page }) => {
+    await pairWatch(app, page);
+    await app.setWatchWorkoutError(error);
+    await startOnWatch(page);
+    await page.getByRole('button', { name: 'How to fix' }).click();
+  });
+
+  defineScene(`watch-face-${name}`, async ({ app, page }) => {
+    await openBothFaces(app, page);
+    await app.setWatchWorkoutError(error);
+    await startOnWatch(page);
+  });
+}
+
+defineScene('watch-face-idle', async ({ app, page }) => {
+  await openBothFaces(app, page);
+  await page.getByRole('button', { name: 'Dev tools' }).click();
+});
+
+defineScene('watch-face-measuring', async ({ app, page }) => {
+  const watchFace = await openBothFaces(app, page);
+  await startOnWatch(page);
+  await app.queueWatchSwing(92);
+  await watchFace.getByText('1 swing').waitFor();
+});
+
+defineScene('watch-face-out-of-range', async ({ app, page }) => {
+  const watchFace = await openBothFaces(app, page);
+  await startOnWatch(page);
+  await page.getByRole('radio', { name: 'Watch', checked: true }).waitFor();
+  await app.setWatchTransportState('unreachable');
+  await watchFace.getByText('Not connected').waitFor();
+  await app.queueWatchSwing(108);
+  await watchFace.getByText('1 swing to send').waitFor();
+});

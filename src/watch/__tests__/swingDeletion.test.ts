@@ -1,0 +1,117 @@
+import { range } from 'd3-array';
+
+import { DEFAULT_LATENCY_MS } from '@dev/fakes/fakeWatchTransport';
+
+import { advanceTime, connectDevices, type TestDevices } from './testDevices';
+
+const HOUR_MS = 3_600_000;
+
+function dropPhoneMessages({ transport }: TestDevices) {
+  transport.setDeliveryPolicy((_message, sender) =>
+    sender === 'phone' ? [] : [DEFAULT_LATENCY_MS],
+  );
+}
+
+describe('a deleted swing', () => {
+  it('does not return when its acknowledgement was lost', async () => {
+    const devices = await connectDevices();
+    dropPhoneMessages(devices);
+    const swing = devices.watch.recordSwing();
+    await advanceTime();
+
+    await devices.phone.swingStore.getState().deleteSwing(swing.id);
+    await advanceTime(10_000);
+
+    expect(devices.phone.getSwingIds()).toEqual([]);
+  });
+
+  it('does not return after a restart of the phone', async () => {
+    const devices = await connectDevices();
+    dropPhoneMessages(devices);
+    const swing = devices.watch.recordSwing();
+    await advanceTime();
+
+    await devices.phone.swingStore.getState().deleteSwing(swing.id);
+    await devices.restartPhone();
+    await advanceTime(10_000);
+
+    expect(devices.phone.getSwingIds()).toEqual([]);
+  });
+
+  it.each(range(7))(
+    'is told from an unsaved one when the phone was killed after %d writes of their batch',
+    async (writeCount) => {
+      const devices = await connectDevices();
+      devices.transport.setState('unreachable');
+      const swingIds = [devices.watch.recordSwing().id, devices.watch.recordSwing().id];
+      devices.phone.storage.haltAfterWrites(writeCount);
+      await devices.reconnectLink();
+      devices.transport.setState('unreachable');
+      await devices.restartPhone();
+
+      const savedIds = devices.phone.getSwingIds();
+      await Promise.all(savedIds.map(devices.phone.swingStore.getState().deleteSwing));
+      await devices.reconnectLink();
+
+      expect(devices.phone.getSwingIds()).toEqual(swingIds.filter((id) => !savedIds.includes(id)));
+    },
+  );
+});
+
+describe('deleting all data', () => {
+  async function queueSwing(watchClockSkewMs = 0) {
+    const devices = await connectDevices({ watchClockSkewMs });
+    devices.transport.setState('unreachable');
+    devices.watch.recordSwing();
+    devices.watch.stopMeasuring();
+    await advanceTime(1000);
+    return devices;
+  }
+
+  it.each([0, HOUR_MS])(
+    'discards the queued swings and sessions of a watch whose clock is %d ms ahead',
+    async (watchClockSkewMs) => {
+      const devices = await queueSwing(watchClockSkewMs);
+
+      await devices.phone.dataStore.getState().deleteAllData();
+      await devices.restartPhone();
+      await devices.reconnectLink();
+
+      expect(devices.phone.getSwingIds()).toEqual([]);
+      expect(devices.phone.getSessions()).toEqual([]);
+      expect(devices.watch.getFaceState().queuedSwingCount).toBe(0);
+    },
+  );
+
+  it.each([0, HOUR_MS])(
+    'keeps the later swings of a watch whose clock is %d ms behind',
+    async (lagMs) => {
+      const { phone, watch, reconnectLink } = await queueSwing(-lagMs);
+      await phone.dataStore.getState().deleteAllData();
+      await advanceTime(1000);
+
+      const laterSwing = watch.recordSwing();
+      await reconnectLink();
+
+      expect(phone.getSwingIds()).toEqual([laterSwing.id]);
+    },
+  );
+
+  it('keeps later swings after the clock is set back', async () => {
+    const { phone, watch } = await connectDevices();
+    await phone.dataStore.getState().deleteAllData();
+    jest.setSystemTime(Date.now() - HOUR_MS);
+
+    const laterSwing = watch.recordSwing();
+    await advanceTime();
+
+    expect(phone.getSwingIds()).toEqual([laterSwing.id]);
+  });
+
+  it('succeeds on a full disk', async () => {
+    const { phone } = await queueSwing();
+    phone.storage.failWrites();
+
+    expect(await phone.dataStore.getState().deleteAllData()).toBe(true);
+  });
+});

@@ -1,0 +1,173 @@
+import type { Swing } from '@/logic/models/swing';
+import { PING_INTERVAL_MS, type WatchError } from '@/logic/watch/linkState';
+import type { KeyValueStorage, WatchLink } from '@/services/types';
+import { createStores } from '@/store/createStores';
+import type { startSwingCapture } from '@/store/measurement/swingCapture';
+import type { Toast } from '@/store/toastStore';
+import { createFakeMotionSource } from '@dev/fakes/fakeMotionSource';
+import { createFakeServices } from '@dev/fakes/fakeServices';
+import { createFakeStorage, type FakeStorage } from '@dev/fakes/fakeStorage';
+import { createFakeWatchTransport, DEFAULT_LATENCY_MS } from '@dev/fakes/fakeWatchTransport';
+import { buildSwing } from '@dev/fixtures/builders';
+
+import { launchWatchController } from '../watchController';
+
+/** Enough for several round trips at the fake transport's default latency. */
+const EXCHANGE_DURATION_MS = 200;
+
+export function advanceTime(durationMs = EXCHANGE_DURATION_MS) {
+  return jest.advanceTimersByTimeAsync(durationMs);
+}
+
+/** One launch of an app. After `killProcess` it neither sends nor writes. */
+function createProcess(link: WatchLink, storage: KeyValueStorage) {
+  let isKilled = false;
+  const runWrite = (write: () => Promise<void>) =>
+    isKilled ? new Promise<void>(() => {}) : write();
+
+  return {
+    link: {
+      ...link,
+      sendMessage(message) {
+        if (!isKilled) link.sendMessage(message);
+      },
+    } satisfies WatchLink,
+    storage: {
+      ...storage,
+      setItem: (key, value) => runWrite(() => storage.setItem(key, value)),
+      removeItem: (key) => runWrite(() => storage.removeItem(key)),
+    } satisfies KeyValueStorage,
+    killProcess() {
+      isKilled = true;
+    },
+  };
+}
+
+async function launchPhone(link: WatchLink, storage: FakeStorage) {
+  const appProcess = createProcess(link, storage);
+  const services = createFakeServices({ watchLink: appProcess.link, storage: appProcess.storage });
+  const stores = createStores(services);
+  const shownToasts: Toast[] = [];
+  stores.toastStore.subscribe(({ toasts }, previous) => {
+    shownToasts.push(...toasts.filter((toast) => !previous.toasts.includes(toast)));
+  });
+
+  await stores.settingsStore.getState().loadSettings();
+  const loads = [
+    stores.swingStore.getState().loadSwings(),
+    stores.sessionStore.getState().loadSessions(),
+  ];
+  const closeLink = stores.watchStore.getState().openLink();
+  await Promise.all(loads);
+
+  return {
+    ...stores,
+    services,
+    storage,
+    shownToasts,
+    getWatchState: stores.watchStore.getState,
+    getSwingIds: () => stores.swingStore.getState().summaries.map(({ id }) => id),
+    getSessions: () => [...stores.sessionStore.getState().sessionsById.values()],
+    killApp() {
+      appProcess.killProcess();
+      closeLink();
+    },
+  };
+}
+
+/** Runs the real controller with a capture that emits swings on demand instead of from sensors. */
+async function launchWatch(link: WatchLink, storage: FakeStorage, clockSkewMs: number) {
+  const appProcess = createProcess(link, storage);
+  let workoutError: WatchError = 'none';
+  let capture: Parameters<typeof startSwingCapture>[0];
+
+  const controller = await launchWatchController(
+    {
+      link: appProcess.link,
+      storage: appProcess.storage,
+      motionSource: createFakeMotionSource(),
+      getWorkoutError: () => workoutError,
+      getTimeMs: () => Date.now() + clockSkewMs,
+    },
+    (captureOptions) => {
+      capture = captureOptions;
+      return { hasSwungSince: () => false, stopCapture: () => {} };
+    },
+  );
+
+  return {
+    ...controller,
+    storage,
+    getFaceState: controller.faceStore.getState,
+    getCapture: () => capture,
+    setWorkoutError(error: WatchError) {
+      workoutError = error;
+    },
+    /** Starts a session first if none is running. */
+    recordSwing(overrides: Partial<Swing> = {}) {
+      if (controller.faceStore.getState().session?.state !== 'measuring')
+        controller.startMeasuring();
+      const { id: sessionId, sportId, source } = capture.session;
+      const startedAt = new Date().toISOString();
+      const swing = buildSwing({ sessionId, sportId, source, startedAt, ...overrides });
+      capture.onSwing(swing);
+      return swing;
+    },
+    killApp() {
+      appProcess.killProcess();
+      controller.closeController();
+    },
+  };
+}
+
+/** Launches a phone and a watch on Jest's fake timers, and resolves once they are connected. */
+export async function connectDevices({
+  watchClockSkewMs = 0,
+  phoneStorage = createFakeStorage(),
+} = {}) {
+  jest.useFakeTimers({ now: Date.parse('2026-03-14T10:00:00Z') });
+  const transport = createFakeWatchTransport();
+  transport.setState('reachable');
+
+  const devices = {
+    transport,
+    phone: await launchPhone(transport.phoneLink, phoneStorage),
+    watch: await launchWatch(transport.watchLink, createFakeStorage(), watchClockSkewMs),
+    /** Resolves after the next ping and the exchanges that it causes. */
+    async reconnectLink(): Promise<void> {
+      transport.setState('reachable');
+      await advanceTime(PING_INTERVAL_MS + EXCHANGE_DURATION_MS);
+    },
+    /** New `storage` simulates a reinstall. */
+    async restartPhone(storage?: FakeStorage): Promise<void> {
+      devices.phone.killApp();
+      devices.phone.storage.clearFaults();
+      devices.phone = await launchPhone(transport.phoneLink, storage ?? devices.phone.storage);
+    },
+    async restartWatch(storage?: FakeStorage): Promise<void> {
+      devices.watch.killApp();
+      devices.watch = await launchWatch(
+        transport.watchLink,
+        storage ?? devices.watch.storage,
+        watchClockSkewMs,
+      );
+    },
+  };
+  await advanceTime();
+  return devices;
+}
+
+export type TestDevices = Awaited<ReturnType<typeof connectDevices>>;
+
+/** Applies `delaysMs` to the next message, and the default latency to later ones. */
+export function setNextDelivery({ transport }: TestDevices, delaysMs: number[]) {
+  transport.setDeliveryPolicy(jest.fn(() => [DEFAULT_LATENCY_MS]).mockReturnValueOnce(delaysMs));
+}
+
+/** Resolves to connected devices that both know of a session running on the watch. */
+export async function startSession() {
+  const devices = await connectDevices();
+  devices.watch.startMeasuring();
+  await advanceTime();
+  return devices;
+}
