@@ -1,0 +1,57 @@
+import { buildSwingSummary } from '@dev/fixtures/builders';
+
+import { getDayStart } from '../localDays';
+import { computeProgress } from '../progress';
+
+const TODAY_INDEX = 21_000;
+
+function buildSwingDaysAgo(dayCount: number, maxSpeedKmh = 80) {
+  return buildSwingSummary({
+    startedAtMs: getDayStart(TODAY_INDEX - dayCount).getTime(),
+    maxSpeedKmh,
+  });
+}
+
+describe('computeProgress', () => {
+  it.each([
+    ['week', 2],
+    ['month', 4],
+    ['all', 5],
+  ] as const)('counts the days inside the %s range, today included', (range, expectedDayCount) => {
+    const swings = [30, 29, 7, 6, 0].map((dayCount) => buildSwingDaysAgo(dayCount));
+
+    expect(computeProgress(swings, range, TODAY_INDEX).activeDayCount).toBe(expectedDayCount);
+  });
+
+  it('gives each day its count, best and average', () => {
+    const swings = [70, 95, 90].map((speedKmh) => buildSwingDaysAgo(0, speedKmh));
+
+    const { periods } = computeProgress(swings, 'week', TODAY_INDEX);
+
+    expect(periods).toMatchObject([{ swingCount: 3, bestKmh: 95, averageKmh: 85 }]);
+  });
+
+  it('gives a single day of swings a week-long axis', () => {
+    const { axis } = computeProgress([buildSwingDaysAgo(0)], 'all', TODAY_INDEX);
+
+    expect(axis).toEqual({ firstDayIndex: TODAY_INDEX - 6, lastDayIndex: TODAY_INDEX });
+  });
+
+  it.each([
+    [90, 'day'],
+    [365, 'week'],
+    [5 * 365, 'month'],
+  ])('groups a history of %i days by %s', (dayCount, expectedUnit) => {
+    expect(computeProgress([buildSwingDaysAgo(dayCount)], 'all', TODAY_INDEX).periodUnit).toBe(
+      expectedUnit,
+    );
+  });
+
+  it('includes a swing dated in the future in all time', () => {
+    expect(computeProgress([buildSwingDaysAgo(-3)], 'all', TODAY_INDEX).total.swingCount).toBe(1);
+  });
+
+  it('has no periods without swings', () => {
+    expect(computeProgress([], 'all', TODAY_INDEX).periods).toEqual([]);
+  });
+});

@@ -1,0 +1,59 @@
+import { range } from 'd3-array';
+
+import { createLiveSpeedStore, type LiveSpeedStore } from '../liveSpeedStore';
+
+/** Pushes one speed every 10 ms. */
+function streamSpeeds(
+  store: LiveSpeedStore,
+  durationMs: number,
+  getSpeedKmh = (timeMs: number) => timeMs,
+) {
+  for (const timeMs of range(0, durationMs, 10)) {
+    store.getState().pushSpeed(timeMs, getSpeedKmh(timeMs));
+    jest.advanceTimersByTime(10);
+  }
+}
+
+describe('liveSpeedStore', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  it('publishes a 100 Hz stream at no more than 30 Hz', () => {
+    const store = createLiveSpeedStore();
+    const listener = jest.fn();
+    store.subscribe(listener);
+
+    streamSpeeds(store, 1000);
+
+    expect(listener.mock.calls.length).toBeGreaterThan(20);
+    expect(listener.mock.calls.length).toBeLessThanOrEqual(30);
+  });
+
+  it('keeps a peak that falls between two publications', () => {
+    const store = createLiveSpeedStore();
+
+    streamSpeeds(store, 1000, (timeMs) => (timeMs === 510 ? 96 : 0));
+
+    expect(store.getState().points.map((point) => point.speedKmh)).toContain(96);
+  });
+
+  it('drops points older than 3 s', () => {
+    const store = createLiveSpeedStore();
+
+    streamSpeeds(store, 10_000);
+
+    expect(store.getState().points[0].timeMs).toBeCloseTo(7000, -2);
+  });
+
+  it.each([
+    [2999, 96],
+    [3000, null],
+  ])('after %i ms holds %s', (elapsedMs, expectedKmh) => {
+    const store = createLiveSpeedStore();
+    store.getState().holdSpeed(96);
+
+    jest.advanceTimersByTime(elapsedMs);
+
+    expect(store.getState().heldSpeedKmh).toBe(expectedKmh);
+  });
+});

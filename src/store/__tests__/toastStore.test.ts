@@ -1,0 +1,49 @@
+import { createToastStore } from '../toastStore';
+
+function createToasts() {
+  const store = createToastStore();
+  return { ...store.getState(), getKeys: () => store.getState().toasts.map((toast) => toast.key) };
+}
+
+describe('toastStore', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  it('removes a toast after its duration', () => {
+    const { showMessage, getKeys } = createToasts();
+    showMessage({ messageKey: 'share.failed', durationMs: 1000 });
+
+    jest.advanceTimersByTime(1000);
+
+    expect(getKeys()).toEqual([]);
+  });
+
+  it('restarts the timeout of a repeated message', () => {
+    const { showMessage, getKeys } = createToasts();
+    showMessage({ messageKey: 'share.failed', durationMs: 1000 });
+    jest.advanceTimersByTime(900);
+
+    showMessage({ messageKey: 'share.failed', durationMs: 1000 });
+    jest.advanceTimersByTime(900);
+
+    expect(getKeys()).toEqual(['share.failed']);
+  });
+
+  it('replaces a hint with the next swing', () => {
+    const { showMessage, showSwing, getKeys } = createToasts();
+    showMessage({ messageKey: 'measure.rejection.tooShort' });
+
+    showSwing('swingId', 80);
+
+    expect(getKeys()).toEqual(['swing']);
+  });
+
+  it('keeps an error beside the next swing', () => {
+    const { showMessage, showSwing, getKeys } = createToasts();
+    showMessage({ messageKey: 'storage.saveFailed', tone: 'error' });
+
+    showSwing('swingId', 80);
+
+    expect(getKeys()).toEqual(['storage.saveFailed', 'swing']);
+  });
+});
