@@ -46,7 +46,7 @@ export function Banner({
       <TextColumn minWidth={MIN_MESSAGE_WIDTH} style={styles.content}>
         <Icon glyph={glyph} color={ICON_COLORS[tone]} />
         <View style={layoutStyles.fill}>
-          {title !== undefined && <AppText variant="captionStrong">{title}</AppText>}
+          {title !== undefined && <AppText variant="bodyStrong">{title}</AppText>}
           <AppText variant="caption" color={title === undefined ? 'textPrimary' : 'textSecondary'}>
             {message}
           </AppText>

@@ -31,7 +31,7 @@ export function FilterPills<Value>(choiceProps: ChoiceProps<Value>): ReactNode {
 
 const styles = StyleSheet.create({
   pill: {
-    paddingHorizontal: SPACING.md + 2,
+    paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.full,
   },

@@ -67,6 +67,9 @@ export const WORDMARK_STYLE: TextStyle = { fontFamily: SERIF.family, fontSize: 2
 // The serif has a small x-height: a system font matches its apparent size at this fraction.
 const SERIF_FALLBACK_SCALE = 0.8;
 
+// Tabular digits are loosely spaced at display sizes.
+const NUMERIC_TRACKING_EM = -0.04;
+
 // These scripts stack marks above and below the line, which a tighter line box clips.
 const TALL_WRITING_SYSTEMS: readonly WritingSystem[] = ['arabic', 'bengali', 'devanagari', 'thai'];
 const TALL_LINE_HEIGHT_RATIO = 1.6;
@@ -86,6 +89,7 @@ export function getTextStyle(variant: TextVariant, writingSystem: WritingSystem)
   return {
     ...(isBundled ? { fontFamily: font.family } : { fontWeight: font.systemWeight }),
     ...(isUppercase && UPPERCASE_LABEL_STYLE),
+    ...(isBundled && font === NUMERIC && { letterSpacing: fontSize * NUMERIC_TRACKING_EM }),
     fontSize,
     lineHeight: isTall ? Math.ceil(fontSize * TALL_LINE_HEIGHT_RATIO) : lineHeight,
     fontVariant: font === NUMERIC ? ['tabular-nums'] : ['lining-nums'],

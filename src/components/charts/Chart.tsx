@@ -6,9 +6,11 @@ import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useColors } from '@/hooks/useTheme';
 
 import { AxisLabels } from './AxisLabels';
-import { createPlot, Y_TICK_COUNT, type AxisTick, type Domain, type Plot } from './plot';
+import { createPlot, type AxisTick, type Domain, type Plot } from './plot';
 import { TouchLayer, type TouchLayerProps } from './TouchLayer';
 import { LEFT_TO_RIGHT_STYLE } from '../layoutStyles';
+
+const Y_TICK_COUNT = 3;
 
 interface ChartProps extends Omit<TouchLayerProps, 'plot'> {
   /** The spoken summary of the data. */

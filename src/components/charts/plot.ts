@@ -29,7 +29,8 @@ const PLOT_MARGIN = { left: 34, right: 6, top: 10, bottom: 24 } as const;
 /** The additional top margin of a chart that names the unit of its y axis. */
 const UNIT_LABEL_HEIGHT = 18;
 
-export const Y_TICK_COUNT = 3;
+/** The additional left margin of a y axis whose labels have four or more digits. */
+const WIDE_LABEL_MARGIN = 12;
 
 interface PlotOptions {
   width: number;
@@ -41,12 +42,14 @@ interface PlotOptions {
 }
 
 export function createPlot({ width, height, xDomain, yDomain, hasUnitLabel }: PlotOptions): Plot {
-  const left = PLOT_MARGIN.left;
-  const right = width - PLOT_MARGIN.right;
   const top = PLOT_MARGIN.top + (hasUnitLabel ? UNIT_LABEL_HEIGHT : 0);
   const bottom = height - PLOT_MARGIN.bottom;
+  const yScale = scaleLinear(yDomain, [bottom, top]).nice();
+
+  const left = PLOT_MARGIN.left + (yScale.domain()[1] >= 1000 ? WIDE_LABEL_MARGIN : 0);
+  const right = width - PLOT_MARGIN.right;
   const xScale = scaleLinear(xDomain, [left, right]);
-  const yScale = scaleLinear(yDomain, [bottom, top]).nice(Y_TICK_COUNT);
+
   return { left, right, top, bottom, xScale, yScale };
 }
 

@@ -1,0 +1,34 @@
+import { defineScene } from './defineScene';
+import { pressButton } from './sceneSteps';
+
+const url = '/calibration';
+
+defineScene('calibration-ready', ({ app }) => app.openApp({ url }));
+
+defineScene('calibration-sampling', async ({ app, page }) => {
+  await app.openApp({ url });
+  await pressButton(page, 'Calibrate');
+  await page.waitForTimeout(700);
+});
+
+defineScene('calibration-saved', async ({ app, page }) => {
+  await app.openApp({ url });
+  await pressButton(page, 'Calibrate');
+  await page.getByText('Calibration saved').waitFor();
+});
+
+defineScene('calibration-moved', async ({ app, page }) => {
+  await app.openApp({ url });
+  await pressButton(page, 'Calibrate');
+  await app.playShake();
+});
+
+defineScene('calibration-stalled', async ({ app, page }) => {
+  await app.openApp({ url, devOptions: { isSensorStalled: true } });
+  await pressButton(page, 'Calibrate');
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+});
+
+defineScene('calibration-no-sensors', ({ app }) =>
+  app.openApp({ url, devOptions: { isSensorAvailable: false } }),
+);

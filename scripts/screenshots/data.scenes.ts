@@ -1,0 +1,19 @@
+import { defineScene } from './defineScene';
+import { pressButton, REGULAR_PLAYER } from './sceneSteps';
+
+const url = '/data';
+
+defineScene('data-empty', ({ app }) => app.openApp({ url }));
+
+defineScene('data-exported', async ({ app, page }) => {
+  await app.openApp({ ...REGULAR_PLAYER, url });
+  await pressButton(page, 'Create backup file');
+  await page.getByText('File created').waitFor();
+});
+
+defineScene('data-wrong-file', async ({ app, page }) => {
+  await app.openApp({ ...REGULAR_PLAYER, url });
+  page.once('filechooser', (chooser) => chooser.setFiles(__filename));
+  await pressButton(page, 'Choose backup file');
+  await page.getByRole('alert').waitFor();
+});

@@ -1,0 +1,38 @@
+import { buildSwing } from '@dev/fixtures/builders';
+
+import { defineScene } from './defineScene';
+import { pressButton, REGULAR_PLAYER, scrollToEnd, selectOption } from './sceneSteps';
+
+const url = '/progress';
+
+defineScene('progress', async ({ app, page }) => {
+  await app.openApp({ ...REGULAR_PLAYER, url, settings: { goalsKmh: { tennis: 110 } } });
+  await selectOption(page, '30 days');
+});
+
+defineScene('progress-records', async ({ app, page }) => {
+  await app.openApp({ ...REGULAR_PLAYER, url });
+  await page.getByText('Personal records').waitFor();
+  await scrollToEnd(page);
+});
+
+defineScene('progress-one-day', async ({ app }) => {
+  const startedAt = new Date().toISOString();
+  await app.openApp({
+    url,
+    swings: [74, 81, 86].map((maxSpeedKmh) => buildSwing({ startedAt, maxSpeedKmh })),
+  });
+});
+
+defineScene('progress-years', async ({ app, page }) => {
+  await app.openApp({ url, demoSwingCount: 50_000, isStorageInMemory: true });
+  await selectOption(page, 'All time');
+  await page.getByRole('img', { name: 'Speed chart' }).click();
+});
+
+defineScene('progress-goal', async ({ app, page }) => {
+  await app.openApp({ ...REGULAR_PLAYER, url, settings: { goalsKmh: { tennis: 110 } } });
+  await pressButton(page, /^Goal/);
+});
+
+defineScene('progress-empty', ({ app }) => app.openApp({ url }));
