@@ -1,6 +1,9 @@
+import { readFile } from 'node:fs/promises';
+
 import type { Page } from '@playwright/test';
 
 import { SWING_KEY_PREFIX } from '@/storage/storageKeys';
+import { buildSwing } from '@dev/fixtures/builders';
 import { DEMO_SWING_COUNT } from '@dev/panel/importDemoHistory';
 
 import { expect, test } from './support/test';
@@ -91,6 +94,46 @@ test.describe('the dev panel', () => {
     await getButton(page, 'Seed history').click();
 
     await expect.poll(() => countStoredSwings(page)).toBe(DEMO_SWING_COUNT);
+  });
+});
+
+test.describe('the browser services', () => {
+  const swing = buildSwing();
+
+  test('show a shared image at the requested pixel size', async ({ app, page }) => {
+    await app.openApp({ url: `/swing/${swing.id}`, swings: [swing] });
+
+    await getButton(page, 'Share').click();
+    await getButton(page, 'Share image').click();
+
+    const image = page.getByRole('img', { name: 'Shared image' });
+    await expect(image).toHaveJSProperty('naturalWidth', 1080);
+    await expect(image).toHaveJSProperty('naturalHeight', 1350);
+  });
+
+  test('download a shared file', async ({ app, page }) => {
+    await app.openApp({ url: '/data', swings: [swing] });
+    const downloadPromise = page.waitForEvent('download');
+
+    await getButton(page, 'Create backup file').click();
+
+    const download = await downloadPromise;
+    expect(await readFile(await download.path(), 'utf8')).toContain(swing.id);
+  });
+
+  test('read the file that the user picks', async ({ app, page }) => {
+    await app.openApp({ url: '/data' });
+    const fileChooserPromise = page.waitForEvent('filechooser');
+
+    await getButton(page, 'Choose backup file').click();
+    const fileChooser = await fileChooserPromise;
+    await fileChooser.setFiles({
+      name: 'notes.txt',
+      mimeType: 'text/plain',
+      buffer: Buffer.from('notes'),
+    });
+
+    await expect(page.getByText('That isn’t a Velarc backup file')).toBeVisible();
   });
 });
 

@@ -21,7 +21,8 @@ export const test = baseTest.extend<AppOptions & { app: AppDriver }>({
     const errorMessages: string[] = [];
     page.on('pageerror', (error) => errorMessages.push(error.stack ?? error.message));
     page.on('console', (message) => {
-      if (message.type() === 'error') errorMessages.push(message.text());
+      if (message.type() !== 'error') return;
+      errorMessages.push(`${message.text()} (${message.location().url})`);
     });
 
     function assertNoErrors(): void {
