@@ -10,6 +10,8 @@ import type { MotionPipeline, MotionPipelineOptions, MotionSample } from './type
 
 /** Neither orientation nor velocity can be integrated across a longer interval. */
 const MAX_SAMPLE_GAP_MS = 100;
+/** A closer sample is a duplicate, and its noise would put a spike into the interpolation. */
+const MIN_SAMPLE_INTERVAL_MS = 0.4;
 
 /** Sample → saturation repair → calibration offsets → world frame → swing detector → `onSwing`. */
 export function createMotionPipeline(options: MotionPipelineOptions): MotionPipeline {
@@ -41,7 +43,7 @@ export function createMotionPipeline(options: MotionPipelineOptions): MotionPipe
     if (!isValidSample(sample)) return;
     if (latestSample) {
       const intervalMs = sample.t - latestSample.t;
-      if (intervalMs <= 0) return;
+      if (intervalMs < MIN_SAMPLE_INTERVAL_MS) return;
       if (intervalMs > MAX_SAMPLE_GAP_MS) restartAfterGap();
       sampleRateMonitor.pushInterval(intervalMs);
     }
@@ -64,6 +66,6 @@ export function createMotionPipeline(options: MotionPipelineOptions): MotionPipe
     pushSample,
     flushPendingSwing,
     getLiveSpeedKmh,
-    isSwingInProgress: () => detector.getStrokeStartMs() !== null,
+    isSwingInProgress: detector.isSwingInProgress,
   };
 }

@@ -2,17 +2,19 @@ import type { StrokeFeatures } from './strokeFeatures';
 
 /** A peak five times as high as its surroundings stands alone. Running reaches two or three. */
 const MAX_ISOLATED_BACKGROUND_FRACTION = 0.2;
-/**
- * The less a peak stands out, the wider the arc that it must sweep. Where the background is half
- * of the peak this asks for 143°, more than a runner's arm turns in one step.
- */
-const REQUIRED_SWEEP_PER_BACKGROUND_RAD = 5;
+/** The less a peak stands out, the wider the arc that it must sweep to be a stroke. */
+const SWEEP_PER_BACKGROUND_RAD = 4.5;
+/** The same while the hand bounces at the cadence of running, as it also does in a fast rally. */
+const BOUNCING_SWEEP_PER_BACKGROUND_RAD = 7;
+const MIN_RUNNING_BOUNCE_COUNT = 4;
+/** 155°, which is always enough. A runner's arm turns at most 130° in one step. */
+const FULL_STROKE_SWEEP_RAD = 2.7;
 /** A collision fills less than this fraction of the window around its peak. */
 const MIN_PEAK_WIDTH_FRACTION = 0.45;
-/** A sharp peak during a wider rotation than this is ball contact or a snap of the wrist. */
-const MAX_KNOCK_SWEEP_RAD = 1.5;
-/** A stroke speeds up once and slows once, which gives about 0.5. Three shakes give under 0.17. */
-const MIN_SPEED_GAIN_FRACTION = 0.17;
+/** A stroke speeds up once and slows once, which gives about 0.5. Three shakes give under 0.2. */
+const MIN_SPEED_GAIN_FRACTION = 0.2;
+/** A knock or a shake turns the device less than this. The arc of a stroke is wider. */
+const MAX_NARROW_SWEEP_RAD = 1.5;
 
 export type MotionClass = 'stroke' | 'impact' | 'sustainedMotion';
 
@@ -21,18 +23,22 @@ export function isIsolated({ backgroundFraction }: StrokeFeatures): boolean {
 }
 
 function isImpact({ isAfterFreeFall, peakWidthFraction, sweepRad }: StrokeFeatures): boolean {
-  const isKnock = peakWidthFraction < MIN_PEAK_WIDTH_FRACTION && sweepRad < MAX_KNOCK_SWEEP_RAD;
+  const isKnock = peakWidthFraction < MIN_PEAK_WIDTH_FRACTION && sweepRad < MAX_NARROW_SWEEP_RAD;
   return isAfterFreeFall || isKnock;
 }
 
-function isSustainedMotion(features: StrokeFeatures): boolean {
-  const isOscillation = features.speedGainFraction < MIN_SPEED_GAIN_FRACTION;
-  const hasWideArc =
-    features.sweepRad >= features.backgroundFraction * REQUIRED_SWEEP_PER_BACKGROUND_RAD;
-  return isOscillation || !(isIsolated(features) || hasWideArc);
+function isShake({ speedGainFraction, sweepRad }: StrokeFeatures): boolean {
+  return speedGainFraction < MIN_SPEED_GAIN_FRACTION && sweepRad < MAX_NARROW_SWEEP_RAD;
+}
+
+function hasStrokeArc({ sweepRad, backgroundFraction, bounceCount }: StrokeFeatures): boolean {
+  const isBouncing = bounceCount >= MIN_RUNNING_BOUNCE_COUNT;
+  const scaleRad = isBouncing ? BOUNCING_SWEEP_PER_BACKGROUND_RAD : SWEEP_PER_BACKGROUND_RAD;
+  return sweepRad >= Math.min(backgroundFraction * scaleRad, FULL_STROKE_SWEEP_RAD);
 }
 
 export function classifyMotion(features: StrokeFeatures): MotionClass {
   if (isImpact(features)) return 'impact';
-  return isSustainedMotion(features) ? 'sustainedMotion' : 'stroke';
+  if (isShake(features)) return 'sustainedMotion';
+  return isIsolated(features) || hasStrokeArc(features) ? 'stroke' : 'sustainedMotion';
 }

@@ -1,8 +1,7 @@
 import type { RejectionReason, SwingRejection } from '../types';
+import { isFirmPeak } from './strokeProgress';
 import type { SwingCandidate } from './swingCandidate';
 
-/** Amid other motion, a peak under this multiple of the trigger was not meant as a swing. */
-const MIN_FIRM_TRIGGER_RATIO = 1.5;
 /** Sustained motion that resumes within this time is the same run or shake. */
 const SUSTAINED_MOTION_TIMEOUT_MS = 5000;
 /** The remainder of a stroke that a gap has cut arrives within this time. */
@@ -12,7 +11,7 @@ export interface RejectionReporter {
   reportRejection: (candidate: SwingCandidate, reason: RejectionReason) => void;
 }
 
-/** Reports each discarded stroke that was firm, and a whole run or shake only once. */
+/** Reports each discarded stroke that was isolated or firm, and a whole run or shake only once. */
 export function createRejectionReporter(
   triggerAccelMs2: number,
   onRejection?: (rejection: SwingRejection) => void,
@@ -28,9 +27,7 @@ export function createRejectionReporter(
   function reportRejection(candidate: SwingCandidate, reason: RejectionReason): void {
     const { startMs, endMs, peak, isIsolated } = candidate;
     if (!isRepetition(candidate, reason)) {
-      const isFirm =
-        isIsolated || peak.smoothedAccelMs2 >= triggerAccelMs2 * MIN_FIRM_TRIGGER_RATIO;
-      if (!isFirm) return;
+      if (!isIsolated && !isFirmPeak(peak, triggerAccelMs2)) return;
       onRejection?.({ startMs, reason });
     }
     if (reason === 'sustainedMotion') sustainedMotionEndMs = endMs;

@@ -7,8 +7,6 @@ import type { Decay, EndedState } from './strokeSegmenter';
 const END_PROMINENCE_FRACTION = 0.25;
 /** A local minimum is noise unless the acceleration before it is higher by this fraction. */
 const MIN_TROUGH_DEPTH_FRACTION = 0.1;
-/** A hand that needs longer than this from the decayed peak to rest is making a recovery. */
-const MAX_SETTLING_MS = 150;
 
 /** Returns when acceleration crosses `levelMs2` just before frame `index`, or else that frame's time. */
 function findCrossingMs(frames: readonly MotionFrame[], index: number, levelMs2: number): number {
@@ -55,19 +53,29 @@ function findDecayedMs(frames: readonly MotionFrame[], peak: MotionFrame, decay:
   return findCrossingMs(frames, index, levelMs2);
 }
 
+function findEndMs(
+  frames: readonly MotionFrame[],
+  { progress, cause, decay }: EndedState,
+  startMs: number,
+  profile: SportProfile,
+): number {
+  if (cause === 'rest') {
+    const restIndex = findFrameIndex(frames, progress.lastActive.timeMs) + 1;
+    return findCrossingMs(frames, restIndex, profile.endAccelMs2);
+  }
+  if (!decay) return progress.latest.timeMs;
+
+  const decayedMs = findDecayedMs(frames, progress.peak, decay);
+  // The peak of a wrist snap is over before the arm has slowed, so its stroke lasts to the trough.
+  return decayedMs - startMs < profile.minDurationMs ? decay.trough.timeMs : decayedMs;
+}
+
 /** Locates the start and the end of an ended stroke between the frames. */
 export function findStrokeBounds(
   frames: readonly MotionFrame[],
-  { progress, cause, decay }: EndedState,
+  stroke: EndedState,
   profile: SportProfile,
 ): TimeSpan {
-  const startMs = findStartMs(frames, progress, profile.triggerAccelMs2);
-  const decayedMs = decay ? findDecayedMs(frames, progress.peak, decay) : progress.latest.timeMs;
-  if (cause !== 'rest') return { startMs, endMs: decayedMs };
-
-  const restIndex = findFrameIndex(frames, progress.lastActive.timeMs) + 1;
-  const restMs = findCrossingMs(frames, restIndex, profile.endAccelMs2);
-  const hasSlowRecovery =
-    restMs - startMs > profile.maxDurationMs && restMs - decayedMs > MAX_SETTLING_MS;
-  return { startMs, endMs: hasSlowRecovery ? decayedMs : restMs };
+  const startMs = findStartMs(frames, stroke.progress, profile.triggerAccelMs2);
+  return { startMs, endMs: findEndMs(frames, stroke, startMs, profile) };
 }

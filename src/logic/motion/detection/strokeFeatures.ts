@@ -20,6 +20,10 @@ const PEAK_WINDOW_MS = 80;
 const MAX_FREE_FALL_READING_MS2 = 3;
 /** A fall from 20 cm takes this long. */
 const FREE_FALL_WINDOW_MS = 200;
+/** Holds at least four steps of a slow jog. */
+const BOUNCE_WINDOW_MS = 1800;
+/** A runner is airborne between steps, so vertical acceleration passes this value in both directions. */
+const BOUNCE_ACCEL_MS2 = 5;
 
 export interface StrokeFeatures {
   /** Mean acceleration before and after the stroke, as a fraction of its peak. */
@@ -30,6 +34,8 @@ export interface StrokeFeatures {
   peakWidthFraction: number;
   /** Highest hand speed, as a fraction of what the acceleration would give in one direction. */
   speedGainFraction: number;
+  /** Cycles of vertical acceleration within the last `BOUNCE_WINDOW_MS`. */
+  bounceCount: number;
   isAfterFreeFall: boolean;
 }
 
@@ -63,6 +69,19 @@ function computeSpeedGainFraction(
   return maxHandSpeed / ((computeMeanAccelMs2(strokeFrames) * durationMs) / MS_PER_S);
 }
 
+function countBounces(frames: readonly MotionFrame[]): number {
+  const latestMs = frames[frames.length - 1].timeMs;
+  let bounceCount = 0;
+  let isDescending = false;
+  for (const { linearAccel } of sliceFrames(frames, latestMs - BOUNCE_WINDOW_MS, latestMs)) {
+    const upwardMs2 = linearAccel[2];
+    if (Math.abs(upwardMs2) < BOUNCE_ACCEL_MS2) continue;
+    if (isDescending && upwardMs2 > 0) bounceCount++;
+    isDescending = upwardMs2 < 0;
+  }
+  return bounceCount;
+}
+
 function isFreeFall(frames: readonly MotionFrame[]): boolean {
   const fallingFrames = frames.filter(
     (frame) => vec3.distance(frame.linearAccel, [0, 0, -GRAVITY_MS2]) < MAX_FREE_FALL_READING_MS2,
@@ -89,6 +108,7 @@ export function computeStrokeFeatures(
     ),
     peakWidthFraction: computePeakWidthFraction(frames, highest),
     speedGainFraction: computeSpeedGainFraction(strokeFrames, endMs - startMs),
+    bounceCount: countBounces(frames),
     isAfterFreeFall: isFreeFall(sliceFrames(frames, startMs - FREE_FALL_WINDOW_MS, startMs)),
   };
 }

@@ -4,6 +4,8 @@ import type { MotionFrame } from '../motionFrames';
 const NEAR_PEAK_ACCEL_FRACTION = 0.6;
 /** The arm reverses before and after a stroke, so it rotates this fast only in mid-stroke. */
 const MID_STROKE_ROTATION_FRACTION = 0.5;
+/** Walking and handling the device can cross the trigger, but stay under this multiple of it. */
+const MIN_FIRM_TRIGGER_RATIO = 1.5;
 
 /** What is known about a stroke since it crossed the trigger. */
 export interface StrokeProgress {
@@ -25,6 +27,10 @@ export function isNearPeak(frame: MotionFrame, peak: MotionFrame): boolean {
 
 export function isMidStroke(frame: MotionFrame, peakAngularSpeedRadS: number): boolean {
   return frame.angularSpeedRadS > peakAngularSpeedRadS * MID_STROKE_ROTATION_FRACTION;
+}
+
+export function isFirmPeak(peak: MotionFrame, triggerAccelMs2: number): boolean {
+  return peak.smoothedAccelMs2 >= triggerAccelMs2 * MIN_FIRM_TRIGGER_RATIO;
 }
 
 export function startProgress(first: MotionFrame, latest: MotionFrame): StrokeProgress {

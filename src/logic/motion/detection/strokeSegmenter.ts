@@ -9,6 +9,8 @@ const MIN_FALL_FRACTION = 0.1;
 const LEVEL_OFF_TIMEOUT_MS = 150;
 /** Acceleration that returns this soon has dipped inside one stroke. No recovery is this fast. */
 const MAX_DIP_MS = 200;
+/** A hand that still moves this long into the decay, and past `maxDurationMs`, is recovering. */
+const MAX_SETTLING_MS = 250;
 
 interface StrokeState {
   name: 'stroke';
@@ -42,7 +44,7 @@ export interface EndedState {
  * stroke → decay: acceleration and rotation have left their peaks.
  * decay → stroke: acceleration returns after a brief dip.
  * stroke or decay → ended by rest: acceleration stays under `endAccelMs2`.
- * decay → ended by recovery: acceleration levels off or rises again.
+ * decay → ended by recovery: acceleration levels off, rises again or decays too slowly.
  */
 export type SegmenterState = { name: 'idle' } | StrokeState | DecayState | EndedState;
 
@@ -64,12 +66,21 @@ function followStroke(state: StrokeState, frame: MotionFrame): SegmenterState {
   return { name: 'decay', progress, decay, lastFall: frame, maxDipMs: MAX_DIP_MS };
 }
 
-function followDecay(state: DecayState, frame: MotionFrame): SegmenterState {
+function isNextPeak({ progress, decay, maxDipMs }: DecayState, frame: MotionFrame): boolean {
+  return isNearPeak(frame, progress.peak) && frame.timeMs - decay.first.timeMs > maxDipMs;
+}
+
+function isRestOverdue({ progress, decay }: DecayState, { maxDurationMs }: SportProfile): boolean {
+  const deadlineMs = Math.max(
+    progress.first.timeMs + maxDurationMs,
+    decay.first.timeMs + MAX_SETTLING_MS,
+  );
+  return progress.lastActive.timeMs > deadlineMs;
+}
+
+function followDecay(state: DecayState, frame: MotionFrame, profile: SportProfile): SegmenterState {
   const { progress, decay, lastFall } = state;
-  if (isNearPeak(frame, progress.peak)) {
-    const isDip = frame.timeMs - decay.first.timeMs <= state.maxDipMs;
-    return isDip ? { name: 'stroke', progress } : endStroke(state, 'recovery');
-  }
+  if (isNearPeak(frame, progress.peak)) return { name: 'stroke', progress };
 
   const isResting = frame !== progress.lastActive;
   const hasFallen = frame.smoothedAccelMs2 < lastFall.smoothedAccelMs2 * (1 - MIN_FALL_FRACTION);
@@ -78,7 +89,7 @@ function followDecay(state: DecayState, frame: MotionFrame): SegmenterState {
   if (isResting || hasFallen) state.lastFall = frame;
 
   const hasLevelledOff = frame.timeMs - state.lastFall.timeMs >= LEVEL_OFF_TIMEOUT_MS;
-  return hasLevelledOff ? endStroke(state, 'recovery') : state;
+  return hasLevelledOff || isRestOverdue(state, profile) ? endStroke(state, 'recovery') : state;
 }
 
 function endStroke(state: StrokeState | DecayState, cause: EndedState['cause']): EndedState {
@@ -95,11 +106,12 @@ export function advanceSegmenter(
   if (state.name === 'idle') return awaitTrigger(frame, frame, profile);
   // In a fast rally, the next stroke has been rising since the trough.
   if (state.name === 'ended') return awaitTrigger(state.decay?.trough ?? frame, frame, profile);
+  if (state.name === 'decay' && isNextPeak(state, frame)) return endStroke(state, 'recovery');
 
   updateProgress(state.progress, frame, profile.endAccelMs2);
-  if (frame.timeMs - state.progress.lastActive.timeMs > END_HOLD_MS)
-    return endStroke(state, 'rest');
-  return state.name === 'stroke' ? followStroke(state, frame) : followDecay(state, frame);
+  const restDurationMs = frame.timeMs - state.progress.lastActive.timeMs;
+  if (restDurationMs > END_HOLD_MS) return endStroke(state, 'rest');
+  return state.name === 'stroke' ? followStroke(state, frame) : followDecay(state, frame, profile);
 }
 
 /** Returns the state at the end of a stream. A stroke has finished if its peak has died away. */
@@ -109,4 +121,8 @@ export function stopSegmenter(state: SegmenterState, profile: SportProfile): Seg
   const hasDecayed =
     state.name === 'decay' && state.decay.trough.smoothedAccelMs2 < profile.triggerAccelMs2;
   return endStroke(state, hasDecayed ? 'recovery' : 'interruption');
+}
+
+export function getOpenStroke(state: SegmenterState): StrokeProgress | null {
+  return state.name === 'stroke' || state.name === 'decay' ? state.progress : null;
 }

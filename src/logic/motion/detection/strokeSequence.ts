@@ -18,10 +18,10 @@ export interface SequenceRules {
 
 /** A longer implement has a larger and slower backswing. Table tennis strokes follow closely. */
 export const SEQUENCE_RULES: Readonly<Record<SportId, SequenceRules>> = {
-  tennis: { maxWeakPeakMs2: 50, backswingWindowMs: 700, recoveryWindowMs: 1000 },
+  tennis: { maxWeakPeakMs2: 50, backswingWindowMs: 700, recoveryWindowMs: 1200 },
   badminton: { maxWeakPeakMs2: 50, backswingWindowMs: 600, recoveryWindowMs: 800 },
   tableTennis: { maxWeakPeakMs2: 35, backswingWindowMs: 500, recoveryWindowMs: 600 },
-  baseball: { maxWeakPeakMs2: 50, backswingWindowMs: 700, recoveryWindowMs: 1000 },
+  baseball: { maxWeakPeakMs2: 50, backswingWindowMs: 700, recoveryWindowMs: 1200 },
   golf: { maxWeakPeakMs2: 90, backswingWindowMs: 850, recoveryWindowMs: 1500 },
 };
 

@@ -35,7 +35,7 @@ export function createSwingArbiter(
     if (!pending) return;
     const { candidate, verdict } = pending;
     pending = null;
-    if (candidate.defect !== 'impact') lastStroke = candidate;
+    lastStroke = candidate;
     if ('reason' in verdict) return reporter.reportRejection(candidate, verdict.reason);
     lastSaved = candidate;
     onSwing(verdict.swing);

@@ -1,7 +1,8 @@
 import { findFrameIndex, type MotionFrame } from '../motionFrames';
 import { SPORT_PROFILES } from '../sportProfiles';
 import type { MotionPipelineOptions } from '../types';
-import { advanceSegmenter, IDLE_STATE, stopSegmenter } from './strokeSegmenter';
+import { isFirmPeak } from './strokeProgress';
+import { advanceSegmenter, getOpenStroke, IDLE_STATE, stopSegmenter } from './strokeSegmenter';
 import { createSwingArbiter } from './swingArbiter';
 import { buildCandidate, judgeCandidate } from './swingCandidate';
 
@@ -16,6 +17,8 @@ export interface SwingDetector {
   endStream: () => void;
   /** Returns when the stroke in progress began, or null if there is none. */
   getStrokeStartMs: () => number | null;
+  /** True above the trigger, and until the end of a firm stroke. */
+  isSwingInProgress: () => boolean;
 }
 
 export function createSwingDetector(options: MotionPipelineOptions): SwingDetector {
@@ -27,7 +30,14 @@ export function createSwingDetector(options: MotionPipelineOptions): SwingDetect
   );
 
   function getStrokeStartMs(): number | null {
-    return state.name === 'stroke' || state.name === 'decay' ? state.progress.first.timeMs : null;
+    return getOpenStroke(state)?.first.timeMs ?? null;
+  }
+
+  function isSwingInProgress(): boolean {
+    const stroke = getOpenStroke(state);
+    if (!stroke) return false;
+    const { triggerAccelMs2 } = profile;
+    return stroke.latest.accelMs2 > triggerAccelMs2 || isFirmPeak(stroke.peak, triggerAccelMs2);
   }
 
   function recordFrame(frame: MotionFrame): void {
@@ -59,5 +69,6 @@ export function createSwingDetector(options: MotionPipelineOptions): SwingDetect
     markGap: () => closeStream({ isGap: true }),
     endStream: () => closeStream({ isGap: false }),
     getStrokeStartMs,
+    isSwingInProgress,
   };
 }

@@ -6,6 +6,8 @@ import { ACCEL_AXES, GYRO_AXES, type SensorAxis } from './samples';
 const PLATEAU_TOLERANCE = 0.0005;
 /** Factory calibration shifts the limit of each axis by up to this fraction of the range. */
 const LIMIT_TOLERANCE = 0.05;
+/** The true peak lies between two samples, and exceeds the higher one by about this fraction. */
+const UNSAMPLED_PEAK_FRACTION = 0.01;
 
 export interface SensorDescription {
   axes: readonly SensorAxis[];
@@ -45,7 +47,7 @@ export function createClippingDetector({
   commonRanges,
 }: SensorDescription): ClippingDetector {
   let highestMagnitude = commonRanges[0];
-  let plateauMagnitude = 0;
+  let observedLimit = 0;
 
   function isClipped(previous: number, reading: number, next: number): boolean {
     const magnitude = Math.abs(reading);
@@ -54,12 +56,13 @@ export function createClippingDetector({
 
     // Two readings around a smooth peak can be close, so a plateau of two must be exact.
     const isRepeated = reading === previous || reading === next;
-    if (isRepeated || (isLevel(reading, previous) && isLevel(reading, next))) {
-      plateauMagnitude = magnitude;
+    const isPlateau = isRepeated || (isLevel(reading, previous) && isLevel(reading, next));
+    const isPeak = isLevel(magnitude, Math.max(Math.abs(previous), magnitude, Math.abs(next)));
+    if (isPlateau || (isPeak && commonRanges.some((range) => isLevel(magnitude, range)))) {
+      observedLimit = magnitude;
       return true;
     }
-    const isPeak = isLevel(magnitude, Math.max(Math.abs(previous), magnitude, Math.abs(next)));
-    return isPeak && [plateauMagnitude, ...commonRanges].some((limit) => isLevel(magnitude, limit));
+    return isPeak && Math.abs(magnitude - observedLimit) <= observedLimit * UNSAMPLED_PEAK_FRACTION;
   }
 
   return {

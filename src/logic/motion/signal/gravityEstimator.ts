@@ -12,8 +12,9 @@ const MAX_STEADY_ANGULAR_SPEED_RAD_S = 1;
 const MAX_STEADY_ACCEL_ERROR_MS2 = 0.8;
 /** A moving hand passes through the steady limits faster than this. */
 const MIN_STEADY_DURATION_MS = 150;
-/** No horizontal acceleration within the steady limits tilts the reading this far. */
-const MIN_LOST_TILT_COSINE = Math.cos(25 * RAD_PER_DEG);
+/** The estimate is lost if a steady device disagrees with it by this angle for this long. */
+const LOST_TILT_COSINE = Math.cos(25 * RAD_PER_DEG);
+const LOST_TILT_DURATION_MS = 400;
 
 export interface GravityEstimator {
   /** Takes and returns vectors in the gyro-integrated frame. The next call overwrites the result. */
@@ -32,9 +33,7 @@ function isSteady(accel: ReadonlyVec3, angularSpeedRadS: number): boolean {
 }
 
 function isAligned(accel: ReadonlyVec3, gravity: ReadonlyVec3): boolean {
-  return (
-    vec3.dot(accel, gravity) > MIN_LOST_TILT_COSINE * vec3.length(accel) * vec3.length(gravity)
-  );
+  return vec3.dot(accel, gravity) > LOST_TILT_COSINE * vec3.length(accel) * vec3.length(gravity);
 }
 
 /**
@@ -47,6 +46,7 @@ export function createGravityEstimator(): GravityEstimator {
   const trend: vec3 = [0, 0, 0];
   let ageMs = 0;
   let steadyDurationMs = 0;
+  let disagreementMs = 0;
 
   function restartEstimate(accel: ReadonlyVec3): void {
     vec3.copy(gravity, accel);
@@ -56,7 +56,7 @@ export function createGravityEstimator(): GravityEstimator {
 
   function endSteadyPeriod(): void {
     const isEstimateFromRest =
-      steadyDurationMs >= MIN_STEADY_DURATION_MS && steadyDurationMs >= ageMs;
+      steadyDurationMs >= Math.max(MIN_STEADY_DURATION_MS, ageMs * WARM_UP_FRACTION);
     // The warm-up would replace a direct measurement of gravity with a short average of motion.
     if (isEstimateFromRest) ageMs = Infinity;
     steadyDurationMs = 0;
@@ -77,12 +77,13 @@ export function createGravityEstimator(): GravityEstimator {
     angularSpeedRadS: number,
     intervalMs: number,
   ): ReadonlyVec3 {
-    if (isSteady(accel, angularSpeedRadS)) steadyDurationMs += intervalMs;
+    const isDeviceSteady = isSteady(accel, angularSpeedRadS);
+    if (isDeviceSteady) steadyDurationMs += intervalMs;
     else endSteadyPeriod();
+    disagreementMs = isDeviceSteady && !isAligned(accel, gravity) ? disagreementMs + intervalMs : 0;
 
     const isFirstSample = intervalMs === 0;
-    const isTiltLost = steadyDurationMs >= MIN_STEADY_DURATION_MS && !isAligned(accel, gravity);
-    if (isFirstSample || isTiltLost) restartEstimate(accel);
+    if (isFirstSample || disagreementMs >= LOST_TILT_DURATION_MS) restartEstimate(accel);
     else applyLowPass(accel, intervalMs);
     return gravity;
   }
