@@ -62,7 +62,8 @@ export function computeMeanVector(
   field: VectorField,
 ): ReadonlyVec3 {
   const meanVector: vec3 = [0, 0, 0];
-  for (const frame of frames)
+  for (const frame of frames) {
     vec3.scaleAndAdd(meanVector, meanVector, frame[field], 1 / frames.length);
+  }
   return meanVector;
 }

@@ -1,0 +1,42 @@
+// Scores the motion pipeline on labelled recordings. Exits with code 1 if a target is missed.
+import { parseArgs } from 'node:util';
+
+import { formatMetrics, hasMissedTarget } from './cli/metrics';
+import { reportFailure } from './cli/reportFailure';
+import { readManifests, selectEntries } from './evaluation/manifest';
+import { loadOrientationRecording, loadRecording } from './evaluation/recordings';
+import { scoreAccuracy } from './evaluation/scoreAccuracy';
+import { scoreDetection } from './evaluation/scoreDetection';
+import { scoreNegatives } from './evaluation/scoreNegatives';
+import { scoreOrientation } from './evaluation/scoreOrientation';
+import { scoreStillness } from './evaluation/scoreStillness';
+
+const USAGE = `Usage: npm run evaluate -- DIRECTORY
+
+Scores the recordings of every manifest.json in DIRECTORY and its subdirectories.`;
+
+function runEvaluation(): void {
+  const { values, positionals } = parseArgs({
+    allowPositionals: true,
+    options: { help: { type: 'boolean', short: 'h' } },
+  });
+  if (values.help) return console.log(USAGE);
+  if (positionals.length !== 1) throw new Error(USAGE);
+
+  const entries = readManifests(positionals[0]);
+  const metrics = [
+    ...scoreDetection(selectEntries(entries, 'swing').map(loadRecording)),
+    ...scoreNegatives(selectEntries(entries, 'negative').map(loadRecording)),
+    ...scoreAccuracy(selectEntries(entries, 'simulated').map(loadRecording)),
+    ...scoreOrientation(selectEntries(entries, 'orientation').map(loadOrientationRecording)),
+    ...scoreStillness(selectEntries(entries, 'stationary').map(loadRecording)),
+  ];
+  console.log(formatMetrics(metrics));
+  if (hasMissedTarget(metrics)) process.exitCode = 1;
+}
+
+try {
+  runEvaluation();
+} catch (error) {
+  reportFailure(error);
+}

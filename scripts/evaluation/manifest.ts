@@ -1,0 +1,74 @@
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
+
+import { z } from 'zod';
+
+import { sportIdSchema } from '@/logic/models/sport';
+
+import { parseFile } from '../recordings/recordingFiles';
+
+const MANIFEST_FILE_NAME = 'manifest.json';
+
+const expectedSwingSchema = z.object({
+  peakMs: z.number(),
+  durationMs: z.number(),
+  maxSpeedKmh: z.number().positive(),
+  isSaturated: z.boolean(),
+});
+
+const recordingSchema = z.object({ file: z.string() });
+
+const entrySchema = z.discriminatedUnion('category', [
+  recordingSchema.extend({
+    category: z.literal('swing'),
+    sport: sportIdSchema,
+    swingTimesMs: z.array(z.number()),
+    ambiguousTimesMs: z.array(z.number()).default([]),
+  }),
+  recordingSchema.extend({
+    category: z.literal('simulated'),
+    sport: sportIdSchema,
+    expectedSwings: z.array(expectedSwingSchema),
+  }),
+  recordingSchema.extend({ category: z.literal('orientation'), referenceFile: z.string() }),
+  recordingSchema.extend({ category: z.literal('negative') }),
+  recordingSchema.extend({ category: z.literal('stationary') }),
+]);
+
+const categorizedEntrySchema = z.looseObject({ category: z.string().default('simulated') });
+
+/** `file` and `referenceFile` are relative to `directory`. */
+export type ManifestEntry = z.infer<typeof entrySchema> & { directory: string };
+export type EntryOf<Category extends ManifestEntry['category']> = Extract<
+  ManifestEntry,
+  { category: Category }
+>;
+
+function readManifest(manifestPath: string): ManifestEntry[] {
+  return parseFile(manifestPath, (text) => {
+    const categorized = z.array(categorizedEntrySchema).safeParse(JSON.parse(text));
+    const result = categorized.success
+      ? z.array(entrySchema).safeParse(categorized.data)
+      : categorized;
+    if (!result.success) throw new Error(z.prettifyError(result.error));
+    return result.data.map((entry) => ({ ...entry, directory: path.dirname(manifestPath) }));
+  });
+}
+
+/** Returns the entries of every manifest in `directory` and its subdirectories. */
+export function readManifests(directory: string): ManifestEntry[] {
+  const manifestPaths = readdirSync(directory, { recursive: true, encoding: 'utf8' })
+    .filter((relativePath) => path.basename(relativePath) === MANIFEST_FILE_NAME)
+    .map((relativePath) => path.join(directory, relativePath));
+  const entries = manifestPaths.sort().flatMap(readManifest);
+  if (entries.length === 0)
+    throw new Error(`${directory}: no ${MANIFEST_FILE_NAME} with entries found`);
+  return entries;
+}
+
+export function selectEntries<Category extends ManifestEntry['category']>(
+  entries: readonly ManifestEntry[],
+  category: Category,
+): EntryOf<Category>[] {
+  return entries.filter((entry): entry is EntryOf<Category> => entry.category === category);
+}
