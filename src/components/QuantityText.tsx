@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Quantity } from '@/i18n/quantityFormatters';
+import type { Quantity } from '@/i18n/quantity';
 import type { ColorName } from '@/theme/colors';
 
 import { AppText } from './AppText';

@@ -5,7 +5,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
 import { useLocalization } from '@/hooks/useLocalization';
 import { joinSpokenDetails } from '@/i18n/joinDetails';
-import type { Quantity } from '@/i18n/quantityFormatters';
+import type { Quantity } from '@/i18n/quantity';
 import type { ColorName } from '@/theme/colors';
 import { SPACING } from '@/theme/metrics';
 

@@ -2,13 +2,11 @@ import type { DeviceLocale } from '@/logic/models/deviceLocale';
 import type { Settings, SpeedUnit } from '@/logic/models/settings';
 
 import { createDateFormatter, type FormatDate } from './dateFormatter';
-import { LANGUAGES, type WritingSystem } from './languages';
+import { LANGUAGES, type LayoutDirection, type WritingSystem } from './languages';
 import { createNumberFormatter, type FormatNumber } from './numberFormatter';
 import { createQuantityFormatters, type QuantityFormatters } from './quantityFormatters';
 import { resolveLocale, type Locale } from './resolveLocale';
 import { createTranslator, type Translate } from './translator';
-
-export type LayoutDirection = 'ltr' | 'rtl';
 
 /** Everything that depends on the user's language, region and speed unit. */
 export interface Localization extends Locale, QuantityFormatters {
@@ -28,14 +26,15 @@ export function createLocalization(
 ): Localization {
   const locale = resolveLocale(language, deviceLocale);
   const { writingSystem } = LANGUAGES[locale.language];
+  const direction = RIGHT_TO_LEFT_WRITING_SYSTEMS.includes(writingSystem) ? 'rtl' : 'ltr';
   const formatNumber = createNumberFormatter(locale.localeTag);
   const translate = createTranslator(locale.language, formatNumber);
 
   return {
     ...locale,
-    ...createQuantityFormatters(unit, translate, formatNumber),
+    ...createQuantityFormatters({ unit, direction, translate, formatNumber }),
     writingSystem,
-    direction: RIGHT_TO_LEFT_WRITING_SYSTEMS.includes(writingSystem) ? 'rtl' : 'ltr',
+    direction,
     unit,
     translate,
     formatNumber,

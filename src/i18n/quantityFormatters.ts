@@ -1,15 +1,10 @@
 import type { SpeedUnit } from '@/logic/models/settings';
 import { roundToDisplayedSpeed, SPEED_FRACTION_DIGIT_COUNT } from '@/logic/speedUnits';
 
+import type { LayoutDirection } from './languages';
 import type { FormatNumber } from './numberFormatter';
+import { createQuantity, type Quantity } from './quantity';
 import type { Translate } from './translator';
-
-/** A formatted measurement, in parts for two-size typesetting and whole for running text. */
-export interface Quantity {
-  value: string;
-  unit: string;
-  text: string;
-}
 
 export interface QuantityFormatters {
   formatSpeed: (speedKmh: number) => Quantity;
@@ -23,13 +18,14 @@ export interface QuantityFormatters {
   formatDuration: (durationMs: number) => Quantity;
   formatCount: (count: number) => Quantity;
   /** A whole number with a plus or minus sign. */
-  formatSignedNumber: (value: number) => string;
+  formatStep: (step: number) => Quantity;
 }
 
-const NO_BREAK_SPACE = '\u00A0';
-
-function createQuantity(value: string, unit = ''): Quantity {
-  return { value, unit, text: unit === '' ? value : value + NO_BREAK_SPACE + unit };
+interface QuantityFormatterOptions {
+  unit: SpeedUnit;
+  direction: LayoutDirection;
+  translate: Translate;
+  formatNumber: FormatNumber;
 }
 
 function getChangeSign(change: number): string {
@@ -37,36 +33,38 @@ function getChangeSign(change: number): string {
   return change > 0 ? '+' : '−';
 }
 
-export function createQuantityFormatters(
-  unit: SpeedUnit,
-  translate: Translate,
-  formatNumber: FormatNumber,
-): QuantityFormatters {
+export function createQuantityFormatters({
+  unit,
+  direction,
+  translate,
+  formatNumber,
+}: QuantityFormatterOptions): QuantityFormatters {
   const speedUnitLabel = translate(`units.${unit}`);
-  const accelerationUnitLabel = translate('units.ms2');
-  const durationUnitLabel = translate('units.ms');
 
-  function formatSignedSpeed(sign: string, speedKmh: number): Quantity {
-    const magnitude = Math.abs(roundToDisplayedSpeed(speedKmh, unit));
-    return createQuantity(
-      sign + formatNumber(magnitude, SPEED_FRACTION_DIGIT_COUNT),
-      speedUnitLabel,
-    );
+  function formatWholeNumber(value: number, unitLabel = '', sign = ''): Quantity {
+    return createQuantity({ sign, digits: formatNumber(value), unit: unitLabel }, direction);
+  }
+
+  function formatSpeed(speedKmh: number, sign = ''): Quantity {
+    const magnitude = roundToDisplayedSpeed(Math.abs(speedKmh), unit);
+    const digits = formatNumber(magnitude, SPEED_FRACTION_DIGIT_COUNT);
+    return createQuantity({ sign, digits, unit: speedUnitLabel }, direction);
   }
 
   return {
-    formatSpeed: (speedKmh) => formatSignedSpeed('', speedKmh),
+    formatSpeed: (speedKmh) => formatSpeed(speedKmh),
     formatGoalSpeed: (speedKmh) => {
       const speed = roundToDisplayedSpeed(speedKmh, unit);
-      const fractionDigitCount = Number.isInteger(speed) ? 0 : SPEED_FRACTION_DIGIT_COUNT;
-      return createQuantity(formatNumber(speed, fractionDigitCount), speedUnitLabel);
+      return Number.isInteger(speed)
+        ? formatWholeNumber(speed, speedUnitLabel)
+        : formatSpeed(speedKmh);
     },
     formatSpeedChange: (changeKmh) =>
-      formatSignedSpeed(getChangeSign(roundToDisplayedSpeed(changeKmh, unit)), changeKmh),
-    formatSpeedSpread: (spreadKmh) => formatSignedSpeed('±', spreadKmh),
-    formatAcceleration: (accelMs2) => createQuantity(formatNumber(accelMs2), accelerationUnitLabel),
-    formatDuration: (durationMs) => createQuantity(formatNumber(durationMs), durationUnitLabel),
-    formatCount: (count) => createQuantity(formatNumber(count)),
-    formatSignedNumber: (value) => getChangeSign(value) + formatNumber(Math.abs(value)),
+      formatSpeed(changeKmh, getChangeSign(roundToDisplayedSpeed(changeKmh, unit))),
+    formatSpeedSpread: (spreadKmh) => formatSpeed(spreadKmh, '±'),
+    formatAcceleration: (accelMs2) => formatWholeNumber(accelMs2, translate('units.ms2')),
+    formatDuration: (durationMs) => formatWholeNumber(durationMs, translate('units.ms')),
+    formatCount: (count) => formatWholeNumber(count),
+    formatStep: (step) => formatWholeNumber(Math.abs(step), '', getChangeSign(step)),
   };
 }

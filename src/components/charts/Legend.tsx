@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { joinSpokenDetails } from '@/i18n/joinDetails';
-import type { Quantity } from '@/i18n/quantityFormatters';
+import type { Quantity } from '@/i18n/quantity';
 import type { ColorName } from '@/theme/colors';
 
 import { LineCurve } from './Curves';

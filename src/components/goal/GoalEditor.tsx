@@ -25,7 +25,7 @@ interface GoalEditorProps {
 }
 
 export function GoalEditor({ sportId, recordKmh, onDone }: GoalEditorProps): ReactNode {
-  const { translate, formatGoalSpeed, formatSpeed, formatSignedNumber, unit } = useLocalization();
+  const { translate, formatGoalSpeed, formatSpeed, formatStep, unit } = useLocalization();
   const updateSettings = useSettingsStore((state) => state.updateSettings);
   const { [sportId]: savedGoalKmh, ...otherGoalsKmh } = useSettingsStore(
     (state) => state.settings.goalsKmh,
@@ -52,7 +52,7 @@ export function GoalEditor({ sportId, recordKmh, onDone }: GoalEditorProps): Rea
           <Button
             key={step}
             variant="secondary"
-            label={formatSignedNumber(step)}
+            label={formatStep(step).text}
             onPress={() => setDraftKmh(stepGoal(draftKmh, step, sportId, unit))}
             style={styles.stepButton}
           />

@@ -1,0 +1,89 @@
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
+
+import * as pluralCategories from 'make-plural/pluralCategories';
+
+import { LANGUAGE_TAGS, LANGUAGES, type LanguageTag } from '../languages';
+
+type Message = string | Record<string, string>;
+
+function flattenMessages(tree: object, prefix = ''): [string, Message][] {
+  return Object.entries(tree).flatMap(([key, value]): [string, Message][] =>
+    typeof value === 'string' || 'other' in value
+      ? [[prefix + key, value]]
+      : flattenMessages(value, `${prefix}${key}.`),
+  );
+}
+
+const loadMessages = (tag: LanguageTag) => flattenMessages(LANGUAGES[tag].loadTranslations());
+const listForms = (message: Message) =>
+  typeof message === 'string' ? [message] : Object.values(message);
+const listPlaceholders = (text: string) => [...new Set(text.match(/%\{\w+\}/g))].sort().join();
+
+const ENGLISH_TEXTS = Object.fromEntries(
+  loadMessages('en').map(([key, message]) => [key, listForms(message)[0]]),
+);
+
+/** Returns the keys that have a form for which `isFaulty` holds. */
+function findFaultyKeys(
+  tag: LanguageTag,
+  isFaulty: (text: string, englishText: string) => boolean,
+) {
+  return loadMessages(tag)
+    .filter(([key, message]) =>
+      listForms(message).some((text) => isFaulty(text, ENGLISH_TEXTS[key])),
+    )
+    .map(([key]) => key);
+}
+
+it('registers every language file', () => {
+  const fileNames = readdirSync(path.join(__dirname, '../locales'));
+
+  expect(LANGUAGE_TAGS.map((tag) => `${tag}.json`).sort()).toEqual(fileNames.sort());
+});
+
+describe.each(LANGUAGE_TAGS)('%s.json', (tag) => {
+  it('has exactly the keys of English', () => {
+    const keys = loadMessages(tag).map(([key]) => key);
+
+    expect(keys.sort()).toEqual(Object.keys(ENGLISH_TEXTS).sort());
+  });
+
+  it('has the placeholders of English', () => {
+    expect(
+      findFaultyKeys(
+        tag,
+        (text, englishText) => listPlaceholders(text) !== listPlaceholders(englishText),
+      ),
+    ).toEqual([]);
+  });
+
+  it("has its language's plural categories wherever English has plural forms", () => {
+    const { cardinal } = pluralCategories[tag.split('-')[0] as keyof typeof pluralCategories];
+    const expectedForms = Object.fromEntries(
+      cardinal.map((category) => [category, expect.any(String)]),
+    );
+    const pluralKeys = loadMessages('en').flatMap(([key, message]) =>
+      typeof message === 'string' ? [] : key,
+    );
+
+    expect(loadMessages(tag)).toEqual(
+      expect.arrayContaining(pluralKeys.map((key) => [key, expectedForms])),
+    );
+  });
+
+  it('does not translate the name Velarc', () => {
+    expect(
+      findFaultyKeys(
+        tag,
+        (text, englishText) => englishText.includes('Velarc') && !text.includes('Velarc'),
+      ),
+    ).toEqual([]);
+  });
+});
+
+it.each(LANGUAGE_TAGS.filter((tag) => tag !== 'en'))('%s.json has no English sentence', (tag) => {
+  expect(
+    findFaultyKeys(tag, (text, englishText) => text === englishText && text.split(' ').length > 3),
+  ).toEqual([]);
+});

@@ -1,0 +1,121 @@
+/** @jest-environment ./dev/testing/timeZoneEnvironment.js */
+import type { SpeedUnit } from '@/logic/models/settings';
+
+import { LANGUAGE_TAGS, LANGUAGES } from '../languages';
+import { createLocalization } from '../localization';
+
+const EVENING_MS = Date.parse('2026-05-01T18:42:00Z');
+
+function buildLocalization(
+  language: string,
+  unit: SpeedUnit = 'kmh',
+  is24HourClock: boolean | null = null,
+) {
+  return createLocalization(
+    { language, unit },
+    { languageTags: ['en-US'], regionCode: 'US', is24HourClock },
+  );
+}
+
+beforeEach(() => setTimeZone('UTC'));
+afterEach(() => jest.restoreAllMocks());
+
+describe('translations', () => {
+  it('evaluates only the active language and English', () => {
+    const loadSpies = LANGUAGE_TAGS.map((tag) => jest.spyOn(LANGUAGES[tag], 'loadTranslations'));
+
+    buildLocalization('fi');
+
+    expect(LANGUAGE_TAGS.filter((_, index) => loadSpies[index].mock.calls.length > 0)).toEqual([
+      'en',
+      'fi',
+    ]);
+  });
+
+  it.each([
+    [1, 'one'],
+    [3, 'few'],
+    [11, 'many'],
+    [21, 'one'],
+  ])('selects the Russian plural form of %i', (count, expectedForm) => {
+    const swingCount = { one: 'one', few: 'few', many: 'many', other: 'other' };
+    jest.spyOn(LANGUAGES.ru, 'loadTranslations').mockReturnValue({ common: { swingCount } });
+
+    expect(buildLocalization('ru').translate('common.swingCount', { count })).toBe(expectedForm);
+  });
+
+  it('falls back to English for a missing key', () => {
+    jest.spyOn(LANGUAGES.ru, 'loadTranslations').mockReturnValue({});
+
+    expect(buildLocalization('ru').translate('measure.start')).toBe('Start');
+  });
+
+  it("writes a count in the locale's digits", () => {
+    expect(buildLocalization('fa').translate('common.swingCount', { count: 12 })).toContain('۱۲');
+  });
+
+  it('lays out Arabic, Persian and Hebrew from right to left', () => {
+    const rightToLeftTags = LANGUAGE_TAGS.filter(
+      (tag) => buildLocalization(tag).direction === 'rtl',
+    );
+
+    expect(rightToLeftTags.sort()).toEqual(['ar', 'fa', 'he']);
+  });
+});
+
+describe('speeds', () => {
+  it("uses the locale's decimal separator", () => {
+    expect(buildLocalization('de').formatSpeed(96.44).value).toBe('96,4');
+  });
+
+  it('attaches the unit of the settings with a no-break space', () => {
+    expect(buildLocalization('en', 'mph').formatSpeed(160.9344).text).toBe('100.0\u00A0mph');
+  });
+
+  it.each([
+    [2.34, '+2.3'],
+    [-2.34, '−2.3'],
+    [-0.01, '±0.0'],
+  ])('writes a change of %f km/h as %s', (changeKmh, expectedValue) => {
+    expect(buildLocalization('en').formatSpeedChange(changeKmh).value).toBe(expectedValue);
+  });
+
+  it.each([
+    ['kmh', '100'],
+    ['mph', '62.1'],
+  ] as const)('writes a goal of 100 km/h in %s as %s', (unit, expectedValue) => {
+    expect(buildLocalization('en', unit).formatGoalSpeed(100).value).toBe(expectedValue);
+  });
+});
+
+describe('right-to-left quantities', () => {
+  it('isolates a number together with its Latin-script unit', () => {
+    expect(buildLocalization('he').formatDuration(520).text).toBe('\u2067520\u00A0ms\u2069');
+  });
+
+  it('isolates a signed number from left to right', () => {
+    expect(buildLocalization('he').formatSpeedChange(2.3).value).toBe('\u2066+2.3\u2069');
+  });
+});
+
+describe('times', () => {
+  it.each([
+    ['en', /^6:42\sPM$/],
+    ['de', /^18:42$/],
+  ])('uses the customary clock of %s', (language, expectedPattern) => {
+    expect(buildLocalization(language).formatDate(EVENING_MS, 'time')).toMatch(expectedPattern);
+  });
+
+  it("honours the device's 24-hour setting", () => {
+    expect(buildLocalization('en', 'kmh', true).formatDate(EVENING_MS, 'time')).toBe('18:42');
+  });
+
+  it('follows a time-zone change', () => {
+    const { formatDate } = buildLocalization('de');
+    formatDate(EVENING_MS, 'time');
+
+    setTimeZone('Europe/Berlin');
+
+    expect(formatDate(EVENING_MS, 'time')).toBe('20:42');
+  });
+});
