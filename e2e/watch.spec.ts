@@ -55,7 +55,7 @@ test.describe('beside the phone', () => {
     await expect(page.getByText('2 swings received from your watch')).toBeVisible();
     await app.reloadApp();
     await page.getByRole('tab', { name: 'History' }).click();
-    await expect(page.getByText(/^2 swings/)).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Tennis session, 2 swings' })).toBeVisible();
   });
 
   test('a swing arrives while a stale flag reports the watch unreachable', async ({

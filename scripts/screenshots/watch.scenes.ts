@@ -1,6 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
 import { defineScene } from './defineScene';
+import { pressButton, selectOption } from './sceneSteps';
 import type { AppDriver } from '../../e2e/support/appDriver';
 import { DESKTOP_VIEWPORT } from '../../e2e/support/viewports';
 
@@ -33,18 +34,18 @@ async function startOnWatch(page: Page): Promise<void> {
 
 defineScene('watch-not-paired', async ({ app, page }) => {
   await app.openApp();
-  await page.getByRole('button', { name: 'Watch: Not paired' }).click();
+  await pressButton(page, 'Watch: Not paired');
 });
 
 defineScene('watch-connected', async ({ app, page }) => {
   await pairWatch(app, page);
-  await page.getByRole('button', { name: 'Watch: Connected' }).click();
+  await pressButton(page, 'Watch: Connected');
 });
 
 defineScene('watch-not-connected', async ({ app, page }) => {
   await pairWatch(app, page);
   await app.setWatchTransportState('unreachable');
-  await page.getByRole('button', { name: 'Watch: Not connected' }).click();
+  await pressButton(page, 'Watch: Not connected');
 });
 
 for (const [name, error] of WORKOUT_ERRORS) {
@@ -58,7 +59,7 @@ for (const [name, error] of WORKOUT_ERRORS) {
     await pairWatch(app, page);
     await app.setWatchWorkoutError(error);
     await startOnWatch(page);
-    await page.getByRole('button', { name: 'How to fix' }).click();
+    await pressButton(page, 'How to fix');
   });
 
   defineScene(`watch-face-${name}`, async ({ app, page }) => {
@@ -70,7 +71,7 @@ for (const [name, error] of WORKOUT_ERRORS) {
 
 defineScene('watch-face-idle', async ({ app, page }) => {
   await openBothFaces(app, page);
-  await page.getByRole('button', { name: 'Dev tools' }).click();
+  await pressButton(page, 'Dev tools');
 });
 
 defineScene('watch-face-measuring', async ({ app, page }) => {
@@ -88,4 +89,27 @@ defineScene('watch-face-out-of-range', async ({ app, page }) => {
   await watchFace.getByText('Not connected').waitFor();
   await app.queueWatchSwing(108);
   await watchFace.getByText('1 swing to send').waitFor();
+});
+
+defineScene('watch-backlog', async ({ app, page }) => {
+  await pairWatch(app, page);
+  await app.setWatchTransportState('unreachable');
+  await startOnWatch(page);
+  await app.queueWatchSwing(84);
+  await app.queueWatchSwing(92);
+  await page.waitForFunction(
+    () =>
+      window.testBridge.fakeWatch.stateStore.getState().controller?.faceStore.getState()
+        .queuedSwingCount === 2,
+  );
+  await app.setWatchTransportState('reachable');
+  await page.getByText('2 swings received from your watch').waitFor();
+});
+
+defineScene('watch-no-answer', async ({ app, page }) => {
+  await pairWatch(app, page);
+  await app.setWatchTransportState('unreachable');
+  await selectOption(page, 'Watch');
+  await pressButton(page, 'Start');
+  await page.getByText(/didn’t answer/).waitFor();
 });

@@ -3,7 +3,7 @@ import type { OutboxEntry } from '@/logic/watch/messages';
 import type { KeyValueStorage } from '@/services/types';
 import { createDeliveryRepository, type DeliveryRecord } from '@/storage/watchLinkRepositories';
 
-/** 24 KB of ids. The watch retransmits only its oldest batch, which has fewer than 60 entries. */
+/** 24 KB of ids. The watch retransmits only its oldest batch, which has under 100 entries. */
 const MAX_DELIVERED_ID_COUNT = 1000;
 
 const EMPTY_RECORD: DeliveryRecord = { deliveredIds: [], pendingSwingIds: [], discardBeforeMs: 0 };

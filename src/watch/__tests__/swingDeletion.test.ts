@@ -39,7 +39,7 @@ describe('a deleted swing', () => {
   });
 
   it.each(range(7))(
-    'is told from an unsaved one when the phone was killed after %d writes of their batch',
+    'does not return, and an unsaved one arrives, after a kill at write %d of their batch',
     async (writeCount) => {
       const devices = await connectDevices();
       devices.transport.setState('unreachable');

@@ -105,8 +105,9 @@ async function launchWatch(link: WatchLink, storage: FakeStorage, clockSkewMs: n
     },
     /** Starts a session first if none is running. */
     recordSwing(overrides: Partial<Swing> = {}) {
-      if (controller.faceStore.getState().session?.state !== 'measuring')
+      if (controller.faceStore.getState().session?.state !== 'measuring') {
         controller.startMeasuring();
+      }
       const { id: sessionId, sportId, source } = capture.session;
       const startedAt = new Date().toISOString();
       const swing = buildSwing({ sessionId, sportId, source, startedAt, ...overrides });
