@@ -2,7 +2,7 @@
 import { parseArgs } from 'node:util';
 
 import { formatMetrics, hasMissedTarget } from './cli/metrics';
-import { reportFailure } from './cli/reportFailure';
+import { runCommand } from './cli/runCommand';
 import { readManifests, selectEntries } from './evaluation/manifest';
 import { loadOrientationRecording, loadRecording } from './evaluation/recordings';
 import { scoreAccuracy } from './evaluation/scoreAccuracy';
@@ -35,8 +35,4 @@ function runEvaluation(): void {
   if (hasMissedTarget(metrics)) process.exitCode = 1;
 }
 
-try {
-  runEvaluation();
-} catch (error) {
-  reportFailure(error);
-}
+runCommand(runEvaluation);

@@ -5,7 +5,7 @@ import { settingsSchema } from '@/logic/models/settings';
 import { SPORT_IDS } from '@/logic/models/sport';
 import { replaySamples, type ReplayOptions } from '@dev/simulator/replaySamples';
 
-import { reportFailure } from './cli/reportFailure';
+import { reportFailure, runCommand } from './cli/runCommand';
 import { readRecording } from './recordings/recordingFiles';
 import { formatReplayJson, formatReplayTable } from './recordings/replayReport';
 
@@ -57,8 +57,4 @@ function runReplay(): void {
   }
 }
 
-try {
-  runReplay();
-} catch (error) {
-  reportFailure(error);
-}
+runCommand(runReplay);
