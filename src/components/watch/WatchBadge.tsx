@@ -45,5 +45,5 @@ export function WatchBadge(): ReactNode {
 
 const styles = StyleSheet.create({
   target: { flexShrink: 1, justifyContent: 'center' },
-  pill: { padding: SPACING.sm, paddingEnd: SPACING.md, borderRadius: RADIUS.full },
+  pill: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm, borderRadius: RADIUS.full },
 });
