@@ -1,4 +1,4 @@
-import { bisector } from 'd3-array';
+import { bisector, min } from 'd3-array';
 
 import type { SwingSummary } from '@/logic/models/swing';
 import { findRecords, type RecordsBySport } from '@/logic/stats/records';
@@ -45,11 +45,8 @@ function sortLoadedSummaries(loaded: readonly SwingSummary[]): SwingSummary[] {
   return insertSorted(ascending, outOfOrder);
 }
 
-function createSwingList(
-  loadStatus: SwingList['loadStatus'],
-  summaries: readonly SwingSummary[],
-): SwingList {
-  return { loadStatus, summaries, records: loadStatus === 'ready' ? findRecords(summaries) : {} };
+function findListRecords(list: SwingList, candidates: readonly SwingSummary[]): RecordsBySport {
+  return list.loadStatus === 'ready' ? findRecords(candidates) : {};
 }
 
 function omitIds(summaries: readonly SwingSummary[], ids: readonly string[]): SwingSummary[] {
@@ -57,23 +54,34 @@ function omitIds(summaries: readonly SwingSummary[], ids: readonly string[]): Sw
   return summaries.filter((summary) => !omittedIds.has(summary.id));
 }
 
-/** Adds `changed` to `list`, replacing the summaries that have the same ids. */
+/**
+ * Adds `changed` to `list`, replacing the summaries that have the same ids. A swing's start time
+ * and speed never change, so only later summaries and the current records need comparing.
+ */
 export function upsertSummaries(list: SwingList, changed: readonly SwingSummary[]): SwingList {
-  if (changed.length === 0) return list;
+  const earliestStartMs = min(changed, (summary) => summary.startedAtMs);
+  if (earliestStartMs === undefined) return list;
+
   const changedIds = changed.map((summary) => summary.id);
-  return createSwingList(
-    list.loadStatus,
-    insertSorted(omitIds(list.summaries, changedIds), changed),
-  );
+  const splitIndex = startTimeBisector.left(list.summaries, earliestStartMs);
+  const laterSummaries = omitIds(list.summaries.slice(splitIndex), changedIds);
+  const unchangedRecords = omitIds(Object.values(list.records), changedIds);
+  return {
+    loadStatus: list.loadStatus,
+    summaries: list.summaries.slice(0, splitIndex).concat(insertSorted(laterSummaries, changed)),
+    records: findListRecords(list, unchangedRecords.concat(changed)),
+  };
 }
 
 export function removeSummaries(list: SwingList, ids: readonly string[]): SwingList {
   const summaries = omitIds(list.summaries, ids);
   if (summaries.length === list.summaries.length) return list;
-  return createSwingList(list.loadStatus, summaries);
+  return { loadStatus: list.loadStatus, summaries, records: findListRecords(list, summaries) };
 }
 
 /** Returns the `ready` list of the `loaded` summaries and those added to `list` meanwhile. */
 export function completeLoad(list: SwingList, loaded: readonly SwingSummary[]): SwingList {
-  return upsertSummaries(createSwingList('ready', sortLoadedSummaries(loaded)), list.summaries);
+  const summaries = sortLoadedSummaries(loaded);
+  const records = findRecords(summaries);
+  return upsertSummaries({ loadStatus: 'ready', summaries, records }, list.summaries);
 }

@@ -1,5 +1,7 @@
 import fc from 'fast-check';
 
+import { SPORT_IDS } from '@/logic/models/sport';
+import { findRecords } from '@/logic/stats/records';
 import { buildSwingSummary } from '@dev/fixtures/builders';
 
 import { completeLoad, upsertSummaries, type SwingList } from '../swingList';
@@ -7,7 +9,13 @@ import { completeLoad, upsertSummaries, type SwingList } from '../swingList';
 const LOADING_LIST: SwingList = { loadStatus: 'loading', summaries: [], records: {} };
 
 const summariesArbitrary = fc.array(
-  fc.nat({ max: 20 }).map((startedAtMs) => buildSwingSummary({ startedAtMs })),
+  fc
+    .record({
+      startedAtMs: fc.nat({ max: 20 }),
+      maxSpeedKmh: fc.nat({ max: 3 }),
+      sportId: fc.constantFrom(...SPORT_IDS),
+    })
+    .map(buildSwingSummary),
 );
 
 describe('swing list', () => {
@@ -22,6 +30,26 @@ describe('swing list', () => {
       }),
       { seed: 1 },
     );
+  });
+
+  it('has the records of the whole list after adding', () => {
+    fc.assert(
+      fc.property(summariesArbitrary, summariesArbitrary, (loaded, added) => {
+        const { summaries, records } = upsertSummaries(completeLoad(LOADING_LIST, loaded), added);
+
+        expect(records).toEqual(findRecords(summaries));
+      }),
+      { seed: 1 },
+    );
+  });
+
+  it('updates a record whose swing is edited', () => {
+    const summary = buildSwingSummary();
+    const editedSummary = { ...summary, hasNote: true };
+
+    const { records } = upsertSummaries(completeLoad(LOADING_LIST, [summary]), [editedSummary]);
+
+    expect(records).toEqual({ tennis: editedSummary });
   });
 
   it('lists a swing once when it is both loaded and added during the load', () => {
