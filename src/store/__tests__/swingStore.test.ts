@@ -14,6 +14,8 @@ import {
 const slowerSwing = buildSwing({ maxSpeedKmh: 80, startedAt: '2026-03-14T10:00:00.000Z' });
 const recordSwing = buildSwing({ maxSpeedKmh: 95, startedAt: '2026-03-14T10:01:00.000Z' });
 
+beforeEach(() => jest.useFakeTimers());
+
 describe('saving', () => {
   it('keeps a saved swing after a relaunch', async () => {
     const app = await launchApp();
