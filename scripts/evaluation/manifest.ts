@@ -61,8 +61,9 @@ export function readManifests(directory: string): ManifestEntry[] {
     .filter((relativePath) => path.basename(relativePath) === MANIFEST_FILE_NAME)
     .map((relativePath) => path.join(directory, relativePath));
   const entries = manifestPaths.sort().flatMap(readManifest);
-  if (entries.length === 0)
+  if (entries.length === 0) {
     throw new Error(`${directory}: no ${MANIFEST_FILE_NAME} with entries found`);
+  }
   return entries;
 }
 

@@ -46,11 +46,11 @@ export function scoreOrientation(recordings: readonly OrientationRecording[]): M
   const baselineRmseDeg = mean(recordings, (recording) =>
     computeTiltRmseDeg(recording, createMadgwickFilter(computeMeanIntervalMs(recording))),
   );
-  if (baselineRmseDeg === undefined) return [];
 
+  const target = baselineRmseDeg === undefined ? undefined : { max: baselineRmseDeg / 2 };
   const format = { unit: '°', decimalCount: 2, detail: `${recordings.length} files` };
   return [
-    { name: 'Mean tilt RMSE', value: rmseDeg, ...format, target: { max: baselineRmseDeg / 2 } },
+    { name: 'Mean tilt RMSE', value: rmseDeg, ...format, target },
     { name: 'Mean tilt RMSE of ahrs Madgwick', value: baselineRmseDeg, ...format },
   ];
 }

@@ -1,4 +1,4 @@
-export type Interpolator = (timeMs: number) => number;
+type Interpolator = (timeMs: number) => number;
 
 interface SplineOptions {
   /** Prevents the overshoot of about 10 % that a spline has beside a step in the values. */

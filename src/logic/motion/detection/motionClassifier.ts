@@ -4,9 +4,9 @@ import type { StrokeFeatures } from './strokeFeatures';
 const MAX_ISOLATED_BACKGROUND_FRACTION = 0.2;
 /** The less a peak stands out, the wider the arc that it must sweep to be a stroke. */
 const SWEEP_PER_BACKGROUND_RAD = 4.5;
-/** The same while the hand bounces at the cadence of running, as it also does in a fast rally. */
+/** The same while the hand bounces at the cadence of steps, as it also does in a fast rally. */
 const BOUNCING_SWEEP_PER_BACKGROUND_RAD = 7;
-const MIN_RUNNING_BOUNCE_COUNT = 4;
+const MIN_STEPPING_BOUNCE_COUNT = 3;
 /** 155°, which is always enough. A runner's arm turns at most 130° in one step. */
 const FULL_STROKE_SWEEP_RAD = 2.7;
 /** A collision fills less than this fraction of the window around its peak. */
@@ -32,7 +32,7 @@ function isShake({ speedGainFraction, sweepRad }: StrokeFeatures): boolean {
 }
 
 function hasStrokeArc({ sweepRad, backgroundFraction, bounceCount }: StrokeFeatures): boolean {
-  const isBouncing = bounceCount >= MIN_RUNNING_BOUNCE_COUNT;
+  const isBouncing = bounceCount >= MIN_STEPPING_BOUNCE_COUNT;
   const scaleRad = isBouncing ? BOUNCING_SWEEP_PER_BACKGROUND_RAD : SWEEP_PER_BACKGROUND_RAD;
   return sweepRad >= Math.min(backgroundFraction * scaleRad, FULL_STROKE_SWEEP_RAD);
 }

@@ -2,7 +2,7 @@ import { greatest, max, mean } from 'd3-array';
 import { vec3 } from 'gl-matrix';
 
 import {
-  computeMeanVector,
+  findFrameIndex,
   integrateFrames,
   sliceFrames,
   type MotionFrame,
@@ -20,9 +20,9 @@ const PEAK_WINDOW_MS = 80;
 const MAX_FREE_FALL_READING_MS2 = 3;
 /** A fall from 20 cm takes this long. */
 const FREE_FALL_WINDOW_MS = 200;
-/** Holds at least four steps of a slow jog. */
+/** Holds three steps of a brisk walk. */
 const BOUNCE_WINDOW_MS = 1800;
-/** A runner is airborne between steps, so vertical acceleration passes this value in both directions. */
+/** In each step that can reach a trigger, vertical acceleration passes this value both ways. */
 const BOUNCE_ACCEL_MS2 = 5;
 
 export interface StrokeFeatures {
@@ -30,7 +30,7 @@ export interface StrokeFeatures {
   backgroundFraction: number;
   /** The largest net rotation within `SWEEP_WINDOW_MS`. */
   sweepRad: number;
-  /** Mean acceleration vector over `PEAK_WINDOW_MS`, as a fraction of the highest acceleration. */
+  /** Mean acceleration over `PEAK_WINDOW_MS`, as a fraction of the highest acceleration. */
   peakWidthFraction: number;
   /** Highest hand speed, as a fraction of what the acceleration would give in one direction. */
   speedGainFraction: number;
@@ -41,6 +41,20 @@ export interface StrokeFeatures {
 
 function computeMeanAccelMs2(frames: readonly MotionFrame[]): number {
   return mean(frames, (frame) => frame.accelMs2) ?? 0;
+}
+
+function computeBackgroundMs2(
+  frames: readonly MotionFrame[],
+  { startMs, endMs }: TimeSpan,
+): number {
+  // The stroke's own rise toward the trigger is not background.
+  let index = findFrameIndex(frames, startMs);
+  while (index > 0 && frames[index - 1].smoothedAccelMs2 < frames[index].smoothedAccelMs2) index--;
+  const riseStartMs = frames[index].timeMs;
+
+  const before = sliceFrames(frames, riseStartMs - BACKGROUND_WINDOW_MS, riseStartMs);
+  const after = sliceFrames(frames, endMs, endMs + BACKGROUND_WINDOW_MS);
+  return (computeMeanAccelMs2(before) + computeMeanAccelMs2(after)) / 2;
 }
 
 function computeSweepRad(frames: readonly MotionFrame[]): number {
@@ -57,7 +71,7 @@ function computeSweepRad(frames: readonly MotionFrame[]): number {
 function computePeakWidthFraction(frames: readonly MotionFrame[], highest: MotionFrame): number {
   const marginMs = PEAK_WINDOW_MS / 2;
   const peakFrames = sliceFrames(frames, highest.timeMs - marginMs, highest.timeMs + marginMs);
-  return vec3.length(computeMeanVector(peakFrames, 'linearAccel')) / highest.accelMs2;
+  return computeMeanAccelMs2(peakFrames) / highest.accelMs2;
 }
 
 function computeSpeedGainFraction(
@@ -97,12 +111,8 @@ export function computeStrokeFeatures(
 ): StrokeFeatures {
   const strokeFrames = sliceFrames(frames, startMs, endMs);
   const highest = greatest(strokeFrames, (frame) => frame.accelMs2) ?? peak;
-  const beforeMs2 = computeMeanAccelMs2(
-    sliceFrames(frames, startMs - BACKGROUND_WINDOW_MS, startMs),
-  );
-  const afterMs2 = computeMeanAccelMs2(sliceFrames(frames, endMs, endMs + BACKGROUND_WINDOW_MS));
   return {
-    backgroundFraction: (beforeMs2 + afterMs2) / 2 / peak.smoothedAccelMs2,
+    backgroundFraction: computeBackgroundMs2(frames, { startMs, endMs }) / peak.smoothedAccelMs2,
     sweepRad: computeSweepRad(
       sliceFrames(frames, peak.timeMs - SWEEP_WINDOW_MS, peak.timeMs + SWEEP_WINDOW_MS),
     ),

@@ -21,9 +21,10 @@ interface DecayState {
   name: 'decay';
   progress: StrokeProgress;
   decay: Decay;
-  /** The latest frame at which acceleration was still falling. */
+  /** The latest frame at which the stroke was still on its way to rest. */
   lastFall: MotionFrame;
-  maxDipMs: number;
+  /** True if acceleration has been under `endAccelMs2` during the decay. */
+  hasRested: boolean;
 }
 
 /** The part of a stroke after both acceleration and rotation have left their peaks. */
@@ -63,10 +64,11 @@ function followStroke(state: StrokeState, frame: MotionFrame): SegmenterState {
   const { progress } = state;
   if (isNearPeak(frame, progress.peak) || !progress.hasRotationSlowed) return state;
   const decay = { first: frame, trough: frame };
-  return { name: 'decay', progress, decay, lastFall: frame, maxDipMs: MAX_DIP_MS };
+  return { name: 'decay', progress, decay, lastFall: frame, hasRested: false };
 }
 
-function isNextPeak({ progress, decay, maxDipMs }: DecayState, frame: MotionFrame): boolean {
+function isNextPeak({ progress, decay, hasRested }: DecayState, frame: MotionFrame): boolean {
+  const maxDipMs = hasRested ? MAX_DIP_MS + END_HOLD_MS : MAX_DIP_MS;
   return isNearPeak(frame, progress.peak) && frame.timeMs - decay.first.timeMs > maxDipMs;
 }
 
@@ -85,8 +87,10 @@ function followDecay(state: DecayState, frame: MotionFrame, profile: SportProfil
   const isResting = frame !== progress.lastActive;
   const hasFallen = frame.smoothedAccelMs2 < lastFall.smoothedAccelMs2 * (1 - MIN_FALL_FRACTION);
   if (frame.smoothedAccelMs2 < decay.trough.smoothedAccelMs2) decay.trough = frame;
-  if (isResting) state.maxDipMs = MAX_DIP_MS + END_HOLD_MS;
-  if (isResting || hasFallen) state.lastFall = frame;
+  if (isResting) state.hasRested = true;
+  // A straight stroke passes through zero acceleration and then brakes, often less hard.
+  const isBraking = state.hasRested && frame.accelMs2 > profile.triggerAccelMs2;
+  if (isResting || isBraking || hasFallen) state.lastFall = frame;
 
   const hasLevelledOff = frame.timeMs - state.lastFall.timeMs >= LEVEL_OFF_TIMEOUT_MS;
   return hasLevelledOff || isRestOverdue(state, profile) ? endStroke(state, 'recovery') : state;

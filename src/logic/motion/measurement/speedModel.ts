@@ -1,12 +1,12 @@
 import { vec3 } from 'gl-matrix';
 
-import { createCubicSpline, type Interpolator } from '../cubicSpline';
+import { createCubicSpline } from '../cubicSpline';
 import { findFrameIndex, type MotionFrame, type TimeSpan } from '../motionFrames';
 import { KMH_PER_MS, MS_PER_S } from '../physics';
 import type { SportProfile } from '../sportProfiles';
 
-/** At this step, the sampled maximum of the fastest stroke is within 0.1 % of the curve's. */
-export const CURVE_STEP_MS = 2;
+/** At this step, the sampled maximum of the fastest stroke is within 0.2 % of the curve's. */
+export const CURVE_STEP_MS = 4;
 /** Frames beyond each end of the swing, so that the spline's end conditions fall outside it. */
 const MARGIN_FRAME_COUNT = 3;
 
@@ -23,14 +23,6 @@ export function computeWristSpeedKmh(angularSpeedRadS: number, profile: SportPro
   return angularSpeedRadS * profile.leverM * profile.wristWeight * KMH_PER_MS;
 }
 
-function interpolateFrames(
-  frames: readonly MotionFrame[],
-  getValue: (frame: MotionFrame) => number,
-): Interpolator {
-  const timesMs = frames.map((frame) => frame.timeMs);
-  return createCubicSpline(timesMs, frames.map(getValue), { isRingingSuppressed: true });
-}
-
 /** Evaluates the speed model at even steps over the span. Hand velocity is zero at its start. */
 export function computeSwingCurve(
   frames: readonly MotionFrame[],
@@ -41,10 +33,13 @@ export function computeSwingCurve(
     Math.max(findFrameIndex(frames, startMs) - MARGIN_FRAME_COUNT, 0),
     findFrameIndex(frames, endMs) + MARGIN_FRAME_COUNT,
   );
-  const [getAccelX, getAccelY, getAccelZ] = [0, 1, 2].map((axis) =>
-    interpolateFrames(knots, (frame) => frame.linearAccel[axis]),
-  );
-  const getAngularSpeed = interpolateFrames(knots, (frame) => frame.angularSpeedRadS);
+  const timesMs = knots.map((frame) => frame.timeMs);
+  const [getAccelX, getAccelY, getAccelZ, getAngularSpeed] = [
+    knots.map((frame) => frame.linearAccel[0]),
+    knots.map((frame) => frame.linearAccel[1]),
+    knots.map((frame) => frame.linearAccel[2]),
+    knots.map((frame) => frame.angularSpeedRadS),
+  ].map((values) => createCubicSpline(timesMs, values, { isRingingSuppressed: true }));
   const stepCount = Math.ceil((endMs - startMs) / CURVE_STEP_MS);
   const stepMs = (endMs - startMs) / stepCount;
   const halfStepS = stepMs / MS_PER_S / 2;

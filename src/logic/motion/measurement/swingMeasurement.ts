@@ -9,8 +9,8 @@ import { computeSwingCurve, CURVE_STEP_MS, type CurvePoint } from './speedModel'
 import { classifyStrokeSide } from './strokeSide';
 import { computePhases } from './swingPhases';
 
-/** The phone's sample interval. The longest swing, 2.5 s, then stays under the 400 stored samples. */
-const STORED_INTERVAL_MS = 10;
+/** About the sensor's interval. The longest swing, 2.5 s, stays under the 400 stored samples. */
+const STORED_INTERVAL_MS = 12;
 
 function roundMetric(value: number): number {
   return Math.round(value * 100) / 100;

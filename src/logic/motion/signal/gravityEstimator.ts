@@ -12,9 +12,12 @@ const MAX_STEADY_ANGULAR_SPEED_RAD_S = 1;
 const MAX_STEADY_ACCEL_ERROR_MS2 = 0.8;
 /** A moving hand passes through the steady limits faster than this. */
 const MIN_STEADY_DURATION_MS = 150;
-/** The estimate is lost if a steady device disagrees with it by this angle for this long. */
-const LOST_TILT_COSINE = Math.cos(25 * RAD_PER_DEG);
-const LOST_TILT_DURATION_MS = 400;
+/** The reading of a motionless device is within this angle of gravity. */
+const MOTIONLESS_TOLERANCE_RAD = 2 * RAD_PER_DEG;
+/** A hand that turns also accelerates, so the tolerance grows by this many rad for each rad/s. */
+const TOLERANCE_PER_ANGULAR_SPEED_S = 0.6;
+/** The estimate is wrong if a steady device disagrees for this long. No push of a hand lasts so long. */
+const MAX_DISAGREEMENT_MS = 500;
 
 export interface GravityEstimator {
   /** Takes and returns vectors in the gyro-integrated frame. The next call overwrites the result. */
@@ -32,40 +35,39 @@ function isSteady(accel: ReadonlyVec3, angularSpeedRadS: number): boolean {
   );
 }
 
-function isAligned(accel: ReadonlyVec3, gravity: ReadonlyVec3): boolean {
-  return vec3.dot(accel, gravity) > LOST_TILT_COSINE * vec3.length(accel) * vec3.length(gravity);
+function isAligned(accel: ReadonlyVec3, gravity: ReadonlyVec3, angularSpeedRadS: number): boolean {
+  const toleranceRad = MOTIONLESS_TOLERANCE_RAD + angularSpeedRadS * TOLERANCE_PER_ANGULAR_SPEED_S;
+  return vec3.angle(accel, gravity) < toleranceRad;
 }
 
 /**
  * Separates gravity from the hand's acceleration with a second-order Butterworth low-pass filter.
- * A steady device measures gravity directly, so it restarts an estimate that is far off.
+ * A steady device measures gravity directly, so it restarts an estimate that disagrees.
  */
 export function createGravityEstimator(): GravityEstimator {
   const gravity: vec3 = [0, 0, 0];
   /** The change of `gravity` in one time constant. */
   const trend: vec3 = [0, 0, 0];
   let ageMs = 0;
-  let steadyDurationMs = 0;
+  let steadyMs = 0;
   let disagreementMs = 0;
+  let isFromSteadyDevice = false;
 
   function restartEstimate(accel: ReadonlyVec3): void {
     vec3.copy(gravity, accel);
     vec3.zero(trend);
     ageMs = 0;
-  }
-
-  function endSteadyPeriod(): void {
-    const isEstimateFromRest =
-      steadyDurationMs >= Math.max(MIN_STEADY_DURATION_MS, ageMs * WARM_UP_FRACTION);
-    // The warm-up would replace a direct measurement of gravity with a short average of motion.
-    if (isEstimateFromRest) ageMs = Infinity;
-    steadyDurationMs = 0;
+    steadyMs = 0;
+    disagreementMs = 0;
+    isFromSteadyDevice = false;
   }
 
   function applyLowPass(accel: ReadonlyVec3, intervalMs: number): void {
     ageMs += intervalMs;
-    const timeConstantMs = Math.min(ageMs * WARM_UP_FRACTION, TIME_CONSTANT_MS);
-    const gain = intervalMs / (timeConstantMs + intervalMs);
+    const warmUpMs = Math.min(ageMs * WARM_UP_FRACTION, TIME_CONSTANT_MS);
+    // Further warm-up would replace a direct measurement with a short average of motion.
+    isFromSteadyDevice ||= steadyMs >= MIN_STEADY_DURATION_MS && steadyMs >= warmUpMs;
+    const gain = intervalMs / ((isFromSteadyDevice ? TIME_CONSTANT_MS : warmUpMs) + intervalMs);
     for (let axis = 0; axis < 3; axis++) {
       trend[axis] += 2 * gain * (accel[axis] - gravity[axis] - trend[axis]);
       gravity[axis] += gain * trend[axis];
@@ -78,12 +80,12 @@ export function createGravityEstimator(): GravityEstimator {
     intervalMs: number,
   ): ReadonlyVec3 {
     const isDeviceSteady = isSteady(accel, angularSpeedRadS);
-    if (isDeviceSteady) steadyDurationMs += intervalMs;
-    else endSteadyPeriod();
-    disagreementMs = isDeviceSteady && !isAligned(accel, gravity) ? disagreementMs + intervalMs : 0;
+    const isDisagreeing = isDeviceSteady && !isAligned(accel, gravity, angularSpeedRadS);
+    steadyMs = isDeviceSteady ? steadyMs + intervalMs : 0;
+    disagreementMs = isDisagreeing ? disagreementMs + intervalMs : 0;
 
     const isFirstSample = intervalMs === 0;
-    if (isFirstSample || disagreementMs >= LOST_TILT_DURATION_MS) restartEstimate(accel);
+    if (isFirstSample || disagreementMs >= MAX_DISAGREEMENT_MS) restartEstimate(accel);
     else applyLowPass(accel, intervalMs);
     return gravity;
   }

@@ -8,6 +8,8 @@ import { computeAngularSpeedRadS } from './samples';
 /** The complementary filter's weight on the gyroscope term, for each `GYRO_WEIGHT_INTERVAL_MS`. */
 const GYRO_WEIGHT = 0.98;
 const GYRO_WEIGHT_INTERVAL_MS = 10;
+/** The tilt reference changes over seconds, so correcting at every sample would only cost time. */
+const CORRECTION_INTERVAL_MS = 50;
 
 const WORLD_UP: ReadonlyVec3 = [0, 0, 1];
 const NO_ROTATION: ReadonlyQuat = [0, 0, 0, 1];
@@ -61,6 +63,7 @@ export function createOrientationFilter(): OrientationFilter {
   const tiltCorrection: quat = [0, 0, 0, 1];
   const orientation: quat = [0, 0, 0, 1];
   let previous: MotionSample | null = null;
+  let lastCorrectionMs = -Infinity;
 
   function updateOrientation(sample: MotionSample): ReadonlyQuat {
     const intervalMs = previous ? sample.t - previous.t : 0;
@@ -74,8 +77,12 @@ export function createOrientationFilter(): OrientationFilter {
       intervalMs,
     );
 
-    const tiltWeight = previous ? 1 - GYRO_WEIGHT ** (intervalMs / GYRO_WEIGHT_INTERVAL_MS) : 1;
-    correctTilt(tiltCorrection, gravity, tiltWeight);
+    const uncorrectedMs = sample.t - lastCorrectionMs;
+    if (uncorrectedMs >= CORRECTION_INTERVAL_MS) {
+      const tiltWeight = 1 - GYRO_WEIGHT ** (uncorrectedMs / GYRO_WEIGHT_INTERVAL_MS);
+      correctTilt(tiltCorrection, gravity, tiltWeight);
+      lastCorrectionMs = sample.t;
+    }
     previous = sample;
     return quat.multiply(orientation, tiltCorrection, gyroOrientation);
   }

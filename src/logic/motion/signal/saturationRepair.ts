@@ -1,11 +1,13 @@
 import type { MotionSample } from '../types';
-import { ACCELEROMETER, createClippingDetector, GYROSCOPE } from './clippingDetector';
+import { createClippingDetector } from './clippingDetector';
 import { reconstructPlateaus, type CheckedSample } from './plateauReconstruction';
 
 /** Unclipped samples on each side of a plateau. Three give the spline a slope and a curvature. */
 const CONTEXT_SAMPLE_COUNT = 3;
 /** The readings around a longer clipped interval say too little about its middle. */
 const MAX_REPAIR_DURATION_MS = 400;
+/** Released samples are discarded in batches, which is cheaper than one at a time. */
+const MAX_RELEASED_ENTRY_COUNT = 64;
 
 export interface SaturationRepair {
   pushSample: (sample: MotionSample) => void;
@@ -20,38 +22,35 @@ export interface SaturationRepair {
 export function createSaturationRepair(
   onSample: (sample: MotionSample, isSaturated: boolean) => void,
 ): SaturationRepair {
-  const accelClipping = createClippingDetector(ACCELEROMETER);
-  const gyroClipping = createClippingDetector(GYROSCOPE);
+  const { findClippedAxes } = createClippingDetector();
   let previous: MotionSample | null = null;
   let current: MotionSample | null = null;
-  let context: CheckedSample[] = [];
-  let held: CheckedSample[] = [];
+  /** The latest released samples, followed by the held ones. */
+  let entries: CheckedSample[] = [];
+  let heldCount = 0;
   let missingContextCount = 0;
 
-  function releaseEntry(entry: CheckedSample): void {
-    if (context.push(entry) > CONTEXT_SAMPLE_COUNT) context.shift();
-    onSample(entry.sample, entry.clippedAxes.length > 0);
-  }
-
-  function releaseHeldEntries(): void {
-    if (held.length === 0) return;
-    const entries = reconstructPlateaus([...context, ...held]).slice(context.length);
-    held = [];
-    missingContextCount = 0;
-    entries.forEach(releaseEntry);
+  function releaseHeldSamples(): void {
+    if (heldCount === 0) return;
+    const repaired = reconstructPlateaus(entries.slice(-heldCount - CONTEXT_SAMPLE_COUNT)).slice(
+      -heldCount,
+    );
+    heldCount = 0;
+    for (const { sample, clippedAxes } of repaired) onSample(sample, clippedAxes.length > 0);
   }
 
   function checkSample(sample: MotionSample, next: MotionSample): void {
-    const clippedAxes = accelClipping
-      .findClippedAxes(previous ?? next, sample, next)
-      .concat(gyroClipping.findClippedAxes(previous ?? next, sample, next));
-    const entry = { sample, clippedAxes };
-    if (clippedAxes.length === 0 && held.length === 0) return releaseEntry(entry);
+    const clippedAxes = findClippedAxes(previous ?? next, sample, next);
+    entries.push({ sample, clippedAxes });
+    if (clippedAxes.length === 0 && heldCount === 0) {
+      if (entries.length > MAX_RELEASED_ENTRY_COUNT) entries = entries.slice(-CONTEXT_SAMPLE_COUNT);
+      return onSample(sample, false);
+    }
 
-    held.push(entry);
+    heldCount++;
     missingContextCount = clippedAxes.length > 0 ? CONTEXT_SAMPLE_COUNT : missingContextCount - 1;
-    const isTooLong = sample.t - held[0].sample.t > MAX_REPAIR_DURATION_MS;
-    if (missingContextCount === 0 || isTooLong) releaseHeldEntries();
+    const heldMs = sample.t - entries[entries.length - heldCount].sample.t;
+    if (missingContextCount === 0 || heldMs > MAX_REPAIR_DURATION_MS) releaseHeldSamples();
   }
 
   function pushSample(sample: MotionSample): void {
@@ -62,10 +61,10 @@ export function createSaturationRepair(
 
   function flushSamples(): void {
     if (current && previous) checkSample(current, previous);
-    releaseHeldEntries();
+    releaseHeldSamples();
     previous = null;
     current = null;
-    context = [];
+    entries = [];
   }
 
   return { pushSample, flushSamples };

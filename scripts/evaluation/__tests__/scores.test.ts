@@ -1,0 +1,90 @@
+import { createRest } from '@dev/simulator/motion';
+import { recordPulses } from '@dev/simulator/pulses';
+import { recordMotion } from '@dev/simulator/sensorModel';
+
+import type { Metric } from '../../cli/metrics';
+import type { Recording } from '../recordings';
+import { scoreAccuracy } from '../scoreAccuracy';
+import { scoreDetection } from '../scoreDetection';
+import { scoreNegatives } from '../scoreNegatives';
+import { scoreOrientation } from '../scoreOrientation';
+import { scoreStillness } from '../scoreStillness';
+
+/** 4.39 s with one forehand, which peaks at 2200 ms and lasts 348 ms in tennis. */
+const SWING_SAMPLES = recordPulses([
+  { startMs: 2000, durationMs: 400, peakAccelMs2: 60, peakYawRateRadS: 4 },
+]);
+const REST_SAMPLES = recordMotion(createRest(5000));
+
+function buildRecording(overrides: Partial<Recording<'swing'>> = {}): Recording<'swing'> {
+  return {
+    file: 'forehand.csv',
+    sport: 'tennis',
+    samples: SWING_SAMPLES,
+    swingTimesMs: [2200],
+    ambiguousTimesMs: [],
+    ...overrides,
+  };
+}
+
+function getValue(metrics: Metric[], namePrefix: string) {
+  return metrics.find(({ name }) => name.startsWith(namePrefix))?.value;
+}
+
+it('weights each sport equally in the mean recall', () => {
+  const golfRecording = buildRecording({ sport: 'golf', swingTimesMs: [500, 1000, 2200, 4000] });
+
+  const metrics = scoreDetection([buildRecording(), golfRecording]);
+
+  expect(getValue(metrics, 'Recall, mean')).toBe((100 + 25) / 2);
+});
+
+it('lowers the precision for an unlabelled swing', () => {
+  const metrics = scoreDetection([buildRecording(), buildRecording({ swingTimesMs: [] })]);
+
+  expect(getValue(metrics, 'Precision')).toBe(50);
+});
+
+it('checks the stroke side against the file name', () => {
+  const metrics = scoreDetection([buildRecording(), buildRecording({ file: 'backhand.csv' })]);
+
+  expect(getValue(metrics, 'Side labels correct')).toBe(50);
+});
+
+it('counts a false gesture once for each sport', () => {
+  const metrics = scoreNegatives([{ file: 'utd_mhad/wave.csv', samples: SWING_SAMPLES }]);
+
+  expect(getValue(metrics, 'False swings from gestures')).toBe(5);
+});
+
+it('scales false swings in locomotion to ten minutes', () => {
+  const metrics = scoreNegatives([{ file: 'running.csv', samples: SWING_SAMPLES }]);
+
+  expect(getValue(metrics, 'False swings per 10 min')).toBeCloseTo(600 / 4.39);
+});
+
+it('takes the duration error as an absolute value', () => {
+  const expectedSwings = [{ peakMs: 2200, durationMs: 400, maxSpeedKmh: 50, isSaturated: false }];
+
+  const metrics = scoreAccuracy([{ ...buildRecording(), expectedSwings }]);
+
+  expect(getValue(metrics, 'Mean duration error')).toBeCloseTo(52, -1);
+});
+
+it('scores tilt only on reference rows with movement and a finite quaternion', () => {
+  const referenceRows = [
+    { t: 100, qw: Math.SQRT1_2, qx: Math.SQRT1_2, qy: 0, qz: 0, movement: 1 },
+    { t: 110, qw: 1, qx: 0, qy: 0, qz: 0, movement: 0 },
+    { t: 120, qw: NaN, qx: NaN, qy: NaN, qz: NaN, movement: 1 },
+  ];
+
+  const metrics = scoreOrientation([{ samples: REST_SAMPLES, referenceRows }]);
+
+  expect(getValue(metrics, 'Mean tilt RMSE')).toBeCloseTo(90);
+});
+
+it('does not count a recording that moves after 2 s as still', () => {
+  const metrics = scoreStillness([buildRecording(), buildRecording({ samples: REST_SAMPLES })]);
+
+  expect(getValue(metrics, 'Stationary')).toBe(50);
+});

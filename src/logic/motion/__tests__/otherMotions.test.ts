@@ -1,0 +1,54 @@
+import { createRest } from '@dev/simulator/motion';
+import { createRunning, createShake, createWalking } from '@dev/simulator/periodicMotions';
+import { createSwing } from '@dev/simulator/swings';
+import { createDrop, createKnock } from '@dev/simulator/transientMotions';
+import { createWindmill } from '@dev/simulator/windmill';
+
+import { replayMotion, surroundWithRest } from './scenarios';
+import { SPORT_IDS } from '../../models/sport';
+
+describe.each(SPORT_IDS)('in %s', (sportId) => {
+  it('ignores walking', () => {
+    const result = replayMotion(surroundWithRest(createWalking(10_000)), sportId);
+
+    expect(result).toMatchObject({ swings: [], rejections: [] });
+  });
+
+  it.each([1, 2, 3])('counts no swing in run %d', (seed) => {
+    expect(replayMotion(surroundWithRest(createRunning(20_000, seed)), sportId).swings).toEqual([]);
+  });
+
+  it('reports a run at most once', () => {
+    const { rejections } = replayMotion(surroundWithRest(createRunning(30_000)), sportId);
+
+    expect(rejections.length).toBeLessThanOrEqual(1);
+  });
+
+  it.each([1200, 3000, 15_000])('rejects a shake of %d ms once', (durationMs) => {
+    const result = replayMotion(surroundWithRest(createShake(durationMs)), sportId);
+
+    expect(result).toMatchObject({ swings: [], rejections: [{ reason: 'sustainedMotion' }] });
+  });
+
+  it('counts no swing in windmilling', () => {
+    expect(replayMotion(surroundWithRest(createWindmill(8)), sportId).swings).toEqual([]);
+  });
+
+  it.each([0.3, 1.5])('rejects a drop from %d m', (heightM) => {
+    const result = replayMotion(surroundWithRest(createDrop(heightM)), sportId);
+
+    expect(result).toMatchObject({ swings: [], rejections: [{ reason: 'impact' }] });
+  });
+
+  it('rejects a knock', () => {
+    const result = replayMotion(surroundWithRest(createKnock()), sportId);
+
+    expect(result).toMatchObject({ swings: [], rejections: [{ reason: 'impact' }] });
+  });
+
+  it('counts a swing that follows a run', () => {
+    const motion = surroundWithRest(createRunning(5000), createRest(300), createSwing({ sportId }));
+
+    expect(replayMotion(motion, sportId).swings).toHaveLength(1);
+  });
+});
