@@ -10,6 +10,7 @@ import { DevPanelCard } from '@dev/panel/DevPanelCard';
 import { DevPanelTab } from '@dev/panel/DevPanelTab';
 import { WatchPreview } from '@dev/watch/WatchPreview';
 
+import { BrowserLocale, useBrowserLocale } from './BrowserLocale';
 import { FrameSidebar, MIN_SIDEBAR_WINDOW_WIDTH } from './FrameSidebar';
 import { useFrameColors } from './useFrameColors';
 import { useTestBridge } from './useTestBridge';
@@ -17,6 +18,7 @@ import { useTestBridge } from './useTestBridge';
 function BrowserDevTools({ environment }: DevEnvironmentProps): ReactNode {
   const { width } = useWindowDimensions();
   const isPanelVisible = useStore(environment.optionsStore, (options) => options.isPanelVisible);
+  useBrowserLocale();
   useFrameColors();
   useTestBridge(environment);
 
@@ -42,8 +44,11 @@ export function BrowserApp({ environmentPromise }: BrowserAppProps): ReactNode {
   const environment = use(environmentPromise);
 
   return (
-    <DevApp environment={environment}>
-      <BrowserDevTools environment={environment} />
-    </DevApp>
+    <BrowserLocale>
+      {' '}
+      <DevApp environment={environment}>
+        <BrowserDevTools environment={environment} />
+      </DevApp>
+    </BrowserLocale>
   );
 }

@@ -18,6 +18,7 @@ export interface LaunchConfig {
 
 /** The functions that a browser test calls inside the page. */
 export interface TestBridge {
+  openRoute: (url: string) => void;
   setDevOptions: (patch: Partial<DevOptions>) => void;
   /** `sportId` and `handedness` default to the app's settings. */
   playSwing: (options: Partial<StrokeOptions>) => void;

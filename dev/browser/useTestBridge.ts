@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useEffect } from 'react';
 
 import { useStores } from '@/hooks/useStores';
@@ -10,6 +11,7 @@ export function useTestBridge(environment: DevEnvironment): void {
   useEffect(() => {
     const { optionsStore, fakeMotionSource, motionPlayer, interruptApp, fakeWatch } = environment;
     window.testBridge = {
+      openRoute: (url) => router.navigate(url),
       setDevOptions: (patch) => optionsStore.setState(patch),
       playSwing(options) {
         const { defaultSport, handed } = settingsStore.getState().settings;

@@ -12,6 +12,9 @@ const DEFAULT_DEV_OPTIONS: Partial<DevOptions> = {
   isPanelVisible: false,
 };
 
+/** Longer than the app's transitions, some of which run in JavaScript and cannot be awaited. */
+const TRANSITION_TIMEOUT_MS = 400;
+
 interface OpenAppOptions extends LaunchSeed, Omit<LaunchConfig, 'seed'> {
   url?: string;
 }
@@ -21,6 +24,9 @@ interface LaunchControls {
   openApp: (options?: OpenAppOptions) => Promise<void>;
   /** Launches the app again on what it stored, with the current dev options. */
   reloadApp: () => Promise<void>;
+  /** Navigates without a reload, and resolves after the transition. */
+  openRoute: (url: string) => Promise<void>;
+  waitForTransition: () => Promise<void>;
   setDevOptions: (patch: Partial<DevOptions>) => Promise<void>;
 }
 
@@ -60,6 +66,10 @@ async function createLaunchControls({
     await page.waitForFunction(() => 'testBridge' in window);
   }
 
+  function waitForTransition(): Promise<void> {
+    return page.waitForTimeout(TRANSITION_TIMEOUT_MS);
+  }
+
   return {
     async openApp({ url = '/', settings, devOptions, isStorageInMemory, ...seed } = {}) {
       launchConfig = {
@@ -75,6 +85,11 @@ async function createLaunchControls({
       await page.reload();
       await waitForLaunch();
     },
+    async openRoute(url) {
+      await page.evaluate((routeUrl) => window.testBridge.openRoute(routeUrl), url);
+      await waitForTransition();
+    },
+    waitForTransition,
     async setDevOptions(patch) {
       launchConfig.devOptions = { ...launchConfig.devOptions, ...patch };
       await page.evaluate((options) => window.testBridge.setDevOptions(options), patch);

@@ -7,9 +7,6 @@ import { test } from '../../e2e/support/test';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 
-/** Longer than the app's transitions, some of which run in JavaScript and cannot be awaited. */
-const TRANSITION_TIMEOUT_MS = 400;
-
 interface SceneFixtures {
   app: AppDriver;
   page: Page;
@@ -22,7 +19,7 @@ export function defineScene(
 ): void {
   test(name, async ({ app, page }, { project }) => {
     await arrangeScene({ app, page });
-    await page.waitForTimeout(TRANSITION_TIMEOUT_MS);
+    await app.waitForTransition();
     await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, project.name, `${name}.png`) });
   });
 }

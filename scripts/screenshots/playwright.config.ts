@@ -1,13 +1,10 @@
 import { defineConfig } from '@playwright/test';
 
-import { FOLLOW_DEVICE } from '@/logic/models/settings';
-
 import { baseConfig } from '../../e2e/support/baseConfig';
 import type { AppOptions } from '../../e2e/support/test';
 import { LARGE_PHONE_VIEWPORT, SMALL_PHONE_VIEWPORT } from '../../e2e/support/viewports';
 
 const APPEARANCES = ['dark', 'light'] as const;
-const language = process.env.SCREENSHOT_LANGUAGE ?? FOLLOW_DEVICE;
 
 export default defineConfig<AppOptions>(baseConfig, {
   testMatch: '*.scenes.ts',
@@ -15,7 +12,7 @@ export default defineConfig<AppOptions>(baseConfig, {
   projects: APPEARANCES.flatMap((appearance) =>
     [SMALL_PHONE_VIEWPORT, LARGE_PHONE_VIEWPORT].map((viewport) => ({
       name: `${appearance}-${viewport.width}`,
-      use: { viewport, colorScheme: appearance, defaultSettings: { appearance, language } },
+      use: { viewport, colorScheme: appearance, defaultSettings: { appearance } },
     })),
   ),
 });

@@ -1,0 +1,34 @@
+import { LANGUAGE_TAGS } from '@/i18n/languages';
+
+import { MAIN_SCREEN_GOALS_KMH, MAIN_SCREEN_SWINGS, MAIN_SCREEN_URLS } from './support/mainScreens';
+import { expect, test } from './support/test';
+import { findOverflowingTexts } from './support/textOverflow';
+import { SMALL_PHONE_VIEWPORT } from './support/viewports';
+
+test.use({ viewport: SMALL_PHONE_VIEWPORT });
+
+for (const language of LANGUAGE_TAGS) {
+  test(`the main screens have no overflowing text in ${language}`, async ({ app, page }) => {
+    await app.openApp({
+      swings: MAIN_SCREEN_SWINGS,
+      settings: { language, goalsKmh: MAIN_SCREEN_GOALS_KMH },
+    });
+
+    for (const url of Object.values(MAIN_SCREEN_URLS)) {
+      await app.openRoute(url);
+
+      expect.soft(await findOverflowingTexts(page), url).toEqual([]);
+    }
+  });
+
+  test(`onboarding has no overflowing text in ${language}`, async ({ app, page }) => {
+    await app.openApp({ settings: { language, onboardingDone: false } });
+
+    for (const stepName of ['grip', 'start', 'calibrate', 'sport']) {
+      await app.waitForTransition();
+      expect.soft(await findOverflowingTexts(page), stepName).toEqual([]);
+
+      await page.getByRole('button').last().click();
+    }
+  });
+}
