@@ -33,10 +33,10 @@ export function ChipGroup<Value>({
   const { direction } = useLocalization();
 
   function revealChip({ x, width }: LayoutRectangle): void {
-    const overflowWidth = x + width + SPACING.lg - screenWidth;
+    const offset = Math.min(x + width + SPACING.lg - screenWidth, x - SPACING.lg);
     // The platforms disagree on the origin of a right-to-left scroll offset.
-    if (overflowWidth > 0 && direction === 'ltr') {
-      scrollViewRef.current?.scrollTo({ x: overflowWidth, animated: false });
+    if (offset > 0 && direction === 'ltr') {
+      scrollViewRef.current?.scrollTo({ x: offset, animated: false });
     }
   }
 

@@ -38,7 +38,7 @@ export function StatTile({ label, quantity, color }: StatTileProps): ReactNode {
       accessible
       role="group"
       accessibilityLabel={joinSpokenDetails(label, quantity?.text ?? translate('common.noValue'))}
-      style={[surface, styles.tile, isCompact && styles.compactTile]}
+      style={[surface, styles.tile, isCompact && styles.compactTile, isNarrow && styles.narrowTile]}
     >
       <AppText variant="label" color="textSecondary">
         {label}
@@ -61,5 +61,6 @@ const styles = StyleSheet.create({
     paddingStart: SPACING.md,
     paddingEnd: 2,
   },
+  narrowTile: { paddingStart: SPACING.sm },
   compactTile: { paddingVertical: SPACING.sm - 2 },
 });

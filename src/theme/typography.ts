@@ -68,7 +68,7 @@ export const WORDMARK_STYLE: TextStyle = { fontFamily: SERIF.family, fontSize: 2
 const SERIF_FALLBACK_SCALE = 0.8;
 
 // Tabular digits are loosely spaced at display sizes.
-const NUMERIC_TRACKING_EM = -0.04;
+const NUMERIC_TRACKING_EM = -0.03;
 
 // These scripts stack marks above and below the line, which a tighter line box clips.
 const TALL_WRITING_SYSTEMS: readonly WritingSystem[] = ['arabic', 'bengali', 'devanagari', 'thai'];

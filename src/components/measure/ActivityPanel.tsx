@@ -6,6 +6,7 @@ import { useLocalization } from '@/hooks/useLocalization';
 import { useMeasurementStatus } from '@/hooks/useMeasurementStatus';
 import { useMeasurementStore, useWatchStore } from '@/hooks/useStores';
 import type { SessionStats } from '@/logic/stats/sessionStats';
+import { isWorkoutError } from '@/logic/watch/linkState';
 
 import { LiveSpeedCard } from './LiveSpeedCard';
 import { Banner } from '../Banner';
@@ -17,9 +18,10 @@ export function ActivityPanel({ sessionStats }: { sessionStats: SessionStats | n
   const { translate } = useLocalization();
   const status = useMeasurementStatus();
   const interruption = useMeasurementStore((state) => state.interruption);
-  const hasWatchError = useWatchStore(({ error }) => error !== null && error !== 'none');
+  const hasWatchError = useWatchStore(({ error }) => isWorkoutError(error));
 
   if (status === 'measuring') return <LiveSpeedCard />;
+  if (hasWatchError) return <WatchErrorCard />;
   if (status === 'unavailable') {
     return (
       <Banner
@@ -40,7 +42,6 @@ export function ActivityPanel({ sessionStats }: { sessionStats: SessionStats | n
       />
     );
   }
-  if (hasWatchError) return <WatchErrorCard />;
   if (sessionStats !== null) return <SessionLink stats={sessionStats} style={styles.notice} />;
   return <LiveSpeedCard />;
 }

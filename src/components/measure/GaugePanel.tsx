@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { SPACING } from '@/theme/metrics';
@@ -10,11 +10,13 @@ import { SpeedGauge } from './SpeedGauge';
 import { StatusLine } from './StatusLine';
 import { layoutStyles } from '../layoutStyles';
 
+/** At the default text size. With less room than this, the screen scrolls. */
 const MIN_GAUGE_HEIGHT = 120;
 const MAX_GAUGE_SCALE = 1.12;
 
 /** Takes the screen's remaining height, and fits the gauge and its status line into it. */
 export function GaugePanel(): ReactNode {
+  const { fontScale } = useWindowDimensions();
   const panel = useLayoutSize();
   const statusLine = useLayoutSize();
   const scale = Math.min(
@@ -26,7 +28,7 @@ export function GaugePanel(): ReactNode {
   return (
     <View
       onLayout={panel.onLayout}
-      style={[layoutStyles.fill, { minHeight: MIN_GAUGE_HEIGHT + statusLine.height }]}
+      style={[layoutStyles.fill, { minHeight: MIN_GAUGE_HEIGHT * fontScale + statusLine.height }]}
     >
       <View style={[StyleSheet.absoluteFill, layoutStyles.centered]}>
         {scale > 0 && <SpeedGauge scale={scale} />}

@@ -97,9 +97,9 @@ const styles = StyleSheet.create({
   reading: { position: 'absolute', top: '36%', left: 0, right: 0, alignItems: 'center' },
   limits: {
     position: 'absolute',
-    top: '90%',
-    left: '8%',
-    right: '8%',
+    bottom: '1%',
+    left: '11%',
+    right: '11%',
     flexDirection: 'row',
     justifyContent: 'space-between',
   },
