@@ -17,6 +17,6 @@ export default function createDevAppConfig(context: ConfigContext): ExpoConfig {
     platforms: ['ios', 'android', 'web'],
     ios: { ...productionConfig.ios, bundleIdentifier: DEV_APP_ID },
     android: { ...productionConfig.android, package: DEV_APP_ID },
-    web: { output: 'single', favicon: '../assets/favicon.png' },
+    web: { output: 'single' },
   };
 }

@@ -6,7 +6,8 @@ import { BRAND_MARK } from '@/theme/brandMark';
 import { COLOR_PALETTES } from '@/theme/colors';
 
 interface IconDefinition {
-  fileName: string;
+  /** Relative to the repository root. */
+  filePath: string;
   sizePx: number;
   /** The mark's size as a fraction of the image. */
   markRatio: number;
@@ -14,15 +15,13 @@ interface IconDefinition {
 }
 
 const ICONS: IconDefinition[] = [
-  { fileName: 'icon.png', sizePx: 1024, markRatio: 0.58, hasBackground: true },
+  { filePath: 'assets/icon.png', sizePx: 1024, markRatio: 0.58, hasBackground: true },
   // Android masks an adaptive icon to a circle of 61 % of its size.
-  { fileName: 'adaptive-icon.png', sizePx: 1024, markRatio: 0.4, hasBackground: false },
-  { fileName: 'monochrome-icon.png', sizePx: 432, markRatio: 0.4, hasBackground: false },
-  { fileName: 'splash-icon.png', sizePx: 1024, markRatio: 0.66, hasBackground: false },
-  { fileName: 'favicon.png', sizePx: 64, markRatio: 0.72, hasBackground: true },
+  { filePath: 'assets/adaptive-icon.png', sizePx: 1024, markRatio: 0.4, hasBackground: false },
+  { filePath: 'assets/monochrome-icon.png', sizePx: 432, markRatio: 0.4, hasBackground: false },
+  { filePath: 'assets/splash-icon.png', sizePx: 1024, markRatio: 0.66, hasBackground: false },
+  { filePath: 'dev/public/favicon.ico', sizePx: 64, markRatio: 0.72, hasBackground: true },
 ];
-
-const OUTPUT_DIRECTORY = path.join(__dirname, '..', 'assets');
 
 function buildIconSvg({ sizePx, markRatio, hasBackground }: IconDefinition): string {
   const { background, accent, accentBright, accentShade } = COLOR_PALETTES.dark;
@@ -53,5 +52,7 @@ function buildIconSvg({ sizePx, markRatio, hasBackground }: IconDefinition): str
 }
 
 for (const icon of ICONS) {
-  void sharp(Buffer.from(buildIconSvg(icon))).toFile(path.join(OUTPUT_DIRECTORY, icon.fileName));
+  void sharp(Buffer.from(buildIconSvg(icon)))
+    .png()
+    .toFile(path.join(__dirname, '..', icon.filePath));
 }
