@@ -38,9 +38,11 @@ const nodeProject = {
 
 // Screens and device adapters run once for each platform.
 const platformProjects = ['ios', 'android'].map((platform) => ({
+  displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['**/__tests__/**/*.test.tsx', '**/src/services/__tests__/*.test.ts'],
   setupFiles: ['<rootDir>/jest.setup.ts'],
+  setupFilesAfterEnv: ['<rootDir>/dev/testing/failOnConsoleOutput.ts'],
   moduleNameMapper: {
     ...PATH_ALIASES,
     '^react-native-gesture-handler$': 'react-native-gesture-handler/src',

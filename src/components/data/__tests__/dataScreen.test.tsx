@@ -1,0 +1,129 @@
+import { screen } from '@testing-library/react-native';
+
+import { getSwingKey } from '@/storage/storageKeys';
+import { buildSwing } from '@dev/fixtures/builders';
+import { advanceTime, renderApp } from '@dev/testing/renderApp';
+import { getButton, pressButton } from '@dev/testing/screenSteps';
+
+const url = '/data';
+const swings = [buildSwing({ maxSpeedKmh: 80 }), buildSwing({ maxSpeedKmh: 95 })];
+
+async function runTransfer(buttonName: string) {
+  await pressButton(buttonName);
+  await advanceTime(100);
+}
+
+describe('exporting', () => {
+  it('is disabled without swings, while Restore is not', async () => {
+    await renderApp({ url });
+
+    expect(getButton('Create backup file')).toBeDisabled();
+    expect(getButton('Export CSV')).toBeDisabled();
+    expect(getButton('Choose backup file')).toBeEnabled();
+  });
+
+  it.each([
+    ['Create backup file', /\.jsonl$/],
+    ['Export CSV', /\.csv$/],
+  ])('hands a file to the share sheet on "%s"', async (buttonName, expectedUri) => {
+    const { services } = await renderApp({ url, swings });
+
+    await runTransfer(buttonName);
+
+    expect(services.share.sharedFiles).toMatchObject([{ uri: expect.stringMatching(expectedUri) }]);
+  });
+
+  it('reports a created file without claiming that the data is backed up', async () => {
+    await renderApp({ url, swings });
+
+    await runTransfer('Create backup file');
+
+    expect(screen.getByText('File created with 2 swings')).toBeOnTheScreen();
+    expect(screen.queryByText(/backed up/i)).not.toBeOnTheScreen();
+  });
+
+  it('reports a swing that it could not read', async () => {
+    const { services } = await renderApp({ url, swings });
+    services.storage.values.set(getSwingKey(swings[0].id), '{');
+
+    await runTransfer('Create backup file');
+
+    expect(screen.getByText('File created with 1 swing · Unreadable: 1')).toBeOnTheScreen();
+  });
+
+  it('reports that sharing is unavailable', async () => {
+    const { services } = await renderApp({ url, swings });
+    services.share.setAvailable(false);
+
+    await runTransfer('Export CSV');
+
+    expect(screen.getByText('Sharing isn’t available on this device')).toBeOnTheScreen();
+  });
+
+  it('reports a failed write and can be repeated', async () => {
+    const { services } = await renderApp({ url, swings });
+    services.files.setWritesFailing(true);
+
+    await runTransfer('Export CSV');
+
+    expect(screen.getByText(/^The file couldn’t be created/)).toBeOnTheScreen();
+    expect(getButton('Export CSV')).toBeEnabled();
+  });
+});
+
+describe('restoring', () => {
+  async function createBackup() {
+    const { services } = await renderApp({ url, swings });
+    await runTransfer('Create backup file');
+    screen.unmount();
+    return services.files.readCacheFile(services.share.sharedFiles[0].uri);
+  }
+
+  /** Restores into an install that has the first of the two swings. */
+  async function restoreFile(contents: string | null) {
+    const { services } = await renderApp({ url, swings: [swings[0]] });
+    services.files.setPickedFile(contents);
+    await runTransfer('Choose backup file');
+  }
+
+  it('reports the added, existing and unreadable swings', async () => {
+    await restoreFile(await createBackup());
+
+    expect(screen.getByText('Added: 1 · Already here: 1 · Unreadable: 0')).toBeOnTheScreen();
+  });
+
+  it('says when the last line of the file is missing', async () => {
+    const lines = (await createBackup()).trimEnd().split('\n');
+
+    await restoreFile(lines.slice(0, -1).join('\n'));
+
+    expect(screen.getByText(/^This file was cut short/)).toBeOnTheScreen();
+  });
+
+  it('names a wrong file as the cause of a failure', async () => {
+    await restoreFile('date,speed');
+
+    expect(screen.getByText(/^That isn’t a Velarc backup file/)).toBeOnTheScreen();
+  });
+
+  it('reports nothing when the picker is cancelled', async () => {
+    await restoreFile(null);
+
+    expect(screen.queryByText(/Restore finished|couldn’t|isn’t/)).not.toBeOnTheScreen();
+    expect(getButton('Choose backup file')).toBeEnabled();
+  });
+
+  it('shows its progress and blocks the exports', async () => {
+    const { services } = await renderApp({ url, swings });
+    jest.spyOn(services.files, 'pickFile').mockResolvedValue({
+      sizeBytes: 1000,
+      readChunk: () => new Promise(() => {}),
+      closeFile: async () => {},
+    });
+
+    await runTransfer('Choose backup file');
+
+    expect(screen.getByRole('progressbar', { name: 'Working…' })).toBeOnTheScreen();
+    expect(getButton('Create backup file')).toBeDisabled();
+  });
+});

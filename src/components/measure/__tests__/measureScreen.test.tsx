@@ -1,0 +1,213 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { createFakeMotionSource } from '@dev/fakes/fakeMotionSource';
+import { createFakeStorage } from '@dev/fakes/fakeStorage';
+import { buildSwing } from '@dev/fixtures/builders';
+import { createSwing } from '@dev/simulator/swings';
+import { createFlick } from '@dev/simulator/transientMotions';
+import { readStorage } from '@dev/testing/readStorage';
+import { advanceTime, renderApp } from '@dev/testing/renderApp';
+import { renderMeasuringApp, TENNIS_SWING } from '@dev/testing/renderMeasuringApp';
+import {
+  getButton,
+  getHeading,
+  playMotion,
+  pressButton,
+  selectOption,
+} from '@dev/testing/screenSteps';
+import { seedStorage } from '@dev/testing/seedStorage';
+
+const SWING_TOAST_NAME = /^\d+\.\d km\/h/;
+
+describe('before Start', () => {
+  const swings = [
+    buildSwing({ maxSpeedKmh: 95, startedAt: '2026-03-14T10:00:00.000Z' }),
+    buildSwing({ maxSpeedKmh: 80, startedAt: '2026-03-14T10:01:00.000Z' }),
+  ];
+
+  it('shows the last swing and the record of the sport', async () => {
+    await renderApp({ swings });
+
+    expect(screen.getByLabelText('Last swing, 80.0 km/h')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Record, 95.0 km/h')).toBeOnTheScreen();
+  });
+
+  it('shows no values from another sport', async () => {
+    await renderApp({ swings });
+
+    await selectOption('Golf');
+
+    expect(screen.getByLabelText('Last swing, None yet')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Record, None yet')).toBeOnTheScreen();
+  });
+
+  it('disables Start without motion sensors, and says why', async () => {
+    const motionSource = createFakeMotionSource();
+    motionSource.setAvailable(false);
+
+    await renderApp({ services: { motionSource } });
+
+    expect(screen.getByText('Motion sensors not available on this device')).toBeOnTheScreen();
+    expect(getButton('Start')).toBeDisabled();
+  });
+});
+
+describe('a firm swing', () => {
+  it('is saved once, with four metrics and phases that add up to its duration', async () => {
+    const services = await renderMeasuringApp();
+
+    await playMotion(services, TENNIS_SWING);
+
+    const { swings } = await readStorage(services.storage);
+    expect(swings).toHaveLength(1);
+    const [{ maxSpeedKmh, avgSpeedKmh, peakAccelMs2, durationMs, phases }] = swings;
+    expect(maxSpeedKmh).toBeCloseTo(90, -1);
+    expect(avgSpeedKmh).toBeGreaterThan(0);
+    expect(peakAccelMs2).toBeGreaterThan(20);
+    expect(durationMs).toBeGreaterThanOrEqual(150);
+    expect(phases.prepMs + phases.accelMs + phases.followMs).toBe(durationMs);
+  });
+
+  it('shows its max speed without a flag below the record', async () => {
+    const services = await renderMeasuringApp({ swings: [buildSwing({ maxSpeedKmh: 120 })] });
+
+    await playMotion(services, TENNIS_SWING);
+
+    const [, measuredSwing] = (await readStorage(services.storage)).swings;
+    expect(getButton(`${measuredSwing.maxSpeedKmh.toFixed(1)} km/h`)).toBeOnTheScreen();
+    expect(screen.queryByText('New record')).not.toBeOnTheScreen();
+  });
+
+  it('is flagged above the record', async () => {
+    const services = await renderMeasuringApp({ swings: [buildSwing({ maxSpeedKmh: 60 })] });
+
+    await playMotion(services, TENNIS_SWING);
+
+    expect(getButton(/km\/h, New record$/)).toBeOnTheScreen();
+  });
+
+  it('opens from its toast', async () => {
+    await playMotion(await renderMeasuringApp(), TENNIS_SWING);
+
+    await pressButton(SWING_TOAST_NAME);
+
+    expect(getHeading('Tennis swing')).toBeOnTheScreen();
+  });
+
+  it('is marked when it reaches the goal', async () => {
+    const services = await renderMeasuringApp({ settings: { goalsKmh: { tennis: 80 } } });
+
+    await playMotion(services, TENNIS_SWING);
+
+    expect(screen.getByText('Goal reached')).toBeOnTheScreen();
+  });
+});
+
+describe('a motion that does not count', () => {
+  it('saves nothing for a 15 m/s² flick in golf', async () => {
+    const services = await renderMeasuringApp({ settings: { defaultSport: 'golf' } });
+
+    await playMotion(services, createFlick(15), 4000);
+
+    expect((await readStorage(services.storage)).swings).toEqual([]);
+  });
+
+  it('asks for a firm hold above the speed cap', async () => {
+    const services = await renderMeasuringApp({ settings: { defaultSport: 'tableTennis' } });
+
+    await playMotion(services, createSwing({ sportId: 'tableTennis', speedKmh: 170 }));
+
+    expect(screen.getByText('Swing not counted — hold the device firmly')).toBeOnTheScreen();
+  });
+});
+
+describe('ending a session', () => {
+  it('starts a badminton session on a switch from tennis', async () => {
+    const { storage } = await renderMeasuringApp();
+
+    await selectOption('Badminton');
+
+    expect((await readStorage(storage)).sessions).toMatchObject([
+      { sportId: 'tennis', state: 'stopped' },
+      { sportId: 'badminton', state: 'measuring' },
+    ]);
+  });
+
+  it('offers the summary after Stop', async () => {
+    await playMotion(await renderMeasuringApp(), TENNIS_SWING);
+
+    await pressButton('Stop');
+    await pressButton(/^Session summary, 1 swing/);
+
+    expect(getHeading('Tennis session')).toBeOnTheScreen();
+  });
+
+  it('offers no summary without swings', async () => {
+    await renderMeasuringApp();
+
+    await pressButton('Stop');
+
+    expect(screen.queryByText('Session summary')).not.toBeOnTheScreen();
+  });
+
+  it('names the background as the reason for an interruption', async () => {
+    const { appLifecycle } = await renderMeasuringApp();
+
+    await act(async () => appLifecycle.enterBackground());
+
+    expect(screen.getByText('You left the app or a call came in.')).toBeOnTheScreen();
+  });
+
+  it('names stalled sensors as the reason for an interruption', async () => {
+    const { motionSource } = await renderMeasuringApp();
+
+    motionSource.setStalled(true);
+    await advanceTime(600);
+
+    expect(screen.getByText('The motion sensors stopped responding.')).toBeOnTheScreen();
+  });
+
+  it('names a 10 Hz sample rate as the reason for an interruption', async () => {
+    await renderMeasuringApp({ services: { motionSource: createFakeMotionSource(10) } });
+
+    await advanceTime(5000);
+
+    expect(screen.getByText(/^The sensors are too slow/)).toBeOnTheScreen();
+  });
+
+  it('starts a new session on Resume', async () => {
+    const { appLifecycle, storage } = await renderMeasuringApp();
+    await act(async () => appLifecycle.enterBackground());
+
+    await pressButton('Resume');
+
+    const { sessions } = await readStorage(storage);
+    expect(sessions).toMatchObject([{ state: 'interrupted' }, { state: 'measuring' }]);
+  });
+});
+
+describe('before the history has loaded', () => {
+  async function measureSwingDuringLoad(recordKmh: number) {
+    const storage = createFakeStorage();
+    await seedStorage(storage, { swings: [buildSwing({ maxSpeedKmh: recordKmh })] });
+    const finishLoading = storage.pauseKeyListing();
+    await playMotion(await renderMeasuringApp({ services: { storage } }), TENNIS_SWING);
+    return finishLoading;
+  }
+
+  it('measures a swing and claims no record', async () => {
+    await measureSwingDuringLoad(120);
+
+    expect(getButton(SWING_TOAST_NAME)).toBeOnTheScreen();
+    expect(screen.queryByText('New record')).not.toBeOnTheScreen();
+  });
+
+  it('flags a true record once the history arrives', async () => {
+    const finishLoading = await measureSwingDuringLoad(60);
+
+    finishLoading();
+    await advanceTime(0);
+
+    expect(screen.getByText('New record')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,123 @@
+import { screen } from '@testing-library/react-native';
+
+import { createFakeLocale } from '@dev/fakes/fakeLocale';
+import { readStorage } from '@dev/testing/readStorage';
+import { renderApp } from '@dev/testing/renderApp';
+import { getHeading, pressButton, selectOption, selectTab } from '@dev/testing/screenSteps';
+
+const settings = { onboardingDone: false };
+
+async function finishOnboarding(sportName = 'Tennis') {
+  await pressButton('Skip');
+  await selectOption(sportName);
+  await pressButton('Let’s swing');
+}
+
+describe('the introduction', () => {
+  it('opens on the grip and its safety advice, without the tabs', async () => {
+    await renderApp({ settings });
+
+    expect(screen.getByText(/firmly.*strap.*clear/)).toBeOnTheScreen();
+    expect(screen.queryByRole('tab')).not.toBeOnTheScreen();
+  });
+
+  it('replaces a screen that a link opens before onboarding', async () => {
+    await renderApp({ settings, url: '/history' });
+
+    expect(getHeading('Grip it')).toBeOnTheScreen();
+  });
+
+  it.each([
+    [1, /Tap Start/],
+    [2, /Calibrate/],
+    [3, /What do you play/],
+  ])('after %i × Next, has %s as its only heading', async (pressCount, expectedHeading) => {
+    await renderApp({ settings });
+
+    for (let pressIndex = 0; pressIndex < pressCount; pressIndex += 1) await pressButton('Next');
+
+    expect(screen.getByRole('heading')).toHaveTextContent(expectedHeading);
+  });
+
+  it('skips to the choice of five sports', async () => {
+    await renderApp({ settings });
+
+    await pressButton('Skip');
+
+    const sportNames = screen.getAllByRole('radio').map(({ props }) => props.accessibilityLabel);
+    expect(sportNames).toEqual(['Tennis', 'Badminton', 'Table tennis', 'Baseball', 'Golf']);
+  });
+
+  it('returns from the sport choice to the last panel', async () => {
+    await renderApp({ settings });
+    await pressButton('Skip');
+
+    await pressButton('Back');
+
+    expect(screen.getByText('Step 3 of 3')).toBeOnTheScreen();
+  });
+
+  it.each([
+    { handed: 'right', isMirrored: false },
+    { handed: 'left', isMirrored: true },
+  ] as const)('draws the grip of the $handed hand', async ({ handed, isMirrored }) => {
+    await renderApp({ settings: { ...settings, handed } });
+
+    const illustration = screen.getByTestId('grip-illustration', { includeHiddenElements: true });
+
+    const [scaleX] = illustration.props.matrix;
+    expect(scaleX < 0).toBe(isMirrored);
+  });
+});
+
+describe('finishing onboarding', () => {
+  it('opens Measure with the chosen sport', async () => {
+    await renderApp({ settings });
+
+    await finishOnboarding('Golf');
+
+    expect(getHeading('Measure')).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: 'Golf' })).toBeChecked();
+  });
+
+  it('is stored with the chosen sport', async () => {
+    const { services } = await renderApp({ settings });
+
+    await finishOnboarding('Golf');
+
+    const stored = await readStorage(services.storage);
+    expect(stored.settings).toMatchObject({ onboardingDone: true, defaultSport: 'golf' });
+  });
+
+  it('leaves History empty', async () => {
+    await renderApp({ settings });
+    await finishOnboarding();
+
+    await selectTab('History');
+
+    expect(screen.getByText('No swings yet — tap Start on Measure.')).toBeOnTheScreen();
+  });
+
+  it('leaves both Progress charts empty', async () => {
+    await renderApp({ settings });
+    await finishOnboarding();
+
+    await selectTab('Progress');
+
+    expect(screen.getByText('No swings in this range')).toBeOnTheScreen();
+    expect(screen.getByRole('img', { name: 'No swings in this range' })).toBeOnTheScreen();
+    expect(screen.getByRole('img', { name: /swing counts\. Total: 0/ })).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['US', 'mph'],
+    ['DE', 'km/h'],
+  ])('in the region %s selects %s', async (regionCode, expectedUnit) => {
+    await renderApp({ settings, services: { locale: createFakeLocale({ regionCode }) } });
+    await finishOnboarding();
+
+    await selectTab('Settings');
+
+    expect(screen.getByRole('radio', { name: expectedUnit })).toBeChecked();
+  });
+});

@@ -1,0 +1,230 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import arabic from '@/i18n/locales/ar.json';
+import german from '@/i18n/locales/de.json';
+import { COLOR_PALETTES } from '@/theme/colors';
+import { createFakeSpeech } from '@dev/fakes/fakeSpeech';
+import { buildCalibration, buildSession, buildSwing } from '@dev/fixtures/builders';
+import { readStorage } from '@dev/testing/readStorage';
+import { advanceTime, renderApp } from '@dev/testing/renderApp';
+import { renderMeasuringApp, TENNIS_SWING } from '@dev/testing/renderMeasuringApp';
+import {
+  getButton,
+  getHeading,
+  playMotion,
+  pressButton,
+  pressControl,
+  selectOption,
+  selectTab,
+} from '@dev/testing/screenSteps';
+
+const url = '/settings';
+
+describe('the preferences', () => {
+  it.each([
+    ['radio', 'mph', { unit: 'mph' }],
+    ['radio', 'Left', { handed: 'left' }],
+    ['switch', 'Vibrate on each swing', { isHapticsEnabled: false }],
+    ['switch', 'Say my speed', { isSpeechEnabled: true }],
+  ])('store a press of the %s "%s"', async (role, name, expectedSettings) => {
+    const { services } = await renderApp({ url });
+
+    await pressControl(role, name);
+
+    expect((await readStorage(services.storage)).settings).toMatchObject(expectedSettings);
+  });
+
+  it('convert the speeds of a tab that is already mounted', async () => {
+    await renderApp({ url: '/history', swings: [buildSwing({ maxSpeedKmh: 100 })] });
+    await selectTab('Settings');
+
+    await selectOption('mph');
+
+    await selectTab('History');
+    expect(getButton(/^Tennis, 62\.1 mph/)).toBeOnTheScreen();
+  });
+
+  it('apply the light appearance at once', async () => {
+    await renderApp({ url });
+    await pressButton('Appearance, Dark');
+
+    await selectOption('Light');
+
+    expect(screen.root).toHaveStyle({ backgroundColor: COLOR_PALETTES.light.background });
+  });
+
+  it.each([
+    [/^Recalibrate/, 'Calibration'],
+    ['Help', 'What the speed means'],
+    ['Back up or export', 'Restore'],
+  ])('link to a screen from the row %s', async (rowName, expectedHeading) => {
+    await renderApp({ url, calibration: buildCalibration() });
+
+    await pressButton(rowName);
+
+    expect(getHeading(expectedHeading)).toBeOnTheScreen();
+  });
+});
+
+describe('spoken speed without an offline voice', () => {
+  async function renderWithoutVoice() {
+    const speech = createFakeSpeech();
+    speech.setVoiceAvailable(false);
+    return renderApp({ url, services: { speech } });
+  }
+
+  it('is disabled and says why', async () => {
+    await renderWithoutVoice();
+
+    const speechSwitch = screen.getByRole('switch', { name: 'Say my speed' });
+    expect(speechSwitch).toBeDisabled();
+    expect(speechSwitch).toHaveTextContent(/no offline voice/);
+  });
+
+  it('is enabled when the user returns from installing a voice', async () => {
+    const { services } = await renderWithoutVoice();
+
+    services.speech.setVoiceAvailable(true);
+    await act(async () => services.appLifecycle.enterForeground());
+
+    expect(screen.getByRole('switch', { name: 'Say my speed' })).toBeEnabled();
+  });
+});
+
+describe('the language', () => {
+  async function selectLanguage(languageTag: string) {
+    await pressButton('Language, Follow device');
+    fireEvent(screen.getByLabelText('Language'), 'valueChange', languageTag);
+    await advanceTime(0);
+  }
+
+  it('applies at once', async () => {
+    await renderApp({ url });
+
+    await selectLanguage('de');
+    await pressButton(german.common.done);
+
+    expect(getHeading(german.tabs.settings)).toBeOnTheScreen();
+  });
+
+  it('persists across a restart', async () => {
+    const { services } = await renderApp({ url });
+    await selectLanguage('de');
+
+    screen.unmount();
+    await renderApp(await readStorage(services.storage));
+
+    expect(getHeading(german.tabs.measure)).toBeOnTheScreen();
+  });
+
+  it('mirrors the layout for Arabic without a restart', async () => {
+    await renderApp({ url });
+
+    await selectLanguage('ar');
+    await pressButton(arabic.common.done);
+
+    expect(screen.root).toHaveStyle({ direction: 'rtl' });
+  });
+
+  it('follows a change of the device language', async () => {
+    const { services } = await renderApp({ url });
+
+    services.locale.updateDeviceLocale({ languageTags: ['de-AT'] });
+    await act(async () => services.appLifecycle.enterForeground());
+
+    expect(getHeading(german.tabs.settings)).toBeOnTheScreen();
+  });
+});
+
+describe('Delete all data', () => {
+  const SEED = {
+    swings: [buildSwing()],
+    sessions: [buildSession()],
+    calibration: buildCalibration(),
+  };
+  const NO_DATA = { swings: [], sessions: [], calibration: null, settings: {} };
+
+  async function typeConfirmation(text: string) {
+    await pressButton('Delete all data');
+    fireEvent.changeText(screen.getByLabelText('Type DELETE to confirm'), text);
+  }
+
+  async function deleteAllData() {
+    await typeConfirmation('DELETE');
+    await pressButton('Delete everything');
+  }
+
+  it.each(['', 'DELET'])('is disabled with the text "%s"', async (text) => {
+    await renderApp({ url });
+
+    await typeConfirmation(text);
+
+    expect(getButton('Delete everything')).toBeDisabled();
+  });
+
+  it('ignores the case of the word and surrounding spaces', async () => {
+    await renderApp({ url });
+
+    await typeConfirmation(' delete ');
+
+    expect(getButton('Delete everything')).toBeEnabled();
+  });
+
+  it('asks for the word again after the sheet was closed', async () => {
+    await renderApp({ url });
+    await typeConfirmation('DELETE');
+    await pressButton('Close');
+
+    await pressButton('Delete all data');
+
+    expect(getButton('Delete everything')).toBeDisabled();
+  });
+
+  it('empties the storage and returns to onboarding', async () => {
+    const { services } = await renderApp({ url, ...SEED });
+
+    await deleteAllData();
+
+    expect(getHeading('Grip it')).toBeOnTheScreen();
+    expect(await readStorage(services.storage)).toEqual(NO_DATA);
+  });
+
+  it('reports a failure and can be repeated', async () => {
+    const { services } = await renderApp({ url, ...SEED });
+    services.storage.failRemovals();
+
+    await deleteAllData();
+
+    expect(screen.getByText(/^Some data couldn’t be deleted/)).toBeOnTheScreen();
+    expect(getButton('Delete everything')).toBeEnabled();
+  });
+
+  describe('while measuring', () => {
+    async function deleteDuringSession() {
+      const services = await renderMeasuringApp(SEED);
+      await playMotion(services, TENNIS_SWING);
+      await selectTab('Settings');
+      await deleteAllData();
+      return services;
+    }
+
+    it('stores no later swing', async () => {
+      const services = await deleteDuringSession();
+
+      await playMotion(services, TENNIS_SWING);
+
+      expect(await readStorage(services.storage)).toEqual(NO_DATA);
+    });
+
+    it('leads through onboarding to Measure as on a fresh install', async () => {
+      await deleteDuringSession();
+
+      await pressButton('Skip');
+      await pressButton('Let’s swing');
+
+      expect(getButton('Start')).toBeEnabled();
+      expect(getButton('Calibrate')).toBeOnTheScreen();
+      expect(screen.getByLabelText('Record, None yet')).toBeOnTheScreen();
+    });
+  });
+});
