@@ -9,6 +9,9 @@ import {
 
 import { MIN_TOUCH_SIZE } from '@/theme/metrics';
 
+/** The press event of a touch follows its press-out event within this time, or not at all. */
+const MAX_PRESS_EVENT_DELAY_MS = 100;
+
 /** Decides whether a press that began at the Unix time `pressStartMs` counts as a tap. */
 export const TapFilterContext = createContext<(pressStartMs: number) => boolean>(() => true);
 
@@ -26,17 +29,21 @@ export function Touchable({
   ...pressableProps
 }: TouchableProps): ReactNode {
   const isTap = useContext(TapFilterContext);
-  const pressStartMsRef = useRef<number | null>(null);
+  const lastTouchRef = useRef({ startMs: -Infinity, endMs: -Infinity });
 
   function handlePressIn(): void {
-    pressStartMsRef.current = Date.now();
+    lastTouchRef.current = { startMs: Date.now(), endMs: Infinity };
+  }
+
+  function handlePressOut(): void {
+    lastTouchRef.current.endMs = Date.now();
   }
 
   function handlePress(): void {
-    const pressStartMs = pressStartMsRef.current;
-    pressStartMsRef.current = null;
-    // A screen reader activates a control without a press-in event.
-    if (pressStartMs === null || isTap(pressStartMs)) onPress();
+    const { startMs, endMs } = lastTouchRef.current;
+    // A screen reader activates a control without a touch.
+    const isTouch = Date.now() - endMs <= MAX_PRESS_EVENT_DELAY_MS;
+    if (!isTouch || isTap(startMs)) onPress();
   }
 
   return (
@@ -44,6 +51,7 @@ export function Touchable({
       role="button"
       disabled={disabled}
       onPressIn={handlePressIn}
+      onPressOut={handlePressOut}
       onPress={handlePress}
       style={({ pressed }) => [
         styles.target,

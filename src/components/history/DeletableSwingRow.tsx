@@ -1,5 +1,5 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { memo, useRef, type ReactNode } from 'react';
+import { memo, useContext, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -11,6 +11,7 @@ import type { SwingSummary } from '@/logic/models/swing';
 import { SwingRow } from './SwingRow';
 import { Icon } from '../Icon';
 import { layoutStyles, LEFT_TO_RIGHT_STYLE } from '../layoutStyles';
+import { TapFilterContext } from '../Touchable';
 
 /** A swipe past half of this width deletes the swing. */
 const DELETE_ACTION_WIDTH = 120;
@@ -24,12 +25,25 @@ export const DeletableSwingRow = memo(function DeletableSwingRow({
   const styles = useStyles();
   const { translate, direction } = useLocalization();
   const deleteSwingWithUndo = useUndoStore((state) => state.deleteSwingWithUndo);
+  const isTap = useContext(TapFilterContext);
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const touchStartMsRef = useRef(Infinity);
+  const swipeEndMsRef = useRef(-Infinity);
 
   async function deleteSwing(): Promise<void> {
     await deleteSwingWithUndo(swing.id);
     // The list recycles this row for another swing, and a failed deletion leaves it in place.
     swipeableRef.current?.reset();
+  }
+
+  // A grip that slips while the phone measures must not delete a swing.
+  function handleSwipe(): void {
+    if (isTap(touchStartMsRef.current)) void deleteSwing();
+    else swipeableRef.current?.close();
+  }
+
+  function isTapWithoutSwipe(pressStartMs: number): boolean {
+    return pressStartMs > swipeEndMsRef.current && isTap(pressStartMs);
   }
 
   function renderDeleteAction(): ReactNode {
@@ -47,16 +61,21 @@ export const DeletableSwingRow = memo(function DeletableSwingRow({
       renderRightActions={direction === 'ltr' ? renderDeleteAction : undefined}
       overshootLeft={false}
       overshootRight={false}
-      onSwipeableWillOpen={deleteSwing}
+      onSwipeableWillOpen={handleSwipe}
+      onSwipeableWillClose={() => (swipeEndMsRef.current = Date.now())}
       // Swipeable measures its actions in the native direction, which is always left to right.
       containerStyle={LEFT_TO_RIGHT_STYLE}
       childrenContainerStyle={{ direction }}
     >
-      <SwingRow
-        swing={swing}
-        accessibilityActions={[{ name: 'delete', label: translate('common.delete') }]}
-        onAccessibilityAction={deleteSwing}
-      />
+      <View onTouchStart={() => (touchStartMsRef.current = Date.now())}>
+        <TapFilterContext value={isTapWithoutSwipe}>
+          <SwingRow
+            swing={swing}
+            accessibilityActions={[{ name: 'delete', label: translate('common.delete') }]}
+            onAccessibilityAction={deleteSwing}
+          />
+        </TapFilterContext>
+      </View>
     </Swipeable>
   );
 });

@@ -1,7 +1,7 @@
-import { useCallback, useRef, type PropsWithChildren, type ReactNode } from 'react';
-import { View, type GestureResponderEvent } from 'react-native';
+import { useCallback, useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { BackHandler, Platform, View, type GestureResponderEvent } from 'react-native';
 
-import { useStores } from '@/hooks/useStores';
+import { useMeasurementStore, useStores } from '@/hooks/useStores';
 
 import { layoutStyles } from '../layoutStyles';
 import { TapFilterContext } from '../Touchable';
@@ -10,10 +10,12 @@ const MAX_TAP_DURATION_MS = 500;
 
 /**
  * Keeps the hand that grips the phone from operating it. While the phone measures, controls ignore
- * a press that is long, overlaps another touch or overlaps a swing.
+ * a press that is long, overlaps another touch or overlaps a swing. Android's back gesture, which
+ * fingers at the edge of the screen can trigger, is ignored during a swing.
  */
 export function GripGuard({ children }: PropsWithChildren): ReactNode {
   const { measurementStore } = useStores();
+  const isMeasuring = useMeasurementStore((state) => state.session?.state === 'measuring');
   const lastMultiTouchMsRef = useRef(-Infinity);
 
   function recordMultiTouch({ nativeEvent }: GestureResponderEvent): void {
@@ -31,6 +33,15 @@ export function GripGuard({ children }: PropsWithChildren): ReactNode {
     },
     [measurementStore],
   );
+
+  // BackHandler calls the latest listener first, so this one precedes the navigator's.
+  useEffect(() => {
+    if (Platform.OS !== 'android' || !isMeasuring) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () =>
+      measurementStore.getState().hasSwungSince(Date.now() - MAX_TAP_DURATION_MS),
+    );
+    return () => subscription.remove();
+  }, [measurementStore, isMeasuring]);
 
   return (
     <View onTouchStart={recordMultiTouch} style={layoutStyles.fill}>
