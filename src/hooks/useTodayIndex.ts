@@ -5,10 +5,15 @@ import { getDayIndex } from '@/logic/stats/localDays';
 import { useServices } from './useServices';
 
 /** No event signals midnight or a time-zone change while the app is open. */
-const POLL_INTERVAL_MS = 30_000;
+const POLL_INTERVAL_MS = 60_000;
 
 function getTodayIndex(): number {
   return getDayIndex(Date.now());
+}
+
+/** Polling on the full minute meets midnight in every time zone. */
+function getPollDelayMs(): number {
+  return POLL_INTERVAL_MS - (Date.now() % POLL_INTERVAL_MS);
 }
 
 /** Returns the index of the current local day, and re-renders when it changes. */
@@ -17,10 +22,15 @@ export function useTodayIndex(): number {
 
   const subscribeToClock = useCallback(
     (onChange: () => void) => {
-      const pollTimer = setInterval(onChange, POLL_INTERVAL_MS);
+      function pollClock(): void {
+        pollTimer = setTimeout(pollClock, getPollDelayMs());
+        onChange();
+      }
+
+      let pollTimer = setTimeout(pollClock, getPollDelayMs());
       const unsubscribe = appLifecycle.onForeground(onChange);
       return () => {
-        clearInterval(pollTimer);
+        clearTimeout(pollTimer);
         unsubscribe();
       };
     },

@@ -1,0 +1,223 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { createFakeStorage } from '@dev/fakes/fakeStorage';
+import { buildId, buildSession, buildSwing } from '@dev/fixtures/builders';
+import { readStorage } from '@dev/testing/readStorage';
+import { advanceTime, renderApp } from '@dev/testing/renderApp';
+import { renderMeasuringApp, TENNIS_SWING } from '@dev/testing/renderMeasuringApp';
+import {
+  getButton,
+  getHeading,
+  playMotion,
+  pressButton,
+  selectOption,
+  selectTab,
+} from '@dev/testing/screenSteps';
+import { seedStorage } from '@dev/testing/seedStorage';
+import { getTimestampDaysAgo, resetClock } from '@dev/testing/testClock';
+
+const url = '/history';
+const swings = [
+  buildSwing({
+    sportId: 'golf',
+    sessionId: buildId('golf'),
+    maxSpeedKmh: 110,
+    startedAt: getTimestampDaysAgo(1),
+  }),
+  buildSwing({ maxSpeedKmh: 95, startedAt: getTimestampDaysAgo(0) }),
+  buildSwing({ maxSpeedKmh: 80, durationMs: 520, startedAt: getTimestampDaysAgo(0, 5) }),
+];
+
+function getListedSpeeds() {
+  const rows = screen.queryAllByLabelText(/, \d+ ms/);
+  return rows.map(({ props }) => Number(props.accessibilityLabel.match(/[\d.]+/)[0]));
+}
+
+async function deleteWithScreenReader(rowName: RegExp) {
+  const row = getButton(rowName);
+  const actions: { name: string; label: string }[] = row.props.accessibilityActions;
+  const actionName = actions.find(({ label }) => label === 'Delete')!.name;
+  fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName } });
+  await advanceTime(0);
+}
+
+beforeEach(resetClock);
+
+describe('the list', () => {
+  it('groups the swings by day, newest first', async () => {
+    await renderApp({ url, swings });
+
+    const texts = screen
+      .getAllByText(/^(Today|Yesterday|\d+\.\d)$/)
+      .map(({ props }) => props.children);
+
+    expect(texts).toEqual(['Today', '80.0', '95.0', 'Yesterday', '110.0']);
+  });
+
+  it('names the sport, max speed, time and duration of a swing', async () => {
+    await renderApp({ url, swings });
+
+    expect(getButton('Tennis, 80.0 km/h, 12:05:00, 520 ms')).toBeOnTheScreen();
+  });
+
+  it.each([
+    [/^Golf, 110/, 'Golf swing'],
+    [/^Golf session, 1 swing/, 'Golf session'],
+  ])('opens the row %s', async (rowName, expectedHeading) => {
+    await renderApp({ url, swings });
+
+    await pressButton(rowName);
+
+    expect(getHeading(expectedHeading)).toBeOnTheScreen();
+  });
+
+  it('omits a session without swings', async () => {
+    await renderApp({
+      url,
+      swings,
+      sessions: [buildSession({ sportId: 'baseball', swingCount: 0 })],
+    });
+
+    expect(screen.queryByText('Baseball session')).not.toBeOnTheScreen();
+  });
+
+  it('shows a swing that was measured from the empty state', async () => {
+    const { services } = await renderApp({ url });
+    await pressButton('Go to Measure');
+    await pressButton('Start');
+    await playMotion(services, TENNIS_SWING);
+
+    await selectTab('History');
+
+    expect(getListedSpeeds()).toHaveLength(1);
+  });
+
+  it('renames Today to Yesterday at midnight', async () => {
+    jest.setSystemTime(new Date().setHours(23, 59, 58));
+    await renderApp({ url, swings: [swings[1]] });
+
+    await advanceTime(2000);
+
+    expect(getHeading('Yesterday')).toBeOnTheScreen();
+  });
+
+  it('shows the date when the app returns to the foreground two days later', async () => {
+    const { services } = await renderApp({ url, swings: [swings[1]] });
+
+    jest.setSystemTime(Date.parse(getTimestampDaysAgo(-2)));
+    act(services.appLifecycle.enterForeground);
+
+    expect(getHeading('Sat, Jun 20')).toBeOnTheScreen();
+  });
+});
+
+describe('the sport filter', () => {
+  beforeEach(() => renderApp({ url, swings }));
+
+  it('lists only the selected sport', async () => {
+    await selectOption('Golf');
+
+    expect(getListedSpeeds()).toEqual([110]);
+  });
+
+  it('has its own empty state', async () => {
+    await selectOption('Badminton');
+
+    expect(screen.getByText('No swings in this sport yet')).toBeOnTheScreen();
+  });
+
+  it('is cleared from its empty state', async () => {
+    await selectOption('Badminton');
+
+    await pressButton('Show all sports');
+
+    expect(getListedSpeeds()).toEqual([80, 95, 110]);
+  });
+});
+
+describe('deleting with a screen reader', () => {
+  beforeEach(() => renderApp({ url, swings }));
+
+  it('removes the row', async () => {
+    await deleteWithScreenReader(/^Golf, 110/);
+
+    expect(getListedSpeeds()).toEqual([80, 95]);
+  });
+
+  it('passes the record to the next fastest swing', async () => {
+    await deleteWithScreenReader(/^Tennis, 95.0 km\/h, Record/);
+
+    expect(getButton(/^Tennis, 80.0 km\/h, Record/)).toBeOnTheScreen();
+  });
+
+  it('restores a series of deletions with one Undo, also from the empty state', async () => {
+    for (const rowName of [/^Golf, 110/, /^Tennis, 95/, /^Tennis, 80/]) {
+      await deleteWithScreenReader(rowName);
+      await advanceTime(4900);
+    }
+
+    await pressButton('Undo');
+
+    expect(getListedSpeeds()).toEqual([80, 95, 110]);
+  });
+
+  it('withdraws Undo after 5 s', async () => {
+    await deleteWithScreenReader(/^Golf, 110/);
+
+    await advanceTime(5000);
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).not.toBeOnTheScreen();
+  });
+});
+
+describe('loading', () => {
+  it('shows a loading state, not the empty state', async () => {
+    const storage = createFakeStorage();
+    storage.pauseKeyListing();
+
+    await renderApp({ url, services: { storage } });
+
+    expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+    expect(screen.queryByText(/No swings yet/)).not.toBeOnTheScreen();
+  });
+
+  it('reports a failure, and lists the swings after Retry', async () => {
+    const storage = createFakeStorage();
+    await seedStorage(storage, { swings });
+    storage.failKeyListing();
+    await renderApp({ url, services: { storage } });
+    expect(screen.getByText('Your swings couldn’t be loaded')).toBeOnTheScreen();
+
+    storage.clearFaults();
+    await pressButton('Retry');
+
+    expect(getListedSpeeds()).toEqual([80, 95, 110]);
+  });
+});
+
+describe('a swing that could not be written', () => {
+  async function showUnsavedSwing() {
+    const services = await renderMeasuringApp();
+    services.storage.failWrites();
+    // Long enough for the automatic retry to fail and for its toast to expire.
+    await playMotion(services, TENNIS_SWING, 20_000);
+    await selectTab('History');
+    return services.storage;
+  }
+
+  it('is listed as not saved', async () => {
+    await showUnsavedSwing();
+
+    expect(getButton(/^Tennis, .*, Not saved$/)).toBeOnTheScreen();
+  });
+
+  it('is saved by Retry', async () => {
+    const storage = await showUnsavedSwing();
+
+    storage.clearFaults();
+    await pressButton('Retry');
+
+    expect((await readStorage(storage)).swings).toHaveLength(1);
+    expect(screen.queryByText(/Not saved|isn’t saved/)).not.toBeOnTheScreen();
+  });
+});
