@@ -19,7 +19,13 @@ export function useNoteDraft({ id, note }: Swing): NoteDraft {
   const { appLifecycle } = useServices();
   const editSwing = useSwingStore((state) => state.editSwing);
   const [text, setText] = useState(note ?? '');
+  const [lastReadNote, setLastReadNote] = useState(note);
   const unsavedTextRef = useRef<string | null>(null);
+
+  if (note !== lastReadNote) {
+    setLastReadNote(note);
+    setText(note ?? '');
+  }
 
   const saveDraft = useCallback(() => {
     const unsavedText = unsavedTextRef.current;

@@ -1,5 +1,6 @@
+import { useFocusEffect } from 'expo-router';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 
 import { useLocalization } from '@/hooks/useLocalization';
 import { useUndoStore } from '@/hooks/useStores';
@@ -14,6 +15,14 @@ export function DeleteSwingButton({ swingId }: { swingId: string }): ReactNode {
   const { translate } = useLocalization();
   const deleteSwingWithUndo = useUndoStore((state) => state.deleteSwingWithUndo);
   const [isConfirming, setIsConfirming] = useState(false);
+  const [isDeleted, setIsDeleted] = useState(false);
+
+  // An effect runs once after a double tap, and not at all if the user has already left.
+  useFocusEffect(
+    useCallback(() => {
+      if (isDeleted) closeScreen();
+    }, [isDeleted]),
+  );
 
   function closeSheet(): void {
     setIsConfirming(false);
@@ -21,7 +30,7 @@ export function DeleteSwingButton({ swingId }: { swingId: string }): ReactNode {
 
   async function deleteSwing(): Promise<void> {
     closeSheet();
-    if (await deleteSwingWithUndo(swingId)) closeScreen();
+    if (await deleteSwingWithUndo(swingId)) setIsDeleted(true);
   }
 
   return (
