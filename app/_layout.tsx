@@ -1,11 +1,11 @@
 import { DarkTheme, DefaultTheme, LocaleProvider, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useContext, type ReactNode } from 'react';
+import { useContext, useEffect, type ReactNode } from 'react';
 
 import { GripGuard } from '@/components/shell/GripGuard';
 import { ToastHost } from '@/components/toasts/ToastHost';
 import { useLocalization } from '@/hooks/useLocalization';
-import { useSettingsStore } from '@/hooks/useStores';
+import { useMeasurementStore, useSettingsStore } from '@/hooks/useStores';
 import { ColorSchemeContext } from '@/hooks/useTheme';
 import { COLOR_PALETTES } from '@/theme/colors';
 
@@ -27,6 +27,10 @@ export default function RootLayout(): ReactNode {
   const colorScheme = useContext(ColorSchemeContext);
   const { direction } = useLocalization();
   const isOnboardingDone = useSettingsStore((state) => state.settings.onboardingDone);
+  const stopMeasuring = useMeasurementStore((state) => state.stopMeasuring);
+
+  // The error boundary replaces this layout with a screen that has no Stop.
+  useEffect(() => () => stopMeasuring(), [stopMeasuring]);
 
   return (
     <ThemeProvider value={NAVIGATION_THEMES[colorScheme]}>
@@ -41,6 +45,7 @@ export default function RootLayout(): ReactNode {
               <Stack.Screen name="session/[id]" />
               <Stack.Screen name="data" />
               <Stack.Screen name="help" />
+              <Stack.Screen name="+not-found" />
             </Stack.Protected>
             <Stack.Protected guard={!isOnboardingDone}>
               <Stack.Screen name="onboarding" />
