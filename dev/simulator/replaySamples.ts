@@ -20,7 +20,7 @@ export interface ReplayResult {
   hasLowSampleRate: boolean;
 }
 
-/** Runs `samples` through the app's pipeline, for a right-hander by default. The end acts as Stop. */
+/** Runs `samples` through the app's pipeline, right-handed by default. The end acts as Stop. */
 export function replaySamples(
   samples: readonly MotionSample[],
   options: ReplayOptions,

@@ -5,7 +5,7 @@ interface SplineOptions {
   isRingingSuppressed?: boolean;
 }
 
-/** Solves the tridiagonal system for the second derivative at each knot, which is 0 at both ends. */
+/** Solves the tridiagonal system for the second derivative at each knot, 0 at both ends. */
 function solveCurvatures(timesMs: readonly number[], values: readonly number[]): number[] {
   const lastIndex = timesMs.length - 1;
   const curvatures = [0];

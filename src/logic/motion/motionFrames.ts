@@ -29,7 +29,7 @@ type VectorField = 'linearAccel' | 'angularVelocity';
 
 const timeBisector = bisector((frame: MotionFrame) => frame.timeMs);
 
-/** Returns the index of the first frame at or after `timeMs`, or `frames.length` if there is none. */
+/** Returns the index of the first frame at or after `timeMs`, or else `frames.length`. */
 export function findFrameIndex(frames: readonly MotionFrame[], timeMs: number): number {
   return timeBisector.left(frames, timeMs);
 }
@@ -43,7 +43,7 @@ export function sliceFrames(
   return frames.slice(findFrameIndex(frames, startMs), timeBisector.right(frames, endMs));
 }
 
-/** Returns the running integral of `field` at each frame: a velocity in m/s or a rotation in rad. */
+/** Returns the running integral of `field` at each frame: velocity in m/s or rotation in rad. */
 export function integrateFrames(
   frames: readonly MotionFrame[],
   field: VectorField,

@@ -7,6 +7,13 @@ import { createWindmill } from '@dev/simulator/windmill';
 import { replayMotion, surroundWithRest } from './scenarios';
 import { SPORT_IDS } from '../../models/sport';
 
+it('reports sustained motion again after a saved swing', () => {
+  const swing = createSwing({ sportId: 'tableTennis' });
+  const motion = surroundWithRest(createRunning(5000), swing, createRunning(5000));
+
+  expect(replayMotion(motion, 'tableTennis').rejections).toHaveLength(2);
+});
+
 describe.each(SPORT_IDS)('in %s', (sportId) => {
   it('ignores walking', () => {
     const result = replayMotion(surroundWithRest(createWalking(10_000)), sportId);

@@ -110,6 +110,15 @@ describe('the end of the stream', () => {
     expect(replayTennis(removeSamples(2280))).toMatchObject({ swings: [], rejections: [] });
   });
 
+  it('discards the backswing of a stroke in progress', () => {
+    const samples = recordPulses([
+      { ...FIRM_PULSE, peakAccelMs2: -28 },
+      { ...FIRM_PULSE, startMs: 2800 },
+    ]);
+
+    expect(replayTennis(removeSamples(3050, Infinity, samples)).swings).toEqual([]);
+  });
+
   it('yields nothing without samples', () => {
     expect(replayTennis([])).toMatchObject({ swings: [], rejections: [] });
   });

@@ -9,6 +9,8 @@ const SAMPLE_GAP_TIMEOUT_MS = 1000;
 
 export interface RejectionReporter {
   reportRejection: (candidate: SwingCandidate, reason: RejectionReason) => void;
+  /** A saved swing shows that the player is not running, so the next rejection is reported. */
+  endSustainedMotion: () => void;
 }
 
 /** Reports each discarded stroke that was isolated or firm, and a whole run or shake only once. */
@@ -34,5 +36,9 @@ export function createRejectionReporter(
     if (reason === 'sampleGap') sampleGapMs = endMs;
   }
 
-  return { reportRejection };
+  function endSustainedMotion(): void {
+    sustainedMotionEndMs = -Infinity;
+  }
+
+  return { reportRejection, endSustainedMotion };
 }

@@ -8,7 +8,7 @@ const END_PROMINENCE_FRACTION = 0.25;
 /** A local minimum is noise unless the acceleration before it is higher by this fraction. */
 const MIN_TROUGH_DEPTH_FRACTION = 0.1;
 
-/** Returns when acceleration crosses `levelMs2` just before frame `index`, or else that frame's time. */
+/** Returns when acceleration crosses `levelMs2` just before frame `index`, or else its time. */
 function findCrossingMs(frames: readonly MotionFrame[], index: number, levelMs2: number): number {
   const before = frames[Math.max(index - 1, 0)];
   const after = frames[index];
@@ -17,7 +17,7 @@ function findCrossingMs(frames: readonly MotionFrame[], index: number, levelMs2:
   return isCrossing ? before.timeMs + fraction * (after.timeMs - before.timeMs) : after.timeMs;
 }
 
-/** Returns the local minimum that separates the stroke from a backswing, or else its first frame. */
+/** Returns the local minimum between a backswing and the stroke, or else the first frame. */
 function findPrecedingTrough(
   frames: readonly MotionFrame[],
   progress: StrokeProgress,

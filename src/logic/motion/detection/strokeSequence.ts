@@ -22,7 +22,7 @@ export const SEQUENCE_RULES: Readonly<Record<SportId, SequenceRules>> = {
   badminton: { maxWeakPeakMs2: 50, backswingWindowMs: 600, recoveryWindowMs: 800 },
   tableTennis: { maxWeakPeakMs2: 35, backswingWindowMs: 500, recoveryWindowMs: 600 },
   baseball: { maxWeakPeakMs2: 50, backswingWindowMs: 700, recoveryWindowMs: 1200 },
-  golf: { maxWeakPeakMs2: 90, backswingWindowMs: 850, recoveryWindowMs: 1500 },
+  golf: { maxWeakPeakMs2: 100, backswingWindowMs: 850, recoveryWindowMs: 1500 },
 };
 
 export function isWeak({ peak }: SwingCandidate, rules: SequenceRules): boolean {

@@ -12,6 +12,8 @@ import type { SwingCandidate, Verdict } from './swingCandidate';
 
 export interface SwingArbiter {
   submitCandidate: (candidate: SwingCandidate) => void;
+  /** Drops the pending candidate if it is the backswing of `stroke`. */
+  supersedePending: (stroke: SwingCandidate) => void;
   /** Emits the pending candidate if a stroke from `nextStartMs` on is too late to supersede it. */
   expirePending: (nextStartMs: number) => void;
   emitPending: () => void;
@@ -19,7 +21,7 @@ export interface SwingArbiter {
 
 /**
  * Decides between neighbouring candidates. A weak one may be a backswing, so it stays pending
- * until a much stronger stroke supersedes it or its window expires. A strong one is emitted at once.
+ * until a much stronger stroke supersedes it or its window expires. A strong one never waits.
  */
 export function createSwingArbiter(
   { sportId, onSwing, onRejection }: MotionPipelineOptions,
@@ -38,12 +40,17 @@ export function createSwingArbiter(
     lastStroke = candidate;
     if ('reason' in verdict) return reporter.reportRejection(candidate, verdict.reason);
     lastSaved = candidate;
+    reporter.endSustainedMotion();
     onSwing(verdict.swing);
   }
 
+  function supersedePending(stroke: SwingCandidate): void {
+    if (!pending || stroke.defect === 'impact') return;
+    if (isBackswingOf(pending.candidate, stroke, rules)) pending = null;
+  }
+
   function submitCandidate(submitted: SwingCandidate): void {
-    const isStroke = submitted.defect !== 'impact';
-    if (pending && isStroke && isBackswingOf(pending.candidate, submitted, rules)) pending = null;
+    supersedePending(submitted);
     emitPending();
     if (lastStroke && isRecoveryOf(submitted, lastStroke, rules)) return;
 
@@ -56,5 +63,5 @@ export function createSwingArbiter(
     if (pending && nextStartMs - pending.candidate.endMs > rules.backswingWindowMs) emitPending();
   }
 
-  return { submitCandidate, expirePending, emitPending };
+  return { submitCandidate, supersedePending, expirePending, emitPending };
 }

@@ -57,8 +57,10 @@ export function createSwingDetector(options: MotionPipelineOptions): SwingDetect
   function closeStream({ isGap }: { isGap: boolean }): void {
     const stroke = stopSegmenter(state, profile);
     state = IDLE_STATE;
-    if (stroke.name === 'ended' && (isGap || stroke.cause !== 'interruption')) {
-      arbiter.submitCandidate(buildCandidate(frames, stroke, profile));
+    if (stroke.name === 'ended') {
+      const candidate = buildCandidate(frames, stroke, profile);
+      if (isGap || stroke.cause !== 'interruption') arbiter.submitCandidate(candidate);
+      else arbiter.supersedePending(candidate);
     }
     arbiter.emitPending();
     frames = [];

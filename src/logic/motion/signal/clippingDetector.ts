@@ -2,7 +2,7 @@ import { GRAVITY_MS2, RAD_PER_DEG } from '../physics';
 import type { MotionSample } from '../types';
 import { ACCEL_AXES, GYRO_AXES, type SensorAxis } from './samples';
 
-/** Readings at the limit differ only by the sensor's own compensation, which is under this fraction. */
+/** Readings at the limit differ only by the sensor's own compensation, under this fraction. */
 const PLATEAU_TOLERANCE = 0.0005;
 /** Factory calibration shifts the limit of each axis by up to this fraction of the range. */
 const LIMIT_TOLERANCE = 0.05;

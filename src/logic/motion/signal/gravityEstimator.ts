@@ -16,11 +16,11 @@ const MIN_STEADY_DURATION_MS = 150;
 const MOTIONLESS_TOLERANCE_RAD = 2 * RAD_PER_DEG;
 /** A hand that turns also accelerates, so the tolerance grows by this many rad for each rad/s. */
 const TOLERANCE_PER_ANGULAR_SPEED_S = 0.6;
-/** The estimate is wrong if a steady device disagrees for this long. No push of a hand lasts so long. */
+/** No push of a hand lasts this long, so a longer disagreement means that the estimate is wrong. */
 const MAX_DISAGREEMENT_MS = 500;
 
 export interface GravityEstimator {
-  /** Takes and returns vectors in the gyro-integrated frame. The next call overwrites the result. */
+  /** Vectors are in the gyro-integrated frame. The next call overwrites the result. */
   updateGravity: (
     accel: ReadonlyVec3,
     angularSpeedRadS: number,

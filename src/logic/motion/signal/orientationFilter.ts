@@ -41,7 +41,7 @@ function integrateGyro(orientation: quat, from: MotionSample, to: MotionSample):
   quat.multiply(orientation, orientation, quat.setAxisAngle(scratchRotation, axis, angleRad));
 }
 
-/** Turns `tiltCorrection` by the fraction `weight` of the rotation that makes `gravity` vertical. */
+/** Turns `tiltCorrection` by `weight` times the rotation that makes `gravity` vertical. */
 function correctTilt(tiltCorrection: quat, gravity: ReadonlyVec3, weight: number): void {
   const measuredUp = vec3.transformQuat(scratchVector, gravity, tiltCorrection);
   const tiltError = quat.rotationTo(

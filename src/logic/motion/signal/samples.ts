@@ -5,7 +5,7 @@ export const ACCEL_AXES = ['ax', 'ay', 'az'] as const;
 export const GYRO_AXES = ['gx', 'gy', 'gz'] as const;
 export type SensorAxis = Exclude<keyof MotionSample, 't'>;
 
-/** Far beyond any sensor's range, in m/s² and in rad/s. Arithmetic on larger values can overflow. */
+/** Far beyond any sensor's range, in m/s² and in rad/s. Unbounded values could overflow. */
 const MAX_READING = 100_000;
 
 export function computeAngularSpeedRadS({ gx, gy, gz }: MotionSample): number {
