@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { splitIntoBatches } from '@/logic/splitIntoBatches';
 import type { KeyValueStorage } from '@/services/types';
 
 import { readValues } from './batchOperations';
@@ -8,6 +9,9 @@ import { encodeValue } from './versionedValue';
 
 // A full page of summaries or sessions is about 50 KB, and a save rewrites one page of each.
 export const MAX_PAGE_ITEM_COUNT = 250;
+
+// Bounds the time that decoding blocks the JS thread, so that Start responds during a long load.
+const READ_BATCH_PAGE_COUNT = 20;
 
 interface Identified {
   id: string;
@@ -40,7 +44,14 @@ interface PagedCollectionOptions<Item> {
   /** The result of `storage.getAllKeys`. */
   storedKeys: readonly string[];
   keyPrefix: string;
+  /** Only validates. Defaults and transforms are not applied. */
   itemSchema: z.ZodType<Item>;
+}
+
+/** Validates a page in place, because parsing would copy every item. */
+function createPageSchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<Item[]> {
+  const compiledSchema = z.compile(z.array(itemSchema));
+  return z.custom<Item[]>((items) => z.validate(compiledSchema, items));
 }
 
 /** Skips unreadable pages. If two pages hold the same id, the later page's item is kept. */
@@ -55,7 +66,7 @@ export async function readPagedCollection<Item extends Identified>({
     .filter(Number.isInteger)
     .sort((first, second) => first - second);
   const pageKeys = pageNumbers.map((pageNumber) => keyPrefix + pageNumber);
-  const results = await readValues(storage, pageKeys, z.compile(z.array(itemSchema)));
+  const pageSchema = createPageSchema(itemSchema);
   const collection: PagedCollection<Item> = {
     storage,
     keyPrefix,
@@ -68,12 +79,15 @@ export async function readPagedCollection<Item extends Identified>({
     damagedPageKeys: [],
   };
 
-  results.forEach((result, index) => {
-    const key = pageKeys[index];
-    collection.openPage = null;
-    if (result.status === 'valid') appendPage(collection, { key, items: result.value });
-    else if (result.status !== 'newerVersion') collection.damagedPageKeys.push(key);
-  });
+  for (const batch of splitIntoBatches(pageKeys, READ_BATCH_PAGE_COUNT)) {
+    const results = await readValues(storage, batch, pageSchema);
+    results.forEach((result, index) => {
+      const key = batch[index];
+      collection.openPage = null;
+      if (result.status === 'valid') appendPage(collection, { key, items: result.value });
+      else if (result.status !== 'newerVersion') collection.damagedPageKeys.push(key);
+    });
+  }
   return collection;
 }
 

@@ -3,6 +3,8 @@ import { bisector, min } from 'd3-array';
 import type { SwingSummary } from '@/logic/models/swing';
 import { findRecords, type RecordsBySport } from '@/logic/stats/records';
 
+import { sortSummaries } from './sortSummaries';
+
 export interface SwingList {
   loadStatus: 'loading' | 'ready' | 'failed';
   /** In ascending `startedAtMs`. Until `ready`, only the swings added since launch. */
@@ -12,38 +14,6 @@ export interface SwingList {
 }
 
 const startTimeBisector = bisector((summary: SwingSummary) => summary.startedAtMs);
-
-/** Merges `added` into the ascending `summaries` without sorting the whole list again. */
-function insertSorted(
-  summaries: readonly SwingSummary[],
-  added: readonly SwingSummary[],
-): SwingSummary[] {
-  const sortedAdded = [...added].sort((first, second) => first.startedAtMs - second.startedAtMs);
-  const segments: SwingSummary[][] = [];
-  let startIndex = 0;
-  for (const summary of sortedAdded) {
-    const endIndex = startTimeBisector.right(summaries, summary.startedAtMs, startIndex);
-    segments.push(summaries.slice(startIndex, endIndex), [summary]);
-    startIndex = endIndex;
-  }
-  return [...segments, summaries.slice(startIndex)].flat();
-}
-
-/** The index is nearly in time order already, so only the exceptions go through a sort. */
-function sortLoadedSummaries(loaded: readonly SwingSummary[]): SwingSummary[] {
-  const ascending: SwingSummary[] = [];
-  const outOfOrder: SwingSummary[] = [];
-  let latestStartMs = -Infinity;
-  for (const summary of loaded) {
-    if (summary.startedAtMs < latestStartMs) {
-      outOfOrder.push(summary);
-    } else {
-      ascending.push(summary);
-      latestStartMs = summary.startedAtMs;
-    }
-  }
-  return insertSorted(ascending, outOfOrder);
-}
 
 function findListRecords(list: SwingList, candidates: readonly SwingSummary[]): RecordsBySport {
   return list.loadStatus === 'ready' ? findRecords(candidates) : {};
@@ -68,7 +38,9 @@ export function upsertSummaries(list: SwingList, changed: readonly SwingSummary[
   const unchangedRecords = omitIds(Object.values(list.records), changedIds);
   return {
     loadStatus: list.loadStatus,
-    summaries: list.summaries.slice(0, splitIndex).concat(insertSorted(laterSummaries, changed)),
+    summaries: list.summaries
+      .slice(0, splitIndex)
+      .concat(sortSummaries(laterSummaries.concat(changed))),
     records: findListRecords(list, unchangedRecords.concat(changed)),
   };
 }
@@ -81,7 +53,7 @@ export function removeSummaries(list: SwingList, ids: readonly string[]): SwingL
 
 /** Returns the `ready` list of the `loaded` summaries and those added to `list` meanwhile. */
 export function completeLoad(list: SwingList, loaded: readonly SwingSummary[]): SwingList {
-  const summaries = sortLoadedSummaries(loaded);
+  const summaries = sortSummaries(loaded);
   const records = findRecords(summaries);
   return upsertSummaries({ loadStatus: 'ready', summaries, records }, list.summaries);
 }
