@@ -12,6 +12,9 @@ const LINE_BREAK = '\r\n';
 // Papa Parse's default pattern misses a formula that contains a line break.
 const FORMULA_PATTERN = /^[=+\-@\t\r]/;
 
+// A date, a time, an enum value or most ids. Skipping Papa Parse for these saves most of its time.
+const PLAIN_TEXT_PATTERN = /^\w[\w:.-]*$/;
+
 const COLUMN_NAMES = [
   'date',
   'time',
@@ -35,7 +38,8 @@ const COLUMN_NAMES = [
   'swing_id',
 ] as const;
 
-type CsvRow = Record<(typeof COLUMN_NAMES)[number], string | number | boolean | null>;
+type CsvField = string | number | boolean | null;
+type CsvRow = Record<(typeof COLUMN_NAMES)[number], CsvField>;
 
 function buildRow(swing: Swing, records: RecordsBySport): CsvRow {
   const { date, time } = formatLocalDateTime(Date.parse(swing.startedAt));
@@ -63,17 +67,18 @@ function buildRow(swing: Swing, records: RecordsBySport): CsvRow {
   };
 }
 
+function escapeField(field: CsvField): CsvField {
+  if (typeof field !== 'string' || PLAIN_TEXT_PATTERN.test(field)) return field;
+  return Papa.unparse([[field]], { escapeFormulae: FORMULA_PATTERN });
+}
+
+function formatRow(row: CsvRow): string {
+  return COLUMN_NAMES.map((name) => escapeField(row[name])).join(',') + LINE_BREAK;
+}
+
 export const CSV_HEADER = BYTE_ORDER_MARK + COLUMN_NAMES.join(',') + LINE_BREAK;
 
 /** Returns one line for each swing, in the column order of `CSV_HEADER`. */
 export function formatCsvRows(swings: readonly Swing[], records: RecordsBySport): string {
-  if (swings.length === 0) return '';
-  const rows = swings.map((swing) => buildRow(swing, records));
-  const text = Papa.unparse(rows, {
-    columns: [...COLUMN_NAMES],
-    header: false,
-    newline: LINE_BREAK,
-    escapeFormulae: FORMULA_PATTERN,
-  });
-  return text + LINE_BREAK;
+  return swings.map((swing) => formatRow(buildRow(swing, records))).join('');
 }

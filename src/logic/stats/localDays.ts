@@ -1,3 +1,4 @@
+const MS_PER_MINUTE = 60_000;
 const MS_PER_DAY = 86_400_000;
 
 /**
@@ -5,8 +6,8 @@ const MS_PER_DAY = 86_400_000;
  * Consecutive days differ by exactly 1, also across a daylight-saving change.
  */
 export function getDayIndex(timeMs: number): number {
-  const date = new Date(timeMs);
-  return Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()) / MS_PER_DAY;
+  const offsetMs = new Date(timeMs).getTimezoneOffset() * MS_PER_MINUTE;
+  return Math.floor((timeMs - offsetMs) / MS_PER_DAY);
 }
 
 /** Returns the first instant of the local day `dayIndex`. */
