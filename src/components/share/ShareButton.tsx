@@ -56,6 +56,7 @@ export function ShareButton({ label, children }: ShareButtonProps): ReactNode {
         <View style={[surface, styles.frame]}>
           <View
             ref={captureViewRef}
+            testID="share-card"
             collapsable={false}
             style={[layoutStyles.centered, styles.captureView, previewSize]}
           >

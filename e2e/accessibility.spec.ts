@@ -1,0 +1,83 @@
+import type { Page } from '@playwright/test';
+
+import { buildSwing } from '@dev/fixtures/builders';
+
+import { pressButton } from './support/steps';
+import { expect, test } from './support/test';
+import { SMALL_PHONE_VIEWPORT } from './support/viewports';
+
+const MIN_TARGET_SIZE = 44;
+const CONTROL_ROLES = ['button', 'radio', 'switch', 'tab'];
+const FORM_TAG_NAMES = ['input', 'select', 'textarea'];
+
+/** Everything that can be pressed is focusable, also when it lacks a role. */
+const CONTROL_SELECTOR = [
+  // react-native-web brackets a modal with two empty focus traps, whose role is presentation.
+  '[tabindex="0"]:not([role="presentation"])',
+  ...CONTROL_ROLES.map((role) => `[role="${role}"]`),
+  ...FORM_TAG_NAMES,
+].join(',');
+
+const swing = buildSwing({ startedAt: new Date().toISOString() });
+const swingUrl = `/swing/${swing.id}`;
+
+type Screen = [
+  name: string,
+  url: string,
+  buttonsToPress: (string | RegExp)[],
+  expectedButton: string,
+];
+
+const SCREENS: Screen[] = [
+  ['the introduction', '/onboarding', [], 'Next'],
+  ['the sport choice', '/onboarding', ['Skip'], 'Let’s swing'],
+  ['Measure', '/', [], 'Start'],
+  ['the watch sheet', '/', [/^Watch:/], 'Done'],
+  ['Calibration', '/calibration', [], 'Calibrate'],
+  ['History', '/history', [], 'Tennis session'],
+  ['Swing Detail', swingUrl, [], 'Session summary'],
+  ['the share preview', swingUrl, ['Share'], 'Share image'],
+  ['the delete confirmation', swingUrl, ['Delete'], 'Cancel'],
+  ['the Undo toast', swingUrl, ['Delete', 'Delete swing'], 'Undo'],
+  ['the session summary', `/session/${swing.sessionId}`, [], 'Tennis, 80'],
+  ['Progress', '/progress', [], 'Record, Tennis'],
+  ['the goal editor', '/progress', [/^Goal/], 'Clear goal'],
+  ['Settings', '/settings', [], 'Help'],
+  ['the language sheet', '/settings', [/^Language/], 'Done'],
+  ['the appearance sheet', '/settings', [/^Appearance/], 'Close'],
+  ['the delete-all sheet', '/settings', ['Delete all data'], 'Delete everything'],
+  ['the backup screen', '/data', [], 'Export CSV'],
+  ['Help', '/help', [], 'Back'],
+  ['the not-found screen', '/unknown', [], 'Go to Measure'],
+];
+
+function readControls(page: Page) {
+  return page.locator(CONTROL_SELECTOR).evaluateAll((elements: HTMLElement[]) =>
+    elements
+      .filter((element) => element.checkVisibility() && !element.closest('[aria-hidden="true"]'))
+      .map((element) => ({
+        role: element.role ?? element.localName,
+        name: element.ariaLabel,
+        size: Math.min(element.offsetWidth, element.offsetHeight),
+      })),
+  );
+}
+
+test.use({ viewport: SMALL_PHONE_VIEWPORT });
+
+for (const [name, url, buttonsToPress, expectedButton] of SCREENS) {
+  test(`every control of ${name} has a role, a name and a 44 pt target`, async ({ app, page }) => {
+    const settings = { onboardingDone: url !== '/onboarding', goalsKmh: { tennis: 100 } };
+    await app.openApp({ url, settings, swings: [swing] });
+    for (const buttonName of buttonsToPress) await pressButton(page, buttonName);
+    await page.getByRole('button', { name: expectedButton }).waitFor();
+
+    const controls = await readControls(page);
+
+    const validRoles = [...CONTROL_ROLES, ...FORM_TAG_NAMES];
+    expect(controls).not.toEqual([]);
+    expect(controls.filter((control) => !validRoles.includes(control.role))).toEqual([]);
+    expect(controls.filter((control) => !control.name)).toEqual([]);
+    expect(controls.filter((control) => control.size < MIN_TARGET_SIZE)).toEqual([]);
+  });
+}

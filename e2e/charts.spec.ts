@@ -1,0 +1,87 @@
+import type { Locator } from '@playwright/test';
+
+import { buildSwing } from '@dev/fixtures/builders';
+
+import { dragElement, getPoint } from './support/gestures';
+import { expect, test } from './support/test';
+
+test.use({ hasTouch: true });
+
+async function tapChart(chart: Locator, widthRatio: number) {
+  await chart.locator('svg').waitFor();
+  const { x, y } = await getPoint(chart, widthRatio);
+  await chart.page().touchscreen.tap(x, y);
+}
+
+test.describe('the acceleration curve', () => {
+  const swing = buildSwing({
+    durationMs: 400,
+    samples: [
+      { tMs: 0, accelMs2: 21, speedKmh: 0 },
+      { tMs: 200, accelMs2: 73, speedKmh: 80 },
+      { tMs: 400, accelMs2: 4, speedKmh: 20 },
+    ],
+  });
+
+  test.beforeEach(({ app }) => app.openApp({ url: `/swing/${swing.id}`, swings: [swing] }));
+
+  test('shows the value under a touch', async ({ page }) => {
+    const chart = page.getByRole('img', { name: 'Acceleration curve' });
+
+    await tapChart(chart, 0.5);
+
+    await expect(chart.getByText('73 m/s²', { exact: true })).toBeVisible();
+  });
+
+  test('follows a finger that moves along it', async ({ page }) => {
+    const chart = page.getByRole('img', { name: 'Acceleration curve' });
+
+    await dragElement(chart, { offsetX: 150 });
+
+    await expect(chart.getByText('4 m/s²', { exact: true })).toBeVisible();
+  });
+
+  test('hides the value after the finger lifts', async ({ page }) => {
+    const chart = page.getByRole('img', { name: 'Acceleration curve' });
+
+    await tapChart(chart, 0.5);
+    await chart.getByText('73 m/s²').waitFor();
+
+    await expect(chart.getByText('73 m/s²')).toBeHidden();
+  });
+});
+
+test('the daily chart shows the best and the average of the touched day', async ({ app, page }) => {
+  const startedAt = new Date().toISOString();
+  const swings = [70, 90].map((maxSpeedKmh) => buildSwing({ maxSpeedKmh, startedAt }));
+  await app.openApp({ url: '/progress', swings });
+  const chart = page.getByRole('img', { name: 'Speed chart' });
+
+  await tapChart(chart, 0.9);
+
+  await expect(chart).toContainText(/90\.0\skm\/h.*average 80\.0\skm\/h/);
+});
+
+test.describe('the bars of a session', () => {
+  const swings = [70, 90, 80].map((maxSpeedKmh, swingIndex) =>
+    buildSwing({ maxSpeedKmh, startedAt: `2026-03-14T10:0${swingIndex}:00.000Z` }),
+  );
+  const url = `/session/${swings[0].sessionId}`;
+
+  test.beforeEach(({ app }) => app.openApp({ url, swings }));
+
+  test('open the swing of the tapped bar', async ({ page }) => {
+    await tapChart(page.getByRole('img', { name: 'Chart of each swing' }), 0.85);
+
+    await expect(page).toHaveURL(`/swing/${swings[2].id}`);
+  });
+
+  test('show the speed and open nothing under a moving finger', async ({ page }) => {
+    const chart = page.getByRole('img', { name: 'Chart of each swing' });
+
+    await dragElement(chart, { offsetX: -100 });
+
+    await expect(chart).toContainText(/70\.0\skm\/h.*Swing 1/);
+    await expect(page).toHaveURL(url);
+  });
+});

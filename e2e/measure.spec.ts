@@ -1,0 +1,80 @@
+import type { Page } from '@playwright/test';
+
+import { openAppOffline } from './support/offline';
+import { getSwingRows, pressButton, selectTab } from './support/steps';
+import { expect, test } from './support/test';
+import { LARGE_PHONE_VIEWPORT, SMALL_PHONE_VIEWPORT } from './support/viewports';
+
+/** Returns the longest distance by which the page or any of its views can scroll vertically. */
+function getScrollRange(page: Page) {
+  return page.evaluate(() => {
+    const scrollViews = [...document.querySelectorAll('*')].filter((element) =>
+      ['auto', 'scroll'].includes(getComputedStyle(element).overflowY),
+    );
+    const elements = [document.documentElement, ...scrollViews];
+    return Math.max(...elements.map((element) => element.scrollHeight - element.clientHeight));
+  });
+}
+
+test('keeps a measured swing after a restart in the middle of the session', async ({
+  app,
+  page,
+}) => {
+  await app.openApp();
+  await pressButton(page, 'Start');
+  await app.playSwing({ speedKmh: 90 });
+
+  await app.reloadApp();
+
+  await selectTab(page, 'History');
+  await expect(getSwingRows(page)).toHaveCount(1);
+});
+
+test('measures, reviews and shares a swing offline without a request', async ({ app, page }) => {
+  const requestedUrls = await openAppOffline(app, page);
+
+  await pressButton(page, 'Start');
+  await app.playSwing({ speedKmh: 90 });
+  await pressButton(page, 'Stop');
+  await selectTab(page, 'History');
+  await getSwingRows(page).click();
+  await pressButton(page, 'Share');
+  await pressButton(page, 'Share image');
+
+  await expect(page.getByRole('img', { name: 'Shared image' })).toBeAttached();
+  expect(requestedUrls).toEqual([]);
+});
+
+for (const viewport of [SMALL_PHONE_VIEWPORT, LARGE_PHONE_VIEWPORT, { width: 430, height: 932 }]) {
+  test.describe(`at ${viewport.width} × ${viewport.height}, with the calibration banner`, () => {
+    test.use({ viewport });
+
+    test('fits without scrolling before Start', async ({ app, page }) => {
+      await app.openApp();
+
+      await expect(page.getByRole('img', { name: /^Live speed/ })).toBeInViewport({ ratio: 1 });
+      expect(await getScrollRange(page)).toBe(0);
+    });
+
+    test('fits without scrolling after a session with a three-digit speed', async ({
+      app,
+      page,
+    }) => {
+      await app.openApp();
+
+      await pressButton(page, 'Start');
+      await app.playSwing({ speedKmh: 108 });
+      await pressButton(page, 'Stop');
+
+      await expect(page.getByRole('button', { name: /^Session summary/ })).toBeVisible();
+      expect(await getScrollRange(page)).toBe(0);
+    });
+
+    test('fits without scrolling when the sensors are unavailable', async ({ app, page }) => {
+      await app.openApp({ devOptions: { isSensorAvailable: false } });
+
+      await expect(page.getByRole('alert')).toBeVisible();
+      expect(await getScrollRange(page)).toBe(0);
+    });
+  });
+}

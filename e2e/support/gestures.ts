@@ -1,0 +1,69 @@
+import type { Locator, Page } from '@playwright/test';
+
+/** A gesture handler needs several move events to recognise a drag. */
+const DRAG_STEP_COUNT = 10;
+
+export const POINTER_TYPES = ['mouse', 'touch'] as const;
+
+interface Point {
+  x: number;
+  y: number;
+}
+
+interface DragOptions {
+  offsetX: number;
+  /** The time between the press and the first move. */
+  holdDurationMs?: number;
+  /** `touch` needs Playwright's `hasTouch` option. */
+  pointerType?: (typeof POINTER_TYPES)[number];
+}
+
+/** Returns the point at `widthRatio` of the element's width and half of its height. */
+export async function getPoint(locator: Locator, widthRatio = 0.5): Promise<Point> {
+  await locator.scrollIntoViewIfNeeded();
+  const box = await locator.boundingBox();
+  if (!box) throw new Error(`${locator} has no bounding box`);
+  return { x: box.x + box.width * widthRatio, y: box.y + box.height / 2 };
+}
+
+async function dragMouse(
+  page: Page,
+  [start, ...path]: Point[],
+  holdDurationMs: number,
+): Promise<void> {
+  await page.mouse.move(start.x, start.y);
+  await page.mouse.down();
+  await page.waitForTimeout(holdDurationMs);
+  for (const { x, y } of path) await page.mouse.move(x, y);
+  await page.mouse.up();
+}
+
+// Playwright's touchscreen can only tap, so the events go through the DevTools protocol.
+async function dragTouch(
+  page: Page,
+  [start, ...path]: Point[],
+  holdDurationMs: number,
+): Promise<void> {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [start] });
+  await page.waitForTimeout(holdDurationMs);
+  for (const point of path) {
+    await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [point] });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await session.detach();
+}
+
+/** Drags horizontally from the centre of the element, and releases. */
+export async function dragElement(
+  locator: Locator,
+  { offsetX, holdDurationMs = 0, pointerType = 'touch' }: DragOptions,
+): Promise<void> {
+  const { x, y } = await getPoint(locator);
+  const path = Array.from({ length: DRAG_STEP_COUNT + 1 }, (_, stepIndex) => ({
+    x: x + (offsetX * stepIndex) / DRAG_STEP_COUNT,
+    y,
+  }));
+  const dragPointer = pointerType === 'mouse' ? dragMouse : dragTouch;
+  await dragPointer(locator.page(), path, holdDurationMs);
+}
