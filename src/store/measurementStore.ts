@@ -81,9 +81,12 @@ export function createMeasurementStore(
   }));
 
   settingsStore.subscribe(({ settings }, { settings: previousSettings }) => {
+    const isSessionOutdated =
+      settings.defaultSport !== previousSettings.defaultSport ||
+      settings.handed !== previousSettings.handed;
     if (!settings.onboardingDone) {
       store.setState({ source: 'phone', session: null, interruption: null });
-    } else if (phoneSession !== null && settings.defaultSport !== previousSettings.defaultSport) {
+    } else if (phoneSession !== null && isSessionOutdated) {
       endOnPhone(null);
       startOnPhone();
     }

@@ -93,6 +93,19 @@ describe('a phone session', () => {
     ]);
   });
 
+  it('applies a change of handedness to the next stroke', async () => {
+    const app = await launchMeasuringApp();
+    await app.settingsStore.getState().updateSettings({ handed: 'left' });
+    await jest.advanceTimersByTimeAsync(500);
+
+    await playMotion(
+      app,
+      createSwing({ sportId: 'tennis', handedness: 'left', strokeType: 'forehand' }),
+    );
+
+    expect(await readListedSwings(app)).toMatchObject([{ strokeSide: 'forehand' }]);
+  });
+
   it('does not start when the sport changes after Stop', async () => {
     const app = await launchMeasuringApp();
     app.measurementStore.getState().stopMeasuring();
