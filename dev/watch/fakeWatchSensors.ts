@@ -4,8 +4,6 @@ import { WATCH_SAMPLE_RATE_HZ } from '@/watch/watchServices';
 import { createMotionPlayer } from '@dev/environment/motionPlayer';
 import { createFakeMotionSource } from '@dev/fakes/fakeMotionSource';
 
-const SAMPLE_INTERVAL_MS = 1000 / WATCH_SAMPLE_RATE_HZ;
-
 /** Also the longest pause between the end of one swing and the next backswing. */
 const AUTOPLAY_POLL_INTERVAL_MS = 1000;
 
@@ -26,12 +24,7 @@ export function createFakeWatchSensors({
   isAutoplayEnabled,
 }: FakeWatchSensorsOptions): FakeWatchSensors {
   const source = createFakeMotionSource(WATCH_SAMPLE_RATE_HZ);
-  const player = createMotionPlayer({
-    ...source,
-    // The player records at the phone's sample rate.
-    playSamples: (samples) =>
-      source.playSamples(samples.filter(({ t }) => t % SAMPLE_INTERVAL_MS === 0)),
-  });
+  const player = createMotionPlayer(source);
 
   function playSwing(speedKmh?: number): void {
     const settings = getSettings();

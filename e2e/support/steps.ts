@@ -16,3 +16,8 @@ export async function selectTab(page: Page, name: string): Promise<void> {
 export function getSwingRows(page: Page): Locator {
   return page.getByRole('button', { name: /, \d+\sms/ });
 }
+
+export async function scrollToEnd(page: Page): Promise<void> {
+  await page.mouse.move(8, 300);
+  await page.mouse.wheel(0, 5000);
+}

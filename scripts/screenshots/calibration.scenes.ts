@@ -1,5 +1,5 @@
 import { defineScene } from './defineScene';
-import { pressButton } from './sceneSteps';
+import { pressButton } from '../../e2e/support/steps';
 
 const url = '/calibration';
 

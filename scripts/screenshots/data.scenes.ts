@@ -1,5 +1,6 @@
 import { defineScene } from './defineScene';
-import { pressButton, REGULAR_PLAYER } from './sceneSteps';
+import { REGULAR_PLAYER } from './seeds';
+import { pressButton } from '../../e2e/support/steps';
 
 const url = '/data';
 

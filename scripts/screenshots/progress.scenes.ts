@@ -1,7 +1,8 @@
 import { buildSwing } from '@dev/fixtures/builders';
 
 import { defineScene } from './defineScene';
-import { pressButton, REGULAR_PLAYER, scrollToEnd, selectOption } from './sceneSteps';
+import { REGULAR_PLAYER } from './seeds';
+import { pressButton, scrollToEnd, selectOption } from '../../e2e/support/steps';
 
 const url = '/progress';
 

@@ -1,7 +1,8 @@
 import { buildId, buildSwing } from '@dev/fixtures/builders';
 
 import { defineScene } from './defineScene';
-import { pressButton, REGULAR_PLAYER } from './sceneSteps';
+import { REGULAR_PLAYER } from './seeds';
+import { pressButton } from '../../e2e/support/steps';
 
 const HISTORY_WITH_GOAL = {
   ...REGULAR_PLAYER,

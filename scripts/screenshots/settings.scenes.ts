@@ -1,5 +1,6 @@
 import { defineScene } from './defineScene';
-import { pressButton, REGULAR_PLAYER, scrollToEnd } from './sceneSteps';
+import { REGULAR_PLAYER } from './seeds';
+import { pressButton, scrollToEnd } from '../../e2e/support/steps';
 
 const SETTINGS = { ...REGULAR_PLAYER, url: '/settings' };
 const SHEET_BUTTON_NAMES = {

@@ -2,7 +2,7 @@ import { measureSimulatedSwing } from '@dev/demo/demoMeasurements';
 import { buildId, buildSwing } from '@dev/fixtures/builders';
 
 import { defineScene } from './defineScene';
-import { pressButton, scrollToEnd, selectOption } from './sceneSteps';
+import { pressButton, scrollToEnd, selectOption } from '../../e2e/support/steps';
 
 const startedAt = new Date().toISOString();
 const recordSwing = buildSwing({

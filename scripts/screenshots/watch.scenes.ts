@@ -1,8 +1,8 @@
 import type { Locator, Page } from '@playwright/test';
 
 import { defineScene } from './defineScene';
-import { pressButton, selectOption } from './sceneSteps';
 import type { AppDriver } from '../../e2e/support/appDriver';
+import { pressButton, selectOption } from '../../e2e/support/steps';
 import { DESKTOP_VIEWPORT } from '../../e2e/support/viewports';
 
 const WORKOUT_ERRORS = [

@@ -2,15 +2,21 @@ import { cross } from 'd3-array';
 
 import { COLOR_PALETTES, type ColorName } from '../colors';
 
-const TEXT_ON_BACKGROUND_PAIRS: [ColorName, ColorName][] = [
-  ...cross<ColorName, ColorName>(
-    ['textPrimary', 'textSecondary', 'accentText', 'success', 'danger'],
-    ['background', 'surface', 'surfaceRaised', 'dangerSurface'],
-  ),
-  ...cross<ColorName, ColorName>(
-    ['textPrimary', 'textSecondary', 'accentText', 'success'],
-    ['accentSurface'],
-  ),
+const TEXT_COLORS: ColorName[] = [
+  'textPrimary',
+  'textSecondary',
+  'accentText',
+  'success',
+  'danger',
+];
+const SURFACE_COLORS: ColorName[] = ['background', 'surface', 'surfaceRaised', 'dangerSurface'];
+
+const TEXT_ON_BACKGROUND_PAIRS: ColorName[][] = [
+  ...cross(TEXT_COLORS, SURFACE_COLORS),
+  ['textPrimary', 'accentSurface'],
+  ['textSecondary', 'accentSurface'],
+  ['accentText', 'accentSurface'],
+  ['success', 'accentSurface'],
   ['onAccent', 'accentBright'],
   ['onAccent', 'accentShade'],
   ['onDanger', 'danger'],
