@@ -6,7 +6,6 @@ import { BORDER_WIDTH, BUTTON_HEIGHT, RADIUS, SPACING } from '@/theme/metrics';
 
 import { AppText } from './AppText';
 import { useSurfaceStyles } from './Card';
-import { Row } from './Row';
 import { Touchable } from './Touchable';
 
 export interface ChoiceOption<Value> {
@@ -25,6 +24,11 @@ export interface ChoiceProps<Value> {
 }
 
 interface SegmentedControlProps<Value> extends ChoiceProps<Value> {
+  /**
+   * Sizes the control to its labels. Required inside a row, where Yoga gives a view with growing
+   * children the whole available width.
+   */
+  isInline?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -33,6 +37,7 @@ export function SegmentedControl<Value>({
   options,
   selectedValue,
   onSelect,
+  isInline,
   style,
 }: SegmentedControlProps<Value>): ReactNode {
   const surfaceStyles = useSurfaceStyles();
@@ -53,14 +58,13 @@ export function SegmentedControl<Value>({
             aria-checked={isSelected}
             accessibilityLabel={label}
             onPress={() => onSelect(value)}
-            style={styles.segment}
+            style={[styles.segment, !isInline && styles.growingSegment]}
           >
-            <Row gap="xs" style={[styles.thumb, isSelected && styles.selectedThumb]}>
-              <AppText variant="captionStrong" color={isSelected ? 'accentText' : 'textSecondary'}>
-                {label}
-              </AppText>
-              {accessory}
-            </Row>
+            {isSelected && <View style={styles.thumb} />}
+            <AppText variant="captionStrong" color={isSelected ? 'accentText' : 'textSecondary'}>
+              {label}
+            </AppText>
+            {accessory}
           </Touchable>
         );
       })}
@@ -77,14 +81,21 @@ const useStyles = createStylesHook((colors) => ({
     alignContent: 'stretch',
     borderRadius: BUTTON_HEIGHT / 2,
   },
-  segment: { flexGrow: 1, padding: THUMB_INSET },
-  thumb: {
-    flexGrow: 1,
+  segment: {
+    flexDirection: 'row',
+    alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACING.md - BORDER_WIDTH,
+    gap: SPACING.xs,
+    paddingHorizontal: THUMB_INSET + SPACING.md,
+    paddingVertical: THUMB_INSET + BORDER_WIDTH,
+  },
+  growingSegment: { flexGrow: 1 },
+  thumb: {
+    position: 'absolute',
+    inset: THUMB_INSET,
+    backgroundColor: colors.surfaceRaised,
+    borderColor: colors.border,
     borderRadius: RADIUS.full,
     borderWidth: BORDER_WIDTH,
-    borderColor: colors.surface,
   },
-  selectedThumb: { backgroundColor: colors.surfaceRaised, borderColor: colors.border },
 }));

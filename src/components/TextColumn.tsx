@@ -13,9 +13,11 @@ interface TextColumnProps extends ViewProps {
 export function TextColumn({ minWidth = 110, style, ...viewProps }: TextColumnProps): ReactNode {
   const { fontScale } = useWindowDimensions();
 
+  // `maxWidth` replaces `flexShrink`: Yoga ignores the `flexBasis` of a row's only child that both
+  // grows and shrinks, so the row would never wrap.
   return (
     <View
-      style={[{ flexGrow: 1, flexShrink: 1, flexBasis: minWidth * fontScale }, style]}
+      style={[{ flexGrow: 1, flexBasis: minWidth * fontScale, maxWidth: '100%' }, style]}
       {...viewProps}
     />
   );

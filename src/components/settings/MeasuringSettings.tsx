@@ -38,6 +38,7 @@ export function MeasuringSettings(): ReactNode {
     <SettingsSection title={translate('settings.sections.measuring')}>
       <ListRow glyph={Gauge} label={translate('settings.unit')}>
         <SegmentedControl
+          isInline
           accessibilityLabel={translate('settings.unit')}
           options={unitOptions}
           selectedValue={settings.unit}
@@ -46,6 +47,7 @@ export function MeasuringSettings(): ReactNode {
       </ListRow>
       <ListRow glyph={Hand} label={translate('settings.handedness')}>
         <SegmentedControl
+          isInline
           accessibilityLabel={translate('settings.handedness')}
           options={handOptions}
           selectedValue={settings.handed}

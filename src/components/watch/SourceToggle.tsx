@@ -36,6 +36,7 @@ export function SourceToggle(): ReactNode {
   return (
     <>
       <SegmentedControl
+        isInline
         accessibilityLabel={translate('watch.source')}
         options={options}
         selectedValue={source}
