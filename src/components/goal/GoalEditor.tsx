@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 
 import { useLocalization } from '@/hooks/useLocalization';
 import { useSettingsStore } from '@/hooks/useStores';
@@ -32,6 +32,15 @@ export function GoalEditor({ sportId, recordKmh, onDone }: GoalEditorProps): Rea
   );
   const [draftKmh, setDraftKmh] = useState(savedGoalKmh ?? suggestGoal(recordKmh, sportId, unit));
 
+  function stepDraft(step: number): void {
+    const steppedKmh = stepGoal(draftKmh, step, sportId, unit);
+    setDraftKmh(steppedKmh);
+    // React Native implements `aria-live` on Android only.
+    if (Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibility(formatGoalSpeed(steppedKmh).text);
+    }
+  }
+
   function saveGoals(goalsKmh: Settings['goalsKmh']): void {
     void updateSettings({ goalsKmh });
     onDone();
@@ -53,7 +62,7 @@ export function GoalEditor({ sportId, recordKmh, onDone }: GoalEditorProps): Rea
             key={step}
             variant="secondary"
             label={formatStep(step).text}
-            onPress={() => setDraftKmh(stepGoal(draftKmh, step, sportId, unit))}
+            onPress={() => stepDraft(step)}
             style={styles.stepButton}
           />
         ))}

@@ -4,7 +4,7 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import History from 'lucide-react-native/icons/history';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { useLocalization } from '@/hooks/useLocalization';
 import { createStylesHook } from '@/hooks/useTheme';
@@ -21,12 +21,20 @@ const TABS = [
   { routeName: 'settings', labelKey: 'tabs.settings', glyph: Settings },
 ] as const;
 
+// React Native maps neither `tablist` nor `tab` to an iOS accessibility trait.
+const TAB_BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
   const { translate } = useLocalization();
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View
+      accessibilityRole={TAB_BAR_ROLE}
+      // View flattening would move the tabs out of the view that has the role.
+      collapsable={false}
+      style={[styles.bar, { paddingBottom: insets.bottom }]}
+    >
       {TABS.map(({ routeName, labelKey, glyph }) => (
         <Tab
           key={routeName}
