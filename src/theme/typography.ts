@@ -78,6 +78,15 @@ const TALL_LINE_HEIGHT_RATIO = 1.6;
 const UPPERCASE_WRITING_SYSTEMS: readonly WritingSystem[] = ['latin', 'vietnamese', 'cyrillic'];
 const UPPERCASE_LABEL_STYLE: TextStyle = { textTransform: 'uppercase', letterSpacing: 1.1 };
 
+/**
+ * iOS also tightens the space after the last digit, and clips the crossbar of a 4 at the view's
+ * bounds. The padding extends those bounds, and the margin cancels its effect on the layout.
+ */
+function getNumericTrackingStyle(fontSize: number): TextStyle {
+  const letterSpacing = fontSize * NUMERIC_TRACKING_EM;
+  return { letterSpacing, paddingHorizontal: -letterSpacing, marginHorizontal: letterSpacing };
+}
+
 export function getTextStyle(variant: TextVariant, writingSystem: WritingSystem): TextStyle {
   const { font, fontSize: nominalFontSize, lineHeight } = TEXT_VARIANTS[variant];
   const isBundled = font.writingSystems.includes(writingSystem);
@@ -89,7 +98,7 @@ export function getTextStyle(variant: TextVariant, writingSystem: WritingSystem)
   return {
     ...(isBundled ? { fontFamily: font.family } : { fontWeight: font.systemWeight }),
     ...(isUppercase && UPPERCASE_LABEL_STYLE),
-    ...(isBundled && font === NUMERIC && { letterSpacing: fontSize * NUMERIC_TRACKING_EM }),
+    ...(isBundled && font === NUMERIC && getNumericTrackingStyle(fontSize)),
     fontSize,
     lineHeight: isTall ? Math.ceil(fontSize * TALL_LINE_HEIGHT_RATIO) : lineHeight,
     fontVariant: font === NUMERIC ? ['tabular-nums'] : ['lining-nums'],
