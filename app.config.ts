@@ -74,7 +74,8 @@ export default function createAppConfig({ projectRoot }: ConfigContext): ExpoCon
       ],
     },
     plugins: [
-      'expo-router',
+      // The generated /_sitemap route would list the source files in a release build.
+      ['expo-router', { sitemap: false }],
       ['expo-sensors', { motionPermission: readMotionUsage('en') }],
       [
         'expo-localization',
