@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 /** The switches that the dev panel and the browser tests set. */
 export interface DevOptions {
-  /** Selects the fake sensors and the share preview. A browser has no alternative. */
+  /** Selects the fake sensors and, at launch, the share preview. A browser has no alternative. */
   isSimulated: boolean;
   isAutoplayEnabled: boolean;
   isPanelVisible: boolean;

@@ -18,19 +18,20 @@ export function createSwitchedMotionSource(
   };
 }
 
+/**
+ * Selects by the initial `isSimulated`, so a phone keeps its share sheet. The preview is a second
+ * modal, which iOS does not present while the app's own share modal is open.
+ */
 export function createSwitchedShare(
   deviceShare: ShareService,
   previewShare: ShareService,
   optionsStore: DevOptionsStore,
 ): ShareService {
-  function getShare(): ShareService {
-    return optionsStore.getState().isSimulated ? previewShare : deviceShare;
-  }
+  const share = optionsStore.getInitialState().isSimulated ? previewShare : deviceShare;
 
   return {
-    isAvailable: async () => optionsStore.getState().isSharingAvailable && getShare().isAvailable(),
-    shareViewImage: (view, size) => getShare().shareViewImage(view, size),
-    shareFile: (uri, mimeType) => getShare().shareFile(uri, mimeType),
+    ...share,
+    isAvailable: async () => optionsStore.getState().isSharingAvailable && share.isAvailable(),
   };
 }
 
