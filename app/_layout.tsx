@@ -23,6 +23,9 @@ const NAVIGATION_THEMES = {
   },
 };
 
+// iOS 26 enables the back swipe on the whole screen, where it competes with chart scrubbing.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 export default function RootLayout(): ReactNode {
   const colorScheme = useContext(ColorSchemeContext);
   const { direction } = useLocalization();
@@ -37,7 +40,7 @@ export default function RootLayout(): ReactNode {
       <LocaleProvider direction={direction}>
         <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
         <GripGuard>
-          <Stack screenOptions={{ headerShown: false }}>
+          <Stack screenOptions={SCREEN_OPTIONS}>
             <Stack.Protected guard={isOnboardingDone}>
               <Stack.Screen name="(tabs)" />
               <Stack.Screen name="calibration" options={{ presentation: 'fullScreenModal' }} />

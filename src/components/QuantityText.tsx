@@ -3,34 +3,39 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Quantity } from '@/i18n/quantity';
 import type { ColorName } from '@/theme/colors';
+import { SPACING } from '@/theme/metrics';
 
 import { AppText } from './AppText';
 
 const NO_VALUE = '–';
 
-const UNIT_VARIANTS = {
-  reading: 'bodyLarge',
-  metric: 'bodyLarge',
-  value: 'unit',
-  valueSmall: 'unit',
-} as const;
+const LARGE_UNIT = { variant: 'bodyLarge', gap: SPACING.sm } as const;
+const SMALL_UNIT = { variant: 'unit', gap: SPACING.xs } as const;
+const UNIT_LAYOUTS = {
+  reading: LARGE_UNIT,
+  metric: LARGE_UNIT,
+  value: SMALL_UNIT,
+  valueSmall: SMALL_UNIT,
+};
 
 interface QuantityTextProps {
   /** Renders as a dash when absent. */
   quantity: Quantity | undefined;
-  variant?: keyof typeof UNIT_VARIANTS;
+  variant?: keyof typeof UNIT_LAYOUTS;
   color?: ColorName;
 }
 
 /** A large number with its small unit on the same baseline. */
 export function QuantityText({ quantity, variant = 'value', color }: QuantityTextProps): ReactNode {
+  const unitLayout = UNIT_LAYOUTS[variant];
+
   return (
-    <View style={styles.quantity}>
+    <View style={[styles.quantity, { gap: unitLayout.gap }]}>
       <AppText variant={variant} color={quantity ? color : 'textSecondary'}>
         {quantity?.value ?? NO_VALUE}
       </AppText>
       {quantity?.unit ? (
-        <AppText variant={UNIT_VARIANTS[variant]} color="textSecondary">
+        <AppText variant={unitLayout.variant} color="textSecondary">
           {quantity.unit}
         </AppText>
       ) : null}
@@ -39,5 +44,5 @@ export function QuantityText({ quantity, variant = 'value', color }: QuantityTex
 }
 
 const styles = StyleSheet.create({
-  quantity: { flexDirection: 'row', alignItems: 'baseline', gap: 3 },
+  quantity: { flexDirection: 'row', alignItems: 'baseline' },
 });

@@ -73,7 +73,7 @@ export function SwingDetail({ swing }: { swing: Swing }): ReactNode {
           {swing.isSaturated && <Banner message={translate('swing.saturated')} />}
           <SwingCurveCard swing={swing} />
           <SpeedSourcesCard swing={swing} />
-          {swing.sportId === 'tennis' && <StrokeSideCard swing={swing} />}
+          {swing.sportId === 'tennis' && <StrokeSideCard key={swing.strokeSide} swing={swing} />}
           {sessionStats && <SessionLink stats={sessionStats} />}
           <NoteCard swing={swing} onFocusChange={setIsEditingNote} />
         </ScreenScrollView>

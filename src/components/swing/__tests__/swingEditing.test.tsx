@@ -199,6 +199,15 @@ describe('a swing that is opened again through its session', () => {
     expect(screen.queryByDisplayValue('First version')).not.toBeOnTheScreen();
   });
 
+  it('shows its corrected stroke side on the way back', async () => {
+    await selectOption('Backhand');
+
+    await pressButton('Back');
+    await pressButton('Back');
+
+    expect(screen.getByRole('radio', { name: 'Backhand' })).toBeChecked();
+  });
+
   it('does not reappear on the way back after its deletion', async () => {
     await deleteSwing();
 
