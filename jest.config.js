@@ -41,7 +41,7 @@ const platformProjects = ['ios', 'android'].map((platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['**/__tests__/**/*.test.tsx', '**/src/services/__tests__/*.test.ts'],
-  setupFiles: ['<rootDir>/jest.setup.ts'],
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/jest.setup.ts'],
   setupFilesAfterEnv: ['<rootDir>/dev/testing/failOnConsoleOutput.ts'],
   moduleNameMapper: {
     ...PATH_ALIASES,

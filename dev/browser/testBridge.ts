@@ -22,7 +22,6 @@ export interface TestBridge {
   setDevOptions: (patch: Partial<DevOptions>) => void;
   /** `sportId` and `handedness` default to the app's settings. */
   playSwing: (options: Partial<StrokeOptions>) => void;
-  playFlick: () => void;
   playShake: () => void;
   /** False once the queued motion has been delivered, and while the app reads no sensors. */
   isMotionPlaying: () => boolean;

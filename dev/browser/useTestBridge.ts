@@ -17,7 +17,6 @@ export function useTestBridge(environment: DevEnvironment): void {
         const { defaultSport, handed } = settingsStore.getState().settings;
         motionPlayer.playSwing({ sportId: defaultSport, handedness: handed, ...options });
       },
-      playFlick: motionPlayer.playFlick,
       playShake: motionPlayer.playShake,
       isMotionPlaying: () =>
         fakeMotionSource.isPlaying() && fakeMotionSource.getListenerCount() > 0,

@@ -1,4 +1,5 @@
 import type { Services } from '@/services/types';
+import { createUnpairedWatchLink } from '@/services/unpairedWatchLink';
 
 import { createFakeAppLifecycle, type FakeAppLifecycle } from './fakeAppLifecycle';
 import { createFakeFiles, type FakeFiles } from './fakeFiles';
@@ -9,12 +10,10 @@ import { createFakeMotionSource, type FakeMotionSource } from './fakeMotionSourc
 import { createFakeShare, type FakeShare } from './fakeShare';
 import { createFakeSpeech, type FakeSpeech } from './fakeSpeech';
 import { createFakeStorage, type FakeStorage } from './fakeStorage';
-import { createFakeWatchLink, type FakeWatchLink } from './fakeWatchLink';
 
 export interface FakeServices extends Services {
   motionSource: FakeMotionSource;
   storage: FakeStorage;
-  watchLink: FakeWatchLink;
   appLifecycle: FakeAppLifecycle;
   haptics: FakeHaptics;
   keepAwake: FakeKeepAwake;
@@ -34,7 +33,7 @@ export function createFakeServices(overrides?: Partial<Services>): Services {
   return {
     motionSource: createFakeMotionSource(),
     storage: createFakeStorage(),
-    watchLink: createFakeWatchLink(),
+    watchLink: createUnpairedWatchLink(),
     appLifecycle: createFakeAppLifecycle(),
     haptics: createFakeHaptics(),
     keepAwake: createFakeKeepAwake(),

@@ -34,7 +34,6 @@ interface LaunchControls {
 interface FakeControls {
   /** `sportId` and `handedness` default to the app's settings. */
   playSwing: (options?: Partial<StrokeOptions>) => Promise<void>;
-  playFlick: () => Promise<void>;
   playShake: () => Promise<void>;
   /** Sends the app to the background and back. */
   interruptApp: () => Promise<void>;
@@ -105,10 +104,6 @@ function createFakeControls(page: Page): FakeControls {
   return {
     async playSwing(options = {}) {
       await page.evaluate((strokeOptions) => window.testBridge.playSwing(strokeOptions), options);
-      await waitForMotionEnd();
-    },
-    async playFlick() {
-      await page.evaluate(() => window.testBridge.playFlick());
       await waitForMotionEnd();
     },
     async playShake() {
