@@ -2,6 +2,7 @@ import { vec3 } from 'gl-matrix';
 
 import type { MotionFrame } from '../motionFrames';
 import { KMH_PER_MS, MS_PER_S } from '../physics';
+import { createVector } from '../vectors';
 
 /** Outside a stroke the velocity fades over this time, so that the live curve has no step. */
 const FADE_TIME_CONSTANT_MS = 60;
@@ -14,7 +15,7 @@ export interface LiveHandSpeed {
 
 /** Integrates only during a stroke, and for at most `maxDurationMs`, so the speed cannot drift. */
 export function createLiveHandSpeed(maxDurationMs: number): LiveHandSpeed {
-  const velocity: vec3 = [0, 0, 0];
+  const velocity = createVector();
   let previousTimeMs = -Infinity;
   let previousStartMs: number | null = null;
 

@@ -4,6 +4,7 @@ import { createCubicSpline } from '../cubicSpline';
 import { findFrameIndex, type MotionFrame, type TimeSpan } from '../motionFrames';
 import { KMH_PER_MS, MS_PER_S } from '../physics';
 import type { SportProfile } from '../sportProfiles';
+import { createVector } from '../vectors';
 
 /** At this step, the sampled maximum of the fastest stroke is within 0.2 % of the curve's. */
 export const CURVE_STEP_MS = 4;
@@ -45,8 +46,8 @@ export function computeSwingCurve(
   const halfStepS = stepMs / MS_PER_S / 2;
 
   const curve: CurvePoint[] = [];
-  const accel: vec3 = [0, 0, 0];
-  const velocity: vec3 = [0, 0, 0];
+  const accel = createVector();
+  const velocity = createVector();
   for (let step = 0; step <= stepCount; step++) {
     const elapsedMs = step * stepMs;
     const timeMs = startMs + elapsedMs;

@@ -3,6 +3,7 @@ import { vec3 } from 'gl-matrix';
 import type { MotionFrame } from '../motionFrames';
 import { GRAVITY_MS2 } from '../physics';
 import type { MotionSample } from '../types';
+import { createVector } from '../vectors';
 import { createOrientationFilter } from './orientationFilter';
 import { computeAngularSpeedRadS } from './samples';
 
@@ -16,6 +17,7 @@ export interface FrameConverter {
 /** Rotates the samples of one continuous stream into the world frame and removes gravity. */
 export function createFrameConverter(): FrameConverter {
   const orientationFilter = createOrientationFilter();
+  const reading = createVector();
   let previous: MotionFrame | null = null;
 
   function smoothAccel(timeMs: number, accelMs2: number): number {
@@ -27,11 +29,11 @@ export function createFrameConverter(): FrameConverter {
 
   function convertSample(sample: MotionSample, isSaturated: boolean): MotionFrame {
     const orientation = orientationFilter.updateOrientation(sample);
-    const linearAccel: vec3 = [sample.ax, sample.ay, sample.az];
-    vec3.transformQuat(linearAccel, linearAccel, orientation);
+    vec3.set(reading, sample.ax, sample.ay, sample.az);
+    const linearAccel = vec3.transformQuat([0, 0, 0], reading, orientation);
     linearAccel[2] -= GRAVITY_MS2;
-    const angularVelocity: vec3 = [sample.gx, sample.gy, sample.gz];
-    vec3.transformQuat(angularVelocity, angularVelocity, orientation);
+    vec3.set(reading, sample.gx, sample.gy, sample.gz);
+    const angularVelocity = vec3.transformQuat([0, 0, 0], reading, orientation);
     const accelMs2 = vec3.length(linearAccel);
 
     previous = {

@@ -1,6 +1,7 @@
 import { vec3, type ReadonlyVec3 } from 'gl-matrix';
 
 import { GRAVITY_MS2, RAD_PER_DEG } from '../physics';
+import { createVector } from '../vectors';
 
 /** Several strokes long. A hand stays within reach, so its acceleration averages to zero. */
 const TIME_CONSTANT_MS = 2000;
@@ -19,8 +20,10 @@ const TOLERANCE_PER_ANGULAR_SPEED_S = 0.6;
 /** No push of a hand lasts this long, so a longer disagreement means that the estimate is wrong. */
 const MAX_DISAGREEMENT_MS = 500;
 
+/** All vectors are in the gyro-integrated frame. */
 export interface GravityEstimator {
-  /** Vectors are in the gyro-integrated frame. The next call overwrites the result. */
+  restartEstimate: (accel: ReadonlyVec3) => void;
+  /** The next call overwrites the result. */
   updateGravity: (
     accel: ReadonlyVec3,
     angularSpeedRadS: number,
@@ -45,9 +48,9 @@ function isAligned(accel: ReadonlyVec3, gravity: ReadonlyVec3, angularSpeedRadS:
  * A steady device measures gravity directly, so it restarts an estimate that disagrees.
  */
 export function createGravityEstimator(): GravityEstimator {
-  const gravity: vec3 = [0, 0, 0];
+  const gravity = createVector();
   /** The change of `gravity` in one time constant. */
-  const trend: vec3 = [0, 0, 0];
+  const trend = createVector();
   let ageMs = 0;
   let steadyMs = 0;
   let disagreementMs = 0;
@@ -84,11 +87,10 @@ export function createGravityEstimator(): GravityEstimator {
     steadyMs = isDeviceSteady ? steadyMs + intervalMs : 0;
     disagreementMs = isDisagreeing ? disagreementMs + intervalMs : 0;
 
-    const isFirstSample = intervalMs === 0;
-    if (isFirstSample || disagreementMs >= MAX_DISAGREEMENT_MS) restartEstimate(accel);
+    if (disagreementMs >= MAX_DISAGREEMENT_MS) restartEstimate(accel);
     else applyLowPass(accel, intervalMs);
     return gravity;
   }
 
-  return { updateGravity };
+  return { restartEstimate, updateGravity };
 }

@@ -4,6 +4,7 @@ import { MS_PER_S } from '../physics';
 import type { MotionSample } from '../types';
 import { createGravityEstimator } from './gravityEstimator';
 import { computeAngularSpeedRadS } from './samples';
+import { createQuaternion, createVector } from '../vectors';
 
 /** The complementary filter's weight on the gyroscope term, for each `GYRO_WEIGHT_INTERVAL_MS`. */
 const GYRO_WEIGHT = 0.98;
@@ -14,9 +15,9 @@ const CORRECTION_INTERVAL_MS = 50;
 const WORLD_UP: ReadonlyVec3 = [0, 0, 1];
 const NO_ROTATION: ReadonlyQuat = [0, 0, 0, 1];
 
-// Reused to avoid allocation for each sample. Plain arrays hold 64-bit values, unlike `create()`.
-const scratchVector: vec3 = [0, 0, 0];
-const scratchRotation: quat = [0, 0, 0, 1];
+// Reused to avoid allocation for each sample.
+const scratchVector = createVector();
+const scratchRotation = createQuaternion();
 
 export interface OrientationFilter {
   /**
@@ -37,8 +38,9 @@ function integrateGyro(orientation: quat, from: MotionSample, to: MotionSample):
   const angleRad = Math.sqrt(x * x + y * y + z * z);
   if (angleRad === 0) return;
 
-  const axis = vec3.set(scratchVector, x / angleRad, y / angleRad, z / angleRad);
-  quat.multiply(orientation, orientation, quat.setAxisAngle(scratchRotation, axis, angleRad));
+  const scale = Math.sin(angleRad / 2) / angleRad;
+  quat.set(scratchRotation, x * scale, y * scale, z * scale, Math.cos(angleRad / 2));
+  quat.multiply(orientation, orientation, scratchRotation);
 }
 
 /** Turns `tiltCorrection` by `weight` times the rotation that makes `gravity` vertical. */
@@ -59,30 +61,39 @@ function correctTilt(tiltCorrection: quat, gravity: ReadonlyVec3, weight: number
  */
 export function createOrientationFilter(): OrientationFilter {
   const gravityEstimator = createGravityEstimator();
-  const gyroOrientation: quat = [0, 0, 0, 1];
-  const tiltCorrection: quat = [0, 0, 0, 1];
-  const orientation: quat = [0, 0, 0, 1];
+  const gyroOrientation = createQuaternion();
+  const tiltCorrection = createQuaternion();
+  const orientation = createQuaternion();
+  /** The integral of acceleration in the gyro-integrated frame over `uncorrectedMs`. */
+  const accelIntegral = createVector();
+  let uncorrectedMs = 0;
   let previous: MotionSample | null = null;
-  let lastCorrectionMs = -Infinity;
+
+  function updateTilt(accel: ReadonlyVec3, sample: MotionSample, intervalMs: number): void {
+    vec3.scaleAndAdd(accelIntegral, accelIntegral, accel, intervalMs);
+    uncorrectedMs += intervalMs;
+    if (uncorrectedMs < CORRECTION_INTERVAL_MS) return;
+
+    const meanAccel = vec3.scale(scratchVector, accelIntegral, 1 / uncorrectedMs);
+    const angularSpeedRadS = computeAngularSpeedRadS(sample);
+    const gravity = gravityEstimator.updateGravity(meanAccel, angularSpeedRadS, uncorrectedMs);
+    const gyroWeight = GYRO_WEIGHT ** (uncorrectedMs / GYRO_WEIGHT_INTERVAL_MS);
+    correctTilt(tiltCorrection, gravity, 1 - gyroWeight);
+    vec3.zero(accelIntegral);
+    uncorrectedMs = 0;
+  }
+
+  function initializeTilt(accel: ReadonlyVec3): void {
+    gravityEstimator.restartEstimate(accel);
+    correctTilt(tiltCorrection, accel, 1);
+  }
 
   function updateOrientation(sample: MotionSample): ReadonlyQuat {
-    const intervalMs = previous ? sample.t - previous.t : 0;
     if (previous) integrateGyro(gyroOrientation, previous, sample);
-
     const accel = vec3.set(scratchVector, sample.ax, sample.ay, sample.az);
     vec3.transformQuat(accel, accel, gyroOrientation);
-    const gravity = gravityEstimator.updateGravity(
-      accel,
-      computeAngularSpeedRadS(sample),
-      intervalMs,
-    );
-
-    const uncorrectedMs = sample.t - lastCorrectionMs;
-    if (uncorrectedMs >= CORRECTION_INTERVAL_MS) {
-      const tiltWeight = 1 - GYRO_WEIGHT ** (uncorrectedMs / GYRO_WEIGHT_INTERVAL_MS);
-      correctTilt(tiltCorrection, gravity, tiltWeight);
-      lastCorrectionMs = sample.t;
-    }
+    if (previous) updateTilt(accel, sample, sample.t - previous.t);
+    else initializeTilt(accel);
     previous = sample;
     return quat.multiply(orientation, tiltCorrection, gyroOrientation);
   }
