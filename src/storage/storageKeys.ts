@@ -14,5 +14,10 @@ export function getSwingKey(swingId: string): string {
 
 /** Returns what follows `prefix` in each of the `keys` that start with it. */
 export function getKeySuffixes(keys: readonly string[], prefix: string): string[] {
-  return keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
+  // Launch passes every stored key, and on Hermes a loop is faster than `filter` and `map`.
+  const suffixes: string[] = [];
+  for (const key of keys) {
+    if (key.startsWith(prefix)) suffixes.push(key.slice(prefix.length));
+  }
+  return suffixes;
 }
