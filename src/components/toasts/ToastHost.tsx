@@ -21,7 +21,10 @@ function renderToast(toast: Toast): ReactNode {
   );
 }
 
-/** Shows toasts at the bottom of the screen, and on Measure at the top, where they leave Stop free. */
+/**
+ * Stacks toasts at the bottom of the screen. Measure shows only the latest one, over its title, so
+ * that the sport chips and Stop stay free.
+ */
 export function ToastHost(): ReactNode {
   const toasts = useToastStore((state) => state.toasts);
   const insets = useSafeAreaInsets();
@@ -29,8 +32,9 @@ export function ToastHost(): ReactNode {
   const position = isOnMeasure
     ? { top: insets.top + 2 }
     : { bottom: insets.bottom + BOTTOM_OFFSET };
+  const visibleToasts = isOnMeasure ? toasts.slice(-1) : toasts;
 
-  return <View style={[styles.host, position]}>{toasts.map(renderToast)}</View>;
+  return <View style={[styles.host, position]}>{visibleToasts.map(renderToast)}</View>;
 }
 
 const styles = StyleSheet.create({
