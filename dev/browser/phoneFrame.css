@@ -105,3 +105,12 @@ body::before {
   inset: 0 auto 0 calc(50% + 235px);
   justify-content: center;
 }
+
+/*
+ * A phone keeps a covered screen laid out. The browser's navigator sets `display: none`, under which
+ * FlashList measures every row as 0 high and keeps mounting more.
+ */
+[style*='display: none']:has([data-testid='history-list']) {
+  display: flex !important;
+  visibility: hidden;
+}
