@@ -58,6 +58,11 @@ export function getValidValues<Value>(results: readonly ReadResult<Value>[]): Va
   return results.filter((result) => result.status === 'valid').map((result) => result.value);
 }
 
+/** False for a read error, which can be transient. */
+export function isMissingOrInvalid({ status }: ReadResult<unknown>): boolean {
+  return status !== 'valid' && status !== 'readFailed';
+}
+
 export async function removeKeys(storage: KeyValueStorage, keys: readonly string[]): Promise<void> {
   for (const batch of splitIntoBatches(keys, MAX_BATCH_KEY_COUNT)) {
     await storage.multiRemove(batch);

@@ -1,13 +1,13 @@
 import {
+  applySwingEdit,
   summarizeSwing,
-  swingSchema,
   type Swing,
   type SwingEdit,
   type SwingSummary,
 } from '@/logic/models/swing';
 import type { KeyValueStorage } from '@/services/types';
 
-import { removeKeysWithPrefix, type ReadResult } from './batchOperations';
+import { isMissingOrInvalid, removeKeysWithPrefix, type ReadResult } from './batchOperations';
 import { listItems, putItem, removeItem, writeDirtyPages } from './pagedCollection';
 import {
   getKeySuffixes,
@@ -27,15 +27,19 @@ export interface SwingRepository {
   loadSummaries: () => Promise<SwingSummary[]>;
   /** Includes the ids of unreadable swings. */
   listStoredIds: () => Promise<string[]>;
+  /** Waits for earlier edits and deletions, but not for a load alone. Never rejects. */
   readSwings: (ids: readonly string[]) => Promise<ReadResult<Swing>[]>;
   writeSwing: (swing: Swing) => Promise<void>;
   /** Writes the swings whose stored value is missing or corrupt. A failure leaves some written. */
   importSwings: (swings: readonly Swing[], onWritten?: SwingListener) => Promise<void>;
-  /** Resolves to the edited swing. */
-  editSwing: (id: string, edit: SwingEdit) => Promise<Swing>;
+  /** Resolves to the edited swing, or to null if the swing has been deleted. */
+  editSwing: (id: string, edit: SwingEdit) => Promise<Swing | null>;
   deleteSwing: (id: string) => Promise<void>;
-  /** Removes summaries from the index and leaves their swings in storage. Never rejects. */
-  unindexSwings: (ids: readonly string[]) => Promise<void>;
+  /**
+   * Reads `ids` again, because a write may have repaired them, and removes the summary of each one
+   * that is missing or invalid. Resolves to those ids. Never rejects.
+   */
+  unindexInvalidSwings: (ids: readonly string[]) => Promise<string[]>;
   deleteAllSwings: () => Promise<void>;
 }
 
@@ -88,13 +92,17 @@ async function importSwings(
   await writeSwings(state, newSwings, onWritten);
 }
 
-async function editSwing(state: RepositoryState, id: string, edit: SwingEdit): Promise<Swing> {
+async function editSwing(
+  state: RepositoryState,
+  id: string,
+  edit: SwingEdit,
+): Promise<Swing | null> {
   const [result] = await readSwingValues(state.storage, [id]);
+  if (result.status === 'missing') return null;
   if (result.status !== 'valid') {
     throw new Error(`Cannot edit swing ${id}, whose read status is ${result.status}`);
   }
-  // An invalid edit would make the whole swing unreadable.
-  const editedSwing = swingSchema.parse({ ...result.value, ...edit });
+  const editedSwing = applySwingEdit(result.value, edit);
   await writeSwings(state, [editedSwing]);
   return editedSwing;
 }
@@ -103,6 +111,16 @@ async function unindexSwings({ index }: RepositoryState, ids: readonly string[])
   if (!index) return;
   for (const id of ids) removeItem(index, id);
   await tryWriteIndex(index);
+}
+
+async function unindexInvalidSwings(
+  state: RepositoryState,
+  ids: readonly string[],
+): Promise<string[]> {
+  const results = await readSwingValues(state.storage, ids);
+  const invalidIds = ids.filter((_, index) => isMissingOrInvalid(results[index]));
+  await unindexSwings(state, invalidIds);
+  return invalidIds;
 }
 
 async function deleteSwing(state: RepositoryState, id: string): Promise<void> {
@@ -119,20 +137,28 @@ async function deleteAllSwings(state: RepositoryState): Promise<void> {
 export function createSwingRepository(storage: KeyValueStorage): SwingRepository {
   const enqueueTask = createTaskQueue();
   const state: RepositoryState = { storage, index: null };
+  let lastModification: Promise<unknown> = Promise.resolve();
+
+  /** Enqueues an edit or a deletion, whose result every later read must see. */
+  function enqueueModification<Result>(task: () => Promise<Result>): Promise<Result> {
+    const result = enqueueTask(task);
+    lastModification = result.catch(() => undefined);
+    return result;
+  }
 
   return {
     loadSummaries: () => enqueueTask(() => loadSummaries(state)),
     listStoredIds: async () => getKeySuffixes(await storage.getAllKeys(), SWING_KEY_PREFIX),
-    readSwings: (ids) => readSwingValues(storage, ids),
+    readSwings: (ids) => lastModification.then(() => readSwingValues(storage, ids)),
     writeSwing(swing) {
       // A new swing must not wait for a slow or failing load. The next load indexes its key.
       if (!state.index) return writeSwingValue(storage, swing);
       return enqueueTask(() => writeSwings(state, [swing]));
     },
     importSwings: (swings, onWritten) => enqueueTask(() => importSwings(state, swings, onWritten)),
-    editSwing: (id, edit) => enqueueTask(() => editSwing(state, id, edit)),
-    deleteSwing: (id) => enqueueTask(() => deleteSwing(state, id)),
-    unindexSwings: (ids) => enqueueTask(() => unindexSwings(state, ids)),
-    deleteAllSwings: () => enqueueTask(() => deleteAllSwings(state)),
+    editSwing: (id, edit) => enqueueModification(() => editSwing(state, id, edit)),
+    deleteSwing: (id) => enqueueModification(() => deleteSwing(state, id)),
+    unindexInvalidSwings: (ids) => enqueueTask(() => unindexInvalidSwings(state, ids)),
+    deleteAllSwings: () => enqueueModification(() => deleteAllSwings(state)),
   };
 }

@@ -44,7 +44,7 @@ export interface SwingState extends SwingList {
   /** Skips known ids. Resolves to the number of swings written, and rejects if a write fails. */
   importSwings: (swings: readonly Swing[]) => Promise<number>;
   beginImport: () => SwingImport;
-  /** Shows a toast and resolves to false if the edit cannot be saved. */
+  /** Resolves to false if the edit is not saved, with a toast unless the swing has been deleted. */
   editSwing: (id: string, edit: SwingEdit) => Promise<boolean>;
   /** Resolves to false if the swing cannot be removed from storage. */
   deleteSwing: (id: string) => Promise<boolean>;
@@ -67,7 +67,14 @@ export function createSwingStore({ storage, toastStore }: SwingStoreDependencies
       toastStore,
       onUnsavedIdsChange: (unsavedSwingIds) => set({ unsavedSwingIds }),
     });
-    const context: SwingContext = { repository, saver, toastStore, getList: get, updateList: set };
+    const context: SwingContext = {
+      repository,
+      saver,
+      toastStore,
+      importedSummariesById: new Map(),
+      getList: get,
+      updateList: set,
+    };
 
     return {
       loadStatus: 'loading',

@@ -59,6 +59,11 @@ export type Swing = z.infer<typeof swingSchema>;
 /** The fields that the user can change after a swing is saved. */
 export type SwingEdit = Partial<Pick<Swing, 'note' | 'strokeSide'>>;
 
+/** Throws if `edit` is invalid, because storing it would make the whole swing unreadable. */
+export function applySwingEdit(swing: Swing, edit: SwingEdit): Swing {
+  return swingSchema.parse({ ...swing, ...edit });
+}
+
 /** The fields that lists, charts and records need. Every summary is held in memory. */
 export interface SwingSummary extends Pick<
   Swing,

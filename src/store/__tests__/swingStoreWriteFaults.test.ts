@@ -105,6 +105,16 @@ describe('an unsaved swing', () => {
     expect(await readListedSwings(await relaunchApp(app))).toEqual([{ ...swing, note: 'Wind' }]);
   });
 
+  it('is stored unchanged after an edit whose note is too long', async () => {
+    const app = await launchWithUnsavedSwing();
+    await app.swingStore.getState().editSwing(swing.id, { note: 'x'.repeat(201) });
+    app.storage.clearFaults();
+
+    await app.swingStore.getState().retryUnsavedSwings();
+
+    expect(await readListedSwings(await relaunchApp(app))).toEqual([swing]);
+  });
+
   it('is not stored after it is deleted', async () => {
     const app = await launchWithUnsavedSwing();
     await app.swingStore.getState().deleteSwing(swing.id);

@@ -1,6 +1,6 @@
 import type { Swing } from '@/logic/models/swing';
 import type { RecordsBySport } from '@/logic/stats/records';
-import { getValidValues, type ReadResult } from '@/storage/batchOperations';
+import { getValidValues, isMissingOrInvalid, type ReadResult } from '@/storage/batchOperations';
 
 import type { SwingContext } from './swingContext';
 import { completeLoad, removeSummaries } from './swingList';
@@ -30,25 +30,28 @@ export async function listSwingIds(context: SwingContext): Promise<string[]> {
   return [...new Set(listedIds.concat(storedIds))];
 }
 
-/** Reads pending swings from memory. A missing or invalid swing leaves the list and the index. */
-async function readResults(
+async function unlistInvalidSwings(
   { repository, saver, updateList }: SwingContext,
   ids: readonly string[],
+): Promise<void> {
+  const unindexedIds = await repository.unindexInvalidSwings(ids);
+  const invalidIds = unindexedIds.filter((id) => !saver.pendingSwingsById.has(id));
+  updateList((list) => removeSummaries(list, invalidIds));
+}
+
+/** Reads pending swings from memory. A missing or invalid swing leaves the list and the index. */
+async function readResults(
+  context: SwingContext,
+  ids: readonly string[],
 ): Promise<ReadResult<Swing>[]> {
-  const pendingSwings = ids.map((id) => saver.pendingSwingsById.get(id));
-  const storedResults = await repository.readSwings(ids);
+  const pendingSwings = ids.map((id) => context.saver.pendingSwingsById.get(id));
+  const storedResults = await context.repository.readSwings(ids);
   const results = pendingSwings.map((swing, index): ReadResult<Swing> =>
     swing ? { status: 'valid', value: swing } : storedResults[index],
   );
 
-  // A read error can be transient, so it keeps the swing listed.
-  const invalidIds = ids.filter(
-    (_, index) => results[index].status !== 'valid' && results[index].status !== 'readFailed',
-  );
-  if (invalidIds.length > 0) {
-    updateList((list) => removeSummaries(list, invalidIds));
-    void repository.unindexSwings(invalidIds);
-  }
+  const invalidIds = ids.filter((_, index) => isMissingOrInvalid(results[index]));
+  if (invalidIds.length > 0) await unlistInvalidSwings(context, invalidIds);
   return results;
 }
 

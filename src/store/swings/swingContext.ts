@@ -1,3 +1,4 @@
+import type { SwingSummary } from '@/logic/models/swing';
 import type { SwingRepository } from '@/storage/swingRepository';
 
 import type { ToastStore } from '../toastStore';
@@ -9,6 +10,8 @@ export interface SwingContext {
   repository: SwingRepository;
   saver: SwingSaver;
   toastStore: ToastStore;
+  /** Imported swings that `finishImport` has yet to list. A later change of one removes it. */
+  importedSummariesById: Map<string, SwingSummary>;
   getList: () => SwingList;
   updateList: (update: (list: SwingList) => Partial<SwingList>) => void;
 }

@@ -37,14 +37,14 @@ function removePendingSwing(state: SaverState, id: string): void {
   }
 }
 
-/** Resolves to false if the write fails. A discarded swing is not written. */
+/** Resolves to false if the swing needs another attempt. A discarded swing needs none. */
 async function writePendingSwing(state: SaverState, id: string): Promise<boolean> {
   const swing = state.pendingSwingsById.get(id);
   if (!swing) return true;
   try {
     await state.repository.writeSwing(swing);
   } catch {
-    return false;
+    return !state.pendingSwingsById.has(id);
   }
   // An edit during the write replaces the pending swing, which then needs its own write.
   if (state.pendingSwingsById.get(id) === swing) removePendingSwing(state, id);

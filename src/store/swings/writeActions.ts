@@ -1,9 +1,4 @@
-import {
-  summarizeSwing,
-  type Swing,
-  type SwingEdit,
-  type SwingSummary,
-} from '@/logic/models/swing';
+import { applySwingEdit, summarizeSwing, type Swing, type SwingEdit } from '@/logic/models/swing';
 
 import { loadSwings, verifyRecords } from './readActions';
 import type { SwingContext } from './swingContext';
@@ -17,23 +12,35 @@ export interface SwingImport {
   finishImport: () => void;
 }
 
-export function saveSwing({ saver, updateList }: SwingContext, swing: Swing): Promise<void> {
-  // The saver goes first, so that a subscriber to the list can already read the swing.
-  const firstAttempt = saver.saveSwing(swing);
+function listSwing({ importedSummariesById, updateList }: SwingContext, swing: Swing): void {
+  importedSummariesById.delete(swing.id);
   updateList((list) => upsertSummaries(list, [summarizeSwing(swing)]));
+}
+
+export function saveSwing(context: SwingContext, swing: Swing): Promise<void> {
+  // The saver goes first, so that a subscriber to the list can already read the swing.
+  const firstAttempt = context.saver.saveSwing(swing);
+  listSwing(context, swing);
   return firstAttempt;
 }
 
-export function beginImport({ repository, saver, updateList }: SwingContext): SwingImport {
-  const summaries: SwingSummary[] = [];
+export function beginImport(context: SwingContext): SwingImport {
+  const { repository, saver, importedSummariesById, updateList } = context;
   return {
     async importBatch(swings) {
-      const previousCount = summaries.length;
       const candidates = swings.filter((swing) => !saver.pendingSwingsById.has(swing.id));
-      await repository.importSwings(candidates, (swing) => summaries.push(summarizeSwing(swing)));
-      return summaries.length - previousCount;
+      let writtenCount = 0;
+      await repository.importSwings(candidates, (swing) => {
+        importedSummariesById.set(swing.id, summarizeSwing(swing));
+        writtenCount += 1;
+      });
+      return writtenCount;
     },
-    finishImport: () => updateList((list) => upsertSummaries(list, summaries)),
+    finishImport() {
+      const summaries = [...importedSummariesById.values()];
+      importedSummariesById.clear();
+      updateList((list) => upsertSummaries(list, summaries));
+    },
   };
 }
 
@@ -54,17 +61,16 @@ export async function editSwing(
   id: string,
   edit: SwingEdit,
 ): Promise<boolean> {
-  const { repository, saver, toastStore, updateList } = context;
+  const { repository, saver, toastStore } = context;
   const pendingSwing = saver.pendingSwingsById.get(id);
-  if (pendingSwing) {
-    await saveSwing(context, { ...pendingSwing, ...edit });
-    return true;
-  }
-
   try {
+    if (pendingSwing) {
+      await saveSwing(context, applySwingEdit(pendingSwing, edit));
+      return true;
+    }
     const editedSwing = await repository.editSwing(id, edit);
-    updateList((list) => upsertSummaries(list, [summarizeSwing(editedSwing)]));
-    return true;
+    if (editedSwing) listSwing(context, editedSwing);
+    return editedSwing !== null;
   } catch {
     toastStore.getState().showMessage({ messageKey: 'storage.saveFailed', tone: 'error' });
     return false;
@@ -72,7 +78,7 @@ export async function editSwing(
 }
 
 export async function deleteSwing(context: SwingContext, id: string): Promise<boolean> {
-  const { repository, saver, updateList } = context;
+  const { repository, saver, importedSummariesById, updateList } = context;
   const isPending = saver.pendingSwingsById.has(id);
   saver.discardSwings([id]);
   try {
@@ -81,17 +87,19 @@ export async function deleteSwing(context: SwingContext, id: string): Promise<bo
     // A pending swing has no stored value, so discarding it has already deleted it.
     if (!isPending) return false;
   }
+  importedSummariesById.delete(id);
   updateList((list) => removeSummaries(list, [id]));
   await verifyRecords(context);
   return true;
 }
 
 export async function deleteAllSwings(context: SwingContext): Promise<void> {
-  const { repository, saver, updateList } = context;
+  const { repository, saver, importedSummariesById, updateList } = context;
   saver.discardSwings([...saver.pendingSwingsById.keys()]);
   try {
     await repository.deleteAllSwings();
   } finally {
+    importedSummariesById.clear();
     // After a failure, the load lists the swings that remain.
     updateList(() => ({ loadStatus: 'loading', summaries: [], records: {} }));
     await loadSwings(context);
