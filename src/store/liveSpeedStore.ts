@@ -28,7 +28,9 @@ export type LiveSpeedStore = StoreApi<LiveSpeedState>;
 
 function appendPoint(points: readonly SpeedPoint[], point: SpeedPoint): readonly SpeedPoint[] {
   const lastPoint = points.at(-1);
-  if (lastPoint === undefined || point.timeMs - lastPoint.timeMs >= PUBLISH_INTERVAL_MS) {
+  // Time jumps back when the source changes, because the phone and the watch have separate clocks.
+  if (lastPoint === undefined || lastPoint.timeMs - point.timeMs > LIVE_WINDOW_MS) return [point];
+  if (point.timeMs - lastPoint.timeMs >= PUBLISH_INTERVAL_MS) {
     return [...points.filter(({ timeMs }) => point.timeMs - timeMs <= LIVE_WINDOW_MS), point];
   }
   if (point.speedKmh <= lastPoint.speedKmh) return points;

@@ -22,6 +22,8 @@ export interface MeasurementState {
   /** Starts a session of the selected sport on `source`. */
   startMeasuring: () => void;
   stopMeasuring: () => void;
+  /** Stops measuring, and ignores `startMeasuring` until the returned function is called. */
+  blockMeasuring: () => () => void;
   /** Stops a session that is running on the other source. */
   selectSource: (source: SensorSource) => void;
   /** True if the phone is measuring and was swinging at or after the Unix time `timeMs`. */
@@ -39,6 +41,7 @@ export function createMeasurementStore(
 ): MeasurementStore {
   const { services, settingsStore, watchStore } = dependencies;
   let phoneSession: PhoneSession | null = null;
+  let isBlocked = false;
 
   function startOnPhone(): void {
     if (phoneSession !== null || store.getState().sensorAvailability === 'unavailable') return;
@@ -65,12 +68,20 @@ export function createMeasurementStore(
       set({ sensorAvailability: isAvailable ? 'available' : 'unavailable' });
     },
     startMeasuring() {
+      if (isBlocked) return;
       if (get().source === 'phone') startOnPhone();
       else watchStore.getState().requestStart();
     },
     stopMeasuring() {
       if (get().source === 'phone') endOnPhone(null);
       else watchStore.getState().requestStop();
+    },
+    blockMeasuring() {
+      isBlocked = true;
+      get().stopMeasuring();
+      return () => {
+        isBlocked = false;
+      };
     },
     selectSource(source) {
       if (source === get().source) return;
@@ -84,7 +95,8 @@ export function createMeasurementStore(
     const isSessionOutdated =
       settings.defaultSport !== previousSettings.defaultSport ||
       settings.handed !== previousSettings.handed;
-    if (!settings.onboardingDone) {
+    const isDataDeleted = previousSettings.onboardingDone && !settings.onboardingDone;
+    if (isDataDeleted) {
       store.setState({ source: 'phone', session: null, interruption: null });
     } else if (phoneSession !== null && isSessionOutdated) {
       endOnPhone(null);

@@ -9,7 +9,7 @@ import {
   type ControllerContext,
 } from './controllerContext';
 import { flushOutbox } from './outgoingMessages';
-import { applySportSelection, startMeasuring, stopMeasuring } from './sessionActions';
+import { applySettings, startMeasuring, stopMeasuring } from './sessionActions';
 
 function executeCommand(context: ControllerContext, command: WatchCommand): void {
   const isExpired = getPhoneTimeMs(context) > command.expiresAtMs;
@@ -26,12 +26,14 @@ function handleReply(context: ControllerContext, reply: ReplyMessage): void {
     pingReceivedAtMs: reply.pingReceivedAtMs,
     replyReceivedAtMs: context.services.getTimeMs(),
   });
-  updateSettings(context, { ...reply.preferences, clockOffsetMs });
-  applySportSelection(
-    context,
-    mergeSelections({ phone: reply.sport, watch: getSportSelection(context) }),
-  );
-  if (reply.command !== null) executeCommand(context, reply.command);
+  updateSettings(context, { clockOffsetMs });
+
+  // Stop precedes the settings, which would restart a running session. Start follows them.
+  if (reply.command?.action === 'stop') executeCommand(context, reply.command);
+  const sport = mergeSelections({ phone: reply.sport, watch: getSportSelection(context) });
+  context.sportSelectedAtMs = sport.selectedAtMs;
+  applySettings(context, { ...reply.preferences, sportId: sport.sportId });
+  if (reply.command?.action === 'start') executeCommand(context, reply.command);
 }
 
 export function handlePhoneMessage(context: ControllerContext, message: PhoneMessage): void {

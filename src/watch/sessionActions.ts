@@ -1,6 +1,14 @@
-import type { SportSelection } from '@/logic/watch/sportSelection';
+import type { SportId } from '@/logic/models/sport';
+import { createNextSelection } from '@/logic/watch/sportSelection';
+import type { WatchSettings } from '@/storage/watchSettingsRepository';
 
-import { updateSettings, type ControllerContext, type EndState } from './controllerContext';
+import {
+  getPhoneTimeMs,
+  getSportSelection,
+  updateSettings,
+  type ControllerContext,
+  type EndState,
+} from './controllerContext';
 import { sendPing } from './outgoingMessages';
 import { startWatchSession } from './watchSession';
 
@@ -26,16 +34,29 @@ export function stopMeasuring(context: ControllerContext, state: EndState): void
   sendPing(context);
 }
 
-/** A different sport ends the running session and starts a new one. */
-export function applySportSelection(context: ControllerContext, selection: SportSelection): void {
-  const { session } = context.faceStore.getState();
-  context.sportSelectedAtMs = selection.selectedAtMs;
-  updateSettings(context, { sportId: selection.sportId });
+/** A different sport or handedness ends the running session and starts a new one. */
+export function applySettings(context: ControllerContext, patch: Partial<WatchSettings>): void {
+  const previousSettings = context.faceStore.getState().settings;
+  updateSettings(context, patch);
 
-  if (session?.state === 'measuring' && session.sportId !== selection.sportId) {
+  const { sportId, handed } = context.faceStore.getState().settings;
+  const isSessionOutdated =
+    sportId !== previousSettings.sportId || handed !== previousSettings.handed;
+  if (context.endSession !== null && isSessionOutdated) {
     endSession(context, 'stopped');
     startMeasuring(context);
   }
+}
+
+/** Applies a selection made on the watch, which supersedes every earlier one. */
+export function selectSport(context: ControllerContext, sportId: SportId): void {
+  const selection = createNextSelection(
+    getSportSelection(context),
+    sportId,
+    getPhoneTimeMs(context),
+  );
+  context.sportSelectedAtMs = selection.selectedAtMs;
+  applySettings(context, { sportId });
 }
 
 /** Clears or updates a reported error. Only a blocked Start reports a new one. */

@@ -5,7 +5,6 @@ import { FOLLOW_DEVICE } from '@/logic/models/settings';
 import type { SportId } from '@/logic/models/sport';
 import { PING_INTERVAL_MS } from '@/logic/watch/linkState';
 import { phoneMessageSchema } from '@/logic/watch/messages';
-import { createNextSelection } from '@/logic/watch/sportSelection';
 import type { KeyValueStorage, Unsubscribe } from '@/services/types';
 import {
   createWatchSettingsRepository,
@@ -15,16 +14,11 @@ import { createLiveSpeedStore } from '@/store/liveSpeedStore';
 import { startSwingCapture } from '@/store/measurement/swingCapture';
 import { createLinkEndpoint } from '@/store/watch/linkEndpoint';
 
-import {
-  getPhoneTimeMs,
-  getSportSelection,
-  type ControllerContext,
-  type FaceState,
-} from './controllerContext';
+import { getSportSelection, type ControllerContext, type FaceState } from './controllerContext';
 import { handlePhoneMessage } from './incomingMessages';
 import { loadOutbox } from './outbox';
 import { flushOutbox, sendPing } from './outgoingMessages';
-import { applySportSelection, refreshError, startMeasuring, stopMeasuring } from './sessionActions';
+import { refreshError, selectSport, startMeasuring, stopMeasuring } from './sessionActions';
 import type { WatchServices } from './watchServices';
 
 /** In effect until the phone's first reply. */
@@ -89,15 +83,6 @@ function openLink(context: ControllerContext): Unsubscribe {
     clearInterval(pingTimer);
     stopListening();
   };
-}
-
-function selectSport(context: ControllerContext, sportId: SportId): void {
-  const selection = createNextSelection(
-    getSportSelection(context),
-    sportId,
-    getPhoneTimeMs(context),
-  );
-  applySportSelection(context, selection);
 }
 
 /** Loads the watch's settings and outbox, and opens the link. */

@@ -45,6 +45,15 @@ describe('liveSpeedStore', () => {
     expect(store.getState().points[0].timeMs).toBeCloseTo(7000, -2);
   });
 
+  it("follows a new source whose clock is behind the previous source's", () => {
+    const store = createLiveSpeedStore();
+    store.getState().pushSpeed(3_600_000, 96);
+
+    streamSpeeds(store, 100, () => 5);
+
+    expect(store.getState().points.at(-1)?.speedKmh).toBe(5);
+  });
+
   it.each([
     [2999, 96],
     [3000, null],

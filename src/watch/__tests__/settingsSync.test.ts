@@ -1,4 +1,10 @@
-import { advanceTime, connectDevices, setNextDelivery, type TestDevices } from './testDevices';
+import {
+  advanceTime,
+  connectDevices,
+  setNextDelivery,
+  startSession,
+  type TestDevices,
+} from './testDevices';
 
 function getSportIds({ phone, watch }: TestDevices) {
   return {
@@ -79,4 +85,13 @@ it("keeps the phone's unit, language and handedness on a watch that restarts out
   await devices.restartWatch();
 
   expect(devices.watch.getFaceState().settings).toMatchObject(preferences);
+});
+
+it("applies a change of handedness to the watch's next stroke", async () => {
+  const { phone, watch } = await startSession();
+
+  await phone.settingsStore.getState().updateSettings({ handed: 'left' });
+  await advanceTime();
+
+  expect(watch.getCapture().handedness).toBe('left');
 });
