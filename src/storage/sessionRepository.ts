@@ -14,11 +14,16 @@ import { createTaskQueue } from './taskQueue';
 
 /** Operations run in call order, and reject on a storage error. */
 export interface SessionRepository {
-  /** Skips unreadable pages and leaves them in storage. */
+  /** Skips unreadable pages, leaves them in storage, and reads them again at the next call. */
   loadSessions: () => Promise<Session[]>;
   /** Adds or replaces by id. After a failed write, the next call writes these sessions too. */
   writeSessions: (sessions: readonly Session[]) => Promise<void>;
   deleteAllSessions: () => Promise<void>;
+}
+
+/** A read error can be transient, but reading again would drop the unwritten changes. */
+function isReadRetryable({ damagedPageKeys, dirtyPages }: PagedCollection<Session>): boolean {
+  return damagedPageKeys.length > 0 && dirtyPages.size === 0;
 }
 
 export function createSessionRepository(storage: KeyValueStorage): SessionRepository {
@@ -35,7 +40,7 @@ export function createSessionRepository(storage: KeyValueStorage): SessionReposi
   }
 
   async function loadSessions(): Promise<Session[]> {
-    collection ??= await readCollection();
+    if (collection === null || isReadRetryable(collection)) collection = await readCollection();
     return listItems(collection);
   }
 

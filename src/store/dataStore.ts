@@ -1,21 +1,14 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { formatLocalDateTime } from '@/logic/backup/localDateTime';
 import type { ExportResult, RestoreResult } from '@/logic/backup/transferResults';
 import type { Services } from '@/services/types';
 import { createTaskQueue } from '@/storage/taskQueue';
 
-import type { CalibrationStore } from './calibrationStore';
+import { deleteAllData, type DeletionDependencies } from './data/deleteAllData';
+import { exportFile } from './data/exportFile';
 import { BACKUP_FORMAT, CSV_FORMAT, type ExportFormat } from './data/exportFormats';
 import { restoreFile } from './data/restoreFile';
 import type { TransferContext } from './data/transferContext';
-import type { MeasurementStore } from './measurementStore';
-import type { SessionStore } from './sessionStore';
-import type { SettingsStore } from './settingsStore';
-import type { SwingStore } from './swingStore';
-import type { ToastStore } from './toastStore';
-import type { UndoStore } from './undoStore';
-import type { WatchStore } from './watchStore';
 
 type TransferKind = 'csv' | 'backup' | 'restore';
 
@@ -31,108 +24,67 @@ export interface DataState {
 
 export type DataStore = StoreApi<DataState>;
 
-interface DataStoreDependencies {
+interface DataStoreDependencies extends DeletionDependencies {
   services: Pick<Services, 'files' | 'share'>;
-  settingsStore: SettingsStore;
-  calibrationStore: CalibrationStore;
-  sessionStore: SessionStore;
-  swingStore: SwingStore;
-  undoStore: UndoStore;
-  measurementStore: MeasurementStore;
-  watchStore: WatchStore;
-  toastStore: ToastStore;
-}
-
-type RunTransfer = <Result>(
-  kind: TransferKind,
-  task: (context: TransferContext) => Promise<Result>,
-) => Promise<Result>;
-
-async function exportFile(
-  format: ExportFormat,
-  { files, share }: DataStoreDependencies['services'],
-  runTransfer: RunTransfer,
-): Promise<ExportResult> {
-  try {
-    if (!(await share.isAvailable())) return { outcome: 'sharingUnavailable' };
-    const fileName = format.getFileName(formatLocalDateTime(Date.now()).date);
-    const { uri, counts } = await runTransfer(format.kind, async (context) => {
-      const writer = await files.createCacheFile(fileName);
-      try {
-        return { uri: writer.uri, counts: await format.writeContents(writer, context) };
-      } finally {
-        await writer.closeFile();
-      }
-    });
-    await share.shareFile(uri, format.mimeType);
-    return { outcome: 'shared', ...counts };
-  } catch {
-    return { outcome: 'exportFailed' };
-  }
-}
-
-async function restoreBackup(
-  { files }: DataStoreDependencies['services'],
-  runTransfer: RunTransfer,
-): Promise<RestoreResult> {
-  try {
-    const file = await files.pickFile();
-    if (!file) return { outcome: 'cancelled' };
-    const result = await runTransfer('restore', (context) => restoreFile(file, context));
-    // The restore is complete, so a failure to close the file does not change its result.
-    await file.closeFile().catch(() => undefined);
-    return result;
-  } catch {
-    return { outcome: 'readFailed' };
-  }
-}
-
-async function deleteAllData({ services, ...stores }: DataStoreDependencies): Promise<boolean> {
-  // Stopping can save one last swing, so it precedes the deletions.
-  stores.measurementStore.getState().stopMeasuring();
-  stores.undoStore.getState().cancelUndo();
-  try {
-    await stores.watchStore.getState().discardEarlierSwings();
-    await stores.swingStore.getState().deleteAllSwings();
-    await stores.sessionStore.getState().deleteAllSessions();
-    await stores.calibrationStore.getState().deleteCalibration();
-    await services.files.deleteCachedFiles();
-    // Last, so that onboarding never appears while other data remains.
-    await stores.settingsStore.getState().deleteSettings();
-    return true;
-  } catch {
-    return false;
-  } finally {
-    stores.toastStore.getState().dismissAllToasts();
-  }
 }
 
 export function createDataStore(dependencies: DataStoreDependencies): DataStore {
-  const { services, settingsStore, sessionStore, swingStore } = dependencies;
-  // One operation at a time, so that a restore cannot write swings after a deletion.
+  const { settingsStore, sessionStore, swingStore } = dependencies;
+  const { files, share } = dependencies.services;
+  // One operation at a time, so that a restore cannot write swings after a deletion, and a deletion
+  // cannot remove the file of an open share sheet.
   const enqueueTask = createTaskQueue();
 
-  return createStore<DataState>((set) => {
-    const runTransfer: RunTransfer = (kind, task) =>
-      enqueueTask(async () => {
-        function reportProgress(progressRatio: number): void {
-          set({ transfer: { kind, progressRatio } });
-        }
+  async function runTransfer<Result>(
+    kind: TransferKind,
+    task: (context: TransferContext) => Promise<Result>,
+  ): Promise<Result> {
+    function reportProgress(progressRatio: number): void {
+      store.setState({ transfer: { kind, progressRatio } });
+    }
 
-        reportProgress(0);
-        try {
-          return await task({ settingsStore, sessionStore, swingStore, reportProgress });
-        } finally {
-          set({ transfer: null });
-        }
-      });
+    reportProgress(0);
+    try {
+      return await task({ settingsStore, sessionStore, swingStore, reportProgress });
+    } finally {
+      store.setState({ transfer: null });
+    }
+  }
 
-    return {
-      transfer: null,
-      exportCsv: () => exportFile(CSV_FORMAT, services, runTransfer),
-      exportBackup: () => exportFile(BACKUP_FORMAT, services, runTransfer),
-      restoreBackup: () => restoreBackup(services, runTransfer),
-      deleteAllData: () => enqueueTask(() => deleteAllData(dependencies)),
-    };
-  });
+  async function shareExport(format: ExportFormat): Promise<ExportResult> {
+    try {
+      if (!(await share.isAvailable())) return { outcome: 'sharingUnavailable' };
+      const { uri, counts } = await runTransfer(format.kind, (context) =>
+        exportFile(format, files, context),
+      );
+      await share.shareFile(uri, format.mimeType);
+      return { outcome: 'shared', ...counts };
+    } catch {
+      return { outcome: 'exportFailed' };
+    }
+  }
+
+  async function restoreBackup(): Promise<RestoreResult> {
+    try {
+      const file = await files.pickFile();
+      if (!file) return { outcome: 'cancelled' };
+      const result = await enqueueTask(() =>
+        runTransfer('restore', (context) => restoreFile(file, context)),
+      );
+      // The restore is complete, so a failure to close the file does not change its result.
+      await file.closeFile().catch(() => undefined);
+      return result;
+    } catch {
+      return { outcome: 'readFailed' };
+    }
+  }
+
+  const store = createStore<DataState>(() => ({
+    transfer: null,
+    exportCsv: () => enqueueTask(() => shareExport(CSV_FORMAT)),
+    exportBackup: () => enqueueTask(() => shareExport(BACKUP_FORMAT)),
+    restoreBackup,
+    deleteAllData: () => enqueueTask(() => deleteAllData(dependencies)),
+  }));
+  return store;
 }

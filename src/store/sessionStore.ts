@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Session } from '@/logic/models/session';
 import type { KeyValueStorage } from '@/services/types';
 import { createSessionRepository } from '@/storage/sessionRepository';
+import { createTaskQueue } from '@/storage/taskQueue';
 
 export interface SessionState {
   sessionsById: ReadonlyMap<string, Session>;
@@ -30,6 +31,8 @@ function isMeasuringOnPhone(session: Session): boolean {
 
 export function createSessionStore({ storage }: { storage: KeyValueStorage }): SessionStore {
   const repository = createSessionRepository(storage);
+  // A load ends with writes, which must not follow a deletion.
+  const enqueueTask = createTaskQueue();
 
   return createStore<SessionState>((set, get) => {
     function writeSessions(sessions: readonly Session[]): Promise<void> {
@@ -39,23 +42,36 @@ export function createSessionStore({ storage }: { storage: KeyValueStorage }): S
       return repository.writeSessions(sessions);
     }
 
+    async function loadSessions(): Promise<boolean> {
+      const storedSessions = await repository.loadSessions().catch(() => null);
+      if (!storedSessions) return false;
+
+      // A session already in memory was saved since launch, so it is current and may be running.
+      const { sessionsById, saveSession } = get();
+      const earlierSessions = storedSessions.filter(({ id }) => !sessionsById.has(id));
+      set({ sessionsById: indexById([...earlierSessions, ...sessionsById.values()]) });
+      await Promise.all(
+        earlierSessions
+          .filter(isMeasuringOnPhone)
+          .map((session) => saveSession({ ...session, state: 'interrupted' })),
+      );
+      return true;
+    }
+
+    async function deleteAllSessions(): Promise<void> {
+      // Cleared first, so that no caller finds a session to update while its page is removed.
+      set({ sessionsById: new Map() });
+      try {
+        await repository.deleteAllSessions();
+      } catch (error) {
+        await loadSessions();
+        throw error;
+      }
+    }
+
     return {
       sessionsById: new Map(),
-      async loadSessions() {
-        const storedSessions = await repository.loadSessions().catch(() => null);
-        if (!storedSessions) return false;
-
-        // A session already in memory was saved since launch, so it is current and may be running.
-        const { sessionsById, saveSession } = get();
-        const earlierSessions = storedSessions.filter(({ id }) => !sessionsById.has(id));
-        set({ sessionsById: indexById([...earlierSessions, ...sessionsById.values()]) });
-        await Promise.all(
-          earlierSessions
-            .filter(isMeasuringOnPhone)
-            .map((session) => saveSession({ ...session, state: 'interrupted' })),
-        );
-        return true;
-      },
+      loadSessions: () => enqueueTask(loadSessions),
       async saveSession(session) {
         try {
           await writeSessions([session]);
@@ -67,10 +83,7 @@ export function createSessionStore({ storage }: { storage: KeyValueStorage }): S
       // Known sessions are written too, in case an earlier write of them failed.
       importSessions: (sessions) =>
         writeSessions(sessions.map((session) => get().sessionsById.get(session.id) ?? session)),
-      async deleteAllSessions() {
-        await repository.deleteAllSessions();
-        set({ sessionsById: new Map() });
-      },
+      deleteAllSessions: () => enqueueTask(deleteAllSessions),
     };
   });
 }

@@ -4,6 +4,7 @@ import { createDefaultSettings, type Settings } from '@/logic/models/settings';
 import { getRegionSpeedUnit } from '@/logic/speedUnits';
 import type { KeyValueStorage, LocaleService } from '@/services/types';
 import { createSettingsRepository } from '@/storage/settingsRepository';
+import { createTaskQueue } from '@/storage/taskQueue';
 
 import type { ToastStore } from './toastStore';
 
@@ -37,6 +38,8 @@ export function createSettingsStore({
   // The changes made before the first successful read, and null after it. Nothing is written until
   // then, because the defaults would replace the stored settings.
   let unmergedChanges: Partial<Settings> | null = {};
+  // A write reads `settings` only when it runs, so it cannot restore deleted settings.
+  const enqueueTask = createTaskQueue();
 
   return createStore<SettingsState>((set, get) => {
     async function mergeStoredSettings(): Promise<void> {
@@ -46,6 +49,17 @@ export function createSettingsStore({
       const settings = { ...defaults, ...stored, ...unmergedChanges, goalsKmh };
       unmergedChanges = null;
       set({ settings });
+    }
+
+    async function writeSettings(): Promise<void> {
+      if (unmergedChanges) await mergeStoredSettings();
+      await repository.writeValue(get().settings);
+    }
+
+    async function deleteSettings(): Promise<void> {
+      await repository.removeValue();
+      unmergedChanges = null;
+      set({ settings: defaults });
     }
 
     return {
@@ -60,19 +74,14 @@ export function createSettingsStore({
         if (unmergedChanges) unmergedChanges = { ...unmergedChanges, ...patch };
         set({ settings: { ...get().settings, ...patch } });
         try {
-          if (unmergedChanges) await mergeStoredSettings();
-          await repository.writeValue(get().settings);
+          await enqueueTask(writeSettings);
           return true;
         } catch {
           toastStore.getState().showMessage({ messageKey: 'storage.saveFailed', tone: 'error' });
           return false;
         }
       },
-      async deleteSettings() {
-        await repository.removeValue();
-        unmergedChanges = null;
-        set({ settings: defaults });
-      },
+      deleteSettings: () => enqueueTask(deleteSettings),
     };
   });
 }

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Swing } from '@/logic/models/swing';
+import { createTaskQueue } from '@/storage/taskQueue';
 
 import type { SwingStore } from './swingStore';
 import type { ToastStore } from './toastStore';
@@ -13,7 +14,8 @@ export interface UndoState {
   /** Shows a toast and resolves to false if the swing cannot be deleted. */
   deleteSwingWithUndo: (id: string) => Promise<boolean>;
   undoDeletions: () => Promise<void>;
-  cancelUndo: () => void;
+  /** Makes every deletion final, including one that is still in progress. */
+  cancelUndo: () => Promise<void>;
 }
 
 export type UndoStore = StoreApi<UndoState>;
@@ -26,14 +28,21 @@ interface UndoStoreDependencies {
 export function createUndoStore({ swingStore, toastStore }: UndoStoreDependencies): UndoStore {
   const { readSwing, deleteSwing, saveSwing } = swingStore.getState();
   const { showMessage, dismissToast } = toastStore.getState();
+  const enqueueTask = createTaskQueue();
   let undoTimer: ReturnType<typeof setTimeout> | undefined;
 
   return createStore<UndoState>((set, get) => {
+    function clearUndo(): void {
+      clearTimeout(undoTimer);
+      dismissToast('storage.swingsDeleted');
+      set({ deletedSwings: [] });
+    }
+
     function offerUndo(swing: Swing): void {
       const deletedSwings = [...get().deletedSwings.filter(({ id }) => id !== swing.id), swing];
       set({ deletedSwings });
       clearTimeout(undoTimer);
-      undoTimer = setTimeout(get().cancelUndo, UNDO_TIMEOUT_MS);
+      undoTimer = setTimeout(clearUndo, UNDO_TIMEOUT_MS);
       showMessage({
         messageKey: 'storage.swingsDeleted',
         count: deletedSwings.length,
@@ -42,28 +51,26 @@ export function createUndoStore({ swingStore, toastStore }: UndoStoreDependencie
       });
     }
 
+    async function deleteSwingWithUndo(id: string): Promise<boolean> {
+      // After a read error there is no copy for Undo, so the swing is kept.
+      const swing = await readSwing(id).catch(() => 'readFailed' as const);
+      if (swing === 'readFailed' || !(await deleteSwing(id))) {
+        showMessage({ messageKey: 'storage.deleteFailed', tone: 'error' });
+        return false;
+      }
+      if (swing) offerUndo(swing);
+      return true;
+    }
+
     return {
       deletedSwings: [],
-      async deleteSwingWithUndo(id) {
-        // After a read error there is no copy for Undo, so the swing is kept.
-        const swing = await readSwing(id).catch(() => 'readFailed' as const);
-        if (swing === 'readFailed' || !(await deleteSwing(id))) {
-          showMessage({ messageKey: 'storage.deleteFailed', tone: 'error' });
-          return false;
-        }
-        if (swing) offerUndo(swing);
-        return true;
-      },
+      deleteSwingWithUndo: (id) => enqueueTask(() => deleteSwingWithUndo(id)),
       async undoDeletions() {
-        const { deletedSwings, cancelUndo } = get();
-        cancelUndo();
+        const { deletedSwings } = get();
+        clearUndo();
         await Promise.all(deletedSwings.map(saveSwing));
       },
-      cancelUndo() {
-        clearTimeout(undoTimer);
-        dismissToast('storage.swingsDeleted');
-        set({ deletedSwings: [] });
-      },
+      cancelUndo: () => enqueueTask(async () => clearUndo()),
     };
   });
 }

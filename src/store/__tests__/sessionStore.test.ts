@@ -3,18 +3,15 @@ import { buildSession } from '@dev/fixtures/builders';
 import {
   createSeededStorage,
   createTestApp,
+  getSessions,
+  getStoredKeys,
   launchApp,
   launchSeededApp,
   relaunchApp,
-  type TestApp,
 } from './testApp';
 
 const stoppedSession = buildSession();
 const runningSession = buildSession({ state: 'measuring', endedAt: null });
-
-function getSessions({ sessionStore }: TestApp) {
-  return [...sessionStore.getState().sessionsById.values()];
-}
 
 describe('sessions', () => {
   it('keeps the latest version of a session after a relaunch', async () => {
@@ -52,6 +49,37 @@ describe('sessions', () => {
     app.storage.failWrites();
 
     expect(await app.sessionStore.getState().saveSession(stoppedSession)).toBe(false);
+    expect(getSessions(app)).toEqual([stoppedSession]);
+  });
+
+  it('does not write an interrupted session back after a deletion during the load', async () => {
+    const app = createTestApp({
+      storage: await createSeededStorage({ sessions: [runningSession] }),
+    });
+    const { loadSessions, deleteAllSessions } = app.sessionStore.getState();
+
+    await Promise.all([loadSessions(), deleteAllSessions()]);
+
+    expect(getStoredKeys(app)).toEqual([]);
+  });
+
+  it('keeps the sessions in memory after a failed deletion', async () => {
+    const app = await launchSeededApp({ sessions: [stoppedSession] });
+    app.storage.failRemovals();
+
+    await expect(app.sessionStore.getState().deleteAllSessions()).rejects.toThrow();
+
+    expect(getSessions(app)).toEqual([stoppedSession]);
+  });
+
+  it('reads a page again at the next load after a read error', async () => {
+    const storage = await createSeededStorage({ sessions: [stoppedSession] });
+    storage.failReads();
+    const app = await launchApp({ storage });
+    storage.clearFaults();
+
+    await app.sessionStore.getState().loadSessions();
+
     expect(getSessions(app)).toEqual([stoppedSession]);
   });
 

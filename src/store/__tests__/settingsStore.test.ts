@@ -39,6 +39,16 @@ describe('settings', () => {
     expect(getSettings(await relaunchApp(app))).toMatchObject({ handed: 'left', unit: 'mph' });
   });
 
+  it('does not write the deleted settings back with an overlapping change', async () => {
+    const app = await launchApp();
+    const { updateSettings, deleteSettings } = app.settingsStore.getState();
+    await updateSettings({ goalsKmh: { golf: 150 } });
+
+    await Promise.all([deleteSettings(), updateSettings({ defaultSport: 'golf' })]);
+
+    expect(getSettings(await relaunchApp(app)).goalsKmh).toEqual({});
+  });
+
   it('shows a toast when a change cannot be written', async () => {
     const app = await launchApp();
     app.storage.failWrites();

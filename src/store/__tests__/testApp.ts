@@ -81,3 +81,11 @@ export async function saveSwingOnFullDisk({ storage, swingStore }: TestApp, swin
   await swingStore.getState().saveSwing(swing);
   await jest.advanceTimersByTimeAsync(SAVE_RETRY_DELAY_MS);
 }
+
+export function getSessions({ sessionStore }: TestApp) {
+  return [...sessionStore.getState().sessionsById.values()];
+}
+
+export function getStoredKeys({ storage }: TestApp) {
+  return [...storage.values.keys()];
+}

@@ -18,14 +18,15 @@ export interface ExportFormat {
   writeContents: (writer: FileWriter, context: TransferContext) => Promise<ExportCounts>;
 }
 
-/** Appends every readable swing, oldest first. Unsaved swings are included. */
+/** Appends the readable swings of `swingIds`, in order. Unsaved swings are included. */
 async function appendSwings(
   writer: FileWriter,
   { swingStore, reportProgress }: TransferContext,
+  swingIds: readonly string[],
   formatSwings: (swings: readonly Swing[]) => string,
 ): Promise<ExportCounts> {
-  const { listSwingIds, readSwings } = swingStore.getState();
-  const batches = splitIntoBatches(await listSwingIds(), EXPORT_BATCH_ITEM_COUNT);
+  const { readSwings } = swingStore.getState();
+  const batches = splitIntoBatches(swingIds, EXPORT_BATCH_ITEM_COUNT);
   const counts = { swingCount: 0, unreadableCount: 0 };
   for (const [batchIndex, ids] of batches.entries()) {
     const { swings, unreadableCount } = await readSwings(ids);
@@ -38,15 +39,19 @@ async function appendSwings(
 }
 
 async function writeCsv(writer: FileWriter, context: TransferContext): Promise<ExportCounts> {
+  const swingIds = await context.swingStore.getState().listSwingIds();
+  // Read once, because a record that is set during the export is not in the file.
+  const { records } = context.swingStore.getState();
+
   await writer.appendText(CSV_HEADER);
-  return appendSwings(writer, context, (swings) =>
-    formatCsvRows(swings, context.swingStore.getState().records),
-  );
+  return appendSwings(writer, context, swingIds, (swings) => formatCsvRows(swings, records));
 }
 
 async function writeBackup(writer: FileWriter, context: TransferContext): Promise<ExportCounts> {
-  const { settingsStore, sessionStore } = context;
+  const { settingsStore, sessionStore, swingStore } = context;
   await loadGoalsAndSessions(context);
+  // Listed before the sessions are read, so that a swing saved meanwhile has its session.
+  const swingIds = await swingStore.getState().listSwingIds();
   const { goalsKmh } = settingsStore.getState().settings;
   const sessions = [...sessionStore.getState().sessionsById.values()];
 
@@ -61,7 +66,7 @@ async function writeBackup(writer: FileWriter, context: TransferContext): Promis
       formatBackupLines(batch.map((session) => ({ type: 'session', session }))),
     );
   }
-  const counts = await appendSwings(writer, context, (swings) =>
+  const counts = await appendSwings(writer, context, swingIds, (swings) =>
     formatBackupLines(swings.map((swing) => ({ type: 'swing', swing }))),
   );
   await writer.appendText(

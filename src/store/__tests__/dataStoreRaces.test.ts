@@ -1,0 +1,124 @@
+import Papa from 'papaparse';
+
+import { buildSession, buildSwing } from '@dev/fixtures/builders';
+
+import {
+  getSessions,
+  getStoredKeys,
+  launchApp,
+  launchSeededApp,
+  readSharedFile,
+  restoreBackup,
+  type TestApp,
+} from './testApp';
+
+const swing = buildSwing({ maxSpeedKmh: 80 });
+
+function launchWithSwing() {
+  return launchSeededApp({ swings: [swing], settings: { onboardingDone: true } });
+}
+
+beforeEach(() => jest.useFakeTimers());
+
+describe('while all data is being deleted', () => {
+  async function startPausedDeletion(app: TestApp) {
+    const resumeKeyListing = app.storage.pauseKeyListing();
+    const deletion = app.dataStore.getState().deleteAllData();
+    await jest.advanceTimersByTimeAsync(0);
+    return function finishDeletion() {
+      resumeKeyListing();
+      return deletion;
+    };
+  }
+
+  it('Start is ignored', async () => {
+    const app = await launchWithSwing();
+    const finishDeletion = await startPausedDeletion(app);
+
+    app.measurementStore.getState().startMeasuring();
+    await finishDeletion();
+
+    expect(app.motionSource.getListenerCount()).toBe(0);
+  });
+
+  it('the deletion of a swing that started earlier cannot be undone', async () => {
+    const app = await launchWithSwing();
+    void app.undoStore.getState().deleteSwingWithUndo(swing.id);
+    await app.dataStore.getState().deleteAllData();
+
+    await app.undoStore.getState().undoDeletions();
+
+    expect(getStoredKeys(app)).toEqual([]);
+  });
+
+  it('the deletion of a swing that starts later cannot be undone', async () => {
+    const app = await launchWithSwing();
+    const finishDeletion = await startPausedDeletion(app);
+    await Promise.all([app.undoStore.getState().deleteSwingWithUndo(swing.id), finishDeletion()]);
+
+    await app.undoStore.getState().undoDeletions();
+
+    expect(getStoredKeys(app)).toEqual([]);
+  });
+});
+
+it('allows Start again after deleting all data has failed', async () => {
+  const app = await launchWithSwing();
+  app.storage.failRemovals();
+  await app.dataStore.getState().deleteAllData();
+
+  app.measurementStore.getState().startMeasuring();
+
+  expect(app.measurementStore.getState().session?.state).toBe('measuring');
+});
+
+it('keeps a backup file until its share sheet closes when all data is deleted meanwhile', async () => {
+  const app = await launchWithSwing();
+  jest.spyOn(app.share, 'shareFile').mockReturnValue(new Promise(() => {}));
+  const transferStart = new Promise((resolve) => app.dataStore.subscribe(resolve));
+  void app.dataStore.getState().exportBackup();
+  await transferStart;
+
+  void app.dataStore.getState().deleteAllData();
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(app.files.getCacheFileUris()).toHaveLength(1);
+});
+
+describe('an export during measuring', () => {
+  it('backs up the session of every swing in the file', async () => {
+    const app = await launchSeededApp({
+      swings: [swing],
+      sessions: [buildSession({ id: swing.sessionId })],
+    });
+    const resumeKeyListing = app.storage.pauseKeyListing();
+    const backup = app.dataStore.getState().exportBackup();
+    await jest.advanceTimersByTimeAsync(0);
+    const newSession = buildSession();
+
+    await app.sessionStore.getState().saveSession(newSession);
+    await app.swingStore.getState().saveSwing(buildSwing({ sessionId: newSession.id }));
+    resumeKeyListing();
+    await backup;
+
+    const restoredApp = await launchApp();
+    await restoreBackup(restoredApp, readSharedFile(app));
+    expect(getSessions(restoredApp).map(({ id }) => id)).toEqual(
+      restoredApp.swingStore.getState().summaries.map(({ sessionId }) => sessionId),
+    );
+  });
+
+  it('marks the record among the exported swings when a faster one follows', async () => {
+    const app = await launchWithSwing();
+    const { multiGet } = app.storage;
+    jest.spyOn(app.storage, 'multiGet').mockImplementationOnce(async (keys) => {
+      await app.swingStore.getState().saveSwing(buildSwing({ maxSpeedKmh: 95 }));
+      return multiGet(keys);
+    });
+
+    await app.dataStore.getState().exportCsv();
+
+    const { data } = Papa.parse(readSharedFile(app), { header: true, skipEmptyLines: true });
+    expect(data).toMatchObject([{ swing_id: swing.id, is_record: 'true' }]);
+  });
+});
