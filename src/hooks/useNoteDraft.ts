@@ -15,17 +15,17 @@ interface NoteDraft {
 }
 
 /** Holds the note being typed. It is saved after a pause, in the background and on unmount. */
-export function useNoteDraft({ id, note }: Swing): NoteDraft {
+export function useNoteDraft(swing: Swing): NoteDraft {
+  const { id } = swing;
   const { appLifecycle } = useServices();
   const editSwing = useSwingStore((state) => state.editSwing);
-  const [text, setText] = useState(note ?? '');
-  const [lastReadNote, setLastReadNote] = useState(note);
+  const [text, setText] = useState(swing.note ?? '');
   const unsavedTextRef = useRef<string | null>(null);
 
-  if (note !== lastReadNote) {
-    setLastReadNote(note);
-    setText(note ?? '');
-  }
+  // Each read yields a new `swing`, whose note another screen may have edited.
+  useEffect(() => {
+    if (unsavedTextRef.current === null) setText(swing.note ?? '');
+  }, [swing]);
 
   const saveDraft = useCallback(() => {
     const unsavedText = unsavedTextRef.current;

@@ -10,13 +10,19 @@ type SwingReadResult =
 
 /**
  * Reads a swing with its samples each time the screen gains focus, because a screen above it can
- * edit or delete the same swing. A null `swingId` stays in the loading state.
+ * edit or delete the same swing, and when Undo restores it. A null `swingId` stays in the loading
+ * state.
  */
 export function useSwing(swingId: string | null): SwingReadResult & { retryRead: () => void } {
   const readSwing = useSwingStore((state) => state.readSwing);
   const isFocused = useIsFocused();
   const [attemptCount, setAttemptCount] = useState(0);
   const [lastRead, setLastRead] = useState<{ swingId: string; result: SwingReadResult }>();
+  const result: SwingReadResult =
+    lastRead?.swingId === swingId ? lastRead.result : { status: 'loading', swing: null };
+  const isRestored = useSwingStore(
+    ({ summaries }) => result.status === 'missing' && summaries.some(({ id }) => id === swingId),
+  );
 
   useEffect(() => {
     if (swingId === null || !isFocused) return;
@@ -27,16 +33,14 @@ export function useSwing(swingId: string | null): SwingReadResult & { retryRead:
         (swing) => (swing ? { status: 'ready', swing } : { status: 'missing', swing }),
         () => ({ status: 'failed', swing: null }),
       )
-      .then((result) => {
-        if (!isCancelled) setLastRead({ swingId, result });
+      .then((readResult) => {
+        if (!isCancelled) setLastRead({ swingId, result: readResult });
       });
 
     return () => {
       isCancelled = true;
     };
-  }, [readSwing, swingId, isFocused, attemptCount]);
+  }, [readSwing, swingId, isFocused, isRestored, attemptCount]);
 
-  const result: SwingReadResult =
-    lastRead?.swingId === swingId ? lastRead.result : { status: 'loading', swing: null };
   return { ...result, retryRead: () => setAttemptCount(attemptCount + 1) };
 }

@@ -11,14 +11,16 @@ import { SegmentedControl } from '../SegmentedControl';
 export function StrokeSideCard({ swing }: { swing: Swing }): ReactNode {
   const { translate } = useLocalization();
   const editSwing = useSwingStore((state) => state.editSwing);
-  const [savedSide, setSavedSide] = useState(swing.strokeSide);
+  const [savedEdit, setSavedEdit] = useState<{ swing: Swing; strokeSide: StrokeSide | null }>();
+  // An edit applies until the next read, which yields a new `swing`.
+  const selectedSide = savedEdit?.swing === swing ? savedEdit.strokeSide : swing.strokeSide;
   const options = [...strokeSideSchema.options, null].map((value) => ({
     value,
     label: translate(`strokeSides.${value ?? 'unlabelled'}`),
   }));
 
   async function saveSide(strokeSide: StrokeSide | null): Promise<void> {
-    if (await editSwing(swing.id, { strokeSide })) setSavedSide(strokeSide);
+    if (await editSwing(swing.id, { strokeSide })) setSavedEdit({ swing, strokeSide });
   }
 
   return (
@@ -26,7 +28,7 @@ export function StrokeSideCard({ swing }: { swing: Swing }): ReactNode {
       <SegmentedControl
         accessibilityLabel={translate('swing.stroke')}
         options={options}
-        selectedValue={savedSide}
+        selectedValue={selectedSide}
         onSelect={saveSide}
       />
     </Card>

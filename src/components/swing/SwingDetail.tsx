@@ -33,7 +33,7 @@ export function SwingDetail({ swing }: { swing: Swing }): ReactNode {
   const startedAtMs = Date.parse(swing.startedAt);
 
   // The keyboard shortens the scroll view, and the note is its last card.
-  function revealNote(): void {
+  function scrollToNote(): void {
     if (isEditingNote) scrollViewRef.current?.scrollToEnd();
   }
 
@@ -51,8 +51,8 @@ export function SwingDetail({ swing }: { swing: Swing }): ReactNode {
       <KeyboardAvoidingView behavior="padding" style={layoutStyles.fill}>
         <ScreenScrollView
           ref={scrollViewRef}
-          onLayout={revealNote}
-          onContentSizeChange={revealNote}
+          onLayout={scrollToNote}
+          onContentSizeChange={scrollToNote}
         >
           <UnsavedSwingsBanner />
           <MaxSpeedCard swing={swing} />
@@ -73,7 +73,7 @@ export function SwingDetail({ swing }: { swing: Swing }): ReactNode {
           {swing.isSaturated && <Banner message={translate('swing.saturated')} />}
           <SwingCurveCard swing={swing} />
           <SpeedSourcesCard swing={swing} />
-          {swing.sportId === 'tennis' && <StrokeSideCard key={swing.strokeSide} swing={swing} />}
+          {swing.sportId === 'tennis' && <StrokeSideCard swing={swing} />}
           {sessionStats && <SessionLink stats={sessionStats} />}
           <NoteCard swing={swing} onFocusChange={setIsEditingNote} />
         </ScreenScrollView>

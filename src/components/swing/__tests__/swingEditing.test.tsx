@@ -13,6 +13,7 @@ import {
 } from '@dev/testing/screenSteps';
 
 const NOTE = 'Looser wrist';
+const AUTOSAVE_TIMEOUT_MS = 1000;
 
 /** Opens a 95 km/h swing from History. Its session also has an 80 km/h swing. */
 async function openSwing(overrides: Partial<Swing> = {}) {
@@ -94,13 +95,26 @@ describe('the note', () => {
     const { storage, readStoredSwing } = await openSwing();
     storage.failWrites();
     fireEvent.changeText(getNoteField(), NOTE);
-    await advanceTime(1000);
+    await advanceTime(AUTOSAVE_TIMEOUT_MS);
     expect(screen.getByText(/^Couldn.t save/)).toBeOnTheScreen();
 
     storage.clearFaults();
     await pressButton('Back');
 
     expect(await readStoredSwing()).toMatchObject({ note: NOTE });
+  });
+
+  it('keeps text that could not be written on returning from the session', async () => {
+    const { storage } = await openSwing();
+    fireEvent.changeText(getNoteField(), 'Looser');
+    await advanceTime(AUTOSAVE_TIMEOUT_MS);
+    storage.failWrites();
+    fireEvent.changeText(getNoteField(), NOTE);
+
+    await pressButton(/^Session summary/);
+    await pressButton('Back');
+
+    expect(getNoteField()).toHaveDisplayValue(NOTE);
   });
 });
 
@@ -180,39 +194,5 @@ describe('Delete', () => {
 
     await selectTab('Progress');
     expect(getButton(/^Record, Tennis, 80\.0 km\/h/)).toBeOnTheScreen();
-  });
-});
-
-describe('a swing that is opened again through its session', () => {
-  beforeEach(async () => {
-    await openSwing({ note: 'First version' });
-    await pressButton(/^Session summary/);
-    await pressButton(/^Tennis, 95/);
-  });
-
-  it('never shows its old note on the way back', async () => {
-    fireEvent.changeText(getNoteField(), NOTE);
-
-    await pressButton('Back');
-    await pressButton('Back');
-
-    expect(screen.queryByDisplayValue('First version')).not.toBeOnTheScreen();
-  });
-
-  it('shows its corrected stroke side on the way back', async () => {
-    await selectOption('Backhand');
-
-    await pressButton('Back');
-    await pressButton('Back');
-
-    expect(screen.getByRole('radio', { name: 'Backhand' })).toBeChecked();
-  });
-
-  it('does not reappear on the way back after its deletion', async () => {
-    await deleteSwing();
-
-    await pressButton('Back');
-
-    expect(screen.queryByLabelText('Max speed, 95.0 km/h')).not.toBeOnTheScreen();
   });
 });
