@@ -47,10 +47,10 @@ export default function MeasureScreen(): ReactNode {
 
 const regularStyles = StyleSheet.create({
   content: { paddingBottom: 0 },
-  activity: { minHeight: 100 },
+  activity: { minHeight: 100, gap: SPACING.md },
 });
 
 const compactStyles = StyleSheet.create({
   content: { paddingBottom: 0, gap: SPACING.sm },
-  activity: { minHeight: 70 },
+  activity: { minHeight: 70, gap: SPACING.sm },
 });

@@ -13,15 +13,32 @@ import { Banner } from '../Banner';
 import { SessionLink } from '../session/SessionLink';
 import { WatchErrorCard } from '../watch/WatchErrorCard';
 
-/** The live chart or, between sessions, the most urgent notice in the chart's space. */
-export function ActivityPanel({ sessionStats }: { sessionStats: SessionStats | null }): ReactNode {
+interface ActivityPanelProps {
+  sessionStats: SessionStats | null;
+}
+
+/** The live chart or, between sessions, the notices that replace it. */
+export function ActivityPanel({ sessionStats }: ActivityPanelProps): ReactNode {
+  const status = useMeasurementStatus();
+  const hasWatchError = useWatchStore(({ error }) => isWorkoutError(error));
+  const hasNotice = hasWatchError || status !== 'idle' || sessionStats !== null;
+  if (status === 'measuring' || !hasNotice) return <LiveSpeedCard />;
+
+  // A watch error can outlast many phone sessions, so it does not replace their notices.
+  return (
+    <>
+      <WatchErrorCard />
+      <SessionNotice sessionStats={sessionStats} />
+    </>
+  );
+}
+
+/** Says why measuring is unavailable or was interrupted, or links to the session's summary. */
+function SessionNotice({ sessionStats }: ActivityPanelProps): ReactNode {
   const { translate } = useLocalization();
   const status = useMeasurementStatus();
   const interruption = useMeasurementStore((state) => state.interruption);
-  const hasWatchError = useWatchStore(({ error }) => isWorkoutError(error));
 
-  if (status === 'measuring') return <LiveSpeedCard />;
-  if (hasWatchError) return <WatchErrorCard />;
   if (status === 'unavailable') {
     return (
       <Banner
@@ -42,8 +59,7 @@ export function ActivityPanel({ sessionStats }: { sessionStats: SessionStats | n
       />
     );
   }
-  if (sessionStats !== null) return <SessionLink stats={sessionStats} style={styles.notice} />;
-  return <LiveSpeedCard />;
+  return sessionStats && <SessionLink stats={sessionStats} style={styles.notice} />;
 }
 
 const styles = StyleSheet.create({

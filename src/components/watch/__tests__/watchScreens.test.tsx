@@ -1,8 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import type { WorkoutError } from '@/logic/watch/linkState';
-import { createSwingRepository } from '@/storage/swingRepository';
+import { readStorage } from '@dev/testing/readStorage';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
+import { TENNIS_SWING } from '@dev/testing/renderMeasuringApp';
+import { getButton, playMotion, pressButton, selectOption } from '@dev/testing/screenSteps';
 import { createFakeWatch } from '@dev/watch/fakeWatch';
 
 const EXCHANGE_DURATION_MS = 200;
@@ -28,15 +30,11 @@ async function renderPairedApp() {
   return { fakeWatch, services, startOnWatch };
 }
 
-function pressControl(role: 'button' | 'radio', name: string) {
-  fireEvent.press(screen.getByRole(role, { name }));
-}
-
 describe('without a paired watch', () => {
   it('explains from the badge that pairing is not available yet', async () => {
     await renderApp();
 
-    pressControl('button', 'Watch: Not paired');
+    await pressButton('Watch: Not paired');
 
     expect(screen.getByText(/Watch pairing is not available yet/)).toBeOnTheScreen();
   });
@@ -44,7 +42,7 @@ describe('without a paired watch', () => {
   it('explains from Settings that pairing is not available yet', async () => {
     await renderApp({ url: '/settings' });
 
-    pressControl('button', 'Watch, Not paired');
+    await pressButton('Watch, Not paired');
 
     expect(screen.getByText(/Watch pairing is not available yet/)).toBeOnTheScreen();
   });
@@ -52,8 +50,8 @@ describe('without a paired watch', () => {
   it('keeps the phone as the source when Watch is chosen', async () => {
     await renderApp();
 
-    pressControl('radio', 'Watch');
-    pressControl('button', 'Done');
+    await selectOption('Watch');
+    await pressButton('Done');
 
     expect(screen.getByRole('radio', { name: 'Phone' })).toBeChecked();
   });
@@ -63,7 +61,7 @@ describe('with a paired watch', () => {
   it('shows Connected', async () => {
     await renderPairedApp();
 
-    expect(screen.getByRole('button', { name: 'Watch: Connected' })).toBeOnTheScreen();
+    expect(getButton('Watch: Connected')).toBeOnTheScreen();
   });
 
   it('shows Not connected and the last contact after 6 s of silence', async () => {
@@ -71,19 +69,19 @@ describe('with a paired watch', () => {
     fakeWatch.setTransportState('unreachable');
     await advanceTime(6000);
 
-    pressControl('button', 'Watch: Not connected');
+    await pressButton('Watch: Not connected');
 
     expect(screen.getByText(/^Last contact: Today/)).toBeOnTheScreen();
   });
 
   it("starts the watch, and not the phone's sensors, when the source is Watch", async () => {
     const { services } = await renderPairedApp();
-    pressControl('radio', 'Watch');
+    await selectOption('Watch');
 
-    pressControl('button', 'Start');
+    await pressButton('Start');
     await advanceTime(EXCHANGE_DURATION_MS);
 
-    expect(screen.getByRole('button', { name: 'Stop' })).toBeOnTheScreen();
+    expect(getButton('Stop')).toBeOnTheScreen();
     expect(services.motionSource.getListenerCount()).toBe(0);
   });
 
@@ -105,9 +103,9 @@ describe('with a paired watch', () => {
     fakeWatch.setTransportState('reachable');
     await advanceTime(2000);
 
-    const summaries = await createSwingRepository(services.storage).loadSummaries();
-    expect(summaries).toHaveLength(1);
-    expect(Math.abs(summaries[0].maxSpeedKmh - 90)).toBeLessThan(9);
+    const { swings } = await readStorage(services.storage);
+    expect(swings).toHaveLength(1);
+    expect(Math.abs(swings[0].maxSpeedKmh - 90)).toBeLessThan(9);
   });
 });
 
@@ -127,14 +125,49 @@ describe.each<[WorkoutError, RegExp, RegExp]>([
     await advanceTime(10_000);
 
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Watch: Connected' })).toBeOnTheScreen();
+    expect(getButton('Watch: Connected')).toBeOnTheScreen();
   });
 
   it('opens the steps that fix it', async () => {
     await blockStart();
 
-    pressControl('button', 'How to fix');
+    await pressButton('How to fix');
 
     expect(screen.getByText(expectedStep)).toBeOnTheScreen();
+  });
+});
+
+describe('measuring on the phone while Start is blocked on the watch', () => {
+  async function startOnPhone() {
+    const { fakeWatch, services, startOnWatch } = await renderPairedApp();
+    fakeWatch.setWorkoutError('workoutPermissionDenied');
+    await startOnWatch();
+    await pressButton('Start');
+    await advanceTime(EXCHANGE_DURATION_MS);
+    return services;
+  }
+
+  it('names the reason for an interruption', async () => {
+    const { appLifecycle } = await startOnPhone();
+
+    await act(async () => appLifecycle.enterBackground());
+
+    expect(screen.getByText('You left the app or a call came in.')).toBeOnTheScreen();
+  });
+
+  it('offers the summary after Stop', async () => {
+    await playMotion(await startOnPhone(), TENNIS_SWING);
+
+    await pressButton('Stop');
+
+    expect(getButton(/^Session summary, 1 swing/)).toBeOnTheScreen();
+  });
+
+  it("shows the watch's message again after Stop", async () => {
+    await playMotion(await startOnPhone(), TENNIS_SWING);
+
+    await pressButton('Stop');
+
+    expect(screen.getByText(/needs the Workouts permission/)).toBeOnTheScreen();
   });
 });
