@@ -4,6 +4,7 @@ import { useMemo, type ReactNode } from 'react';
 import { useFocusedSummaries } from '@/hooks/useFocusedSummaries';
 import { useGoalKmh } from '@/hooks/useGoalKmh';
 import { useLocalization } from '@/hooks/useLocalization';
+import { useSwingStore } from '@/hooks/useStores';
 import { convertFromKmh } from '@/logic/speedUnits';
 import { computeSessionChangeKmh, type SessionStats } from '@/logic/stats/sessionStats';
 
@@ -71,8 +72,10 @@ export function SwingBarsCard({ stats }: { stats: SessionStats }): ReactNode {
 
 function SessionChange({ stats }: { stats: SessionStats }): ReactNode {
   const { translate, formatSpeedChange } = useLocalization();
+  const isHistoryLoaded = useSwingStore((state) => state.loadStatus === 'ready');
   const summaries = useFocusedSummaries();
   const changeKmh = useMemo(() => computeSessionChangeKmh(summaries, stats), [summaries, stats]);
+  if (!isHistoryLoaded) return null;
 
   return changeKmh === null ? (
     <AppText variant="caption" color="textSecondary">

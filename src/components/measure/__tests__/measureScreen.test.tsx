@@ -202,6 +202,15 @@ describe('before the history has loaded', () => {
     expect(screen.queryByText('New record')).not.toBeOnTheScreen();
   });
 
+  it('does not call the session the first of its sport', async () => {
+    await measureSwingDuringLoad(120);
+    await pressButton('Stop');
+
+    await pressButton(/^Session summary/);
+
+    expect(screen.queryByText('Your first session in this sport')).not.toBeOnTheScreen();
+  });
+
   it('flags a true record once the history arrives', async () => {
     const finishLoading = await measureSwingDuringLoad(60);
 
