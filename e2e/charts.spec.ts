@@ -2,7 +2,8 @@ import type { Locator } from '@playwright/test';
 
 import { buildSwing } from '@dev/fixtures/builders';
 
-import { dragElement, getPoint } from './support/gestures';
+import { dragElement, getPoint, tapWhileHolding } from './support/gestures';
+import { pressButton } from './support/steps';
 import { expect, test } from './support/test';
 
 test.use({ hasTouch: true });
@@ -74,6 +75,21 @@ test.describe('the bars of a session', () => {
     await tapChart(page.getByRole('img', { name: 'Chart of each swing' }), 0.85);
 
     await expect(page).toHaveURL(`/swing/${swings[2].id}`);
+  });
+
+  test('open nothing for a tap with a second finger down while measuring', async ({
+    app,
+    page,
+  }) => {
+    await pressButton(page, 'Back');
+    await pressButton(page, 'Start');
+    await app.openRoute(url);
+    const chart = page.getByRole('img', { name: 'Chart of each swing' });
+
+    await tapWhileHolding(chart, page.getByRole('heading', { name: 'Tennis session' }));
+
+    await app.waitForTransition();
+    await expect(page).toHaveURL(url);
   });
 
   test('show the speed and open nothing under a moving finger', async ({ page }) => {

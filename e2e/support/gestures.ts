@@ -67,3 +67,16 @@ export async function dragElement(
   const dragPointer = pointerType === 'mouse' ? dragMouse : dragTouch;
   await dragPointer(locator.page(), path, holdDurationMs);
 }
+
+/** Taps `tappedElement` while another finger stays on `heldElement`, and releases both. */
+export async function tapWhileHolding(tappedElement: Locator, heldElement: Locator): Promise<void> {
+  const page = tappedElement.page();
+  const heldPoint = { id: 0, ...(await getPoint(heldElement)) };
+  const tappedPoint = { id: 1, ...(await getPoint(tappedElement)) };
+  const session = await page.context().newCDPSession(page);
+  for (const touchPoints of [[heldPoint], [heldPoint, tappedPoint]]) {
+    await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await session.detach();
+}

@@ -1,10 +1,11 @@
 import { minIndex } from 'd3-array';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useContext, useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { ChartTooltip, type PointDescription } from './ChartTooltip';
 import type { ChartPoint, Plot } from './plot';
+import { TapFilterContext } from '../Touchable';
 
 /** The value stays after the finger lifts, because the finger can cover it. */
 const TOOLTIP_TIMEOUT_MS = 2500;
@@ -27,7 +28,9 @@ export function TouchLayer({
   describePoint,
   onPointPress,
 }: TouchLayerProps): ReactNode {
+  const isTap = useContext(TapFilterContext);
   const [touch, setTouch] = useState<{ x: number; isReleased: boolean } | null>(null);
+  const [touchStartMs, setTouchStartMs] = useState(Infinity);
 
   useEffect(() => {
     if (!touch?.isReleased) return;
@@ -41,6 +44,10 @@ export function TouchLayer({
     return minIndex(points, (point) => Math.abs(plot.xScale(point.x) - touchX));
   }
 
+  function handleTap({ x }: { x: number }): void {
+    if (isTap(touchStartMs)) onPointPress?.(findNearestIndex(x));
+  }
+
   const scrubGesture = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX(DRAG_THRESHOLD)
@@ -48,16 +55,17 @@ export function TouchLayer({
     .onBegin(({ x }) => setTouch({ x, isReleased: false }))
     .onUpdate(({ x }) => setTouch({ x, isReleased: false }))
     .onFinalize(() => setTouch((lastTouch) => lastTouch && { ...lastTouch, isReleased: true }));
-  const tapGesture = Gesture.Tap()
-    .runOnJS(true)
-    .maxDistance(DRAG_THRESHOLD[1])
-    .onStart(({ x }) => onPointPress?.(findNearestIndex(x)));
+  const tapGesture = Gesture.Tap().runOnJS(true).maxDistance(DRAG_THRESHOLD[1]).onStart(handleTap);
 
   const selectedIndex = touch && findNearestIndex(touch.x);
 
   return (
     <GestureDetector gesture={Gesture.Race(scrubGesture, tapGesture)} touchAction="pan-y">
-      <View collapsable={false} style={StyleSheet.absoluteFill}>
+      <View
+        collapsable={false}
+        onTouchStart={() => setTouchStartMs(Date.now())}
+        style={StyleSheet.absoluteFill}
+      >
         {selectedIndex !== null && (
           <ChartTooltip
             plot={plot}

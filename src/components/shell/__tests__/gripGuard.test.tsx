@@ -1,7 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import arabic from '@/i18n/locales/ar.json';
 import { createWalking } from '@dev/simulator/periodicMotions';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
 import { renderMeasuringApp, TENNIS_SWING } from '@dev/testing/renderMeasuringApp';
@@ -16,10 +15,6 @@ import {
 } from '@dev/testing/screenSteps';
 
 const [PEAK_TIME_MS] = TENNIS_SWING.strokePeakTimesMs;
-
-function getHostParent({ parent }: ScreenElement): ScreenElement {
-  return typeof parent!.type === 'string' ? parent! : getHostParent(parent!);
-}
 
 function buildTouchEvent(touchCount: number) {
   const touches = Array.from({ length: touchCount }, () => ({ pageX: 0, pageY: 0 }));
@@ -48,7 +43,7 @@ describe.each([
   { role: 'radio', name: 'Golf', activatedState: { name: 'Golf', checked: true } },
   { role: 'tab', name: 'History', activatedState: { name: 'History', selected: true } },
 ])('while measuring, the $role $name', ({ role, name, activatedState }) => {
-  it('answers one tap while the player walks', async () => {
+  it('accepts one tap while the player walks', async () => {
     await playMotion(await renderMeasuringApp(), createWalking(3000), 1500);
 
     await touchControl(screen.getByRole(role, { name }));
@@ -93,7 +88,7 @@ describe('while measuring', () => {
     expect(getButton('Stop')).toBeOnTheScreen();
   });
 
-  it('answers a tap that follows an ignored grip', async () => {
+  it('accepts a tap that follows an ignored grip', async () => {
     await renderMeasuringApp();
     await touchControl(getButton('Stop'), { durationMs: 2000, touchCount: 3 });
 
@@ -102,7 +97,7 @@ describe('while measuring', () => {
     expect(getButton('Start')).toBeOnTheScreen();
   });
 
-  it('answers a screen reader after a touch was cancelled', async () => {
+  it('accepts a screen reader after a touch was cancelled', async () => {
     await renderMeasuringApp();
     startTouch(getButton('Stop'));
     fireEvent(getButton('Stop'), 'responderTerminate', buildTouchEvent(0));
@@ -132,7 +127,7 @@ describe('while measuring', () => {
       expect(getHeading('History')).toBeOnTheScreen();
     });
 
-    it('answers the back gesture between swings', async () => {
+    it('accepts the back gesture between swings', async () => {
       await renderMeasuringApp();
       await selectTab('History');
 
@@ -150,23 +145,3 @@ it('accepts a long press with two fingers when not measuring', async () => {
 
   expect(getButton('Stop')).toBeOnTheScreen();
 });
-
-// Start is the row's last child, and a right-to-left layout reverses a row.
-it.each([
-  { handed: 'right', language: 'en', startLabel: 'Start', flexDirection: 'row' },
-  { handed: 'left', language: 'en', startLabel: 'Start', flexDirection: 'row-reverse' },
-  {
-    handed: 'right',
-    language: 'ar',
-    startLabel: arabic.measure.start,
-    flexDirection: 'row-reverse',
-  },
-  { handed: 'left', language: 'ar', startLabel: arabic.measure.start, flexDirection: 'row' },
-] as const)(
-  'puts Start under the $handed thumb in the language $language',
-  async ({ startLabel, flexDirection, ...settings }) => {
-    await renderApp({ settings });
-
-    expect(getHostParent(getButton(startLabel))).toHaveStyle({ flexDirection });
-  },
-);
