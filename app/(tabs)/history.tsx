@@ -8,6 +8,7 @@ import { openMeasure } from '@/components/navigation';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SPORT_GLYPHS } from '@/components/sportGlyphs';
+import { useTimeZoneOffsetMinutes } from '@/hooks/useClock';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useSportOptions } from '@/hooks/useSportOptions';
 import { useSportSwings } from '@/hooks/useSportSwings';
@@ -40,6 +41,7 @@ function FilteredHistory(): ReactNode {
   const [sportId, setSportId] = useState<SportId | null>(null);
   const sportOptions = useSportOptions();
   const swings = useSportSwings(sportId);
+  const timeZoneOffsetMinutes = useTimeZoneOffsetMinutes();
 
   return (
     <>
@@ -56,7 +58,7 @@ function FilteredHistory(): ReactNode {
           action={{ label: translate('history.showAll'), onPress: () => setSportId(null) }}
         />
       ) : (
-        <HistoryList key={sportId} swings={swings} />
+        <HistoryList key={`${sportId}:${timeZoneOffsetMinutes}`} swings={swings} />
       )}
     </>
   );

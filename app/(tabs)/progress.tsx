@@ -1,25 +1,20 @@
-import ChartLine from 'lucide-react-native/icons/chart-line';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { AppText } from '@/components/AppText';
-import { Banner } from '@/components/Banner';
 import { FilterPills } from '@/components/FilterPills';
-import { GoalSection } from '@/components/goal/GoalSection';
 import { HistoryLoadGate } from '@/components/HistoryLoadGate';
+import { ProgressCharts } from '@/components/progress/ProgressCharts';
 import { RecordCard } from '@/components/progress/RecordCard';
-import { SpeedHistoryCard } from '@/components/progress/SpeedHistoryCard';
-import { SwingCountCard } from '@/components/progress/SwingCountCard';
 import { FullBleed, Screen, ScreenScrollView } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { TileGrid } from '@/components/StatTile';
+import { useTimeZoneOffsetMinutes } from '@/hooks/useClock';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useSelectedSport } from '@/hooks/useSelectedSport';
 import { useSportOptions } from '@/hooks/useSportOptions';
-import { useSportSwings } from '@/hooks/useSportSwings';
-import { useTodayIndex } from '@/hooks/useTodayIndex';
 import { SPORT_IDS, type SportId } from '@/logic/models/sport';
-import { computeProgress, PROGRESS_RANGES, type ProgressRange } from '@/logic/stats/progress';
+import { PROGRESS_RANGES, type ProgressRange } from '@/logic/stats/progress';
 
 export default function ProgressScreen(): ReactNode {
   const { translate } = useLocalization();
@@ -33,13 +28,7 @@ export default function ProgressScreen(): ReactNode {
   const [filteredSportId, setFilteredSportId] = useState<SportId | null>(null);
   const measuredSportId = useSelectedSport();
   const sportId = filteredSportId ?? measuredSportId;
-
-  const swings = useSportSwings(sportId);
-  const todayIndex = useTodayIndex();
-  const progress = useMemo(
-    () => computeProgress(swings, range, todayIndex),
-    [swings, range, todayIndex],
-  );
+  const timeZoneOffsetMinutes = useTimeZoneOffsetMinutes();
 
   return (
     <Screen>
@@ -60,16 +49,7 @@ export default function ProgressScreen(): ReactNode {
               onSelect={setFilteredSportId}
             />
           </FullBleed>
-          {progress.total.swingCount === 0 && (
-            <Banner
-              glyph={ChartLine}
-              title={translate('progress.empty')}
-              message={translate('progress.emptyHint')}
-            />
-          )}
-          <SpeedHistoryCard progress={progress} sportId={sportId} />
-          <GoalSection sportId={sportId} />
-          <SwingCountCard progress={progress} />
+          <ProgressCharts key={timeZoneOffsetMinutes} sportId={sportId} range={range} />
           <AppText role="heading" variant="sectionTitle">
             {translate('progress.records')}
           </AppText>

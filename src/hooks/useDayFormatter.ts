@@ -1,8 +1,8 @@
 import type { DateStyle } from '@/i18n/dateFormatter';
 import { getDayIndex, getDayStart } from '@/logic/stats/localDays';
 
+import { useTodayIndex } from './useClock';
 import { useLocalization } from './useLocalization';
-import { useTodayIndex } from './useTodayIndex';
 
 /** Returns "Today", "Yesterday", a date in `style`, or the date with its year in another year. */
 type FormatDay = (timeMs: number, style?: DateStyle) => string;

@@ -1,6 +1,6 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { memo, useContext, useRef, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type AccessibilityActionEvent } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { useLocalization } from '@/hooks/useLocalization';
@@ -42,6 +42,11 @@ export const DeletableSwingRow = memo(function DeletableSwingRow({
     else swipeableRef.current?.close();
   }
 
+  // iOS can also send `increment` and `decrement`, which the row does not declare.
+  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
+    if (nativeEvent.actionName === 'delete') void deleteSwing();
+  }
+
   function isTapWithoutSwipe(pressStartMs: number): boolean {
     return pressStartMs > swipeEndMsRef.current && isTap(pressStartMs);
   }
@@ -72,7 +77,7 @@ export const DeletableSwingRow = memo(function DeletableSwingRow({
           <SwingRow
             swing={swing}
             accessibilityActions={[{ name: 'delete', label: translate('common.delete') }]}
-            onAccessibilityAction={deleteSwing}
+            onAccessibilityAction={handleAccessibilityAction}
           />
         </TapFilterContext>
       </View>

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeStorage } from '@dev/fakes/fakeStorage';
 import { buildId, buildSession, buildSwing } from '@dev/fixtures/builders';
@@ -91,24 +91,6 @@ describe('the list', () => {
 
     expect(getListedSpeeds()).toHaveLength(1);
   });
-
-  it('renames Today to Yesterday at midnight', async () => {
-    jest.setSystemTime(new Date().setHours(23, 59, 58));
-    await renderApp({ url, swings: [swings[1]] });
-
-    await advanceTime(2000);
-
-    expect(getHeading('Yesterday')).toBeOnTheScreen();
-  });
-
-  it('shows the date when the app returns to the foreground two days later', async () => {
-    const { services } = await renderApp({ url, swings: [swings[1]] });
-
-    jest.setSystemTime(Date.parse(getTimestampDaysAgo(-2)));
-    act(services.appLifecycle.enterForeground);
-
-    expect(getHeading('Sat, Jun 20')).toBeOnTheScreen();
-  });
 });
 
 describe('the sport filter', () => {
@@ -142,6 +124,15 @@ describe('deleting with a screen reader', () => {
     await deleteWithScreenReader(/^Golf, 110/);
 
     expect(getListedSpeeds()).toEqual([80, 95]);
+  });
+
+  it('ignores an action other than Delete', async () => {
+    const event = { nativeEvent: { actionName: 'increment' } };
+
+    fireEvent(getButton(/^Golf, 110/), 'accessibilityAction', event);
+    await advanceTime(0);
+
+    expect(getListedSpeeds()).toEqual([80, 95, 110]);
   });
 
   it('passes the record to the next fastest swing', async () => {

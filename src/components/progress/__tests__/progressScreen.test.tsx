@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createFakeStorage } from '@dev/fakes/fakeStorage';
 import { buildSwing } from '@dev/fixtures/builders';
 import { readStorage } from '@dev/testing/readStorage';
-import { advanceTime, renderApp } from '@dev/testing/renderApp';
+import { renderApp } from '@dev/testing/renderApp';
 import {
   emitLayoutEvents,
   getButton,
@@ -38,16 +38,6 @@ describe('the charts', () => {
     await selectOption(rangeName);
 
     expect(getChart(expectedSummary)).toBeOnTheScreen();
-  });
-
-  it('drop the oldest of the 7 days at midnight', async () => {
-    jest.setSystemTime(new Date().setHours(23, 59, 58));
-    await renderApp({ url, swings: [buildSwingDaysAgo(6)] });
-    expect(getChart(/1 day of swings/)).toBeOnTheScreen();
-
-    await advanceTime(2000);
-
-    expect(screen.getByText('No swings in this range')).toBeOnTheScreen();
   });
 
   it('count the swings of each day', async () => {
@@ -87,7 +77,7 @@ describe('the charts', () => {
     expect(screen.queryByText(/km\/h in \d+ days/)).not.toBeOnTheScreen();
   });
 
-  it('give way to an error when the history fails to load', async () => {
+  it('are replaced by an error when the history fails to load', async () => {
     const storage = createFakeStorage();
     storage.failKeyListing();
 

@@ -11,13 +11,17 @@ function getTodayIndex(): number {
   return getDayIndex(Date.now());
 }
 
-/** Polling on the full minute meets midnight in every time zone. */
+function getTimeZoneOffsetMinutes(): number {
+  return new Date().getTimezoneOffset();
+}
+
+/** Returns the delay until the next full minute, because midnight falls on one in every time zone. */
 function getPollDelayMs(): number {
   return POLL_INTERVAL_MS - (Date.now() % POLL_INTERVAL_MS);
 }
 
-/** Returns the index of the current local day, and re-renders when it changes. */
-export function useTodayIndex(): number {
+/** Returns the result of `getValue`, read again each minute and on return to the foreground. */
+function useClockValue(getValue: () => number): number {
   const { appLifecycle } = useServices();
 
   const subscribeToClock = useCallback(
@@ -37,5 +41,15 @@ export function useTodayIndex(): number {
     [appLifecycle],
   );
 
-  return useSyncExternalStore(subscribeToClock, getTodayIndex);
+  return useSyncExternalStore(subscribeToClock, getValue);
+}
+
+/** Returns the index of the current local day. */
+export function useTodayIndex(): number {
+  return useClockValue(getTodayIndex);
+}
+
+/** Serves as the `key` of a component that memoises local days, so that it computes them again. */
+export function useTimeZoneOffsetMinutes(): number {
+  return useClockValue(getTimeZoneOffsetMinutes);
 }
