@@ -2,12 +2,9 @@ import { mean } from 'd3-array';
 import { quat, vec3, type ReadonlyQuat, type ReadonlyVec3 } from 'gl-matrix';
 
 import { RAD_PER_DEG } from '@/logic/motion/physics';
-import {
-  createOrientationFilter,
-  type OrientationFilter,
-} from '@/logic/motion/signal/orientationFilter';
+import { createOrientationFilter } from '@/logic/motion/signal/orientationFilter';
 
-import { createMadgwickFilter } from './madgwickFilter';
+import { createMadgwickFilter, type OrientationEstimator } from './madgwickFilter';
 import type { OrientationRecording, ReferenceRow } from './recordings';
 import type { Metric } from '../cli/metrics';
 
@@ -22,7 +19,7 @@ function isScoredRow({ movement, qw, qx, qy, qz }: ReferenceRow): boolean {
 
 function computeTiltRmseDeg(
   { samples, referenceRows }: OrientationRecording,
-  filter: OrientationFilter,
+  filter: OrientationEstimator,
 ): number {
   const rowsByTime = new Map(referenceRows.filter(isScoredRow).map((row) => [row.t, row]));
   const errorsRad = samples.flatMap((sample) => {

@@ -51,7 +51,7 @@ export function evaluateCalibration(samples: readonly MotionSample[]): Calibrati
 }
 
 function isStill(samples: readonly MotionSample[]): boolean {
-  const meanAngularSpeedRadS = mean(samples, computeAngularSpeedRadS) ?? 0;
+  const meanAngularSpeedRadS = mean(samples, (sample) => computeAngularSpeedRadS(sample)) ?? 0;
   return (
     meanAngularSpeedRadS <= MAX_MEAN_ANGULAR_SPEED_RAD_S &&
     ACCEL_AXES.every((axis) => computeAxisDeviation(samples, axis) <= MAX_ACCEL_DEVIATION_MS2) &&

@@ -17,10 +17,10 @@ function solveCurvatures(timesMs: readonly number[], values: readonly number[]):
       (values[index + 1] - values[index]) / afterMs -
       (values[index] - values[index - 1]) / beforeMs;
     const pivot = 2 * (beforeMs + afterMs) - beforeMs * upperFactors[index - 1];
-    upperFactors.push(afterMs / pivot);
-    curvatures.push((6 * slopeChange - beforeMs * curvatures[index - 1]) / pivot);
+    upperFactors[index] = afterMs / pivot;
+    curvatures[index] = (6 * slopeChange - beforeMs * curvatures[index - 1]) / pivot;
   }
-  curvatures.push(0);
+  curvatures[lastIndex] = 0;
   for (let index = lastIndex - 1; index > 0; index--) {
     curvatures[index] -= upperFactors[index] * curvatures[index + 1];
   }

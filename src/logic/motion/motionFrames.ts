@@ -48,13 +48,19 @@ export function integrateFrames(
   frames: readonly MotionFrame[],
   field: VectorField,
 ): ReadonlyVec3[] {
-  const integrals: ReadonlyVec3[] = [[0, 0, 0]];
-  for (let index = 1; index < frames.length; index++) {
-    const intervalS = (frames[index].timeMs - frames[index - 1].timeMs) / MS_PER_S;
-    const sum = vec3.add([0, 0, 0], frames[index - 1][field], frames[index][field]);
-    integrals.push(vec3.scaleAndAdd(sum, integrals[index - 1], sum, intervalS / 2));
-  }
-  return integrals;
+  let x = 0;
+  let y = 0;
+  let z = 0;
+  return frames.map((frame, index) => {
+    const previous = index > 0 ? frames[index - 1] : frame;
+    const halfIntervalS = (frame.timeMs - previous.timeMs) / MS_PER_S / 2;
+    const from = previous[field];
+    const to = frame[field];
+    x += (from[0] + to[0]) * halfIntervalS;
+    y += (from[1] + to[1]) * halfIntervalS;
+    z += (from[2] + to[2]) * halfIntervalS;
+    return [x, y, z];
+  });
 }
 
 export function computeMeanVector(

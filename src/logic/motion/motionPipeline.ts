@@ -23,12 +23,9 @@ export function createMotionPipeline(options: MotionPipelineOptions): MotionPipe
   let frameConverter = createFrameConverter();
   let latestSample: MotionSample | null = null;
 
-  function calibrateSample(sample: MotionSample): MotionSample {
-    return options.offsets ? subtractOffsets(sample, options.offsets) : sample;
-  }
-
   function processRepairedSample(sample: MotionSample, isSaturated: boolean): void {
-    const frame = frameConverter.convertSample(calibrateSample(sample), isSaturated);
+    const calibrated = options.offsets ? subtractOffsets(sample, options.offsets) : sample;
+    const frame = frameConverter.convertSample(calibrated, isSaturated);
     detector.pushFrame(frame);
     liveHandSpeed.pushFrame(frame, detector.getStrokeStartMs());
   }
@@ -58,7 +55,7 @@ export function createMotionPipeline(options: MotionPipelineOptions): MotionPipe
 
   function getLiveSpeedKmh(): number {
     if (!latestSample) return 0;
-    const angularSpeedRadS = computeAngularSpeedRadS(calibrateSample(latestSample));
+    const angularSpeedRadS = computeAngularSpeedRadS(latestSample, options.offsets?.gyroBias);
     return liveHandSpeed.getSpeedKmh() + computeWristSpeedKmh(angularSpeedRadS, profile);
   }
 

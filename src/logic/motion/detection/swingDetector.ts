@@ -8,6 +8,8 @@ import { buildCandidate, judgeCandidate } from './swingCandidate';
 
 /** Covers the longest swing, its background and the time that it takes to confirm its end. */
 const HISTORY_MS = 5000;
+/** Old frames are discarded in batches, which is cheaper than one at a time. */
+const TRIM_INTERVAL_MS = 2000;
 
 export interface SwingDetector {
   pushFrame: (frame: MotionFrame) => void;
@@ -42,7 +44,7 @@ export function createSwingDetector(options: MotionPipelineOptions): SwingDetect
 
   function recordFrame(frame: MotionFrame): void {
     frames.push(frame);
-    if (frame.timeMs - frames[0].timeMs < 2 * HISTORY_MS) return;
+    if (frame.timeMs - frames[0].timeMs < HISTORY_MS + TRIM_INTERVAL_MS) return;
     frames = frames.slice(findFrameIndex(frames, frame.timeMs - HISTORY_MS));
   }
 

@@ -1,10 +1,7 @@
-import { vec3 } from 'gl-matrix';
-
 import { createCubicSpline } from '../cubicSpline';
 import { findFrameIndex, type MotionFrame, type TimeSpan } from '../motionFrames';
 import { KMH_PER_MS, MS_PER_S } from '../physics';
 import type { SportProfile } from '../sportProfiles';
-import { createVector } from '../vectors';
 
 /** At this step, the sampled maximum of the fastest stroke is within 0.2 % of the curve's. */
 export const CURVE_STEP_MS = 4;
@@ -17,6 +14,17 @@ export interface CurvePoint {
   accelMs2: number;
   handSpeedKmh: number;
   speedKmh: number;
+}
+
+/** On Hermes, fields are faster than gl-matrix's arrays in the loop over the curve. */
+interface Vector {
+  x: number;
+  y: number;
+  z: number;
+}
+
+function computeLength({ x, y, z }: Vector): number {
+  return Math.sqrt(x * x + y * y + z * z);
 }
 
 /** The wrist term of the speed model. The arm term is the speed of the hand. */
@@ -46,20 +54,23 @@ export function computeSwingCurve(
   const halfStepS = stepMs / MS_PER_S / 2;
 
   const curve: CurvePoint[] = [];
-  const accel = createVector();
-  const velocity = createVector();
+  const velocity = { x: 0, y: 0, z: 0 };
+  let previousAccel: Vector | null = null;
   for (let step = 0; step <= stepCount; step++) {
     const elapsedMs = step * stepMs;
     const timeMs = startMs + elapsedMs;
-    vec3.set(accel, getAccelX(timeMs), getAccelY(timeMs), getAccelZ(timeMs));
-    // Trapezoidal rule: each point contributes to the half step on either side of it.
-    if (step > 0) vec3.scaleAndAdd(velocity, velocity, accel, halfStepS);
-    const handSpeedKmh = vec3.length(velocity) * KMH_PER_MS;
-    vec3.scaleAndAdd(velocity, velocity, accel, halfStepS);
+    const accel = { x: getAccelX(timeMs), y: getAccelY(timeMs), z: getAccelZ(timeMs) };
+    if (previousAccel) {
+      velocity.x += (previousAccel.x + accel.x) * halfStepS;
+      velocity.y += (previousAccel.y + accel.y) * halfStepS;
+      velocity.z += (previousAccel.z + accel.z) * halfStepS;
+    }
+    previousAccel = accel;
 
-    const speedKmh =
-      handSpeedKmh + computeWristSpeedKmh(Math.abs(getAngularSpeed(timeMs)), profile);
-    curve.push({ elapsedMs, accelMs2: vec3.length(accel), handSpeedKmh, speedKmh });
+    const handSpeedKmh = computeLength(velocity) * KMH_PER_MS;
+    const wristSpeedKmh = computeWristSpeedKmh(Math.abs(getAngularSpeed(timeMs)), profile);
+    const speedKmh = handSpeedKmh + wristSpeedKmh;
+    curve[step] = { elapsedMs, accelMs2: computeLength(accel), handSpeedKmh, speedKmh };
   }
   return curve;
 }

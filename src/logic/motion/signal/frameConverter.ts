@@ -17,7 +17,7 @@ export interface FrameConverter {
 /** Rotates the samples of one continuous stream into the world frame and removes gravity. */
 export function createFrameConverter(): FrameConverter {
   const orientationFilter = createOrientationFilter();
-  const reading = createVector();
+  const worldGyro = createVector();
   let previous: MotionFrame | null = null;
 
   function smoothAccel(timeMs: number, accelMs2: number): number {
@@ -29,11 +29,10 @@ export function createFrameConverter(): FrameConverter {
 
   function convertSample(sample: MotionSample, isSaturated: boolean): MotionFrame {
     const orientation = orientationFilter.updateOrientation(sample);
-    vec3.set(reading, sample.ax, sample.ay, sample.az);
-    const linearAccel = vec3.transformQuat([0, 0, 0], reading, orientation);
-    linearAccel[2] -= GRAVITY_MS2;
-    vec3.set(reading, sample.gx, sample.gy, sample.gz);
-    const angularVelocity = vec3.transformQuat([0, 0, 0], reading, orientation);
+    const { worldAccel } = orientationFilter;
+    const linearAccel: vec3 = [worldAccel[0], worldAccel[1], worldAccel[2] - GRAVITY_MS2];
+    vec3.set(worldGyro, sample.gx, sample.gy, sample.gz);
+    vec3.transformQuat(worldGyro, worldGyro, orientation);
     const accelMs2 = vec3.length(linearAccel);
 
     previous = {
@@ -41,7 +40,7 @@ export function createFrameConverter(): FrameConverter {
       linearAccel,
       accelMs2,
       smoothedAccelMs2: smoothAccel(sample.t, accelMs2),
-      angularVelocity,
+      angularVelocity: [worldGyro[0], worldGyro[1], worldGyro[2]],
       angularSpeedRadS: computeAngularSpeedRadS(sample),
       isSaturated,
     };

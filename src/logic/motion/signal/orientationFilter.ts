@@ -25,6 +25,8 @@ export interface OrientationFilter {
    * heading is arbitrary. The next call overwrites the result.
    */
   updateOrientation: (sample: MotionSample) => ReadonlyQuat;
+  /** The latest accelerometer reading in the world frame, with gravity. Each update overwrites it. */
+  worldAccel: ReadonlyVec3;
 }
 
 /** The cross product is the coning term: it accounts for an axis that moves between the samples. */
@@ -43,16 +45,15 @@ function integrateGyro(orientation: quat, from: MotionSample, to: MotionSample):
   quat.multiply(orientation, orientation, scratchRotation);
 }
 
-/** Turns `tiltCorrection` by `weight` times the rotation that makes `gravity` vertical. */
-function correctTilt(tiltCorrection: quat, gravity: ReadonlyVec3, weight: number): void {
-  const measuredUp = vec3.transformQuat(scratchVector, gravity, tiltCorrection);
-  const tiltError = quat.rotationTo(
-    scratchRotation,
-    vec3.normalize(measuredUp, measuredUp),
-    WORLD_UP,
-  );
-  const step = quat.lerp(scratchRotation, NO_ROTATION, tiltError, weight);
-  quat.normalize(tiltCorrection, quat.multiply(tiltCorrection, step, tiltCorrection));
+/** Returns `weight` times the rotation that makes `worldGravity` vertical. */
+function computeTiltStep(worldGravity: ReadonlyVec3, weight: number): ReadonlyQuat {
+  const measuredUp = vec3.normalize(scratchVector, worldGravity);
+  const tiltError = quat.rotationTo(scratchRotation, measuredUp, WORLD_UP);
+  return quat.lerp(scratchRotation, NO_ROTATION, tiltError, weight);
+}
+
+function rotateByInverse(vector: ReadonlyVec3, rotation: ReadonlyQuat): ReadonlyVec3 {
+  return vec3.transformQuat(scratchVector, vector, quat.conjugate(scratchRotation, rotation));
 }
 
 /**
@@ -61,42 +62,52 @@ function correctTilt(tiltCorrection: quat, gravity: ReadonlyVec3, weight: number
  */
 export function createOrientationFilter(): OrientationFilter {
   const gravityEstimator = createGravityEstimator();
-  const gyroOrientation = createQuaternion();
-  const tiltCorrection = createQuaternion();
   const orientation = createQuaternion();
-  /** The integral of acceleration in the gyro-integrated frame over `uncorrectedMs`. */
+  /** The rotation from the gyro-integrated frame to the world frame: all tilt steps so far. */
+  const tiltCorrection = createQuaternion();
+  const worldAccel = createVector();
+  /** The integral of `worldAccel` over `uncorrectedMs`. */
   const accelIntegral = createVector();
   let uncorrectedMs = 0;
   let previous: MotionSample | null = null;
 
-  function updateTilt(accel: ReadonlyVec3, sample: MotionSample, intervalMs: number): void {
-    vec3.scaleAndAdd(accelIntegral, accelIntegral, accel, intervalMs);
-    uncorrectedMs += intervalMs;
-    if (uncorrectedMs < CORRECTION_INTERVAL_MS) return;
+  function correctTilt(gravity: ReadonlyVec3, weight: number): void {
+    const step = computeTiltStep(
+      vec3.transformQuat(scratchVector, gravity, tiltCorrection),
+      weight,
+    );
+    quat.normalize(tiltCorrection, quat.multiply(tiltCorrection, step, tiltCorrection));
+    quat.normalize(orientation, quat.multiply(orientation, step, orientation));
+  }
 
-    const meanAccel = vec3.scale(scratchVector, accelIntegral, 1 / uncorrectedMs);
+  function initializeTilt({ ax, ay, az }: MotionSample): void {
+    gravityEstimator.restartEstimate([ax, ay, az]);
+    correctTilt([ax, ay, az], 1);
+  }
+
+  function updateTilt(sample: MotionSample): void {
+    const meanWorldAccel = vec3.scale(scratchVector, accelIntegral, 1 / uncorrectedMs);
+    const meanAccel = rotateByInverse(meanWorldAccel, tiltCorrection);
     const angularSpeedRadS = computeAngularSpeedRadS(sample);
     const gravity = gravityEstimator.updateGravity(meanAccel, angularSpeedRadS, uncorrectedMs);
-    const gyroWeight = GYRO_WEIGHT ** (uncorrectedMs / GYRO_WEIGHT_INTERVAL_MS);
-    correctTilt(tiltCorrection, gravity, 1 - gyroWeight);
+    correctTilt(gravity, 1 - GYRO_WEIGHT ** (uncorrectedMs / GYRO_WEIGHT_INTERVAL_MS));
     vec3.zero(accelIntegral);
     uncorrectedMs = 0;
   }
 
-  function initializeTilt(accel: ReadonlyVec3): void {
-    gravityEstimator.restartEstimate(accel);
-    correctTilt(tiltCorrection, accel, 1);
-  }
-
   function updateOrientation(sample: MotionSample): ReadonlyQuat {
-    if (previous) integrateGyro(gyroOrientation, previous, sample);
-    const accel = vec3.set(scratchVector, sample.ax, sample.ay, sample.az);
-    vec3.transformQuat(accel, accel, gyroOrientation);
-    if (previous) updateTilt(accel, sample, sample.t - previous.t);
-    else initializeTilt(accel);
+    const intervalMs = previous ? sample.t - previous.t : 0;
+    if (previous) integrateGyro(orientation, previous, sample);
+    else initializeTilt(sample);
     previous = sample;
-    return quat.multiply(orientation, tiltCorrection, gyroOrientation);
+
+    vec3.set(worldAccel, sample.ax, sample.ay, sample.az);
+    vec3.transformQuat(worldAccel, worldAccel, orientation);
+    vec3.scaleAndAdd(accelIntegral, accelIntegral, worldAccel, intervalMs);
+    uncorrectedMs += intervalMs;
+    if (uncorrectedMs >= CORRECTION_INTERVAL_MS) updateTilt(sample);
+    return orientation;
   }
 
-  return { updateOrientation };
+  return { updateOrientation, worldAccel };
 }

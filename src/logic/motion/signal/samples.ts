@@ -7,9 +7,13 @@ export type SensorAxis = Exclude<keyof MotionSample, 't'>;
 
 /** Far beyond any sensor's range, in m/s² and in rad/s. Unbounded values could overflow. */
 const MAX_READING = 100_000;
+const NO_BIAS: SensorOffsets['gyroBias'] = { x: 0, y: 0, z: 0 };
 
-export function computeAngularSpeedRadS({ gx, gy, gz }: MotionSample): number {
-  return Math.sqrt(gx * gx + gy * gy + gz * gz);
+export function computeAngularSpeedRadS(sample: MotionSample, gyroBias = NO_BIAS): number {
+  const x = sample.gx - gyroBias.x;
+  const y = sample.gy - gyroBias.y;
+  const z = sample.gz - gyroBias.z;
+  return Math.sqrt(x * x + y * y + z * z);
 }
 
 export function isValidSample({ t, ax, ay, az, gx, gy, gz }: MotionSample): boolean {
