@@ -46,10 +46,16 @@ function computeMeanAccelMs2(frames: readonly MotionFrame[]): number {
 function computeBackgroundMs2(
   frames: readonly MotionFrame[],
   { startMs, endMs }: TimeSpan,
+  endAccelMs2: number,
 ): number {
-  // The stroke's own rise toward the trigger is not background.
+  // The stroke's own rise, from a trough or from rest to the trigger, is not background.
   let index = findFrameIndex(frames, startMs);
-  while (index > 0 && frames[index - 1].smoothedAccelMs2 < frames[index].smoothedAccelMs2) index--;
+  while (
+    index > 0 &&
+    frames[index].smoothedAccelMs2 > Math.max(frames[index - 1].smoothedAccelMs2, endAccelMs2)
+  ) {
+    index--;
+  }
   const riseStartMs = frames[index].timeMs;
 
   const before = sliceFrames(frames, riseStartMs - BACKGROUND_WINDOW_MS, riseStartMs);
@@ -108,11 +114,13 @@ export function computeStrokeFeatures(
   frames: readonly MotionFrame[],
   { startMs, endMs }: TimeSpan,
   peak: MotionFrame,
+  endAccelMs2: number,
 ): StrokeFeatures {
+  const backgroundMs2 = computeBackgroundMs2(frames, { startMs, endMs }, endAccelMs2);
   const strokeFrames = sliceFrames(frames, startMs, endMs);
   const highest = greatest(strokeFrames, (frame) => frame.accelMs2) ?? peak;
   return {
-    backgroundFraction: computeBackgroundMs2(frames, { startMs, endMs }) / peak.smoothedAccelMs2,
+    backgroundFraction: backgroundMs2 / peak.smoothedAccelMs2,
     sweepRad: computeSweepRad(
       sliceFrames(frames, peak.timeMs - SWEEP_WINDOW_MS, peak.timeMs + SWEEP_WINDOW_MS),
     ),

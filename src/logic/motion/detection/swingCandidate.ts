@@ -45,7 +45,7 @@ export function buildCandidate(
   }
 
   const bounds = findStrokeBounds(frames, stroke, profile);
-  const features = computeStrokeFeatures(frames, bounds, peak);
+  const features = computeStrokeFeatures(frames, bounds, peak, profile.endAccelMs2);
   const isStartMissing = first === frames[0] && bounds.startMs === first.timeMs;
   const defect = findDefect(features, isStartMissing || endCause === 'interruption');
   return { ...bounds, peak, endCause, isIsolated: isIsolated(features), defect };
