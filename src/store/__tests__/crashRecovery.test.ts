@@ -1,14 +1,18 @@
-import { difference, intersection, range, sort } from 'd3-array';
+import { difference, intersection, range } from 'd3-array';
 
 import { SPORT_IDS } from '@/logic/models/sport';
-import { summarizeSwing, type Swing, type SwingSummary } from '@/logic/models/swing';
+import type { Swing } from '@/logic/models/swing';
 import { MAX_PAGE_ITEM_COUNT } from '@/storage/pagedCollection';
-import { SWING_INDEX_KEY_PREFIX, SWING_KEY_PREFIX } from '@/storage/storageKeys';
 import { createFakeFiles } from '@dev/fakes/fakeFiles';
 import { createFakeStorage, type FakeStorage } from '@dev/fakes/fakeStorage';
 import { buildCalibration, buildSession, buildSwing } from '@dev/fixtures/builders';
 import { createRandom, type Random } from '@dev/simulator/random';
 
+import {
+  expectIndexToMatchStorage,
+  expectListToMatchStorage,
+  parseStoredSwings,
+} from './storedSwings';
 import {
   createBackupText,
   createSeededStorage,
@@ -116,24 +120,13 @@ async function relaunchAfterEachWrite(seededStorage: FakeStorage, scenario: Scen
   return relaunchedApps;
 }
 
-/** Parses the stored values without the app's repositories. */
-function parseStoredValues<Value>({ storage }: TestApp, keyPrefix: string): Value[] {
-  return [...storage.values]
-    .filter(([key]) => key.startsWith(keyPrefix))
-    .map(([, text]) => JSON.parse(text).data);
-}
-
 /** Identifies each swing together with the fields that an operation can change. */
 function getVersions(swings: Swing[]) {
   return swings.map(({ id, note, strokeSide }) => `${id} ${note} ${strokeSide}`).sort();
 }
 
 function getStoredVersions(app: TestApp) {
-  return getVersions(parseStoredValues<Swing>(app, SWING_KEY_PREFIX));
-}
-
-function sortById(summaries: readonly SwingSummary[]) {
-  return sort(summaries, (summary) => summary.id);
+  return getVersions(parseStoredSwings(app));
 }
 
 // The sizes put the operation on a nearly empty page, and on each side of a page boundary.
@@ -187,14 +180,8 @@ describe.each([
     });
 
     it('has a list and a stored index that match the stored swings field by field', () => {
-      for (const app of relaunchedApps) {
-        const storedSwings = parseStoredValues<Swing>(app, SWING_KEY_PREFIX);
-        const storedIndex = parseStoredValues<SwingSummary[]>(app, SWING_INDEX_KEY_PREFIX).flat();
-        const expectedSummaries = sortById(storedSwings.map(summarizeSwing));
-
-        expect(sortById(app.swingStore.getState().summaries)).toEqual(expectedSummaries);
-        expect(sortById(storedIndex)).toEqual(expectedSummaries);
-      }
+      relaunchedApps.forEach(expectListToMatchStorage);
+      relaunchedApps.forEach(expectIndexToMatchStorage);
     });
   });
 });

@@ -12,6 +12,11 @@ export interface SwingImport {
   finishImport: () => void;
 }
 
+/** True while a save of the swing, such as Undo, is pending. It supersedes any earlier change. */
+function isSavePending({ saver }: SwingContext, id: string): boolean {
+  return saver.pendingSwingsById.has(id);
+}
+
 function listSwing({ importedSummariesById, updateList }: SwingContext, swing: Swing): void {
   importedSummariesById.delete(swing.id);
   updateList((list) => upsertSummaries(list, [summarizeSwing(swing)]));
@@ -25,14 +30,15 @@ export function saveSwing(context: SwingContext, swing: Swing): Promise<void> {
 }
 
 export function beginImport(context: SwingContext): SwingImport {
-  const { repository, saver, importedSummariesById, updateList } = context;
+  const { repository, importedSummariesById, updateList } = context;
   return {
     async importBatch(swings) {
-      const candidates = swings.filter((swing) => !saver.pendingSwingsById.has(swing.id));
+      const candidates = swings.filter((swing) => !isSavePending(context, swing.id));
       let writtenCount = 0;
       await repository.importSwings(candidates, (swing) => {
-        importedSummariesById.set(swing.id, summarizeSwing(swing));
         writtenCount += 1;
+        if (isSavePending(context, swing.id)) return;
+        importedSummariesById.set(swing.id, summarizeSwing(swing));
       });
       return writtenCount;
     },
@@ -69,7 +75,7 @@ export async function editSwing(
       return true;
     }
     const editedSwing = await repository.editSwing(id, edit);
-    if (editedSwing) listSwing(context, editedSwing);
+    if (editedSwing && !isSavePending(context, id)) listSwing(context, editedSwing);
     return editedSwing !== null;
   } catch {
     toastStore.getState().showMessage({ messageKey: 'storage.saveFailed', tone: 'error' });
@@ -79,7 +85,7 @@ export async function editSwing(
 
 export async function deleteSwing(context: SwingContext, id: string): Promise<boolean> {
   const { repository, saver, importedSummariesById, updateList } = context;
-  const isPending = saver.pendingSwingsById.has(id);
+  const isPending = isSavePending(context, id);
   saver.discardSwings([id]);
   try {
     await repository.deleteSwing(id);
@@ -88,7 +94,7 @@ export async function deleteSwing(context: SwingContext, id: string): Promise<bo
     if (!isPending) return false;
   }
   importedSummariesById.delete(id);
-  updateList((list) => removeSummaries(list, [id]));
+  if (!isSavePending(context, id)) updateList((list) => removeSummaries(list, [id]));
   await verifyRecords(context);
   return true;
 }
