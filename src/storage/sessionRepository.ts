@@ -13,7 +13,7 @@ import { SESSIONS_KEY_PREFIX } from './storageKeys';
 import { createTaskQueue } from './taskQueue';
 
 /** Operations run in call order, and reject on a storage error. */
-export interface SessionRepository {
+interface SessionRepository {
   /** Skips unreadable pages, leaves them in storage, and reads them again at the next call. */
   loadSessions: () => Promise<Session[]>;
   /** Adds or replaces by id. After a failed write, the next call writes these sessions too. */

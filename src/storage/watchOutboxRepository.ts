@@ -4,16 +4,14 @@ import { outboxEntrySchema } from '@/logic/watch/messages';
 import type { KeyValueStorage } from '@/services/types';
 
 import { getValidValues, readValues } from './batchOperations';
+import { OUTBOX_KEY_PREFIX } from './storageKeys';
 import { encodeValue } from './versionedValue';
-
-/** Followed by the entry's id. */
-const OUTBOX_KEY_PREFIX = 'outbox:';
 
 const outboxRecordSchema = z.object({ index: z.int(), entry: outboxEntrySchema });
 export type OutboxRecord = z.infer<typeof outboxRecordSchema>;
 
 /** The watch's unacknowledged entries, one for each key. Operations reject on a storage error. */
-export interface OutboxRepository {
+interface OutboxRepository {
   /** Resolves to the readable records in ascending `index`. The others stay in storage. */
   readRecords: () => Promise<OutboxRecord[]>;
   writeRecord: (record: OutboxRecord) => Promise<void>;

@@ -4,9 +4,8 @@ import { sportIdSchema } from '@/logic/models/sport';
 import { preferencesSchema } from '@/logic/watch/messages';
 import type { KeyValueStorage } from '@/services/types';
 
+import { WATCH_SETTINGS_KEY } from './storageKeys';
 import { createValueRepository, type ValueRepository } from './valueRepository';
-
-const WATCH_SETTINGS_KEY = 'watchSettings';
 
 /** What the watch keeps between launches, so that it can measure without the phone. */
 const watchSettingsSchema = preferencesSchema.extend({

@@ -43,15 +43,15 @@ export function createMeasurementStore(
   let phoneSession: PhoneSession | null = null;
   let isBlocked = false;
 
-  function startOnPhone(): void {
+  function startSession(): void {
     if (phoneSession !== null || store.getState().sensorAvailability === 'unavailable') return;
     phoneSession = startPhoneSession(dependencies, {
       onSessionChange: (session) => store.setState({ session, interruption: null }),
-      onInterruption: endOnPhone,
+      onInterruption: endSession,
     });
   }
 
-  function endOnPhone(interruption: Interruption | null): void {
+  function endSession(interruption: Interruption | null): void {
     const endingSession = phoneSession;
     phoneSession = null;
     endingSession?.endSession(interruption === null ? 'stopped' : 'interrupted');
@@ -69,11 +69,11 @@ export function createMeasurementStore(
     },
     startMeasuring() {
       if (isBlocked) return;
-      if (get().source === 'phone') startOnPhone();
+      if (get().source === 'phone') startSession();
       else watchStore.getState().requestStart();
     },
     stopMeasuring() {
-      if (get().source === 'phone') endOnPhone(null);
+      if (get().source === 'phone') endSession(null);
       else watchStore.getState().requestStop();
     },
     blockMeasuring() {
@@ -99,8 +99,8 @@ export function createMeasurementStore(
     if (isDataDeleted) {
       store.setState({ source: 'phone', session: null, interruption: null });
     } else if (phoneSession !== null && isSessionOutdated) {
-      endOnPhone(null);
-      startOnPhone();
+      endSession(null);
+      startSession();
     }
   });
 

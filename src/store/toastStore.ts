@@ -5,7 +5,7 @@ import type { TranslationKey } from '@/i18n/translator';
 const DEFAULT_TOAST_DURATION_MS = 4000;
 const SWING_TOAST_KEY = 'swing';
 
-export interface ToastMessage {
+interface ToastMessage {
   messageKey: TranslationKey;
   /** Selects the plural form of `messageKey`. */
   count?: number;

@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { PING_INTERVAL_MS } from '@/logic/watch/linkState';
 import { watchMessageSchema, type WatchCommand } from '@/logic/watch/messages';
 import type { Unsubscribe } from '@/services/types';
-import { createLinkStateRepository } from '@/storage/watchLinkRepositories';
+import { createLinkStateRepository } from '@/storage/linkStateRepository';
 
 import { createLinkEndpoint } from './watch/linkEndpoint';
 import {

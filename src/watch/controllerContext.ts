@@ -1,6 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { Session } from '@/logic/models/session';
+import type { Session, SessionEndState } from '@/logic/models/session';
 import type { WatchError } from '@/logic/watch/linkState';
 import type { PhoneMessage, WatchMessage } from '@/logic/watch/messages';
 import type { SportSelection } from '@/logic/watch/sportSelection';
@@ -25,8 +25,7 @@ export interface FaceState {
   queuedSwingCount: number;
 }
 
-export type EndState = Extract<Session['state'], 'stopped' | 'interrupted'>;
-export type EndSession = (state: EndState) => void;
+export type EndSession = (state: SessionEndState) => void;
 
 export interface ControllerContext {
   readonly services: WatchServices;

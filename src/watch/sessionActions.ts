@@ -1,3 +1,4 @@
+import type { SessionEndState } from '@/logic/models/session';
 import type { SportId } from '@/logic/models/sport';
 import { createNextSelection } from '@/logic/watch/sportSelection';
 import type { WatchSettings } from '@/storage/watchSettingsRepository';
@@ -7,12 +8,11 @@ import {
   getSportSelection,
   updateSettings,
   type ControllerContext,
-  type EndState,
 } from './controllerContext';
 import { sendPing } from './outgoingMessages';
 import { startWatchSession } from './watchSession';
 
-function endSession(context: ControllerContext, state: EndState): void {
+function endSession(context: ControllerContext, state: SessionEndState): void {
   context.endSession?.(state);
   context.endSession = null;
 }
@@ -29,7 +29,7 @@ export function startMeasuring(context: ControllerContext): void {
   sendPing(context);
 }
 
-export function stopMeasuring(context: ControllerContext, state: EndState): void {
+export function stopMeasuring(context: ControllerContext, state: SessionEndState): void {
   endSession(context, state);
   sendPing(context);
 }

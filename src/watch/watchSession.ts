@@ -1,4 +1,4 @@
-import type { Session } from '@/logic/models/session';
+import { createSession, type Session } from '@/logic/models/session';
 import type { Swing } from '@/logic/models/swing';
 import { createId } from '@/services/createId';
 
@@ -16,15 +16,12 @@ export function startWatchSession(
   // The capture stamps swings with `Date.now()`. One offset for the session keeps them in order.
   const phoneOffsetMs = getPhoneTimeMs(context) - Date.now();
 
-  let session: Session = {
+  let session = createSession({
     id: createId(),
     sportId,
     source: 'watch',
     startedAt: formatPhoneTime(Date.now()),
-    endedAt: null,
-    swingCount: 0,
-    state: 'idle',
-  };
+  });
 
   function formatPhoneTime(timeMs: number): string {
     return new Date(timeMs + phoneOffsetMs).toISOString();

@@ -1,8 +1,7 @@
-const MS_PER_MINUTE = 60_000;
+import { shiftToLocalTime } from '../stats/localDays';
 
 /** Returns the device's local `YYYY-MM-DD` and `HH:MM:SS` for the Unix time `timeMs`. */
 export function formatLocalDateTime(timeMs: number): { date: string; time: string } {
-  const offsetMs = new Date(timeMs).getTimezoneOffset() * MS_PER_MINUTE;
-  const [date, time] = new Date(timeMs - offsetMs).toISOString().split(/[T.]/);
+  const [date, time] = new Date(shiftToLocalTime(timeMs)).toISOString().split(/[T.]/);
   return { date, time };
 }

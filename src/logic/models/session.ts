@@ -14,3 +14,11 @@ export const sessionSchema = z.object({
   state: z.enum(['idle', 'measuring', 'stopped', 'interrupted']),
 });
 export type Session = z.infer<typeof sessionSchema>;
+
+export type SessionEndState = Extract<Session['state'], 'stopped' | 'interrupted'>;
+
+export function createSession(
+  fields: Pick<Session, 'id' | 'sportId' | 'source' | 'startedAt'>,
+): Session {
+  return { ...fields, endedAt: null, swingCount: 0, state: 'idle' };
+}

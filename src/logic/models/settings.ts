@@ -23,7 +23,6 @@ export type Settings = z.infer<typeof settingsSchema>;
 
 export type SpeedUnit = Settings['unit'];
 export type Handedness = Settings['handed'];
-export type Appearance = Settings['appearance'];
 
 export function createDefaultSettings(unit: SpeedUnit): Settings {
   return {

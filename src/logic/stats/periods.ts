@@ -1,6 +1,5 @@
-import { bisector } from 'd3-array';
-
 import { getDayIndex, getDayStart } from './localDays';
+import { startTimeBisector } from './startTimeBisector';
 import type { SwingSummary } from '../models/swing';
 
 export type PeriodUnit = 'day' | 'week' | 'month';
@@ -11,14 +10,12 @@ export interface DayRange {
   lastDayIndex: number;
 }
 
-export interface PeriodGroup extends DayRange {
+interface PeriodGroup extends DayRange {
   swings: SwingSummary[];
 }
 
 const DAYS_PER_WEEK = 7;
 const MONDAY = 1;
-
-const startTimeBisector = bisector((swing: SwingSummary) => swing.startedAtMs);
 
 /** Returns the day, the week from Monday or the month that contains `dayIndex`. */
 export function getPeriod(dayIndex: number, unit: PeriodUnit): DayRange {

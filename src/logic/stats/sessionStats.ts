@@ -4,8 +4,7 @@ import { computeSpeedStats, type SpeedStats } from './speedStats';
 import type { Session } from '../models/session';
 import type { SportId } from '../models/sport';
 import type { SwingSummary } from '../models/swing';
-
-const MS_PER_MINUTE = 60_000;
+import { MS_PER_MINUTE } from '../timeUnits';
 
 export interface SessionStats extends SpeedStats {
   sessionId: string;

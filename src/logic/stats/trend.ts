@@ -3,7 +3,7 @@ import { mean, sum } from 'd3-array';
 /** With fewer days, one good or bad day decides the slope. */
 const MIN_TREND_DAY_COUNT = 5;
 
-export interface DailyBest {
+interface DailyBest {
   dayIndex: number;
   bestKmh: number;
 }

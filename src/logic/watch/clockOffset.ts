@@ -1,4 +1,4 @@
-export interface RoundTrip {
+interface RoundTrip {
   /** On the watch's clock. */
   pingSentAtMs: number;
   /** On the phone's clock. */

@@ -14,7 +14,7 @@ const envelopeSchema = z.object({
 });
 type Envelope = z.infer<typeof envelopeSchema>;
 
-export interface MessageCodec<Outgoing, Incoming> {
+interface MessageCodec<Outgoing, Incoming> {
   encodeMessage: (message: Outgoing) => string;
   /**
    * Returns null if `text` is malformed, has another protocol version, or is not newer than the

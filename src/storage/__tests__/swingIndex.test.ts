@@ -3,6 +3,7 @@ import { range } from 'd3-array';
 import { summarizeSwing } from '@/logic/models/swing';
 import { createFakeStorage, type FakeStorage } from '@dev/fakes/fakeStorage';
 import { buildSwing } from '@dev/fixtures/builders';
+import { CORRUPT_VALUE, NEWER_VALUE } from '@dev/fixtures/unreadableValues';
 import { seedStorage } from '@dev/testing/seedStorage';
 
 import { listItems, MAX_PAGE_ITEM_COUNT } from '../pagedCollection';
@@ -12,8 +13,6 @@ import { writeSwingValue } from '../swingValues';
 
 const FIRST_PAGE_KEY = 'swingIndex:0';
 const SWING_KEYS = /^swing:/;
-const CORRUPT_VALUE = '{"version":1,"data":[{"id"';
-const NEWER_VALUE = '{"version":2,"data":{}}';
 
 async function createSeededStorage(swingCount: number) {
   const storage = createFakeStorage();

@@ -37,12 +37,20 @@ describe('calibration', () => {
     });
   });
 
-  it('reports a failed write and keeps the previous offsets', async () => {
+  it('reports a failed write', async () => {
     const app = await launchSeededApp({ calibration });
     app.storage.failWrites();
 
     expect(await app.calibrationStore.getState().saveCalibration(OFFSETS)).toBe(false);
     expect(getToastKeys(app)).toEqual(['storage.saveFailed']);
+  });
+
+  it('keeps the previous offsets after a failed write', async () => {
+    const app = await launchSeededApp({ calibration });
+    app.storage.failWrites();
+
+    await app.calibrationStore.getState().saveCalibration(OFFSETS);
+
     expect(getCalibration(app)).toEqual(calibration);
   });
 

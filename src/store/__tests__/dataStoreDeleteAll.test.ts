@@ -4,6 +4,7 @@ import { buildCalibration, buildId, buildSession, buildSwing } from '@dev/fixtur
 import {
   createBackupText,
   getListedIds,
+  getStoredKeys,
   getToastKeys,
   launchSeededApp,
   relaunchApp,
@@ -26,10 +27,6 @@ function launchWithData() {
 
 function deleteAllData({ dataStore }: TestApp) {
   return dataStore.getState().deleteAllData();
-}
-
-function getStoredKeys({ storage }: TestApp) {
-  return [...storage.values.keys()];
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -79,13 +76,21 @@ describe('deleteAllData', () => {
     expect(app.files.getCacheFileUris()).toEqual([]);
   });
 
-  it('stops a running session and leaves no trace of it', async () => {
+  it('stops a running session', async () => {
     const app = await launchWithData();
     app.measurementStore.getState().startMeasuring();
 
     await deleteAllData(app);
 
     expect(app.motionSource.getListenerCount()).toBe(0);
+  });
+
+  it('does not store the session that it stops', async () => {
+    const app = await launchWithData();
+    app.measurementStore.getState().startMeasuring();
+
+    await deleteAllData(app);
+
     expect(getStoredKeys(app)).toEqual([]);
   });
 
@@ -153,13 +158,30 @@ describe('deleteAllData', () => {
 
     expect(getListedIds(await relaunchApp(app))).toEqual([newSwing.id]);
   });
+});
 
-  it('reports a failed removal and keeps showing what remains', async () => {
+describe('deleteAllData with a failed removal', () => {
+  async function failDeletion() {
     const app = await launchWithData();
     app.storage.failRemovals(new RegExp(swing.id));
+    return { app, isDeleted: await deleteAllData(app) };
+  }
 
-    expect(await deleteAllData(app)).toBe(false);
+  it('resolves to false', async () => {
+    const { isDeleted } = await failDeletion();
+
+    expect(isDeleted).toBe(false);
+  });
+
+  it('lists the swings that remain', async () => {
+    const { app } = await failDeletion();
+
     expect(getListedIds(app)).toContain(swing.id);
+  });
+
+  it('does not return to onboarding', async () => {
+    const { app } = await failDeletion();
+
     expect(app.settingsStore.getState().settings.onboardingDone).toBe(true);
   });
 });

@@ -1,9 +1,11 @@
 import { getSwingKey } from '@/storage/storageKeys';
 import { createFakeFiles } from '@dev/fakes/fakeFiles';
 import { buildCalibration, buildSession, buildSwing } from '@dev/fixtures/builders';
+import { CORRUPT_VALUE, NEWER_VALUE } from '@dev/fixtures/unreadableValues';
 
 import {
   createBackupText,
+  getSessions,
   launchApp,
   launchSeededApp,
   readListedSwings,
@@ -57,7 +59,7 @@ describe('a backup restored byte by byte into an empty install', () => {
   });
 
   it('reproduces the sessions', () => {
-    expect([...app.sessionStore.getState().sessionsById.values()]).toEqual([session]);
+    expect(getSessions(app)).toEqual([session]);
   });
 
   it('reproduces the goals', () => {
@@ -115,7 +117,7 @@ describe('merging', () => {
 
   it('repairs a swing that is corrupt on the phone', async () => {
     const app = await launchSeededApp({ swings });
-    app.storage.values.set(getSwingKey(swings[0].id), '{');
+    app.storage.values.set(getSwingKey(swings[0].id), CORRUPT_VALUE);
 
     await restoreBackup(app, backupText);
 
@@ -124,12 +126,11 @@ describe('merging', () => {
 
   it('leaves a swing of a newer format version intact', async () => {
     const app = await launchApp();
-    const newerText = '{"version":2,"data":{}}';
-    app.storage.values.set(getSwingKey(swings[0].id), newerText);
+    app.storage.values.set(getSwingKey(swings[0].id), NEWER_VALUE);
 
     await restoreBackup(app, backupText);
 
-    expect(app.storage.values.get(getSwingKey(swings[0].id))).toBe(newerText);
+    expect(app.storage.values.get(getSwingKey(swings[0].id))).toBe(NEWER_VALUE);
   });
 
   it('interrupts a session that was running during the backup', async () => {

@@ -5,7 +5,7 @@ import { createFakeStorage } from '@dev/fakes/fakeStorage';
 import expected from '@dev/fixtures/formatVersion1/expected.json';
 import storedValues from '@dev/fixtures/formatVersion1/storage.json';
 
-import { launchApp, readListedSwings, restoreBackup, type TestApp } from './testApp';
+import { getSessions, launchApp, readListedSwings, restoreBackup, type TestApp } from './testApp';
 
 // storage.json and backup.jsonl are what released versions wrote, so they must never change.
 
@@ -43,7 +43,7 @@ describe.each([
   });
 
   it('yields the sessions', () => {
-    expect([...app.sessionStore.getState().sessionsById.values()]).toMatchObject(expected.sessions);
+    expect(getSessions(app)).toMatchObject(expected.sessions);
   });
 
   it('yields the goals', () => {

@@ -44,11 +44,19 @@ describe('sessions', () => {
     expect(getSessions(app)).toEqual([runningSession]);
   });
 
-  it('reports a failed write and keeps the session in memory', async () => {
+  it('reports a failed write', async () => {
     const app = await launchApp();
     app.storage.failWrites();
 
     expect(await app.sessionStore.getState().saveSession(stoppedSession)).toBe(false);
+  });
+
+  it('keeps a session in memory after a failed write', async () => {
+    const app = await launchApp();
+    app.storage.failWrites();
+
+    await app.sessionStore.getState().saveSession(stoppedSession);
+
     expect(getSessions(app)).toEqual([stoppedSession]);
   });
 

@@ -1,5 +1,6 @@
 import { getSwingKey } from '@/storage/storageKeys';
 import { buildSwing } from '@dev/fixtures/builders';
+import { CORRUPT_VALUE, NEWER_VALUE } from '@dev/fixtures/unreadableValues';
 
 import {
   createSeededStorage,
@@ -8,9 +9,6 @@ import {
   launchSeededApp,
   relaunchApp,
 } from './testApp';
-
-const CORRUPT_VALUE = '{"version":1,"data":{"id"';
-const NEWER_VALUE = '{"version":2,"data":{}}';
 
 const swing = buildSwing({ maxSpeedKmh: 80, startedAt: '2026-03-14T10:00:00.000Z' });
 const recordSwing = buildSwing({ maxSpeedKmh: 95, startedAt: '2026-03-14T10:01:00.000Z' });

@@ -1,4 +1,4 @@
-import type { Session } from '@/logic/models/session';
+import { createSession, type Session, type SessionEndState } from '@/logic/models/session';
 import { createId } from '@/services/createId';
 import type { Services } from '@/services/types';
 
@@ -30,7 +30,7 @@ interface PhoneSessionListeners {
 }
 
 export interface PhoneSession extends Pick<SwingCapture, 'hasSwungSince'> {
-  endSession: (state: 'stopped' | 'interrupted') => void;
+  endSession: (state: SessionEndState) => void;
 }
 
 /** Starts a session of the selected sport on the phone's sensors, and saves each swing as it ends. */
@@ -42,15 +42,12 @@ export function startPhoneSession(
   const { settings } = dependencies.settingsStore.getState();
   const { calibration } = dependencies.calibrationStore.getState();
 
-  let session: Session = {
+  let session = createSession({
     id: createId(),
     sportId: settings.defaultSport,
     source: 'phone',
     startedAt: new Date().toISOString(),
-    endedAt: null,
-    swingCount: 0,
-    state: 'idle',
-  };
+  });
 
   function updateSession(patch: Partial<Session>): void {
     session = { ...session, ...patch };

@@ -5,7 +5,7 @@ const STARTUP_TIMEOUT_MS = 2000;
 
 const TICK_INTERVAL_MS = 50;
 
-export interface SampleWatchdog {
+interface SampleWatchdog {
   recordSample: () => void;
   stopWatchdog: () => void;
 }

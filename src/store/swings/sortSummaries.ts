@@ -1,8 +1,5 @@
-import { bisector } from 'd3-array';
-
 import type { SwingSummary } from '@/logic/models/swing';
-
-const startTimeBisector = bisector((summary: SwingSummary) => summary.startedAtMs);
+import { startTimeBisector } from '@/logic/stats/startTimeBisector';
 
 function splitIntoAscendingRuns(summaries: readonly SwingSummary[]): SwingSummary[][] {
   const startIndexes = [0];

@@ -1,7 +1,8 @@
-import { bisector, min } from 'd3-array';
+import { min } from 'd3-array';
 
 import type { SwingSummary } from '@/logic/models/swing';
 import { findRecords, type RecordsBySport } from '@/logic/stats/records';
+import { startTimeBisector } from '@/logic/stats/startTimeBisector';
 
 import { sortSummaries } from './sortSummaries';
 
@@ -12,8 +13,6 @@ export interface SwingList {
   /** Empty until `ready`, because an incomplete history would give false records. */
   records: RecordsBySport;
 }
-
-const startTimeBisector = bisector((summary: SwingSummary) => summary.startedAtMs);
 
 function findListRecords(list: SwingList, candidates: readonly SwingSummary[]): RecordsBySport {
   return list.loadStatus === 'ready' ? findRecords(candidates) : {};

@@ -13,7 +13,7 @@ export interface ArrivalNotifierDependencies {
 
 interface ArrivalNotifier {
   /** Announces a single live swing like a phone swing, and a backlog with one toast at its end. */
-  reportSaved: (swings: readonly Swing[], hasMoreEntries: boolean) => void;
+  reportSavedSwings: (swings: readonly Swing[], hasMoreEntries: boolean) => void;
   /** Shows one toast for a series of failures, because the watch retransmits every 2 s. */
   reportFailure: () => void;
 }
@@ -31,7 +31,7 @@ export function createArrivalNotifier({
   let isFailing = false;
 
   return {
-    reportSaved(swings, hasMoreEntries) {
+    reportSavedSwings(swings, hasMoreEntries) {
       isFailing = false;
       swingCount += swings.length;
       if (hasMoreEntries || swingCount === 0) return;

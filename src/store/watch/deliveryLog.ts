@@ -1,7 +1,7 @@
 import type { SwingSummary } from '@/logic/models/swing';
 import type { OutboxEntry } from '@/logic/watch/messages';
 import type { KeyValueStorage } from '@/services/types';
-import { createDeliveryRepository, type DeliveryRecord } from '@/storage/watchLinkRepositories';
+import { createDeliveryRepository, type DeliveryRecord } from '@/storage/deliveryRepository';
 
 /** 24 KB of ids. The watch retransmits only its oldest batch, which has under 100 entries. */
 const MAX_DELIVERED_ID_COUNT = 1000;
@@ -12,12 +12,14 @@ const EMPTY_RECORD: DeliveryRecord = { deliveredIds: [], pendingSwingIds: [], di
  * Records which outbox entries were saved, so that a retransmission cannot restore a deleted swing.
  * Changes stay in memory until `writeLog`.
  */
-export interface DeliveryLog {
+interface DeliveryLog {
   /** Must resolve before any change. Reads storage until it succeeds once. */
   loadLog: () => Promise<void>;
   /** Does nothing if there is no unwritten change. Rejects if the write fails. */
   writeLog: () => Promise<void>;
-  isNewEntry: (entry: OutboxEntry) => boolean;
+  isDelivered: (entry: OutboxEntry) => boolean;
+  /** True if the entry's swing, or else its session, started before all data was deleted. */
+  isDiscarded: (entry: OutboxEntry) => boolean;
   markPending: (swingIds: readonly string[]) => void;
   markDelivered: (entryIds: readonly string[]) => void;
   /** Marks as delivered each pending swing that is in `savedSwings`. */
@@ -61,8 +63,8 @@ export function createDeliveryLog(storage: KeyValueStorage): DeliveryLog {
       await repository.writeValue(writtenRecord);
       storedRecord = writtenRecord;
     },
-    isNewEntry: (entry) =>
-      !record.deliveredIds.includes(entry.id) && !isDiscarded(entry, record.discardBeforeMs),
+    isDelivered: (entry) => record.deliveredIds.includes(entry.id),
+    isDiscarded: (entry) => isDiscarded(entry, record.discardBeforeMs),
     markPending(swingIds) {
       record = { ...record, pendingSwingIds: appendUnique(record.pendingSwingIds, swingIds) };
     },

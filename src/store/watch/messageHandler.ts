@@ -9,7 +9,7 @@ import { updateLinkState } from './linkStateActions';
 import type { WatchContext } from './watchContext';
 
 /** A watch app that was killed or reinstalled never sends the end of its session. */
-function interruptAbandonedSessions(sessionStore: SessionStore, current: Session | null): void {
+function interruptOrphanedSessions(sessionStore: SessionStore, current: Session | null): void {
   const { sessionsById, saveSession } = sessionStore.getState();
   for (const session of sessionsById.values()) {
     if (session.source === 'watch' && session.state === 'measuring' && session.id !== current?.id) {
@@ -39,8 +39,8 @@ function applySession(context: WatchContext, session: Session | null): void {
 function handlePing(context: WatchContext, ping: PingMessage): void {
   applySession(context, ping.session);
   updateLinkState(context, { error: ping.error });
-  interruptAbandonedSessions(context.sessionStore, ping.session);
-  context.remoteControl.answerPing(ping);
+  interruptOrphanedSessions(context.sessionStore, ping.session);
+  context.remoteControl.replyToPing(ping);
 }
 
 function handleSpeedPoints(context: WatchContext, points: readonly SpeedPoint[]): void {

@@ -19,7 +19,7 @@ interface RemoteControlDependencies {
 /** Repeats the settings, the sport and the unconfirmed command in the reply to every ping. */
 export interface RemoteControl {
   observeSettings: () => Unsubscribe;
-  answerPing: (ping: PingMessage) => void;
+  replyToPing: (ping: PingMessage) => void;
   /** Replaces the unconfirmed command, if any. */
   sendCommand: (action: WatchCommand['action']) => void;
   cancelCommand: () => void;
@@ -60,7 +60,7 @@ export function createRemoteControl(dependencies: RemoteControlDependencies): Re
       sport = getLaunchSelection(settingsStore);
       return settingsStore.subscribe(handleSettingsChange);
     },
-    answerPing(ping) {
+    replyToPing(ping) {
       const { settings, updateSettings } = settingsStore.getState();
       pingTimes = { pingSentAtMs: ping.sentAtMs, pingReceivedAtMs: Date.now() };
       if (ping.executedCommandId === command?.id) cancelCommand();

@@ -55,20 +55,36 @@ export function createSwingInbox(dependencies: SwingInboxDependencies): SwingInb
     await log.writeLog().catch(() => undefined);
   }
 
+  function selectNewEntries({ entries }: BatchMessage): OutboxEntry[] {
+    const { sessionsById } = sessionStore.getState();
+    const keptEntries = entries.filter((entry) => !log.isDiscarded(entry));
+
+    // A session can continue past the deletion of all data, and its later swings store it again.
+    function isEndOfKeptSession({ swing, session: { id } }: OutboxEntry): boolean {
+      if (swing !== null) return false;
+      return sessionsById.has(id) || keptEntries.some((entry) => entry.session.id === id);
+    }
+
+    return entries
+      .filter((entry) => !log.isDelivered(entry))
+      .filter((entry) => keptEntries.includes(entry) || isEndOfKeptSession(entry));
+  }
+
   async function saveBatch(batch: BatchMessage): Promise<void> {
     await log.loadLog();
-    const entries = batch.entries.filter(log.isNewEntry);
+    const entries = selectNewEntries(batch);
     if (entries.length === 0) return;
     const swings = getSwings(entries);
 
+    // First, because a selected session could be deleted while an earlier write is awaited.
+    await saveLatestSessions(sessionStore, entries);
     // Written ahead, so that the ids are known if the app stops right after the swings' write.
     log.markPending(swings.map((swing) => swing.id));
     await log.writeLog();
-    await saveLatestSessions(sessionStore, entries);
     await swingStore.getState().importSwings(swings);
     log.markDelivered(entries.map((entry) => entry.id));
     await reconcileLog();
-    notifier.reportSaved(swings, batch.hasMoreEntries);
+    notifier.reportSavedSwings(swings, batch.hasMoreEntries);
   }
 
   return {

@@ -22,7 +22,7 @@ interface Run {
   writtenIds: string[];
   deletedIds: Set<string>;
   /** Swings that were in neither device's storage when the watch was killed with a full disk. */
-  unprotectedIds: Set<string>;
+  unpersistedIds: Set<string>;
   /** The swings recorded since the watch's writes began to fail, or null if they succeed. */
   swingsSinceWatchFault: Swing[] | null;
 }
@@ -31,7 +31,7 @@ async function restartWatch(run: Run) {
   const records = await createOutboxRepository(run.devices.watch.storage).readRecords();
   const storedIds = [...records.map(({ entry }) => entry.id), ...run.writtenIds];
   for (const { id } of run.swingsSinceWatchFault ?? []) {
-    if (!storedIds.includes(id)) run.unprotectedIds.add(id);
+    if (!storedIds.includes(id)) run.unpersistedIds.add(id);
   }
   await run.devices.restartWatch();
 }
@@ -123,7 +123,7 @@ async function runSchedule({ steps, deliveries }: Schedule) {
     writtenIds,
     recordedSwings: [],
     deletedIds: new Set(),
-    unprotectedIds: new Set(),
+    unpersistedIds: new Set(),
     swingsSinceWatchFault: null,
   };
   let messageCount = 0;
@@ -144,13 +144,13 @@ async function runSchedule({ steps, deliveries }: Schedule) {
 
 it('saves every swing exactly once and in order, whatever the faults and restarts', async () => {
   const property = fc.asyncProperty(scheduleArbitrary, async (schedule) => {
-    const { devices, recordedSwings, writtenIds, deletedIds, unprotectedIds } =
+    const { devices, recordedSwings, writtenIds, deletedIds, unpersistedIds } =
       await runSchedule(schedule);
 
-    const isProtected = (id: string) => !unprotectedIds.has(id);
-    const expectedIds = recordedSwings.map(({ id }) => id).filter(isProtected);
-    expect(writtenIds.filter(isProtected)).toEqual(expectedIds);
-    expect(devices.phone.getSwingIds().filter(isProtected)).toEqual(
+    const isPersisted = (id: string) => !unpersistedIds.has(id);
+    const expectedIds = recordedSwings.map(({ id }) => id).filter(isPersisted);
+    expect(writtenIds.filter(isPersisted)).toEqual(expectedIds);
+    expect(devices.phone.getSwingIds().filter(isPersisted)).toEqual(
       expectedIds.filter((id) => !deletedIds.has(id)),
     );
     expect(devices.watch.getFaceState().queuedSwingCount).toBe(0);

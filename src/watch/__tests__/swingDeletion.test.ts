@@ -2,7 +2,7 @@ import { range } from 'd3-array';
 
 import { DEFAULT_LATENCY_MS } from '@dev/fakes/fakeWatchTransport';
 
-import { advanceTime, connectDevices, type TestDevices } from './testDevices';
+import { advanceTime, connectDevices, startSession, type TestDevices } from './testDevices';
 
 const HOUR_MS = 3_600_000;
 
@@ -96,6 +96,30 @@ describe('deleting all data', () => {
       expect(phone.getSwingIds()).toEqual([laterSwing.id]);
     },
   );
+
+  it('keeps the end of a session that continued out of range and has later swings', async () => {
+    const { phone, watch, transport, reconnectLink } = await startSession();
+    transport.setState('unreachable');
+    await phone.dataStore.getState().deleteAllData();
+    await advanceTime(10_000);
+
+    watch.recordSwing();
+    watch.stopMeasuring();
+    await reconnectLink();
+
+    expect(phone.getSessions()).toMatchObject([{ state: 'stopped' }]);
+  });
+
+  it('leaves no session after it stops the watch', async () => {
+    const { phone, watch } = await startSession();
+    watch.recordSwing();
+    await advanceTime();
+
+    await phone.dataStore.getState().deleteAllData();
+    await advanceTime();
+
+    expect(phone.getSessions()).toEqual([]);
+  });
 
   it('keeps later swings after the clock is set back', async () => {
     const { phone, watch } = await connectDevices();

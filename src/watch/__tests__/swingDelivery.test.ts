@@ -151,9 +151,11 @@ describe('500 swings queued during a 30-minute outage', () => {
   async function drainBacklog() {
     const devices = await connectDevices();
     const samples = range(0, 600, 20).map((tMs) => ({ tMs, accelMs2: 112.5, speedKmh: 84.2 }));
-    const messageSizes: number[] = [];
+    const messageSizesBytes: number[] = [];
     const swingIds: string[] = [];
-    devices.transport.phoneLink.onMessage((text) => messageSizes.push(Buffer.byteLength(text)));
+    devices.transport.phoneLink.onMessage((text) =>
+      messageSizesBytes.push(Buffer.byteLength(text)),
+    );
     devices.transport.setState('unreachable');
     while (swingIds.length < SWING_COUNT) {
       swingIds.push(devices.watch.recordSwing({ samples }).id);
@@ -162,7 +164,7 @@ describe('500 swings queued during a 30-minute outage', () => {
 
     devices.transport.setState('reachable');
     await advanceTime(10_000);
-    return { phone: devices.phone, swingIds, messageSizes };
+    return { phone: devices.phone, swingIds, messageSizesBytes };
   }
 
   let backlog: Awaited<ReturnType<typeof drainBacklog>>;
@@ -175,7 +177,7 @@ describe('500 swings queued during a 30-minute outage', () => {
   });
 
   it('are sent in messages of at most 32 KB', () => {
-    expect(Math.max(...backlog.messageSizes)).toBeLessThanOrEqual(32_000);
+    expect(Math.max(...backlog.messageSizesBytes)).toBeLessThanOrEqual(32_000);
   });
 
   it('cause one summary toast', () => {

@@ -7,7 +7,7 @@ describe('isGoalReached', () => {
     [100, true],
     [99.96, true],
     [99.94, false],
-  ])('judges %f km/h against 100 km/h as it is displayed', (speedKmh, expected) => {
+  ])('compares %f km/h with 100 km/h as it is displayed', (speedKmh, expected) => {
     expect(isGoalReached(speedKmh, 100, 'kmh')).toBe(expected);
   });
 });
@@ -30,7 +30,7 @@ describe('suggestGoal', () => {
   it.each([
     [96.4, 100],
     [100, 105],
-  ])('answers a record of %f km/h with %i km/h', (recordKmh, expectedKmh) => {
+  ])('for a record of %f km/h suggests %i km/h', (recordKmh, expectedKmh) => {
     expect(suggestGoal(recordKmh, 'tennis', 'kmh')).toBe(expectedKmh);
   });
 });

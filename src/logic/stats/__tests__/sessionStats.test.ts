@@ -1,9 +1,8 @@
 import type { SportId } from '@/logic/models/sport';
+import { MS_PER_MINUTE } from '@/logic/timeUnits';
 import { buildSession, buildSwingSummary } from '@dev/fixtures/builders';
 
 import { computeSessionChangeKmh, computeSessionStats, getSessionTiming } from '../sessionStats';
-
-const MS_PER_MINUTE = 60_000;
 
 /** Builds one swing a minute. */
 function buildHistory(...swings: [sessionId: string, maxSpeedKmh: number, sportId?: SportId][]) {

@@ -8,6 +8,7 @@ import { createFlick } from '@dev/simulator/transientMotions';
 import { launchMeasuringApp, playMotion, TENNIS_SWING } from './measuringApp';
 import {
   getListedIds,
+  getSessions,
   getToastKeys,
   launchApp,
   readListedSwings,
@@ -87,7 +88,7 @@ describe('a phone session', () => {
 
     await app.settingsStore.getState().updateSettings({ defaultSport: 'badminton' });
 
-    expect([...app.sessionStore.getState().sessionsById.values()]).toMatchObject([
+    expect(getSessions(app)).toMatchObject([
       { sportId: 'tennis', state: 'stopped' },
       { sportId: 'badminton', state: 'measuring' },
     ]);

@@ -1,13 +1,10 @@
 import { z } from 'zod';
 
 import { idSchema } from '@/logic/models/fields';
-import { linkStateSchema, type LinkState } from '@/logic/watch/linkState';
 import type { KeyValueStorage } from '@/services/types';
 
+import { DELIVERY_RECORD_KEY } from './storageKeys';
 import { createValueRepository, type ValueRepository } from './valueRepository';
-
-const LINK_STATE_KEY = 'watchLink';
-const DELIVERY_RECORD_KEY = 'watchDeliveries';
 
 const deliveryRecordSchema = z.object({
   /** The latest outbox entries that the phone has saved, oldest first. */
@@ -18,10 +15,6 @@ const deliveryRecordSchema = z.object({
   discardBeforeMs: z.number(),
 });
 export type DeliveryRecord = z.infer<typeof deliveryRecordSchema>;
-
-export function createLinkStateRepository(storage: KeyValueStorage): ValueRepository<LinkState> {
-  return createValueRepository({ storage, key: LINK_STATE_KEY, schema: linkStateSchema });
-}
 
 export function createDeliveryRepository(
   storage: KeyValueStorage,
