@@ -32,7 +32,7 @@ export default function RootLayout(): ReactNode {
   const isOnboardingDone = useSettingsStore((state) => state.settings.onboardingDone);
   const stopMeasuring = useMeasurementStore((state) => state.stopMeasuring);
 
-  // The error boundary replaces this layout with a screen that has no Stop.
+  // Stops on unmount, because the error boundary replaces this layout with a screen without Stop.
   useEffect(() => () => stopMeasuring(), [stopMeasuring]);
 
   return (

@@ -3,11 +3,11 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 
 import { CalibrationSteps } from '@/components/calibration/CalibrationSteps';
-import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { closeScreen } from '@/components/navigation';
-import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
+import { EmptyState } from '@/components/screen/EmptyState';
+import { Screen } from '@/components/screen/Screen';
+import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useMeasurementStore } from '@/hooks/useStores';
 

@@ -5,8 +5,8 @@ import type { ReactNode } from 'react';
 
 import { AppText } from '@/components/AppText';
 import { TransferCard } from '@/components/data/TransferCard';
-import { Screen, ScreenScrollView } from '@/components/Screen';
-import { BackHeader } from '@/components/ScreenHeader';
+import { Screen, ScreenScrollView } from '@/components/screen/Screen';
+import { BackHeader } from '@/components/screen/ScreenHeader';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useStores } from '@/hooks/useStores';
 

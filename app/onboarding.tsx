@@ -1,12 +1,12 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { BackHandler, Platform, StyleSheet } from 'react-native';
 
-import { Wordmark } from '@/components/BrandMark';
+import { Wordmark } from '@/components/brand/Wordmark';
 import { Introduction } from '@/components/onboarding/Introduction';
 import { INTRO_PANELS } from '@/components/onboarding/IntroPanel';
 import { SportChoice } from '@/components/onboarding/SportChoice';
 import { Row } from '@/components/Row';
-import { Screen } from '@/components/Screen';
+import { Screen } from '@/components/screen/Screen';
 import { TextButton } from '@/components/TextButton';
 import { useLocalization } from '@/hooks/useLocalization';
 import { SPACING } from '@/theme/metrics';

@@ -6,14 +6,11 @@ import { SWING_KEY_PREFIX } from '@/storage/storageKeys';
 import { buildSwing } from '@dev/fixtures/builders';
 import { DEMO_SWING_COUNT } from '@dev/panel/importDemoHistory';
 
+import { getButton, pressButton, selectOption } from './support/steps';
 import { expect, test } from './support/test';
 import { DESKTOP_VIEWPORT, LARGE_PHONE_VIEWPORT, SMALL_PHONE_VIEWPORT } from './support/viewports';
 
 const VISIBLE_PANEL = { devOptions: { isPanelVisible: true } };
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function countStoredSwings(page: Page) {
   const keys = await page.evaluate(() => Object.keys(localStorage));
@@ -26,7 +23,7 @@ test.describe('autoplay', () => {
   test('plays one swing after another while measuring', async ({ app, page }) => {
     await app.openApp({ devOptions });
 
-    await getButton(page, 'Start').click();
+    await pressButton(page, 'Start');
 
     await expect.poll(() => countStoredSwings(page)).toBeGreaterThanOrEqual(2);
   });
@@ -34,7 +31,7 @@ test.describe('autoplay', () => {
   test('leaves the phone flat and still for calibration', async ({ app, page }) => {
     await app.openApp({ url: '/calibration', devOptions });
 
-    await getButton(page, 'Calibrate').click();
+    await pressButton(page, 'Calibrate');
 
     await expect(page.getByText('Calibration saved')).toBeVisible();
   });
@@ -43,7 +40,7 @@ test.describe('autoplay', () => {
 test.describe('seeding', () => {
   test('does not repeat on a reload', async ({ app, page }) => {
     await app.openApp({ settings: { defaultSport: 'badminton' } });
-    await page.getByRole('radio', { name: 'Golf' }).click();
+    await selectOption(page, 'Golf');
 
     await app.reloadApp();
 
@@ -60,10 +57,10 @@ test.describe('seeding', () => {
 test.describe('the dev panel', () => {
   test('plays a swing', async ({ app, page }) => {
     await app.openApp(VISIBLE_PANEL);
-    await getButton(page, 'Start').click();
+    await pressButton(page, 'Start');
 
-    await getButton(page, 'Dev tools').click();
-    await getButton(page, 'Swing').click();
+    await pressButton(page, 'Dev tools');
+    await pressButton(page, 'Swing');
 
     await expect(page.getByText('New record')).toBeVisible();
   });
@@ -71,7 +68,7 @@ test.describe('the dev panel', () => {
   test('turns the sensors off', async ({ app, page }) => {
     await app.openApp(VISIBLE_PANEL);
 
-    await getButton(page, 'Dev tools').click();
+    await pressButton(page, 'Dev tools');
     await page.getByRole('switch', { name: 'Sensors' }).click();
 
     await expect(page.getByText('Motion sensors not available on this device')).toBeVisible();
@@ -79,10 +76,10 @@ test.describe('the dev panel', () => {
 
   test('interrupts a session', async ({ app, page }) => {
     await app.openApp(VISIBLE_PANEL);
-    await getButton(page, 'Start').click();
+    await pressButton(page, 'Start');
 
-    await getButton(page, 'Dev tools').click();
-    await getButton(page, 'Interrupt').click();
+    await pressButton(page, 'Dev tools');
+    await pressButton(page, 'Interrupt');
 
     await expect(getButton(page, 'Resume')).toBeVisible();
   });
@@ -90,8 +87,8 @@ test.describe('the dev panel', () => {
   test('seeds a demo history that fits in localStorage', async ({ app, page }) => {
     await app.openApp(VISIBLE_PANEL);
 
-    await getButton(page, 'Dev tools').click();
-    await getButton(page, 'Seed history').click();
+    await pressButton(page, 'Dev tools');
+    await pressButton(page, 'Seed history');
 
     await expect.poll(() => countStoredSwings(page)).toBe(DEMO_SWING_COUNT);
   });
@@ -103,8 +100,8 @@ test.describe('the browser services', () => {
   test('show a shared image at the requested pixel size', async ({ app, page }) => {
     await app.openApp({ url: `/swing/${swing.id}`, swings: [swing] });
 
-    await getButton(page, 'Share').click();
-    await getButton(page, 'Share image').click();
+    await pressButton(page, 'Share');
+    await pressButton(page, 'Share image');
 
     const image = page.getByRole('img', { name: 'Shared image' });
     await expect(image).toHaveJSProperty('naturalWidth', 1080);
@@ -115,7 +112,7 @@ test.describe('the browser services', () => {
     await app.openApp({ url: '/data', swings: [swing] });
     const downloadPromise = page.waitForEvent('download');
 
-    await getButton(page, 'Create backup file').click();
+    await pressButton(page, 'Create backup file');
 
     const download = await downloadPromise;
     expect(await readFile(await download.path(), 'utf8')).toContain(swing.id);
@@ -125,7 +122,7 @@ test.describe('the browser services', () => {
     await app.openApp({ url: '/data' });
     const fileChooserPromise = page.waitForEvent('filechooser');
 
-    await getButton(page, 'Choose backup file').click();
+    await pressButton(page, 'Choose backup file');
     const fileChooser = await fileChooserPromise;
     await fileChooser.setFiles({
       name: 'notes.txt',
@@ -162,7 +159,7 @@ test.describe('in a wide window', () => {
   test('confines a sheet to a centred phone frame', async ({ app, page }) => {
     await app.openApp();
 
-    await page.getByRole('button', { name: /Not paired/ }).click();
+    await pressButton(page, /Not paired/);
 
     expect(await page.getByRole('dialog').boundingBox()).toEqual({
       ...LARGE_PHONE_VIEWPORT,
@@ -173,9 +170,9 @@ test.describe('in a wide window', () => {
 
   test('leaves the app usable while the dev panel is expanded', async ({ app, page }) => {
     await app.openApp(VISIBLE_PANEL);
-    await getButton(page, 'Dev tools').click();
+    await pressButton(page, 'Dev tools');
 
-    await getButton(page, 'Start').click();
+    await pressButton(page, 'Start');
 
     await expect(getButton(page, 'Stop')).toBeVisible();
   });

@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
 
-import { EmptyState } from '@/components/EmptyState';
-import { FilterPills } from '@/components/FilterPills';
 import { HistoryList } from '@/components/history/HistoryList';
-import { HistoryLoadGate } from '@/components/HistoryLoadGate';
+import { HistoryLoadGate } from '@/components/history/HistoryLoadGate';
+import { FilterPills } from '@/components/inputs/FilterPills';
 import { openMeasure } from '@/components/navigation';
-import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
+import { EmptyState } from '@/components/screen/EmptyState';
+import { Screen } from '@/components/screen/Screen';
+import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { SPORT_GLYPHS } from '@/components/sportGlyphs';
 import { useTimeZoneOffsetMinutes } from '@/hooks/useClock';
 import { useLocalization } from '@/hooks/useLocalization';

@@ -1,19 +1,19 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { UnsavedSwingsBanner } from '@/components/history/UnsavedSwingsBanner';
 import { ActivityPanel } from '@/components/measure/ActivityPanel';
 import { CalibrationBanner } from '@/components/measure/CalibrationBanner';
 import { GaugePanel } from '@/components/measure/GaugePanel';
 import { MeasureControls } from '@/components/measure/MeasureControls';
 import { MeasureTiles } from '@/components/measure/MeasureTiles';
 import { SportChips } from '@/components/measure/SportChips';
-import { FullBleed, Screen, ScreenScrollView } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
-import { UnsavedSwingsBanner } from '@/components/UnsavedSwingsBanner';
+import { FullBleed, Screen, ScreenScrollView } from '@/components/screen/Screen';
+import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { WatchBadge } from '@/components/watch/WatchBadge';
+import { useCurrentSession } from '@/hooks/useCurrentSession';
 import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
 import { useLocalization } from '@/hooks/useLocalization';
-import { useCurrentSession } from '@/hooks/useMeasurementStatus';
 import { useSelectedSport } from '@/hooks/useSelectedSport';
 import { useSessionStats } from '@/hooks/useSessionStats';
 import { SPACING } from '@/theme/metrics';

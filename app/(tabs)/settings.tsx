@@ -6,10 +6,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Wordmark } from '@/components/BrandMark';
-import { LinkRow } from '@/components/ListRow';
-import { Screen, ScreenScrollView } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
+import { Wordmark } from '@/components/brand/Wordmark';
+import { LinkRow } from '@/components/cards/ListRow';
+import { Screen, ScreenScrollView } from '@/components/screen/Screen';
+import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { AppSettings } from '@/components/settings/AppSettings';
 import { DeleteAllSheet } from '@/components/settings/DeleteAllSheet';
 import { MeasuringSettings } from '@/components/settings/MeasuringSettings';

@@ -2,11 +2,11 @@ import { useLocalSearchParams } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 
-import { EmptyState } from '@/components/EmptyState';
-import { HistoryLoadGate } from '@/components/HistoryLoadGate';
+import { HistoryLoadGate } from '@/components/history/HistoryLoadGate';
 import { closeScreen } from '@/components/navigation';
-import { Screen } from '@/components/Screen';
-import { BackHeader } from '@/components/ScreenHeader';
+import { EmptyState } from '@/components/screen/EmptyState';
+import { Screen } from '@/components/screen/Screen';
+import { BackHeader } from '@/components/screen/ScreenHeader';
 import { SessionSummary } from '@/components/session/SessionSummary';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useSessionStats } from '@/hooks/useSessionStats';

@@ -3,11 +3,11 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 
-import { EmptyState } from '@/components/EmptyState';
-import { LoadingState } from '@/components/LoadingState';
 import { closeScreen } from '@/components/navigation';
-import { Screen } from '@/components/Screen';
-import { BackHeader } from '@/components/ScreenHeader';
+import { EmptyState } from '@/components/screen/EmptyState';
+import { LoadingState } from '@/components/screen/LoadingState';
+import { Screen } from '@/components/screen/Screen';
+import { BackHeader } from '@/components/screen/ScreenHeader';
 import { SwingDetail } from '@/components/swing/SwingDetail';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useSwing } from '@/hooks/useSwing';

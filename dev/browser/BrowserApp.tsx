@@ -45,7 +45,6 @@ export function BrowserApp({ environmentPromise }: BrowserAppProps): ReactNode {
 
   return (
     <BrowserLocale>
-      {' '}
       <DevApp environment={environment}>
         <BrowserDevTools environment={environment} />
       </DevApp>

@@ -17,7 +17,7 @@ export interface LaunchConfig {
 }
 
 /** The functions that a browser test calls inside the page. */
-export interface TestBridge {
+interface TestBridge {
   openRoute: (url: string) => void;
   setDevOptions: (patch: Partial<DevOptions>) => void;
   /** `sportId` and `handedness` default to the app's settings. */

@@ -30,6 +30,7 @@ export function createMotionPlayer(motionSource: FakeMotionSource): MotionPlayer
     playSwing: (options) => playMotion(createSwing(options)),
     playRandomSwing(options) {
       const seed = Date.now();
+      // A second seed keeps the stroke type independent of the speed.
       const strokeType = drawStrokeType(options.sportId, createRandom(seed + 1));
       playMotion(createSwing({ ...options, strokeType, seed }));
     },

@@ -1,11 +1,4 @@
-import type { View } from 'react-native';
-
-import type { ImageSize, ShareService } from '@/services/types';
-
-interface SharedImage {
-  view: View;
-  size: ImageSize;
-}
+import type { ShareService } from '@/services/types';
 
 interface SharedFile {
   uri: string;
@@ -13,7 +6,6 @@ interface SharedFile {
 }
 
 export interface FakeShare extends ShareService {
-  sharedImages: readonly SharedImage[];
   sharedFiles: readonly SharedFile[];
   setAvailable: (isAvailable: boolean) => void;
   /** While `isFailing` is true, every share rejects. */
@@ -21,22 +13,22 @@ export interface FakeShare extends ShareService {
 }
 
 export function createFakeShare(): FakeShare {
-  const sharedImages: SharedImage[] = [];
   const sharedFiles: SharedFile[] = [];
   let isShareAvailable = true;
   let isShareFailing = false;
 
-  async function recordShare<Share>(shares: Share[], share: Share): Promise<void> {
+  function throwIfFailing(): void {
     if (isShareFailing) throw new Error('Injected share failure');
-    shares.push(share);
   }
 
   return {
-    sharedImages,
     sharedFiles,
     isAvailable: () => Promise.resolve(isShareAvailable),
-    shareViewImage: (view, size) => recordShare(sharedImages, { view, size }),
-    shareFile: (uri, mimeType) => recordShare(sharedFiles, { uri, mimeType }),
+    shareViewImage: async () => throwIfFailing(),
+    async shareFile(uri, mimeType) {
+      throwIfFailing();
+      sharedFiles.push({ uri, mimeType });
+    },
     setAvailable(isAvailable) {
       isShareAvailable = isAvailable;
     },

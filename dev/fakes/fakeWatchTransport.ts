@@ -3,10 +3,10 @@ import type { WatchLink, WatchTransportStatus } from '@/services/types';
 /** `staleUnreachable` reports `unreachable` while it still delivers. */
 export type TransportState = WatchTransportStatus | 'staleUnreachable';
 
-export type Sender = 'phone' | 'watch';
+type Endpoint = 'phone' | 'watch';
 
 /** Returns the delay in ms of each copy of `message`: none loses it, and two duplicate it. */
-export type DeliveryPolicy = (message: string, sender: Sender) => number[];
+type DeliveryPolicy = (message: string, sender: Endpoint) => number[];
 
 export interface FakeWatchTransport {
   phoneLink: WatchLink;
@@ -21,7 +21,7 @@ type MessageListeners = Set<(message: string) => void>;
 
 /** Starts as not paired. A message that arrives while the transport is down is lost. */
 export function createFakeWatchTransport(): FakeWatchTransport {
-  const listeners: Record<Sender, MessageListeners> = { phone: new Set(), watch: new Set() };
+  const listeners: Record<Endpoint, MessageListeners> = { phone: new Set(), watch: new Set() };
   let state: TransportState = 'notPaired';
   let getDelaysMs: DeliveryPolicy = () => [DEFAULT_LATENCY_MS];
 
@@ -29,11 +29,11 @@ export function createFakeWatchTransport(): FakeWatchTransport {
     return state === 'reachable' || state === 'staleUnreachable';
   }
 
-  function deliverMessage(message: string, receiver: Sender): void {
+  function deliverMessage(message: string, receiver: Endpoint): void {
     if (isDelivering()) listeners[receiver].forEach((listener) => listener(message));
   }
 
-  function createLink(sender: Sender, receiver: Sender): WatchLink {
+  function createLink(sender: Endpoint, receiver: Endpoint): WatchLink {
     return {
       sendMessage(message) {
         if (!isDelivering()) return;

@@ -8,17 +8,16 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import SaveOff from 'lucide-react-native/icons/save-off';
 import Vibrate from 'lucide-react-native/icons/vibrate';
 import type { ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform } from 'react-native';
 import { useStore } from 'zustand';
 
-import { AppText } from '@/components/AppText';
 import { Row } from '@/components/Row';
 import { useSettingsStore, useStores } from '@/hooks/useStores';
-import { SPACING } from '@/theme/metrics';
 import type { DevEnvironmentProps } from '@dev/environment/devEnvironment';
 import type { DevOptions } from '@dev/environment/devOptions';
 import { WatchDevControls } from '@dev/watch/WatchDevControls';
 
+import { DevSection } from './DevSection';
 import { DevTile } from './DevTile';
 import { importDemoHistory } from './importDemoHistory';
 
@@ -27,17 +26,6 @@ export const DEV_PANEL_TITLE = 'Dev tools';
 interface DevControlsProps extends DevEnvironmentProps {
   /** Called after a button is pressed, so that a panel that covers the app can close. */
   onAction?: () => void;
-}
-
-function TileSection({ title, children }: { title: string; children: ReactNode }): ReactNode {
-  return (
-    <View style={styles.section}>
-      <AppText variant="label" color="textSecondary">
-        {title}
-      </AppText>
-      <Row>{children}</Row>
-    </View>
-  );
 }
 
 export function DevControls({ environment, onAction }: DevControlsProps): ReactNode {
@@ -66,55 +54,57 @@ export function DevControls({ environment, onAction }: DevControlsProps): ReactN
     motionPlayer.playRandomSwing({ sportId: defaultSport, handedness: handed });
   }
 
-  const isDisabled = !options.isSimulated;
+  const hasRealSensors = !options.isSimulated;
   return (
     <>
-      <TileSection title="Play">
-        <DevTile
-          glyph={Gauge}
-          label="Swing"
-          isDisabled={isDisabled}
-          {...getButtonProps(playSwing)}
-        />
-        <DevTile
-          glyph={Hand}
-          label="Flick"
-          isDisabled={isDisabled}
-          {...getButtonProps(motionPlayer.playFlick)}
-        />
-        <DevTile
-          glyph={Vibrate}
-          label="Shake"
-          isDisabled={isDisabled}
-          {...getButtonProps(motionPlayer.playShake)}
-        />
-      </TileSection>
-      <TileSection title="Switches">
-        {Platform.OS !== 'web' && (
-          <DevTile glyph={FlaskConical} label="Fakes" {...getSwitchProps('isSimulated')} />
-        )}
-        <DevTile glyph={Repeat} label="Autoplay" {...getSwitchProps('isAutoplayEnabled')} />
-        <DevTile
-          glyph={Activity}
-          label="Sensors"
-          isDisabled={isDisabled}
-          {...getSwitchProps('isSensorAvailable')}
-        />
-        <DevTile glyph={SaveOff} label="Fail writes" {...getSwitchProps('isWriteFailing')} />
-      </TileSection>
-      <TileSection title="App">
-        <DevTile glyph={PhoneIncoming} label="Interrupt" {...getButtonProps(interruptApp)} />
-        <DevTile
-          glyph={DatabaseZap}
-          label="Seed history"
-          {...getButtonProps(() => void importDemoHistory(stores))}
-        />
-      </TileSection>
+      <DevSection title="Play">
+        <Row>
+          <DevTile
+            glyph={Gauge}
+            label="Swing"
+            isDisabled={hasRealSensors}
+            {...getButtonProps(playSwing)}
+          />
+          <DevTile
+            glyph={Hand}
+            label="Flick"
+            isDisabled={hasRealSensors}
+            {...getButtonProps(motionPlayer.playFlick)}
+          />
+          <DevTile
+            glyph={Vibrate}
+            label="Shake"
+            isDisabled={hasRealSensors}
+            {...getButtonProps(motionPlayer.playShake)}
+          />
+        </Row>
+      </DevSection>
+      <DevSection title="Switches">
+        <Row>
+          {Platform.OS !== 'web' && (
+            <DevTile glyph={FlaskConical} label="Fakes" {...getSwitchProps('isSimulated')} />
+          )}
+          <DevTile glyph={Repeat} label="Autoplay" {...getSwitchProps('isAutoplayEnabled')} />
+          <DevTile
+            glyph={Activity}
+            label="Sensors"
+            isDisabled={hasRealSensors}
+            {...getSwitchProps('isSensorAvailable')}
+          />
+          <DevTile glyph={SaveOff} label="Fail writes" {...getSwitchProps('isWriteFailing')} />
+        </Row>
+      </DevSection>
+      <DevSection title="App">
+        <Row>
+          <DevTile glyph={PhoneIncoming} label="Interrupt" {...getButtonProps(interruptApp)} />
+          <DevTile
+            glyph={DatabaseZap}
+            label="Seed history"
+            {...getButtonProps(() => void importDemoHistory(stores))}
+          />
+        </Row>
+      </DevSection>
       <WatchDevControls fakeWatch={environment.fakeWatch} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  section: { gap: SPACING.sm },
-});

@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { useSurfaceStyles } from '@/components/Card';
+import { useSurfaceStyles } from '@/components/cards/useSurfaceStyles';
 import { Icon } from '@/components/Icon';
 import { layoutStyles } from '@/components/layoutStyles';
 import { Touchable } from '@/components/Touchable';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { useSurfaceStyles } from '@/components/Card';
+import { useSurfaceStyles } from '@/components/cards/useSurfaceStyles';
 import { Icon, type Glyph } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import { SPACING } from '@/theme/metrics';

@@ -9,31 +9,34 @@ import { advanceTime } from './renderApp';
 
 export type ScreenElement = ReturnType<typeof screen.getByRole>;
 
-type Name = string | RegExp;
+type AccessibleName = string | RegExp;
 
-export function getButton(name: Name): ScreenElement {
+const FLEXIBLE_VIEW_LAYOUT = { x: 0, y: 0, width: 300, height: 300 };
+const OTHER_VIEW_LAYOUT = { ...FLEXIBLE_VIEW_LAYOUT, height: 40 };
+
+export function getButton(name: AccessibleName): ScreenElement {
   return screen.getByRole('button', { name });
 }
 
-export function getHeading(name: Name): ScreenElement {
+export function getHeading(name: AccessibleName): ScreenElement {
   return screen.getByRole('heading', { name });
 }
 
 /** Activates a control as a screen reader does, and applies the promises that result. */
-export async function pressControl(role: string, name: Name): Promise<void> {
+export async function pressControl(role: string, name: AccessibleName): Promise<void> {
   fireEvent.press(screen.getByRole(role, { name }));
   await advanceTime(0);
 }
 
-export function pressButton(name: Name): Promise<void> {
+export function pressButton(name: AccessibleName): Promise<void> {
   return pressControl('button', name);
 }
 
-export function selectOption(name: Name): Promise<void> {
+export function selectOption(name: AccessibleName): Promise<void> {
   return pressControl('radio', name);
 }
 
-export function selectTab(name: Name): Promise<void> {
+export function selectTab(name: AccessibleName): Promise<void> {
   return pressControl('tab', name);
 }
 
@@ -60,15 +63,16 @@ export function getHostElements(root: ScreenElement = screen.root): ScreenElemen
 /** Jest computes no layout, and the gauge and the charts render only once they have a size. */
 export function emitLayoutEvents(): void {
   for (const element of getHostElements().filter(({ props }) => props.onLayout)) {
-    const height = StyleSheet.flatten(element.props.style)?.flex === 1 ? 300 : 40;
-    fireEvent(element, 'layout', { nativeEvent: { layout: { x: 0, y: 0, width: 300, height } } });
+    const isFlexible = StyleSheet.flatten(element.props.style)?.flex === 1;
+    const layout = isFlexible ? FLEXIBLE_VIEW_LAYOUT : OTHER_VIEW_LAYOUT;
+    fireEvent(element, 'layout', { nativeEvent: { layout } });
   }
 }
 
 /** Shares through the button `name`, and returns the view that the share service received. */
 export async function captureSharedView(
   { share }: Pick<FakeServices, 'share'>,
-  name: Name,
+  name: AccessibleName,
 ): Promise<ScreenElement> {
   // The share sheet stays open, because closing it unmounts the view.
   const shareViewImage = jest.spyOn(share, 'shareViewImage').mockReturnValue(new Promise(() => {}));

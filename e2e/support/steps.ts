@@ -1,7 +1,17 @@
 import type { Locator, Page } from '@playwright/test';
 
+/** In the side margin of a screen, where no nested view takes the wheel event. */
+const SCROLL_POINT = { x: 8, y: 300 };
+
+/** Longer than any screen that is not a list of swings. */
+const SCROLL_DISTANCE = 5000;
+
+export function getButton(page: Page, name: string | RegExp): Locator {
+  return page.getByRole('button', { name, exact: true });
+}
+
 export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).first().click();
+  await getButton(page, name).first().click();
 }
 
 export async function selectOption(page: Page, name: string): Promise<void> {
@@ -18,6 +28,6 @@ export function getSwingRows(page: Page): Locator {
 }
 
 export async function scrollToEnd(page: Page): Promise<void> {
-  await page.mouse.move(8, 300);
-  await page.mouse.wheel(0, 5000);
+  await page.mouse.move(SCROLL_POINT.x, SCROLL_POINT.y);
+  await page.mouse.wheel(0, SCROLL_DISTANCE);
 }

@@ -69,6 +69,15 @@ for (const [name, error] of WORKOUT_ERRORS) {
   });
 }
 
+defineScene('watch-permission-after-phone-session', async ({ app, page }) => {
+  await pairWatch(app, page);
+  await app.setWatchWorkoutError('workoutPermissionDenied');
+  await startOnWatch(page);
+  await pressButton(page, 'Start');
+  await app.playSwing({ speedKmh: 84 });
+  await pressButton(page, 'Stop');
+});
+
 defineScene('watch-face-idle', async ({ app, page }) => {
   await openBothFaces(app, page);
   await pressButton(page, 'Dev tools');

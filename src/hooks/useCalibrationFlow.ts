@@ -21,7 +21,9 @@ export function useCalibrationFlow(): CalibrationFlow {
   const saveCalibration = useCalibrationStore((state) => state.saveCalibration);
   const [status, setStatus] = useState<CalibrationStatus>('ready');
 
-  useEffect(() => stopMeasuring(), [stopMeasuring]);
+  useEffect(() => {
+    stopMeasuring();
+  }, [stopMeasuring]);
 
   useEffect(() => {
     if (status !== 'sampling') return;

@@ -1,16 +1,7 @@
-import type { Session } from '@/logic/models/session';
-
-import { useMeasurementStore, useWatchStore } from './useStores';
+import { useCurrentSession } from './useCurrentSession';
+import { useMeasurementStore } from './useStores';
 
 export type MeasurementStatus = 'idle' | 'measuring' | 'interrupted' | 'unavailable';
-
-/** Returns the running or latest session of the selected source. */
-export function useCurrentSession(): Session | null {
-  const source = useMeasurementStore((state) => state.source);
-  const phoneSession = useMeasurementStore((state) => state.session);
-  const watchSession = useWatchStore((state) => state.session);
-  return source === 'phone' ? phoneSession : watchSession;
-}
 
 export function useMeasurementStatus(): MeasurementStatus {
   const sessionState = useCurrentSession()?.state;

@@ -45,23 +45,23 @@ export function createQuantityFormatters({
     return createQuantity({ sign, digits: formatNumber(value), unit: unitLabel }, direction);
   }
 
-  function formatSpeed(speedKmh: number, sign = ''): Quantity {
+  function formatSpeedMagnitude(speedKmh: number, sign = ''): Quantity {
     const magnitude = roundToDisplayedSpeed(Math.abs(speedKmh), unit);
     const digits = formatNumber(magnitude, SPEED_FRACTION_DIGIT_COUNT);
     return createQuantity({ sign, digits, unit: speedUnitLabel }, direction);
   }
 
   return {
-    formatSpeed: (speedKmh) => formatSpeed(speedKmh),
+    formatSpeed: (speedKmh) => formatSpeedMagnitude(speedKmh),
     formatGoalSpeed: (speedKmh) => {
       const speed = roundToDisplayedSpeed(speedKmh, unit);
       return Number.isInteger(speed)
         ? formatWholeNumber(speed, speedUnitLabel)
-        : formatSpeed(speedKmh);
+        : formatSpeedMagnitude(speedKmh);
     },
     formatSpeedChange: (changeKmh) =>
-      formatSpeed(changeKmh, getChangeSign(roundToDisplayedSpeed(changeKmh, unit))),
-    formatSpeedSpread: (spreadKmh) => formatSpeed(spreadKmh, '±'),
+      formatSpeedMagnitude(changeKmh, getChangeSign(roundToDisplayedSpeed(changeKmh, unit))),
+    formatSpeedSpread: (spreadKmh) => formatSpeedMagnitude(spreadKmh, '±'),
     formatAcceleration: (accelMs2) => formatWholeNumber(accelMs2, translate('units.ms2')),
     formatDuration: (durationMs) => formatWholeNumber(durationMs, translate('units.ms')),
     formatCount: (count) => formatWholeNumber(count),

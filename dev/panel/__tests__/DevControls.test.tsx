@@ -1,9 +1,10 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { render } from '@testing-library/react-native';
 
 import { AppProviders } from '@/AppProviders';
 import { createDevEnvironment } from '@dev/environment/devEnvironment';
 import { createFakeServices } from '@dev/fakes/fakeServices';
 import { advanceTime } from '@dev/testing/renderApp';
+import { getButton, pressControl } from '@dev/testing/screenSteps';
 
 import { DevControls } from '../DevControls';
 
@@ -32,13 +33,13 @@ it('starts on the sensors of the phone', async () => {
 it('disables Swing while the sensors of the phone are selected', async () => {
   await renderPhoneControls();
 
-  expect(screen.getByRole('button', { name: 'Swing' })).toBeDisabled();
+  expect(getButton('Swing')).toBeDisabled();
 });
 
 it('switches to the fake sensors', async () => {
   const { environment } = await renderPhoneControls();
 
-  await act(async () => fireEvent.press(screen.getByRole('switch', { name: 'Fakes' })));
+  await pressControl('switch', 'Fakes');
   environment.services.motionSource.onSample(jest.fn());
 
   expect(environment.fakeMotionSource.getListenerCount()).toBe(1);

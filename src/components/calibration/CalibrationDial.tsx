@@ -26,7 +26,12 @@ const DIAL_SIZE = 272;
 const RING_PROPS = { r: 129, strokeWidth: 12, strokeLinecap: 'round', fill: 'none' } as const;
 const RING_LENGTH = 2 * Math.PI * RING_PROPS.r;
 const LEVEL_RADIUS = 104;
+const MIDDLE_RING_RADIUS = LEVEL_RADIUS * 0.66;
+const TARGET_RADIUS = LEVEL_RADIUS * 0.33;
 const CROSSHAIR_PATH = `M${-LEVEL_RADIUS} 0H${LEVEL_RADIUS}M0 ${-LEVEL_RADIUS}V${LEVEL_RADIUS}`;
+
+/** Keeps the whole bubble inside the level. */
+const MAX_BUBBLE_OFFSET = LEVEL_RADIUS * 0.85;
 
 /** A status without a glyph shows the level. */
 const STATUS_APPEARANCES: Record<CalibrationStatus, { color: ColorName; glyph?: Glyph }> = {
@@ -55,10 +60,10 @@ export function CalibrationDial({ status }: { status: CalibrationStatus }): Reac
             <Circle r={LEVEL_RADIUS / 2} fill={colors[color]} fillOpacity={0.14} />
           ) : (
             <>
-              <Circle r={LEVEL_RADIUS * 0.66} fill="none" stroke={colors.border} />
+              <Circle r={MIDDLE_RING_RADIUS} fill="none" stroke={colors.border} />
               <Path d={CROSSHAIR_PATH} stroke={colors.border} />
               <Circle
-                r={LEVEL_RADIUS * 0.33}
+                r={TARGET_RADIUS}
                 fill={colors.success}
                 fillOpacity={0.1}
                 stroke={colors.success}
@@ -71,7 +76,7 @@ export function CalibrationDial({ status }: { status: CalibrationStatus }): Reac
         {glyph ? (
           <Icon glyph={glyph} size="xl" color={color} />
         ) : (
-          <LevelBubble travel={LEVEL_RADIUS * 0.85} />
+          <LevelBubble maxOffset={MAX_BUBBLE_OFFSET} />
         )}
       </View>
     </View>

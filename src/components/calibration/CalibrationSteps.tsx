@@ -9,7 +9,7 @@ import { CalibrationDial } from './CalibrationDial';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { closeScreen } from '../navigation';
-import { ScreenFooter, ScreenScrollView } from '../Screen';
+import { ScreenFooter, ScreenScrollView } from '../screen/Screen';
 
 export function CalibrationSteps(): ReactNode {
   const { translate } = useLocalization();

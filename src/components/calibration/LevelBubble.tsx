@@ -8,8 +8,8 @@ import { RADIUS } from '@/theme/metrics';
 
 const BUBBLE_SIZE = 32;
 
-/** A spirit level's bubble. It is `travel` away from the centre when the phone stands on an edge. */
-export function LevelBubble({ travel }: { travel: number }): ReactNode {
+/** A spirit level's bubble. It is `maxOffset` from the centre when the phone stands on an edge. */
+export function LevelBubble({ maxOffset }: { maxOffset: number }): ReactNode {
   const { success } = useColors();
   const { motionSource } = useServices();
   const tilt = useSharedValue({ x: 0, y: 0 });
@@ -25,7 +25,7 @@ export function LevelBubble({ travel }: { travel: number }): ReactNode {
   );
 
   const animatedStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: tilt.get().x * travel }, { translateY: tilt.get().y * travel }],
+    transform: [{ translateX: tilt.get().x * maxOffset }, { translateY: tilt.get().y * maxOffset }],
   }));
 
   return <Animated.View style={[styles.bubble, { backgroundColor: success }, animatedStyle]} />;

@@ -35,9 +35,11 @@ export function ChartTooltip({ plot, point, value, details }: ChartTooltipProps)
 
   return (
     <View style={layoutStyles.overlay}>
-      <View style={[styles.rule, { left: x, top: plot.top, height: plot.bottom - plot.top }]} />
+      <View
+        style={[styles.cursorLine, { left: x, top: plot.top, height: plot.bottom - plot.top }]}
+      />
       <View style={[styles.marker, { left: x - MARKER_RADIUS, top: y - MARKER_RADIUS }]} />
-      <View onLayout={onLayout} style={[styles.bubble, { left, opacity: width > 0 ? 1 : 0 }]}>
+      <View onLayout={onLayout} style={[styles.valueBox, { left, opacity: width > 0 ? 1 : 0 }]}>
         <AppText variant="bodyStrong" allowFontScaling={false}>
           {value}
         </AppText>
@@ -52,7 +54,7 @@ export function ChartTooltip({ plot, point, value, details }: ChartTooltipProps)
 }
 
 const useStyles = createStylesHook((colors) => ({
-  rule: { position: 'absolute', width: BORDER_WIDTH, backgroundColor: colors.textSecondary },
+  cursorLine: { position: 'absolute', width: BORDER_WIDTH, backgroundColor: colors.textSecondary },
   marker: {
     position: 'absolute',
     width: MARKER_RADIUS * 2,
@@ -62,7 +64,7 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: MARKER_RADIUS,
     borderWidth: 2,
   },
-  bubble: {
+  valueBox: {
     position: 'absolute',
     top: 0,
     paddingHorizontal: SPACING.md,

@@ -10,11 +10,18 @@ import { LineCurve } from './Curves';
 import type { PlotPoint } from './plot';
 import { AppText } from '../AppText';
 import { Dot, DOT_SIZE } from '../Dot';
-import { QuantityText } from '../QuantityText';
 import { Row } from '../Row';
+import { QuantityText } from '../stats/QuantityText';
 
 const DOT_GAP = 6;
-const LINE_SYMBOL_POINTS = [1.5, 2 * DOT_SIZE - 1.5].map((x): PlotPoint => [x, DOT_SIZE / 2]);
+const LINE_SYMBOL_WIDTH = 2 * DOT_SIZE;
+
+/** Keeps the round caps of the line inside its `Svg`. */
+const LINE_CAP_INSET = 1.5;
+const LINE_SYMBOL_POINTS: PlotPoint[] = [
+  [LINE_CAP_INSET, DOT_SIZE / 2],
+  [LINE_SYMBOL_WIDTH - LINE_CAP_INSET, DOT_SIZE / 2],
+];
 
 interface LegendItemProps {
   color: ColorName;
@@ -28,7 +35,7 @@ export function LegendItem({ color, label, symbol = 'dot' }: LegendItemProps): R
       {symbol === 'dot' ? (
         <Dot color={color} />
       ) : (
-        <Svg width={2 * DOT_SIZE} height={DOT_SIZE}>
+        <Svg width={LINE_SYMBOL_WIDTH} height={DOT_SIZE}>
           <LineCurve points={LINE_SYMBOL_POINTS} color={color} isSecondary={symbol === 'dashes'} />
         </Svg>
       )}

@@ -31,6 +31,7 @@ const UNIT_LABEL_HEIGHT = 18;
 
 /** The additional left margin of a y axis whose labels have four or more digits. */
 const WIDE_LABEL_MARGIN = 12;
+const MIN_WIDE_LABEL_VALUE = 1000;
 
 interface PlotOptions {
   width: number;
@@ -46,7 +47,8 @@ export function createPlot({ width, height, xDomain, yDomain, hasUnitLabel }: Pl
   const bottom = height - PLOT_MARGIN.bottom;
   const yScale = scaleLinear(yDomain, [bottom, top]).nice();
 
-  const left = PLOT_MARGIN.left + (yScale.domain()[1] >= 1000 ? WIDE_LABEL_MARGIN : 0);
+  const [, maxY] = yScale.domain();
+  const left = PLOT_MARGIN.left + (maxY >= MIN_WIDE_LABEL_VALUE ? WIDE_LABEL_MARGIN : 0);
   const right = width - PLOT_MARGIN.right;
   const xScale = scaleLinear(xDomain, [left, right]);
 

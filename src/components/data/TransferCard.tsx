@@ -6,9 +6,9 @@ import { useDataStore, useSwingStore } from '@/hooks/useStores';
 import { TransferResultBanner, type TransferResult } from './TransferResultBanner';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
+import { TopicCard } from '../cards/TopicCard';
 import type { Glyph } from '../Icon';
-import { ProgressBar } from '../ProgressBar';
-import { TopicCard } from '../TopicCard';
+import { ProgressBar } from '../stats/ProgressBar';
 
 interface TransferCardProps {
   kind: 'backup' | 'restore' | 'csv';
@@ -25,7 +25,7 @@ export function TransferCard({ kind, glyph, startTransfer }: TransferCardProps):
   );
   const [result, setResult] = useState<TransferResult | 'pending' | null>(null);
   const hasNothingToExport = isHistoryEmpty && kind !== 'restore';
-  const mainKind = isHistoryEmpty ? 'restore' : 'backup';
+  const primaryKind = isHistoryEmpty ? 'restore' : 'backup';
 
   async function runTransfer(): Promise<void> {
     setResult('pending');
@@ -49,7 +49,7 @@ export function TransferCard({ kind, glyph, startTransfer }: TransferCardProps):
       )}
       {result !== null && result !== 'pending' && <TransferResultBanner result={result} />}
       <Button
-        variant={kind === mainKind ? 'primary' : 'secondary'}
+        variant={kind === primaryKind ? 'primary' : 'secondary'}
         label={translate(transfer?.kind === kind ? 'data.working' : `data.${kind}.action`)}
         isDisabled={hasNothingToExport || result === 'pending' || transfer !== null}
         onPress={runTransfer}

@@ -11,8 +11,8 @@ import { SPACING } from '@/theme/metrics';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { layoutStyles } from '../layoutStyles';
-import { QuantityText } from '../QuantityText';
 import { Row } from '../Row';
+import { QuantityText } from '../stats/QuantityText';
 import { TextButton } from '../TextButton';
 
 /** In the user's unit. */

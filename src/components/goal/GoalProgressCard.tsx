@@ -6,11 +6,11 @@ import { joinDetails, joinSpokenDetails } from '@/i18n/joinDetails';
 import { isGoalReached } from '@/logic/stats/goals';
 
 import { AppText } from '../AppText';
-import { Card } from '../Card';
+import { Card } from '../cards/Card';
 import { Chevron } from '../Chevron';
 import { Icon } from '../Icon';
-import { ProgressBar } from '../ProgressBar';
 import { Row } from '../Row';
+import { ProgressBar } from '../stats/ProgressBar';
 import { Touchable } from '../Touchable';
 
 interface GoalProgressCardProps {

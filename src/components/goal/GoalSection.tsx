@@ -9,9 +9,9 @@ import type { SportId } from '@/logic/models/sport';
 
 import { GoalEditor } from './GoalEditor';
 import { GoalProgressCard } from './GoalProgressCard';
-import { CardList } from '../CardSegment';
-import { LinkRow } from '../ListRow';
-import { Sheet } from '../Sheet';
+import { CardList } from '../cards/CardList';
+import { LinkRow } from '../cards/ListRow';
+import { Sheet } from '../screen/Sheet';
 
 /** The sport's goal, or the offer to set one, with the sheet that edits it. */
 export function GoalSection({ sportId }: { sportId: SportId }): ReactNode {

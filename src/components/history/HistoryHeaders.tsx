@@ -44,11 +44,11 @@ export function SessionHeader({ swings }: HeaderProps): ReactNode {
   const { translate } = useLocalization();
   const [{ sessionId, sportId }] = swings;
   const title = translate(`session.title.${sportId}`);
-  const swingCount = translate('common.swingCount', { count: swings.length });
+  const swingCountText = translate('common.swingCount', { count: swings.length });
 
   return (
     <Touchable
-      accessibilityLabel={joinSpokenDetails(title, swingCount)}
+      accessibilityLabel={joinSpokenDetails(title, swingCountText)}
       onPress={() => openSession(sessionId)}
       style={styles.sessionHeader}
     >
@@ -57,7 +57,7 @@ export function SessionHeader({ swings }: HeaderProps): ReactNode {
           {title}
         </AppText>
         <AppText variant="caption" color="textSecondary">
-          {swingCount}
+          {swingCountText}
         </AppText>
       </Row>
       <Chevron />

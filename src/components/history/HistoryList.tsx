@@ -8,8 +8,8 @@ import { SPACING } from '@/theme/metrics';
 
 import { DeletableSwingRow } from './DeletableSwingRow';
 import { DayHeader, SessionHeader } from './HistoryHeaders';
-import { CardSegment } from '../CardSegment';
-import { UnsavedSwingsBanner } from '../UnsavedSwingsBanner';
+import { UnsavedSwingsBanner } from './UnsavedSwingsBanner';
+import { CardSegment } from '../cards/CardSegment';
 
 function renderItem({ item }: ListRenderItemInfo<HistoryItem>): ReactElement {
   switch (item.kind) {

@@ -9,16 +9,16 @@ import { useSwingStore } from '@/hooks/useStores';
 import { createStylesHook } from '@/hooks/useTheme';
 import { joinDetails, joinSpokenDetails } from '@/i18n/joinDetails';
 import type { SwingSummary } from '@/logic/models/swing';
-import { SPACING } from '@/theme/metrics';
+import { SPACING, TIGHT_SPACING } from '@/theme/metrics';
 
 import { AppText } from '../AppText';
 import { GlyphTile } from '../GlyphTile';
 import { Icon } from '../Icon';
 import { layoutStyles } from '../layoutStyles';
 import { openSwing } from '../navigation';
-import { QuantityText } from '../QuantityText';
 import { Row } from '../Row';
 import { SPORT_GLYPHS } from '../sportGlyphs';
+import { QuantityText } from '../stats/QuantityText';
 import { TextColumn } from '../TextColumn';
 import { Touchable } from '../Touchable';
 
@@ -86,7 +86,7 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: 'center',
     gap: SPACING.md,
     paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.md - 2,
+    paddingVertical: TIGHT_SPACING.md,
     backgroundColor: colors.surface,
   },
 }));

@@ -9,7 +9,7 @@ import type { SessionStats } from '@/logic/stats/sessionStats';
 import { isWorkoutError } from '@/logic/watch/linkState';
 
 import { LiveSpeedCard } from './LiveSpeedCard';
-import { Banner } from '../Banner';
+import { Banner } from '../cards/Banner';
 import { SessionLink } from '../session/SessionLink';
 import { WatchErrorCard } from '../watch/WatchErrorCard';
 

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useCalibrationStore, useMeasurementStore } from '@/hooks/useStores';
 
-import { Banner } from '../Banner';
+import { Banner } from '../cards/Banner';
 import { openCalibration } from '../navigation';
 
 /** Offers calibration until one is saved. The phone's offsets do not apply to the watch. */

@@ -18,8 +18,17 @@ import {
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 const TICK_OUTER_RADIUS = ARC_RADIUS - 18;
+const GLOW_WIDTH = ARC_WIDTH + 10;
+const RECORD_MARKER_LENGTH = 22;
+const RECORD_INNER_RADIUS = ARC_RADIUS - RECORD_MARKER_LENGTH / 2;
+const RECORD_OUTER_RADIUS = ARC_RADIUS + RECORD_MARKER_LENGTH / 2;
 
-function buildScalePath(intervalCount: number, tickLength: number): string {
+interface TickScale {
+  intervalCount: number;
+  tickLength: number;
+}
+
+function buildScalePath({ intervalCount, tickLength }: TickScale): string {
   return range(intervalCount + 1)
     .map((tickIndex) =>
       buildTickPath(tickIndex / intervalCount, TICK_OUTER_RADIUS - tickLength, TICK_OUTER_RADIUS),
@@ -27,8 +36,8 @@ function buildScalePath(intervalCount: number, tickLength: number): string {
     .join('');
 }
 
-const MINOR_TICKS_PATH = buildScalePath(32, 5);
-const MAJOR_TICKS_PATH = buildScalePath(8, 11);
+const MINOR_TICKS_PATH = buildScalePath({ intervalCount: 32, tickLength: 5 });
+const MAJOR_TICKS_PATH = buildScalePath({ intervalCount: 8, tickLength: 11 });
 const ARC_PROPS = { d: ARC_PATH, fill: 'none', strokeLinecap: 'round' } as const;
 
 /** Each ratio is a position from 0 to 1 along the arc. */
@@ -63,7 +72,7 @@ export const GaugeDial = memo(function GaugeDial({
       <Path d={MINOR_TICKS_PATH} stroke={colors.textSecondary} strokeOpacity={0.45} />
       <Path d={MAJOR_TICKS_PATH} stroke={colors.textSecondary} strokeWidth={1.5} />
       <Path {...ARC_PROPS} stroke={colors.surfaceRaised} strokeWidth={ARC_WIDTH} />
-      <SpeedArc ratio={speedRatio} stroke={colors.accentGlow} strokeWidth={ARC_WIDTH + 10} />
+      <SpeedArc ratio={speedRatio} stroke={colors.accentGlow} strokeWidth={GLOW_WIDTH} />
       <SpeedArc ratio={speedRatio} stroke={`url(#${gradientId})`} strokeWidth={ARC_WIDTH} />
       {goalPoint && (
         <Circle
@@ -79,7 +88,7 @@ export const GaugeDial = memo(function GaugeDial({
       {recordRatio !== undefined && (
         <Path
           testID="gauge-record-marker"
-          d={buildTickPath(recordRatio, ARC_RADIUS - 11, ARC_RADIUS + 11)}
+          d={buildTickPath(recordRatio, RECORD_INNER_RADIUS, RECORD_OUTER_RADIUS)}
           stroke={colors.textPrimary}
           strokeWidth={3}
           strokeLinecap="round"

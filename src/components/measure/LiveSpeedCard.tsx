@@ -10,7 +10,7 @@ import { useLocalization } from '@/hooks/useLocalization';
 import { LIVE_WINDOW_MS } from '@/store/liveSpeedStore';
 import { SPACING } from '@/theme/metrics';
 
-import { Card } from '../Card';
+import { Card } from '../cards/Card';
 import { AreaCurve } from '../charts/Curves';
 import type { PlotPoint } from '../charts/plot';
 

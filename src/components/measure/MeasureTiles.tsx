@@ -4,7 +4,8 @@ import { useLocalization } from '@/hooks/useLocalization';
 import { useSelectedSport } from '@/hooks/useSelectedSport';
 import { useSwingStore } from '@/hooks/useStores';
 
-import { StatTile, TileGrid } from '../StatTile';
+import { StatTile } from '../stats/StatTile';
+import { TileGrid } from '../stats/TileGrid';
 
 export function MeasureTiles({ sessionSwingCount }: { sessionSwingCount: number }): ReactNode {
   const { translate, formatSpeed, formatCount } = useLocalization();

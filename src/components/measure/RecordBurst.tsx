@@ -17,7 +17,7 @@ import { RADIUS } from '@/theme/metrics';
 import { layoutStyles } from '../layoutStyles';
 
 const BURST_ANIMATION = { duration: 700, easing: Easing.out(Easing.cubic) };
-const SPARK_ANGLES_DEG = range(0, 360, 20);
+const PARTICLE_ANGLES_DEG = range(0, 360, 20);
 
 interface RecordBurstProps {
   radius: number;
@@ -31,11 +31,11 @@ export function RecordBurst({ radius }: RecordBurstProps): ReactNode {
     state.toasts.some((toast) => toast.kind === 'swing' && toast.swingId === recordId),
   );
 
-  return isNewRecord && <Sparks key={recordId} radius={radius} />;
+  return isNewRecord && <Particles key={recordId} radius={radius} />;
 }
 
-/** With reduced motion the animation jumps to its end, where the sparks are transparent. */
-function Sparks({ radius }: RecordBurstProps): ReactNode {
+/** With reduced motion the animation jumps to its end, where the particles are transparent. */
+function Particles({ radius }: RecordBurstProps): ReactNode {
   const styles = useStyles();
   const progress = useSharedValue(0);
   useEffect(() => progress.set(withTiming(1, BURST_ANIMATION)), [progress]);
@@ -47,13 +47,13 @@ function Sparks({ radius }: RecordBurstProps): ReactNode {
 
   return (
     <Animated.View style={[layoutStyles.overlay, layoutStyles.centered, animatedStyle]}>
-      {SPARK_ANGLES_DEG.map((angleDeg, sparkIndex) => {
-        const distance = sparkIndex % 2 === 0 ? radius : radius * 0.8;
+      {PARTICLE_ANGLES_DEG.map((angleDeg, particleIndex) => {
+        const distance = particleIndex % 2 === 0 ? radius : radius * 0.8;
         return (
           <View
             key={angleDeg}
             style={[
-              styles.spark,
+              styles.particle,
               { transform: [{ rotate: `${angleDeg}deg` }, { translateY: -distance }] },
             ]}
           />
@@ -64,7 +64,7 @@ function Sparks({ radius }: RecordBurstProps): ReactNode {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  spark: {
+  particle: {
     position: 'absolute',
     width: 4,
     height: 16,

@@ -9,9 +9,9 @@ import { useSettingsStore } from '@/hooks/useStores';
 import { RADIUS, SPACING } from '@/theme/metrics';
 
 import { AppText } from '../AppText';
-import { useSurfaceStyles } from '../Card';
-import { ChipGroup } from '../ChipGroup';
+import { useSurfaceStyles } from '../cards/useSurfaceStyles';
 import { Icon } from '../Icon';
+import { ChipGroup } from '../inputs/ChipGroup';
 import { SPORT_GLYPHS } from '../sportGlyphs';
 
 export function SportChips(): ReactNode {

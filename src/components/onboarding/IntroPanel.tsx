@@ -8,7 +8,7 @@ import { CalibrationIllustration } from './CalibrationIllustration';
 import { GripIllustration } from './GripIllustration';
 import { SwingIllustration } from './SwingIllustration';
 import { AppText } from '../AppText';
-import { ScreenScrollView } from '../Screen';
+import { ScreenScrollView } from '../screen/Screen';
 
 export const INTRO_PANELS = [
   { key: 'grip', Illustration: GripIllustration },

@@ -10,7 +10,7 @@ import { SwipePager } from './SwipePager';
 import { Button } from '../Button';
 import { DOT_SIZE } from '../Dot';
 import { Row } from '../Row';
-import { ScreenFooter } from '../Screen';
+import { ScreenFooter } from '../screen/Screen';
 
 interface IntroductionProps {
   panelIndex: number;

@@ -7,15 +7,15 @@ import { useLocalization } from '@/hooks/useLocalization';
 import { useSelectedSport } from '@/hooks/useSelectedSport';
 import { useSportOptions } from '@/hooks/useSportOptions';
 import { useSettingsStore } from '@/hooks/useStores';
-import { SPACING } from '@/theme/metrics';
+import { SPACING, TIGHT_SPACING } from '@/theme/metrics';
 
 import { AppText } from '../AppText';
 import { Button } from '../Button';
-import { useSurfaceStyles } from '../Card';
+import { useSurfaceStyles } from '../cards/useSurfaceStyles';
 import { GlyphTile } from '../GlyphTile';
 import { Icon } from '../Icon';
 import { layoutStyles } from '../layoutStyles';
-import { ScreenFooter, ScreenScrollView } from '../Screen';
+import { ScreenFooter, ScreenScrollView } from '../screen/Screen';
 import { SPORT_GLYPHS } from '../sportGlyphs';
 import { Touchable } from '../Touchable';
 
@@ -89,7 +89,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
-    padding: SPACING.md - 2,
+    padding: TIGHT_SPACING.md,
     paddingEnd: SPACING.lg,
   },
 });

@@ -9,7 +9,7 @@ import { computeProgress, type ProgressRange } from '@/logic/stats/progress';
 
 import { SpeedHistoryCard } from './SpeedHistoryCard';
 import { SwingCountCard } from './SwingCountCard';
-import { Banner } from '../Banner';
+import { Banner } from '../cards/Banner';
 import { GoalSection } from '../goal/GoalSection';
 
 interface ProgressChartsProps {

@@ -6,17 +6,17 @@ import { useLocalization } from '@/hooks/useLocalization';
 import { useSwingStore } from '@/hooks/useStores';
 import { joinSpokenDetails } from '@/i18n/joinDetails';
 import type { SportId } from '@/logic/models/sport';
-import { SPACING } from '@/theme/metrics';
+import { SPACING, TIGHT_SPACING } from '@/theme/metrics';
 
 import { AppText } from '../AppText';
-import { useSurfaceStyles } from '../Card';
+import { useSurfaceStyles } from '../cards/useSurfaceStyles';
 import { Chevron } from '../Chevron';
 import { Icon } from '../Icon';
 import { layoutStyles } from '../layoutStyles';
 import { openSwing } from '../navigation';
-import { QuantityText } from '../QuantityText';
 import { Row } from '../Row';
 import { SPORT_GLYPHS } from '../sportGlyphs';
+import { QuantityText } from '../stats/QuantityText';
 import { TextColumn } from '../TextColumn';
 import { Touchable } from '../Touchable';
 
@@ -31,49 +31,55 @@ export function RecordCard({ sportId }: { sportId: SportId }): ReactNode {
   const sportName = translate(`sports.${sportId}`);
   const speed = record && formatSpeed(record.maxSpeedKmh);
   const caption = record ? formatDay(record.startedAtMs) : translate('common.noValue');
+  const label = joinSpokenDetails(translate('common.record'), sportName, speed?.text, caption);
+  const cardStyle = [surface, styles.card];
 
-  const cardProps = {
-    accessibilityLabel: joinSpokenDetails(
-      translate('common.record'),
-      sportName,
-      speed?.text,
-      caption,
-    ),
-    style: [surface, styles.card],
-    children: (
-      <>
-        <Row>
-          <Icon
-            glyph={SPORT_GLYPHS[sportId]}
-            size="md"
-            color={record ? 'accentText' : 'textSecondary'}
-          />
-          <AppText variant="captionStrong" color="textSecondary" style={layoutStyles.fill}>
-            {sportName}
-          </AppText>
-        </Row>
-        <QuantityText quantity={speed} color="accentText" />
-        <Row isJustified>
-          <AppText variant="caption" color="textSecondary">
-            {caption}
-          </AppText>
-          {record && <Chevron />}
-        </Row>
-      </>
-    ),
-  };
+  const content = (
+    <>
+      <Row>
+        <Icon
+          glyph={SPORT_GLYPHS[sportId]}
+          size="md"
+          color={record ? 'accentText' : 'textSecondary'}
+        />
+        <AppText variant="captionStrong" color="textSecondary" style={layoutStyles.fill}>
+          {sportName}
+        </AppText>
+      </Row>
+      <QuantityText quantity={speed} color="accentText" />
+      <Row isJustified>
+        <AppText variant="caption" color="textSecondary">
+          {caption}
+        </AppText>
+        {record && <Chevron />}
+      </Row>
+    </>
+  );
 
   return (
     <TextColumn minWidth={MIN_CARD_WIDTH}>
       {record ? (
-        <Touchable {...cardProps} onPress={() => openSwing(record.id)} />
+        <Touchable
+          accessibilityLabel={label}
+          onPress={() => openSwing(record.id)}
+          style={cardStyle}
+        >
+          {content}
+        </Touchable>
       ) : (
-        <View accessible role="group" {...cardProps} />
+        <View accessible role="group" accessibilityLabel={label} style={cardStyle}>
+          {content}
+        </View>
       )}
     </TextColumn>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, justifyContent: 'space-between', gap: 2, padding: SPACING.md },
+  card: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    gap: TIGHT_SPACING.xs,
+    padding: SPACING.md,
+  },
 });

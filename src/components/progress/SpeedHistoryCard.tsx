@@ -9,11 +9,11 @@ import type { Progress } from '@/logic/stats/progress';
 import { SPACING } from '@/theme/metrics';
 
 import { SpeedHistoryChart } from './SpeedHistoryChart';
-import { Card } from '../Card';
+import { Card } from '../cards/Card';
 import { Legend, LegendItem } from '../charts/Legend';
-import { QuantityText } from '../QuantityText';
 import { Row } from '../Row';
-import { SpeedChange } from '../SpeedChange';
+import { QuantityText } from '../stats/QuantityText';
+import { SpeedChange } from '../stats/SpeedChange';
 
 export function SpeedHistoryCard({
   progress,

@@ -21,11 +21,13 @@ const Y_PADDING = 2;
 /** With more points than this, their markers would merge into a thick line. */
 const MAX_MARKED_POINT_COUNT = 31;
 
-function getYDomain(values: (number | undefined)[]): Domain {
-  const [lowest, highest] = extent(values, (value) => value);
-  return lowest === undefined
+function getYDomain(points: ChartPoint[], goal: number | undefined): Domain {
+  const speeds = points.map(({ y }) => y);
+  if (goal !== undefined) speeds.push(goal);
+  const [minSpeed, maxSpeed] = extent(speeds);
+  return minSpeed === undefined
     ? EMPTY_Y_DOMAIN
-    : [Math.max(lowest - Y_PADDING, 0), highest + Y_PADDING];
+    : [Math.max(minSpeed - Y_PADDING, 0), maxSpeed + Y_PADDING];
 }
 
 interface SpeedHistoryChartProps {
@@ -62,7 +64,7 @@ export function SpeedHistoryChart({ progress, goalKmh }: SpeedHistoryChartProps)
       {...buildTimeAxis(progress, localization)}
       accessibilityLabel={summary}
       height={CHART_HEIGHT}
-      yDomain={getYDomain([goal, ...[...bestPoints, ...averagePoints].map(({ y }) => y)])}
+      yDomain={getYDomain([...bestPoints, ...averagePoints], goal)}
       yUnit={translate(`units.${unit}`)}
       points={bestPoints}
       describePoint={(periodIndex) => ({
@@ -96,13 +98,14 @@ function SpeedSeries({ plot, bestPoints, averagePoints }: SpeedSeriesProps): Rea
   const best = projectPoints(plot, bestPoints);
   const average = projectPoints(plot, averagePoints);
   const lastIndex = best.length - 1;
+  const [firstX] = best[0];
 
   return (
     <>
-      {/* A single point has no line, so a stem ties it to its date. */}
+      {/* A single point has no line, so a vertical line connects it to the time axis. */}
       {lastIndex === 0 && (
         <LineCurve
-          points={[[best[0][0], plot.bottom], best[0]]}
+          points={[[firstX, plot.bottom], best[0]]}
           interpolation={curveLinear}
           color="accentMuted"
         />

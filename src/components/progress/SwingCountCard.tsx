@@ -6,7 +6,7 @@ import type { PeriodUnit } from '@/logic/stats/periods';
 import type { Progress } from '@/logic/stats/progress';
 
 import { buildTimeAxis, formatPeriod, getPeriodCenter } from './timeAxis';
-import { Card } from '../Card';
+import { Card } from '../cards/Card';
 import { Bars } from '../charts/Bars';
 import { Chart } from '../charts/Chart';
 
@@ -18,20 +18,23 @@ export function SwingCountCard({ progress }: { progress: Progress }): ReactNode 
   const localization = useLocalization();
   const { translate } = localization;
   const { periods, periodUnit } = progress;
-  const total = progress.total.swingCount;
-  const highest = max(periods, (period) => period.swingCount) ?? 0;
+  const totalCount = progress.total.swingCount;
+  const highestCount = max(periods, (period) => period.swingCount) ?? 0;
   const points = periods.map((period) => ({ x: getPeriodCenter(period), y: period.swingCount }));
 
   return (
     <Card
       title={translate(`progress.countTitle.${periodUnit}`)}
-      accessory={translate('progress.total', { total })}
+      accessory={translate('progress.total', { total: totalCount })}
     >
       <Chart
         {...buildTimeAxis(progress, localization)}
-        accessibilityLabel={translate('progress.countSummary', { total, highest })}
+        accessibilityLabel={translate('progress.countSummary', {
+          total: totalCount,
+          highest: highestCount,
+        })}
         height={CHART_HEIGHT}
-        yDomain={[0, Math.max(highest, MIN_AXIS_SWING_COUNT)]}
+        yDomain={[0, Math.max(highestCount, MIN_AXIS_SWING_COUNT)]}
         points={points}
         describePoint={(periodIndex) => ({
           value: translate('common.swingCount', { count: periods[periodIndex].swingCount }),

@@ -8,7 +8,7 @@ import type { SessionStats } from '@/logic/stats/sessionStats';
 import { SPACING } from '@/theme/metrics';
 
 import { AppText } from '../AppText';
-import { useSurfaceStyles } from '../Card';
+import { useSurfaceStyles } from '../cards/useSurfaceStyles';
 import { Chevron } from '../Chevron';
 import { GlyphTile } from '../GlyphTile';
 import { layoutStyles } from '../layoutStyles';

@@ -12,14 +12,15 @@ import { SPACING } from '@/theme/metrics';
 
 import { StrokeSideTiles } from './StrokeSideTiles';
 import { SwingBarsCard } from './SwingBarsCard';
-import { CardSegment } from '../CardSegment';
+import { CardSegment } from '../cards/CardSegment';
 import { GoalProgressCard } from '../goal/GoalProgressCard';
 import { SwingRow } from '../history/SwingRow';
-import { ScreenFooter } from '../Screen';
-import { BackHeader } from '../ScreenHeader';
+import { ScreenFooter } from '../screen/Screen';
+import { BackHeader } from '../screen/ScreenHeader';
 import { SessionShareCard } from '../share/SessionShareCard';
 import { ShareButton } from '../share/ShareButton';
-import { StatTile, TileGrid } from '../StatTile';
+import { StatTile } from '../stats/StatTile';
+import { TileGrid } from '../stats/TileGrid';
 
 export function SessionSummary({ stats }: { stats: SessionStats }): ReactNode {
   const { translate, formatDate } = useLocalization();

@@ -4,11 +4,11 @@ import { StyleSheet } from 'react-native';
 import { useLocalization } from '@/hooks/useLocalization';
 import { strokeSideSchema, type SwingSummary } from '@/logic/models/swing';
 import { computeSpeedStats } from '@/logic/stats/speedStats';
-import { SPACING } from '@/theme/metrics';
+import { SPACING, TIGHT_SPACING } from '@/theme/metrics';
 
 import { AppText } from '../AppText';
-import { useSurfaceStyles } from '../Card';
-import { TileGrid } from '../StatTile';
+import { useSurfaceStyles } from '../cards/useSurfaceStyles';
+import { TileGrid } from '../stats/TileGrid';
 import { TextColumn } from '../TextColumn';
 
 /** Compares forehands with backhands. Renders nothing if no swing has a stroke side. */
@@ -46,5 +46,5 @@ export function StrokeSideTiles({ swings }: { swings: SwingSummary[] }): ReactNo
 }
 
 const styles = StyleSheet.create({
-  tile: { gap: 2, padding: SPACING.md },
+  tile: { gap: TIGHT_SPACING.xs, padding: SPACING.md },
 });

@@ -9,12 +9,12 @@ import { convertFromKmh } from '@/logic/speedUnits';
 import { computeSessionChangeKmh, type SessionStats } from '@/logic/stats/sessionStats';
 
 import { AppText } from '../AppText';
-import { Card } from '../Card';
+import { Card } from '../cards/Card';
 import { Bars } from '../charts/Bars';
 import { Chart } from '../charts/Chart';
 import { GoalLine } from '../charts/GoalLine';
 import { openSwing } from '../navigation';
-import { SpeedChange } from '../SpeedChange';
+import { SpeedChange } from '../stats/SpeedChange';
 
 const CHART_HEIGHT = 180;
 const X_TICK_COUNT = 8;

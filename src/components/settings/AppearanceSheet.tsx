@@ -8,10 +8,10 @@ import { useLocalization } from '@/hooks/useLocalization';
 import { useSettingsStore } from '@/hooks/useStores';
 import { FOLLOW_DEVICE, settingsSchema } from '@/logic/models/settings';
 
-import { CardList } from '../CardSegment';
+import { CardList } from '../cards/CardList';
+import { ListRow } from '../cards/ListRow';
 import { Icon } from '../Icon';
-import { ListRow } from '../ListRow';
-import { Sheet, type SheetVisibilityProps } from '../Sheet';
+import { Sheet, type SheetVisibilityProps } from '../screen/Sheet';
 import { Touchable } from '../Touchable';
 
 export const APPEARANCES = {

@@ -4,10 +4,10 @@ import { useLocalization } from '@/hooks/useLocalization';
 import { useDataStore } from '@/hooks/useStores';
 
 import { AppText } from '../AppText';
-import { Banner } from '../Banner';
 import { Button } from '../Button';
-import { Sheet, type SheetVisibilityProps } from '../Sheet';
-import { TextField } from '../TextField';
+import { Banner } from '../cards/Banner';
+import { TextField } from '../inputs/TextField';
+import { Sheet, type SheetVisibilityProps } from '../screen/Sheet';
 
 /** The same in every language. */
 const CONFIRMATION_WORD = 'DELETE';

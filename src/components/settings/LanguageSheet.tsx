@@ -10,8 +10,8 @@ import { BUTTON_HEIGHT } from '@/theme/metrics';
 import { TEXT_VARIANTS } from '@/theme/typography';
 
 import { Button } from '../Button';
-import { Card } from '../Card';
-import { Sheet, type SheetVisibilityProps } from '../Sheet';
+import { Card } from '../cards/Card';
+import { Sheet, type SheetVisibilityProps } from '../screen/Sheet';
 
 export function LanguageSheet(sheetProps: SheetVisibilityProps): ReactNode {
   const colors = useColors();

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/theme/metrics';
 
 import { AppText } from '../AppText';
-import { CardList } from '../CardSegment';
+import { CardList } from '../cards/CardList';
 
 export function SettingsSection({
   title,

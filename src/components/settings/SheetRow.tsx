@@ -1,7 +1,7 @@
 import { useState, type ComponentType, type ReactNode } from 'react';
 
-import { LinkRow, type ListRowProps } from '../ListRow';
-import type { SheetVisibilityProps } from '../Sheet';
+import { LinkRow, type ListRowProps } from '../cards/ListRow';
+import type { SheetVisibilityProps } from '../screen/Sheet';
 
 interface SheetRowProps extends ListRowProps {
   value?: string;

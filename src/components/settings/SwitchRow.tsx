@@ -6,7 +6,7 @@ import { useLocalization } from '@/hooks/useLocalization';
 import { createStylesHook } from '@/hooks/useTheme';
 import { RADIUS, TRANSITION_DURATION_MS } from '@/theme/metrics';
 
-import { ListRow, type ListRowProps } from '../ListRow';
+import { ListRow, type ListRowProps } from '../cards/ListRow';
 import { Touchable } from '../Touchable';
 
 const THUMB_SIZE = 22;

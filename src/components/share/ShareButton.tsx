@@ -12,11 +12,14 @@ import { BORDER_WIDTH, SPACING } from '@/theme/metrics';
 import { SHARE_CARD_SIZE } from './ShareCard';
 import { FontScalingContext } from '../AppText';
 import { Button } from '../Button';
-import { useSurfaceStyles } from '../Card';
+import { useSurfaceStyles } from '../cards/useSurfaceStyles';
 import { layoutStyles } from '../layoutStyles';
-import { Sheet } from '../Sheet';
+import { Sheet } from '../screen/Sheet';
 
 const IMAGE_SIZE = { widthPx: 1080, heightPx: 1350 };
+
+/** The sheet's padding, and the borders of the sheet and of the preview. */
+const PREVIEW_SIDE_INSET = SPACING.lg + 2 * BORDER_WIDTH;
 
 interface ShareButtonProps {
   label: string;
@@ -32,7 +35,7 @@ export function ShareButton({ label, children }: ShareButtonProps): ReactNode {
   const [isPreviewVisible, setIsPreviewVisible] = useState(false);
   const captureViewRef = useRef<View>(null);
 
-  const availableWidth = useSafeAreaFrame().width - 2 * (SPACING.lg + 2 * BORDER_WIDTH);
+  const availableWidth = useSafeAreaFrame().width - 2 * PREVIEW_SIDE_INSET;
   const scale = Math.min(availableWidth / SHARE_CARD_SIZE.width, 1);
   const previewSize = {
     width: SHARE_CARD_SIZE.width * scale,

@@ -8,15 +8,15 @@ import type { SportId } from '@/logic/models/sport';
 import { SPACING } from '@/theme/metrics';
 
 import { AppText } from '../AppText';
-import { ArcBackdrop } from '../ArcBackdrop';
-import { Wordmark } from '../BrandMark';
+import { ArcBackdrop } from '../brand/ArcBackdrop';
+import { Wordmark } from '../brand/Wordmark';
 import type { Domain, Plot } from '../charts/plot';
 import { Icon } from '../Icon';
 import { layoutStyles } from '../layoutStyles';
-import { QuantityText } from '../QuantityText';
-import { RecordBadge } from '../RecordBadge';
 import { Row } from '../Row';
 import { SPORT_GLYPHS } from '../sportGlyphs';
+import { QuantityText } from '../stats/QuantityText';
+import { RecordBadge } from '../stats/RecordBadge';
 
 /** The card has the same layout on every phone, and its preview is scaled to fit. */
 export const SHARE_CARD_SIZE = { width: 360, height: 450 } as const;

@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 
 import { useLocalization } from '@/hooks/useLocalization';
 
-import { EmptyState } from '../EmptyState';
-import { Screen } from '../Screen';
+import { EmptyState } from '../screen/EmptyState';
+import { Screen } from '../screen/Screen';
 
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
   const { translate } = useLocalization();

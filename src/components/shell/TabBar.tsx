@@ -8,7 +8,7 @@ import { Platform, View } from 'react-native';
 
 import { useLocalization } from '@/hooks/useLocalization';
 import { createStylesHook } from '@/hooks/useTheme';
-import { BORDER_WIDTH, RADIUS, SPACING, TAB_BAR_HEIGHT } from '@/theme/metrics';
+import { BORDER_WIDTH, RADIUS, SPACING, TAB_BAR_HEIGHT, TIGHT_SPACING } from '@/theme/metrics';
 
 import { AppText } from '../AppText';
 import { Icon, type Glyph } from '../Icon';
@@ -91,7 +91,7 @@ const useStyles = createStylesHook((colors) => ({
     height: TAB_BAR_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 2,
+    gap: TIGHT_SPACING.xs,
     paddingTop: SPACING.xs,
   },
   indicator: {

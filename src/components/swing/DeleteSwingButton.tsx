@@ -9,7 +9,7 @@ import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
 import { closeScreen } from '../navigation';
-import { Sheet } from '../Sheet';
+import { Sheet } from '../screen/Sheet';
 
 export function DeleteSwingButton({ swingId }: { swingId: string }): ReactNode {
   const { translate } = useLocalization();

@@ -13,13 +13,15 @@ import type { Swing } from '@/logic/models/swing';
 import { SPACING } from '@/theme/metrics';
 
 import { AppText } from '../AppText';
-import { Card } from '../Card';
-import { QuantityText } from '../QuantityText';
-import { RecordBadge } from '../RecordBadge';
+import { Card } from '../cards/Card';
 import { Row } from '../Row';
+import { QuantityText } from '../stats/QuantityText';
+import { RecordBadge } from '../stats/RecordBadge';
 import { TextColumn } from '../TextColumn';
 
-/** The max speed, and its distance from the fastest other swing of the sport. */
+const MIN_COMPARISON_WIDTH = 90;
+
+/** The max speed, and its difference from the fastest other swing of the sport. */
 export function MaxSpeedCard({ swing }: { swing: Swing }): ReactNode {
   const colors = useColors();
   const styles = useStyles();
@@ -49,7 +51,7 @@ export function MaxSpeedCard({ swing }: { swing: Swing }): ReactNode {
           </AppText>
           <QuantityText quantity={speed} variant="metric" color="accentText" />
         </View>
-        <TextColumn minWidth={90} style={styles.comparison}>
+        <TextColumn minWidth={MIN_COMPARISON_WIDTH} style={styles.comparison}>
           {isRecord && <RecordBadge label={translate('common.record')} />}
           {isHistoryLoaded && fastestOtherKmh !== undefined && (
             <View accessible style={styles.difference}>

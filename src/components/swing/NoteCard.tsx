@@ -5,8 +5,8 @@ import { useLocalization } from '@/hooks/useLocalization';
 import { useNoteDraft } from '@/hooks/useNoteDraft';
 import { MAX_NOTE_LENGTH, type Swing } from '@/logic/models/swing';
 
-import { Card } from '../Card';
-import { TextField } from '../TextField';
+import { Card } from '../cards/Card';
+import { TextField } from '../inputs/TextField';
 
 interface NoteCardProps {
   swing: Swing;

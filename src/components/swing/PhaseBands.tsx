@@ -2,14 +2,11 @@ import { cumsum } from 'd3-array';
 import type { ReactNode } from 'react';
 import { G, Rect } from 'react-native-svg';
 
-import { useLocalization } from '@/hooks/useLocalization';
 import { useColors } from '@/hooks/useTheme';
 import type { SwingPhases } from '@/logic/models/swing';
 
 import { PHASES } from './phases';
-import { LegendValue } from '../charts/Legend';
 import type { Plot } from '../charts/plot';
-import { Row } from '../Row';
 
 const BAND_OPACITY = 0.15;
 const BAND_GAP = 1;
@@ -36,21 +33,4 @@ export function PhaseBands({ plot, phases }: { plot: Plot; phases: SwingPhases }
       </G>
     );
   });
-}
-
-export function PhaseDurations({ phases }: { phases: SwingPhases }): ReactNode {
-  const { translate, formatDuration } = useLocalization();
-
-  return (
-    <Row isJustified>
-      {PHASES.map(({ key, color }) => (
-        <LegendValue
-          key={key}
-          color={color}
-          label={translate(`swing.phases.${key}`)}
-          quantity={formatDuration(phases[key])}
-        />
-      ))}
-    </Row>
-  );
 }

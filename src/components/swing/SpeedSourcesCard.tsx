@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { useLocalization } from '@/hooks/useLocalization';
 import type { Swing } from '@/logic/models/swing';
 
-import { Card } from '../Card';
+import { Card } from '../cards/Card';
 import { LegendValue } from '../charts/Legend';
-import { ProgressBar } from '../ProgressBar';
 import { Row } from '../Row';
+import { ProgressBar } from '../stats/ProgressBar';
 
 /** Splits the max speed into the speed model's arm term and wrist term. */
 export function SpeedSourcesCard({ swing }: { swing: Swing }): ReactNode {

@@ -7,11 +7,11 @@ import { joinDetails } from '@/i18n/joinDetails';
 import type { Swing } from '@/logic/models/swing';
 import { alignAtPeak } from '@/logic/stats/curveAlignment';
 
-import { PhaseDurations } from './PhaseBands';
+import { PhaseDurations } from './PhaseDurations';
 import { CURVE_KINDS, SwingCurveChart, type CurveKind } from './SwingCurveChart';
-import { Card } from '../Card';
+import { Card } from '../cards/Card';
 import { Legend, LegendItem } from '../charts/Legend';
-import { SegmentedControl } from '../SegmentedControl';
+import { SegmentedControl } from '../inputs/SegmentedControl';
 
 /** The acceleration or speed curve over the phases. The speed curve is compared with the record. */
 export function SwingCurveCard({ swing }: { swing: Swing }): ReactNode {

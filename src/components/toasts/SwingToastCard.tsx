@@ -13,9 +13,9 @@ import { ToastSurface } from './ToastSurface';
 import { Chevron } from '../Chevron';
 import { layoutStyles } from '../layoutStyles';
 import { openSwing } from '../navigation';
-import { QuantityText } from '../QuantityText';
-import { RecordBadge } from '../RecordBadge';
 import { Row } from '../Row';
+import { QuantityText } from '../stats/QuantityText';
+import { RecordBadge } from '../stats/RecordBadge';
 import { Touchable } from '../Touchable';
 
 export function SwingToastCard({ toast }: { toast: SwingToast }): ReactNode {

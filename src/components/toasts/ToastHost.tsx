@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useToastStore } from '@/hooks/useStores';
 import type { Toast } from '@/store/toastStore';
-import { BUTTON_HEIGHT, SPACING } from '@/theme/metrics';
+import { BUTTON_HEIGHT, SPACING, TIGHT_SPACING } from '@/theme/metrics';
 
 import { MessageToastCard } from './MessageToastCard';
 import { SwingToastCard } from './SwingToastCard';
@@ -30,7 +30,7 @@ export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
   const isOnMeasure = usePathname() === '/';
   const position = isOnMeasure
-    ? { top: insets.top + 2 }
+    ? { top: insets.top + TIGHT_SPACING.xs }
     : { bottom: insets.bottom + BOTTOM_OFFSET };
   const visibleToasts = isOnMeasure ? toasts.slice(-1) : toasts;
 

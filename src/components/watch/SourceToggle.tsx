@@ -7,9 +7,10 @@ import type { SensorSource } from '@/logic/models/fields';
 import { BUTTON_HEIGHT } from '@/theme/metrics';
 
 import { Dot } from '../Dot';
-import { SegmentedControl, type ChoiceOption } from '../SegmentedControl';
 import { LINK_STATUS_COLORS } from './linkStatusColors';
 import { WatchStatusSheet } from './WatchStatusSheet';
+import type { ChoiceOption } from '../inputs/choiceProps';
+import { SegmentedControl } from '../inputs/SegmentedControl';
 
 /** Selects the device that measures. Without a paired watch, Watch opens the status sheet. */
 export function SourceToggle(): ReactNode {

@@ -7,7 +7,7 @@ import { useWatchStore } from '@/hooks/useStores';
 import { RADIUS, SPACING } from '@/theme/metrics';
 
 import { AppText } from '../AppText';
-import { useSurfaceStyles } from '../Card';
+import { useSurfaceStyles } from '../cards/useSurfaceStyles';
 import { Icon } from '../Icon';
 import { layoutStyles } from '../layoutStyles';
 import { Row } from '../Row';

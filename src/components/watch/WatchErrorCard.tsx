@@ -5,8 +5,8 @@ import { useLocalization } from '@/hooks/useLocalization';
 import { useWatchStore } from '@/hooks/useStores';
 import { isWorkoutError } from '@/logic/watch/linkState';
 
-import { Banner } from '../Banner';
 import { WatchStatusSheet } from './WatchStatusSheet';
+import { Banner } from '../cards/Banner';
 
 /** Says why Start is blocked on the watch, and opens the steps that fix it. */
 export function WatchErrorCard(): ReactNode {

@@ -8,7 +8,7 @@ import type { WorkoutError } from '@/logic/watch/linkState';
 import { RADIUS, SPACING } from '@/theme/metrics';
 
 import { AppText } from '../AppText';
-import { Banner } from '../Banner';
+import { Banner } from '../cards/Banner';
 import { layoutStyles } from '../layoutStyles';
 import { Row } from '../Row';
 

@@ -9,10 +9,10 @@ import { SPACING } from '@/theme/metrics';
 
 import { AppText } from '../AppText';
 import { Button } from '../Button';
-import { Sheet, type SheetVisibilityProps } from '../Sheet';
 import { LinkDiagram } from './LinkDiagram';
 import { LINK_STATUS_COLORS } from './linkStatusColors';
 import { WatchFixSteps } from './WatchFixSteps';
+import { Sheet, type SheetVisibilityProps } from '../screen/Sheet';
 
 function LastContact(): ReactNode {
   const { translate, formatDate } = useLocalization();

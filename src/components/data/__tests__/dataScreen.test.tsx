@@ -14,12 +14,11 @@ async function runTransfer(buttonName: string) {
 }
 
 describe('exporting', () => {
-  it('is disabled without swings, while Restore is not', async () => {
+  it('is disabled without swings', async () => {
     await renderApp({ url });
 
     expect(getButton('Create backup file')).toBeDisabled();
     expect(getButton('Export CSV')).toBeDisabled();
-    expect(getButton('Choose backup file')).toBeEnabled();
   });
 
   it.each([
@@ -85,6 +84,12 @@ describe('restoring', () => {
     services.files.setPickedFile(contents);
     await runTransfer('Choose backup file');
   }
+
+  it('is enabled without swings', async () => {
+    await renderApp({ url });
+
+    expect(getButton('Choose backup file')).toBeEnabled();
+  });
 
   it('reports the added, existing and unreadable swings', async () => {
     await restoreFile(await createBackup());

@@ -172,12 +172,22 @@ describe('loading', () => {
     expect(screen.queryByText(/No swings yet/)).not.toBeOnTheScreen();
   });
 
-  it('reports a failure, and lists the swings after Retry', async () => {
+  async function renderFailedLoad() {
     const storage = createFakeStorage();
     await seedStorage(storage, { swings });
     storage.failKeyListing();
     await renderApp({ url, services: { storage } });
+    return storage;
+  }
+
+  it('reports a failure', async () => {
+    await renderFailedLoad();
+
     expect(screen.getByText('Your swings couldn’t be loaded')).toBeOnTheScreen();
+  });
+
+  it('lists the swings on Retry after a failure', async () => {
+    const storage = await renderFailedLoad();
 
     storage.clearFaults();
     await pressButton('Retry');

@@ -91,12 +91,22 @@ describe('the note', () => {
     expect(await readStoredSwing()).toMatchObject({ note: null });
   });
 
-  it('reports a failed write, and is written again on leaving', async () => {
+  async function failAutosave() {
     const { storage, readStoredSwing } = await openSwing();
     storage.failWrites();
     fireEvent.changeText(getNoteField(), NOTE);
     await advanceTime(AUTOSAVE_TIMEOUT_MS);
+    return { storage, readStoredSwing };
+  }
+
+  it('reports a failed write', async () => {
+    await failAutosave();
+
     expect(screen.getByText(/^Couldn.t save/)).toBeOnTheScreen();
+  });
+
+  it('is written again on leaving after a failed write', async () => {
+    const { storage, readStoredSwing } = await failAutosave();
 
     storage.clearFaults();
     await pressButton('Back');

@@ -33,10 +33,13 @@ describe('the analysis', () => {
     for (const label of expectedLabels) expect(screen.getByLabelText(label)).toBeOnTheScreen();
   });
 
-  it('shows neither the record flag nor the saturation notice on an ordinary swing', async () => {
+  it.each([
+    ['record flag', 'Record'],
+    ['saturation notice', /sensor’s limit/],
+  ])('shows no %s on an ordinary swing', async (_topic, text) => {
     await renderApp({ url, swings });
 
-    expect(screen.queryByText(/^Record$|sensor’s limit/)).not.toBeOnTheScreen();
+    expect(screen.queryByText(text)).not.toBeOnTheScreen();
   });
 
   it('flags the record', async () => {
@@ -51,7 +54,7 @@ describe('the analysis', () => {
     expect(screen.getByText(/reached the sensor’s limit/)).toBeOnTheScreen();
   });
 
-  it('shows the distance from the record', async () => {
+  it('shows the difference from the record', async () => {
     await renderApp({ url, swings });
 
     expect(screen.getByText('−15.0 km/h')).toBeOnTheScreen();
@@ -136,13 +139,23 @@ describe('a swing that cannot be shown', () => {
     expect(getHeading('Measure')).toBeOnTheScreen();
   });
 
-  it('reports a read error, and opens on Retry', async () => {
+  async function openUnreadableSwing() {
     const { services } = await renderApp({ url: '/history', swings });
     services.storage.failReads(new RegExp(getSwingKey(swing.id)));
     await pressButton(/^Tennis, 80/);
-    expect(screen.getByText('This swing couldn’t be opened')).toBeOnTheScreen();
+    return services.storage;
+  }
 
-    services.storage.clearFaults();
+  it('reports a read error', async () => {
+    await openUnreadableSwing();
+
+    expect(screen.getByText('This swing couldn’t be opened')).toBeOnTheScreen();
+  });
+
+  it('opens on Retry after a read error', async () => {
+    const storage = await openUnreadableSwing();
+
+    storage.clearFaults();
     await pressButton('Retry');
 
     expect(getHeading('Tennis swing')).toBeOnTheScreen();

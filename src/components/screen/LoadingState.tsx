@@ -5,7 +5,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { useLocalization } from '@/hooks/useLocalization';
 import { SPACING, TRANSITION_DURATION_MS } from '@/theme/metrics';
 
-import { useSurfaceStyles } from './Card';
+import { useSurfaceStyles } from '../cards/useSurfaceStyles';
 
 const SKELETON_BLOCKS = [
   { height: 44, opacity: 1 },

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook } from '@/hooks/useTheme';
 import { SPACING } from '@/theme/metrics';
 
-import { ArcBackdrop } from './ArcBackdrop';
+import { ArcBackdrop } from '../brand/ArcBackdrop';
 
 /** The background of every screen. Its children start below the status bar. */
 export function Screen({ children }: PropsWithChildren): ReactNode {

@@ -4,24 +4,12 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { createStylesHook } from '@/hooks/useTheme';
 import { BORDER_WIDTH, BUTTON_HEIGHT, RADIUS, SPACING } from '@/theme/metrics';
 
-import { AppText } from './AppText';
-import { useSurfaceStyles } from './Card';
-import { Touchable } from './Touchable';
+import { AppText } from '../AppText';
+import type { ChoiceProps } from './choiceProps';
+import { useSurfaceStyles } from '../cards/useSurfaceStyles';
+import { Touchable } from '../Touchable';
 
-export interface ChoiceOption<Value> {
-  value: Value;
-  label: string;
-  /** Shown after the label. */
-  accessory?: ReactNode;
-}
-
-/** The props of every control that selects one value from a list. */
-export interface ChoiceProps<Value> {
-  accessibilityLabel: string;
-  options: readonly ChoiceOption<Value>[];
-  selectedValue: Value;
-  onSelect: (value: Value) => void;
-}
+const THUMB_INSET = 3;
 
 interface SegmentedControlProps<Value> extends ChoiceProps<Value> {
   /**
@@ -71,8 +59,6 @@ export function SegmentedControl<Value>({
     </View>
   );
 }
-
-const THUMB_INSET = 3;
 
 const useStyles = createStylesHook((colors) => ({
   track: {

@@ -6,7 +6,7 @@ import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useColors } from '@/hooks/useTheme';
 
-import { layoutStyles } from './layoutStyles';
+import { layoutStyles } from '../layoutStyles';
 
 const VIEW_BOX_SIZE = 390;
 const CENTER = { cx: 400, cy: -40 };

@@ -2,11 +2,11 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
 
 import { createStylesHook } from '@/hooks/useTheme';
-import { RADIUS, SPACING } from '@/theme/metrics';
+import { RADIUS, TIGHT_SPACING } from '@/theme/metrics';
 
-import { AppText } from './AppText';
-import { Icon } from './Icon';
-import { Row } from './Row';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { Row } from '../Row';
 
 export function RecordBadge({ label }: { label: string }): ReactNode {
   const styles = useStyles();
@@ -23,7 +23,7 @@ export function RecordBadge({ label }: { label: string }): ReactNode {
 
 const useStyles = createStylesHook((colors) => ({
   badge: {
-    paddingHorizontal: SPACING.md - 2,
+    paddingHorizontal: TIGHT_SPACING.md,
     paddingVertical: 3,
     backgroundColor: colors.accent,
     borderRadius: RADIUS.full,

@@ -5,13 +5,13 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { createStylesHook } from '@/hooks/useTheme';
 import { SPACING } from '@/theme/metrics';
 
-import { AppText } from './AppText';
-import { useSurfaceStyles } from './Card';
-import { Icon, type Glyph } from './Icon';
-import { layoutStyles } from './layoutStyles';
-import { Row } from './Row';
-import { TextButton, type LabelledAction } from './TextButton';
-import { TextColumn } from './TextColumn';
+import { AppText } from '../AppText';
+import { useSurfaceStyles } from './useSurfaceStyles';
+import { Icon, type Glyph } from '../Icon';
+import { layoutStyles } from '../layoutStyles';
+import { Row } from '../Row';
+import { TextButton, type LabelledAction } from '../TextButton';
+import { TextColumn } from '../TextColumn';
 
 const ICON_COLORS = { info: 'accentText', success: 'success', error: 'danger' } as const;
 

@@ -4,16 +4,22 @@ import { View } from 'react-native';
 import { createStylesHook } from '@/hooks/useTheme';
 import { BORDER_WIDTH, SPACING } from '@/theme/metrics';
 
-import { AppText } from './AppText';
-import { BrandMark } from './BrandMark';
-import { Button } from './Button';
-import { Icon, type Glyph } from './Icon';
-import { layoutStyles } from './layoutStyles';
+import { AppText } from '../AppText';
+import { BrandMark } from '../brand/BrandMark';
+import { Button } from '../Button';
+import { Icon, type Glyph } from '../Icon';
+import { layoutStyles } from '../layoutStyles';
 import { ScreenScrollView } from './Screen';
-import type { LabelledAction } from './TextButton';
+import type { LabelledAction } from '../TextButton';
 
-const MEDALLION_SIZE = 148;
+const ILLUSTRATION_SIZE = 148;
 const MARK_SIZE = 66;
+
+/** Keeps the lines of the centred text short. */
+const SIDE_PADDING = 40;
+
+/** Moves the content slightly above the middle of the screen. */
+const BOTTOM_PADDING = 64;
 
 interface EmptyStateProps {
   title: string;
@@ -29,7 +35,7 @@ export function EmptyState({ title, message, glyph, action }: EmptyStateProps): 
 
   return (
     <ScreenScrollView contentContainerStyle={[layoutStyles.centered, styles.content]}>
-      <View aria-hidden style={[layoutStyles.centered, styles.medallion]}>
+      <View aria-hidden style={[layoutStyles.centered, styles.illustration]}>
         {glyph ? (
           <Icon glyph={glyph} size="xl" color="accentText" />
         ) : (
@@ -50,14 +56,14 @@ export function EmptyState({ title, message, glyph, action }: EmptyStateProps): 
 }
 
 const useStyles = createStylesHook((colors) => ({
-  content: { paddingHorizontal: SPACING.xxl + SPACING.sm, paddingBottom: SPACING.xxl * 2 },
-  medallion: {
-    width: MEDALLION_SIZE,
-    height: MEDALLION_SIZE,
+  content: { paddingHorizontal: SIDE_PADDING, paddingBottom: BOTTOM_PADDING },
+  illustration: {
+    width: ILLUSTRATION_SIZE,
+    height: ILLUSTRATION_SIZE,
     marginBottom: SPACING.sm,
     backgroundColor: colors.surface,
     borderColor: colors.accentMuted,
-    borderRadius: MEDALLION_SIZE / 2,
+    borderRadius: ILLUSTRATION_SIZE / 2,
     borderStyle: 'dashed',
     borderWidth: BORDER_WIDTH,
   },

@@ -8,10 +8,10 @@ import { useLocalization } from '@/hooks/useLocalization';
 import { createStylesHook } from '@/hooks/useTheme';
 import { BORDER_WIDTH, RADIUS, SPACING, TRANSITION_DURATION_MS } from '@/theme/metrics';
 
-import { AppText } from './AppText';
-import { IconButton } from './IconButton';
-import { layoutStyles } from './layoutStyles';
-import { Row } from './Row';
+import { AppText } from '../AppText';
+import { IconButton } from '../IconButton';
+import { layoutStyles } from '../layoutStyles';
+import { Row } from '../Row';
 
 export interface SheetVisibilityProps {
   isVisible: boolean;

@@ -1,7 +1,7 @@
-import { Children, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useSurfaceStyles } from './Card';
+import { useSurfaceStyles } from './useSurfaceStyles';
 
 interface CardSegmentProps {
   isFirst?: boolean;
@@ -18,21 +18,6 @@ export function CardSegment({ isFirst, isLast, children }: CardSegmentProps): Re
       style={[surface, styles.segment, !isFirst && styles.openTop, !isLast && styles.openBottom]}
     >
       {children}
-    </View>
-  );
-}
-
-/** A card with one row for each child. */
-export function CardList({ children }: { children: ReactNode }): ReactNode {
-  const lastIndex = Children.count(children) - 1;
-
-  return (
-    <View>
-      {Children.map(children, (child, childIndex) => (
-        <CardSegment isFirst={childIndex === 0} isLast={childIndex === lastIndex}>
-          {child}
-        </CardSegment>
-      ))}
     </View>
   );
 }

@@ -3,12 +3,12 @@ import { StyleSheet } from 'react-native';
 
 import { SPACING } from '@/theme/metrics';
 
-import { AppText } from './AppText';
+import { AppText } from '../AppText';
 import { Card } from './Card';
-import { GlyphTile } from './GlyphTile';
-import type { Glyph } from './Icon';
-import { layoutStyles } from './layoutStyles';
-import { Row } from './Row';
+import { GlyphTile } from '../GlyphTile';
+import type { Glyph } from '../Icon';
+import { layoutStyles } from '../layoutStyles';
+import { Row } from '../Row';
 
 interface TopicCardProps {
   glyph: Glyph;

@@ -1,5 +1,5 @@
-import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
@@ -7,12 +7,12 @@ import { useLocalization } from '@/hooks/useLocalization';
 import { joinSpokenDetails } from '@/i18n/joinDetails';
 import type { Quantity } from '@/i18n/quantity';
 import type { ColorName } from '@/theme/colors';
-import { SPACING } from '@/theme/metrics';
+import { SPACING, TIGHT_SPACING } from '@/theme/metrics';
 
-import { AppText } from './AppText';
-import { useSurfaceStyles } from './Card';
+import { AppText } from '../AppText';
 import { QuantityText } from './QuantityText';
-import { TextColumn } from './TextColumn';
+import { useSurfaceStyles } from '../cards/useSurfaceStyles';
+import { TextColumn } from '../TextColumn';
 
 /** Three tiles fit on the narrowest phone. */
 const MIN_TILE_WIDTH = 90;
@@ -48,19 +48,14 @@ export function StatTile({ label, quantity, color }: StatTileProps): ReactNode {
   );
 }
 
-export function TileGrid({ children }: PropsWithChildren): ReactNode {
-  return <View style={styles.grid}>{children}</View>;
-}
-
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   tile: {
     flexGrow: 1,
     justifyContent: 'space-between',
-    paddingVertical: SPACING.md - 2,
+    paddingVertical: TIGHT_SPACING.md,
     paddingStart: SPACING.md,
-    paddingEnd: 2,
+    paddingEnd: TIGHT_SPACING.xs,
   },
   narrowTile: { paddingStart: SPACING.sm },
-  compactTile: { paddingVertical: SPACING.sm - 2 },
+  compactTile: { paddingVertical: TIGHT_SPACING.sm },
 });

@@ -9,10 +9,10 @@ import {
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { useLocalization } from '@/hooks/useLocalization';
-import { SPACING } from '@/theme/metrics';
+import { SPACING, TIGHT_SPACING } from '@/theme/metrics';
 
-import type { ChoiceOption, ChoiceProps } from './SegmentedControl';
-import { Touchable } from './Touchable';
+import type { ChoiceOption, ChoiceProps } from './choiceProps';
+import { Touchable } from '../Touchable';
 
 interface ChipGroupProps<Value> extends ChoiceProps<Value> {
   renderChip: (option: ChoiceOption<Value>, isSelected: boolean) => ReactNode;
@@ -32,8 +32,10 @@ export function ChipGroup<Value>({
   const screenWidth = useSafeAreaFrame().width;
   const { direction } = useLocalization();
 
-  function revealChip({ x, width }: LayoutRectangle): void {
-    const offset = Math.min(x + width + SPACING.lg - screenWidth, x - SPACING.lg);
+  function scrollToChip({ x, width }: LayoutRectangle): void {
+    const rightAlignedOffset = x + width + SPACING.lg - screenWidth;
+    const leftAlignedOffset = x - SPACING.lg;
+    const offset = Math.min(rightAlignedOffset, leftAlignedOffset);
     // The platforms disagree on the origin of a right-to-left scroll offset.
     if (offset > 0 && direction === 'ltr') {
       scrollViewRef.current?.scrollTo({ x: offset, animated: false });
@@ -60,7 +62,7 @@ export function ChipGroup<Value>({
             aria-checked={isSelected}
             accessibilityLabel={option.label}
             onPress={() => onSelect(option.value)}
-            onLayout={(event) => isSelected && revealChip(event.nativeEvent.layout)}
+            onLayout={(event) => isSelected && scrollToChip(event.nativeEvent.layout)}
             style={styles.chip}
           >
             {renderChip(option, isSelected)}
@@ -73,6 +75,6 @@ export function ChipGroup<Value>({
 
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, flexShrink: 0 },
-  content: { flexGrow: 1, gap: SPACING.sm - 2, paddingHorizontal: SPACING.lg },
+  content: { flexGrow: 1, gap: TIGHT_SPACING.sm, paddingHorizontal: SPACING.lg },
   chip: { flexGrow: 1, justifyContent: 'center' },
 });

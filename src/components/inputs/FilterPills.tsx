@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING } from '@/theme/metrics';
 
-import { AppText } from './AppText';
-import { useSurfaceStyles } from './Card';
+import { AppText } from '../AppText';
 import { ChipGroup } from './ChipGroup';
-import type { ChoiceProps } from './SegmentedControl';
+import type { ChoiceProps } from './choiceProps';
+import { useSurfaceStyles } from '../cards/useSurfaceStyles';
 
 export function FilterPills<Value>(choiceProps: ChoiceProps<Value>): ReactNode {
   const { surface, selected } = useSurfaceStyles();

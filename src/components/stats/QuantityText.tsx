@@ -5,7 +5,7 @@ import type { Quantity } from '@/i18n/quantity';
 import type { ColorName } from '@/theme/colors';
 import { SPACING } from '@/theme/metrics';
 
-import { AppText } from './AppText';
+import { AppText } from '../AppText';
 
 const NO_VALUE = '–';
 

@@ -4,13 +4,13 @@ import { StyleSheet } from 'react-native';
 import { joinSpokenDetails } from '@/i18n/joinDetails';
 import { BUTTON_HEIGHT, SPACING } from '@/theme/metrics';
 
-import { AppText } from './AppText';
-import { Chevron } from './Chevron';
-import { Icon, type Glyph } from './Icon';
-import { layoutStyles } from './layoutStyles';
-import { Row } from './Row';
-import { TextColumn } from './TextColumn';
-import { Touchable } from './Touchable';
+import { AppText } from '../AppText';
+import { Chevron } from '../Chevron';
+import { Icon, type Glyph } from '../Icon';
+import { layoutStyles } from '../layoutStyles';
+import { Row } from '../Row';
+import { TextColumn } from '../TextColumn';
+import { Touchable } from '../Touchable';
 
 export interface ListRowProps {
   glyph: Glyph;

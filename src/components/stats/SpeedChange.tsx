@@ -6,10 +6,10 @@ import type { ReactNode } from 'react';
 import { useLocalization } from '@/hooks/useLocalization';
 import { roundToDisplayedSpeed } from '@/logic/speedUnits';
 
-import { AppText } from './AppText';
-import { Icon, type Glyph } from './Icon';
-import { layoutStyles } from './layoutStyles';
-import { Row } from './Row';
+import { AppText } from '../AppText';
+import { Icon, type Glyph } from '../Icon';
+import { layoutStyles } from '../layoutStyles';
+import { Row } from '../Row';
 
 function getChangeGlyph(change: number): Glyph {
   if (change === 0) return MoveRight;

@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-import { createStylesHook } from '@/hooks/useTheme';
-import { BORDER_WIDTH, RADIUS, SPACING } from '@/theme/metrics';
-
-import { AppText } from './AppText';
-import { Row } from './Row';
+import { AppText } from '../AppText';
+import { Row } from '../Row';
+import { useSurfaceStyles } from './useSurfaceStyles';
 
 interface CardProps extends ViewProps {
   title?: string;
@@ -36,15 +34,3 @@ export function Card({ title, accessory, style, children, ...viewProps }: CardPr
     </View>
   );
 }
-
-/** The bordered surface of a card, for controls that look like one. */
-export const useSurfaceStyles = createStylesHook((colors) => ({
-  surface: {
-    backgroundColor: colors.surface,
-    borderColor: colors.border,
-    borderWidth: BORDER_WIDTH,
-    borderRadius: RADIUS.md,
-  },
-  padded: { padding: SPACING.md, gap: SPACING.sm },
-  selected: { backgroundColor: colors.accentSurface, borderColor: colors.accent },
-}));

@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+
+export interface ChoiceOption<Value> {
+  value: Value;
+  label: string;
+  /** Shown after the label. */
+  accessory?: ReactNode;
+}
+
+/** The props of every control that selects one value from a list. */
+export interface ChoiceProps<Value> {
+  accessibilityLabel: string;
+  options: readonly ChoiceOption<Value>[];
+  selectedValue: Value;
+  onSelect: (value: Value) => void;
+}
