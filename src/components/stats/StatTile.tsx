@@ -20,6 +20,9 @@ const MIN_TILE_WIDTH = 90;
 /** On a narrower screen, a three-digit speed and its unit need the small value size. */
 const MIN_REGULAR_SCREEN_WIDTH = 390;
 
+/** More characters than in "148.8" and "km/h" need the small value size on any screen. */
+const MAX_REGULAR_CHARACTER_COUNT = 9;
+
 interface StatTileProps {
   label: string;
   quantity: Quantity | undefined;
@@ -31,6 +34,8 @@ export function StatTile({ label, quantity, color }: StatTileProps): ReactNode {
   const { translate } = useLocalization();
   const isNarrow = useSafeAreaFrame().width < MIN_REGULAR_SCREEN_WIDTH;
   const isCompact = useIsCompactScreen();
+  const characterCount = quantity ? quantity.value.length + quantity.unit.length : 0;
+  const variant = isNarrow || characterCount > MAX_REGULAR_CHARACTER_COUNT ? 'valueSmall' : 'value';
 
   return (
     <TextColumn
@@ -43,7 +48,7 @@ export function StatTile({ label, quantity, color }: StatTileProps): ReactNode {
       <AppText variant="label" color="textSecondary">
         {label}
       </AppText>
-      <QuantityText quantity={quantity} variant={isNarrow ? 'valueSmall' : 'value'} color={color} />
+      <QuantityText quantity={quantity} variant={variant} color={color} />
     </TextColumn>
   );
 }
@@ -53,7 +58,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'space-between',
     paddingVertical: TIGHT_SPACING.md,
-    paddingStart: SPACING.md,
+    paddingStart: TIGHT_SPACING.md,
     paddingEnd: TIGHT_SPACING.xs,
   },
   narrowTile: { paddingStart: SPACING.sm },
