@@ -53,7 +53,8 @@ export function MeasureControls(): ReactNode {
         />
       ) : (
         <Button
-          glyph={StartGlyph}
+          // With a glyph, the longest translations of Resume would wrap the row on a small phone.
+          glyph={isCompact && status === 'interrupted' ? undefined : StartGlyph}
           label={translate(status === 'interrupted' ? 'measure.resume' : 'measure.start')}
           isDisabled={status === 'unavailable'}
           onPress={startMeasuring}
