@@ -11,6 +11,7 @@ import { createFakeStorage } from '@dev/fakes/fakeStorage';
 import { seedStorage } from '@dev/testing/seedStorage';
 
 import { createBrowserFiles } from './browserFiles';
+import { inlineStyleSheets } from './inlineStyleSheets';
 import type { LaunchConfig, LaunchSeed } from './testBridge';
 
 /** `?demoSwingCount=10000` launches the app on an in-memory demo history of that size. */
@@ -29,6 +30,8 @@ async function applySeed(storage: KeyValueStorage, seed: LaunchSeed): Promise<vo
 
 /** Resolves after storage is seeded, so the app launches on the seeded data. */
 export async function createBrowserEnvironment(): Promise<DevEnvironment> {
+  inlineStyleSheets();
+
   const { seed, isStorageInMemory, devOptions } =
     (await window.readLaunchConfig?.()) ?? parseLaunchConfig(window.location.search);
   const storage = isStorageInMemory ? createFakeStorage() : AsyncStorage;
