@@ -1,3 +1,4 @@
+import type { MotionSample } from '@/logic/motion/types';
 import type { DevOptions } from '@dev/environment/devOptions';
 import type { StrokeOptions } from '@dev/simulator/stroke';
 import type { StorageSeed } from '@dev/testing/seedStorage';
@@ -23,6 +24,7 @@ interface TestBridge {
   /** `sportId` and `handedness` default to the app's settings. */
   playSwing: (options: Partial<StrokeOptions>) => void;
   playShake: () => void;
+  playSamples: (samples: MotionSample[]) => void;
   /** False once the queued motion has been delivered, and while the app reads no sensors. */
   isMotionPlaying: () => boolean;
   interruptApp: () => void;

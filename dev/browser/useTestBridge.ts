@@ -18,6 +18,7 @@ export function useTestBridge(environment: DevEnvironment): void {
         motionPlayer.playSwing({ sportId: defaultSport, handedness: handed, ...options });
       },
       playShake: motionPlayer.playShake,
+      playSamples: fakeMotionSource.playSamples,
       isMotionPlaying: () =>
         fakeMotionSource.isPlaying() && fakeMotionSource.getListenerCount() > 0,
       interruptApp,

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { Settings } from '@/logic/models/settings';
+import type { MotionSample } from '@/logic/motion/types';
 import type { WatchError } from '@/logic/watch/linkState';
 import type { LaunchConfig, LaunchSeed } from '@dev/browser/testBridge';
 import type { DevOptions } from '@dev/environment/devOptions';
@@ -35,6 +36,8 @@ interface FakeControls {
   /** `sportId` and `handedness` default to the app's settings. */
   playSwing: (options?: Partial<StrokeOptions>) => Promise<void>;
   playShake: () => Promise<void>;
+  /** Resolves at once, while the samples still play. */
+  queueSamples: (samples: MotionSample[]) => Promise<void>;
   /** Sends the app to the background and back. */
   interruptApp: () => Promise<void>;
   setWatchTransportState: (state: TransportState) => Promise<void>;
@@ -108,6 +111,10 @@ function createFakeControls(page: Page): FakeControls {
     },
     async playShake() {
       await page.evaluate(() => window.testBridge.playShake());
+      await waitForMotionEnd();
+    },
+    async playSamples(samples) {
+      await page.evaluate((recording) => window.testBridge.playSamples(recording), samples);
       await waitForMotionEnd();
     },
     interruptApp: () => page.evaluate(() => window.testBridge.interruptApp()),

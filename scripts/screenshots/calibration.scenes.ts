@@ -1,3 +1,8 @@
+import { quat } from 'gl-matrix';
+
+import { createRest } from '@dev/simulator/motion';
+import { recordMotion } from '@dev/simulator/sensorModel';
+
 import { defineScene } from './defineScene';
 import { pressButton } from '../../e2e/support/steps';
 
@@ -21,6 +26,14 @@ defineScene('calibration-moved', async ({ app, page }) => {
   await app.openApp({ url });
   await pressButton(page, 'Calibrate');
   await app.playShake();
+});
+
+defineScene('calibration-not-flat', async ({ app, page }) => {
+  const gripOrientation = quat.fromEuler(quat.create(), 35, 20, 0);
+  await app.openApp({ url });
+  await app.queueSamples(recordMotion(createRest(10_000), { gripOrientation }));
+  await pressButton(page, 'Calibrate');
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
 });
 
 defineScene('calibration-stalled', async ({ app, page }) => {

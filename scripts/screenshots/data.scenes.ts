@@ -12,6 +12,15 @@ defineScene('data-exported', async ({ app, page }) => {
   await page.getByText('File created').waitFor();
 });
 
+defineScene('data-restored', async ({ app, page }) => {
+  await app.openApp({ url });
+  page.once('filechooser', (chooser) =>
+    chooser.setFiles('dev/fixtures/formatVersion1/backup.jsonl'),
+  );
+  await pressButton(page, 'Choose backup file');
+  await page.getByText('Restore finished').waitFor();
+});
+
 defineScene('data-wrong-file', async ({ app, page }) => {
   await app.openApp({ ...REGULAR_PLAYER, url });
   page.once('filechooser', (chooser) => chooser.setFiles(__filename));

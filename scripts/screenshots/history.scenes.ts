@@ -2,11 +2,20 @@ import { buildSwing } from '@dev/fixtures/builders';
 
 import { defineScene } from './defineScene';
 import { REGULAR_PLAYER } from './seeds';
-import { pressButton, selectOption } from '../../e2e/support/steps';
+import { getPoint } from '../../e2e/support/gestures';
+import { getSwingRows, pressButton, selectOption } from '../../e2e/support/steps';
 
 const url = '/history';
 
 defineScene('history', ({ app }) => app.openApp({ ...REGULAR_PLAYER, url }));
+
+defineScene('history-swipe', async ({ app, page }) => {
+  await app.openApp({ ...REGULAR_PLAYER, url });
+  const { x, y } = await getPoint(getSwingRows(page).nth(1));
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  await page.mouse.move(x - 130, y, { steps: 10 });
+});
 
 defineScene('history-undo', async ({ app, page }) => {
   await app.openApp({ ...REGULAR_PLAYER, url });
