@@ -6,7 +6,7 @@ import type { AppDriver } from './support/appDriver';
 import { readBrightnessGrid, WHOLE_IMAGE } from './support/images';
 import { pressButton } from './support/steps';
 import { expect, test } from './support/test';
-import { SMALL_PHONE_VIEWPORT } from './support/viewports';
+import { LARGE_PHONE_VIEWPORT, SMALL_PHONE_VIEWPORT } from './support/viewports';
 
 // The narrowest phone scales the preview down the most.
 test.use({
@@ -68,6 +68,16 @@ test('the shared image is dark in the light theme', async ({ app, page }) => {
   const grid = await readBrightnessGrid(page, await shareImage(page), WHOLE_IMAGE);
 
   expect(computeMean(grid)).toBeLessThan(0.25);
+});
+
+test('the shared image has no bright line at its bottom edge', async ({ app, page }) => {
+  const bottomEdge = { x: 0, y: 0.999, width: 1, height: 0.001 };
+  await page.setViewportSize(LARGE_PHONE_VIEWPORT);
+  await openPreview(app, page);
+
+  const grid = await readBrightnessGrid(page, await shareImage(page), bottomEdge);
+
+  expect(computeMean(grid)).toBeLessThan(0.1);
 });
 
 test('the shared image shows the digits of its own speed', async ({ app, page }) => {

@@ -21,6 +21,9 @@ const IMAGE_SIZE = { widthPx: 1080, heightPx: 1350 };
 /** The sheet's padding, and the borders of the sheet and of the preview. */
 const PREVIEW_SIDE_INSET = SPACING.lg + 2 * BORDER_WIDTH;
 
+/** Gives the 4:5 card a whole height. A fractional one leaves a blank line in the capture. */
+const PREVIEW_WIDTH_STEP = 4;
+
 interface ShareButtonProps {
   label: string;
   /** A `ShareCard`. */
@@ -36,11 +39,12 @@ export function ShareButton({ label, children }: ShareButtonProps): ReactNode {
   const captureViewRef = useRef<View>(null);
 
   const availableWidth = useSafeAreaFrame().width - 2 * PREVIEW_SIDE_INSET;
-  const scale = Math.min(availableWidth / SHARE_CARD_SIZE.width, 1);
-  const previewSize = {
-    width: SHARE_CARD_SIZE.width * scale,
-    height: SHARE_CARD_SIZE.height * scale,
-  };
+  const width = Math.min(
+    availableWidth - (availableWidth % PREVIEW_WIDTH_STEP),
+    SHARE_CARD_SIZE.width,
+  );
+  const scale = width / SHARE_CARD_SIZE.width;
+  const previewSize = { width, height: Math.round(SHARE_CARD_SIZE.height * scale) };
 
   async function sharePreview(): Promise<void> {
     if (captureViewRef.current !== null) await shareImage(captureViewRef.current, IMAGE_SIZE);
