@@ -15,7 +15,7 @@ const BOTTOM_OFFSET = BUTTON_HEIGHT + SPACING.xl;
 
 function renderToast(toast: Toast): ReactNode {
   return toast.kind === 'swing' ? (
-    <SwingToastCard key={toast.swingId} toast={toast} />
+    <SwingToastCard key={toast.key} toast={toast} />
   ) : (
     <MessageToastCard key={toast.key} toast={toast} />
   );
