@@ -113,10 +113,8 @@ function createFakeControls(page: Page): FakeControls {
       await page.evaluate(() => window.testBridge.playShake());
       await waitForMotionEnd();
     },
-    async playSamples(samples) {
-      await page.evaluate((recording) => window.testBridge.playSamples(recording), samples);
-      await waitForMotionEnd();
-    },
+    queueSamples: (samples) =>
+      page.evaluate((recording) => window.testBridge.playSamples(recording), samples),
     interruptApp: () => page.evaluate(() => window.testBridge.interruptApp()),
     setWatchTransportState: (state) =>
       page.evaluate((value) => window.testBridge.fakeWatch.setTransportState(value), state),
