@@ -1,5 +1,3 @@
-import { bisector, pairs, sum } from 'd3-array';
-
 import type { MotionSample } from './types';
 
 /** One sensor's reading, in the units of `MotionSample`. */
@@ -24,15 +22,26 @@ const MAX_GYRO_INTERVAL_MS = 50;
 // About 10 s of readings. Bounds the memory of one stream while the other is silent.
 const MAX_BUFFER_LENGTH = 1000;
 
-const timeBisector = bisector((reading: SensorReading) => reading.t);
-
 /** Inserts `reading` in time order, unless it is non-finite or repeats a timestamp. */
 function insertReading(buffer: SensorReading[], reading: SensorReading): void {
-  if (![reading.t, reading.x, reading.y, reading.z].every(Number.isFinite)) return;
-  const index = timeBisector.left(buffer, reading.t);
-  if (buffer[index]?.t === reading.t) return;
-  buffer.splice(index, 0, reading);
+  const { t, x, y, z } = reading;
+  if (!(Number.isFinite(t) && Number.isFinite(x) && Number.isFinite(y) && Number.isFinite(z))) {
+    return;
+  }
+
+  // Readings nearly always arrive in order, so the search starts at the end.
+  let index = buffer.length;
+  while (index > 0 && buffer[index - 1].t >= t) index--;
+  if (index === buffer.length) buffer.push(reading);
+  else if (buffer[index].t !== t) buffer.splice(index, 0, reading);
   if (buffer.length > MAX_BUFFER_LENGTH) buffer.shift();
+}
+
+/** A linear search, because the result is at most a few readings from the start. */
+function countReadingsUntil(buffer: readonly SensorReading[], timeMs: number): number {
+  let count = 0;
+  while (count < buffer.length && buffer[count].t <= timeMs) count++;
+  return count;
 }
 
 function getLatestTimeMs(buffer: readonly SensorReading[]): number {
@@ -43,17 +52,29 @@ function isGap(earlier: SensorReading, later: SensorReading): boolean {
   return later.t - earlier.t > MAX_GYRO_INTERVAL_MS;
 }
 
-/** Evaluates the Lagrange polynomial through `nodes` at `timeMs`. */
-function interpolatePolynomial(nodes: SensorReading[], axis: Axis, timeMs: number): number {
+/** Returns the weight of each of `nodes` in the Lagrange polynomial through them, at `timeMs`. */
+function computeWeights(nodes: readonly SensorReading[], timeMs: number): number[] {
+  return nodes.map((node) => {
+    let weight = 1;
+    for (let index = 0; index < nodes.length; index++) {
+      const otherTimeMs = nodes[index].t;
+      if (otherTimeMs !== node.t) weight *= (timeMs - otherTimeMs) / (node.t - otherTimeMs);
+    }
+    return weight;
+  });
+}
+
+function applyWeights(
+  nodes: readonly SensorReading[],
+  weights: readonly number[],
+  axis: Axis,
+): number {
   // Weighting differences from the first node keeps a clipped plateau free of rounding error.
   const baseValue = nodes[0][axis];
-  const difference = sum(nodes, (node) => {
-    let weight = 1;
-    for (const otherNode of nodes) {
-      if (otherNode !== node) weight *= (timeMs - otherNode.t) / (node.t - otherNode.t);
-    }
-    return weight * (node[axis] - baseValue);
-  });
+  let difference = 0;
+  for (let index = 1; index < nodes.length; index++) {
+    difference += weights[index] * (nodes[index][axis] - baseValue);
+  }
   return baseValue + difference;
 }
 
@@ -61,20 +82,32 @@ function interpolatePolynomial(nodes: SensorReading[], axis: Axis, timeMs: numbe
  * Interpolates between `readings[nextIndex - 1]` and `readings[nextIndex]`. A cubic keeps the
  * height of a peak, but overshoots beside a clipped plateau or a gap, where a line is used.
  */
-function interpolateAxis(
+function interpolateReading(
   readings: readonly SensorReading[],
   nextIndex: number,
-  axis: Axis,
-  timeMs: number,
-): number {
-  const isBesidePlateau =
-    readings[nextIndex - 2]?.[axis] === readings[nextIndex - 1][axis] ||
-    readings[nextIndex + 1]?.[axis] === readings[nextIndex][axis];
+  t: number,
+): SensorReading {
+  const previous = readings[nextIndex - 1];
+  const next = readings[nextIndex];
+  const lineWeight = (t - previous.t) / (next.t - previous.t);
   const cubicNodes = readings.slice(Math.max(0, nextIndex - 2), nextIndex + 2);
-  const isBesideGap = pairs(cubicNodes, isGap).includes(true);
-  const nodes =
-    isBesidePlateau || isBesideGap ? readings.slice(nextIndex - 1, nextIndex + 1) : cubicNodes;
-  return interpolatePolynomial(nodes, axis, timeMs);
+  const cubicWeights = computeWeights(cubicNodes, t);
+  const first = cubicNodes[0];
+  const last = cubicNodes[cubicNodes.length - 1];
+  const isBesideGap = isGap(first, previous) || isGap(previous, next) || isGap(next, last);
+
+  function interpolateAxis(axis: Axis): number {
+    const previousValue = previous[axis];
+    const nextValue = next[axis];
+    const isBesidePlateau =
+      (first !== previous && first[axis] === previousValue) ||
+      (last !== next && last[axis] === nextValue);
+    return isBesidePlateau || isBesideGap
+      ? previousValue + lineWeight * (nextValue - previousValue)
+      : applyWeights(cubicNodes, cubicWeights, axis);
+  }
+
+  return { t, x: interpolateAxis('x'), y: interpolateAxis('y'), z: interpolateAxis('z') };
 }
 
 /**
@@ -88,7 +121,7 @@ export function createSampleMerger(onSample: (sample: MotionSample) => void): Sa
   let lastSampleTimeMs = -Infinity;
 
   function mergeAccelReading({ t, x, y, z }: SensorReading): void {
-    const nextIndex = timeBisector.right(gyroReadings, t);
+    const nextIndex = countReadingsUntil(gyroReadings, t);
     if (nextIndex === 0 || t <= lastSampleTimeMs) return;
 
     // A gap yields one sample, so that a slow sensor is reported as slow and not as silent.
@@ -96,18 +129,16 @@ export function createSampleMerger(onSample: (sample: MotionSample) => void): Sa
     const hasSampleInInterval = lastSampleTimeMs >= previousGyroReading.t;
     if (hasSampleInInterval && isGap(previousGyroReading, gyroReadings[nextIndex])) return;
 
-    const gx = interpolateAxis(gyroReadings, nextIndex, 'x', t);
-    const gy = interpolateAxis(gyroReadings, nextIndex, 'y', t);
-    const gz = interpolateAxis(gyroReadings, nextIndex, 'z', t);
+    const gyro = interpolateReading(gyroReadings, nextIndex, t);
     gyroReadings.splice(0, Math.max(0, nextIndex - 2));
     lastSampleTimeMs = t;
-    onSample({ t, ax: x, ay: y, az: z, gx, gy, gz });
+    onSample({ t, ax: x, ay: y, az: z, gx: gyro.x, gy: gyro.y, gz: gyro.z });
   }
 
   function pushReading(buffer: SensorReading[], reading: SensorReading): void {
     insertReading(buffer, reading);
     const commonTimeMs = Math.min(getLatestTimeMs(accelReadings), getLatestTimeMs(gyroReadings));
-    const readyCount = timeBisector.right(accelReadings, commonTimeMs - REORDER_WINDOW_MS);
+    const readyCount = countReadingsUntil(accelReadings, commonTimeMs - REORDER_WINDOW_MS);
     accelReadings.splice(0, readyCount).forEach(mergeAccelReading);
   }
 
