@@ -1,7 +1,6 @@
 import { SPORT_IDS } from '@/logic/models/sport';
+import { MS_PER_DAY } from '@/logic/timeUnits';
 import { buildId, buildSwing } from '@dev/fixtures/builders';
-
-const MS_PER_DAY = 86_400_000;
 
 // Three-digit speeds and four-digit durations are the widest values, and five days give a trend.
 export const MAIN_SCREEN_SWINGS = SPORT_IDS.flatMap((sportId) =>

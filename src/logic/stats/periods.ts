@@ -1,6 +1,7 @@
 import { getDayIndex, getDayStart } from './localDays';
 import { startTimeBisector } from './startTimeBisector';
 import type { SwingSummary } from '../models/swing';
+import { DAYS_PER_WEEK } from '../timeUnits';
 
 export type PeriodUnit = 'day' | 'week' | 'month';
 
@@ -14,7 +15,6 @@ interface PeriodGroup extends DayRange {
   swings: SwingSummary[];
 }
 
-const DAYS_PER_WEEK = 7;
 const MONDAY = 1;
 
 /** Returns the day, the week from Monday or the month that contains `dayIndex`. */

@@ -9,6 +9,7 @@ import {
 import { computeSpeedStats, type SpeedStats } from './speedStats';
 import { computeTrend, type Trend } from './trend';
 import type { SwingSummary } from '../models/swing';
+import { DAYS_PER_WEEK } from '../timeUnits';
 
 export const PROGRESS_RANGES = ['week', 'month', 'all'] as const;
 export type ProgressRange = (typeof PROGRESS_RANGES)[number];
@@ -49,7 +50,7 @@ function getDayRange(
 function choosePeriodUnit({ firstDayIndex, lastDayIndex }: DayRange): PeriodUnit {
   const dayCount = lastDayIndex - firstDayIndex + 1;
   if (dayCount <= MAX_PERIOD_COUNT) return 'day';
-  return dayCount <= MAX_PERIOD_COUNT * RANGE_DAY_COUNTS.week ? 'week' : 'month';
+  return dayCount <= MAX_PERIOD_COUNT * DAYS_PER_WEEK ? 'week' : 'month';
 }
 
 function computePeriodStats(swings: readonly SwingSummary[], unit: PeriodUnit): PeriodStats[] {

@@ -2,7 +2,7 @@ import type { Swing } from '@/logic/models/swing';
 import type { RecordsBySport } from '@/logic/stats/records';
 import { getValidValues, isMissingOrInvalid, type ReadResult } from '@/storage/batchOperations';
 
-import type { SwingContext } from './swingContext';
+import { isSavePending, type SwingContext } from './swingContext';
 import { completeLoad, removeSummaries } from './swingList';
 
 export interface SwingBatch {
@@ -30,12 +30,10 @@ export async function listSwingIds(context: SwingContext): Promise<string[]> {
   return [...new Set(listedIds.concat(storedIds))];
 }
 
-async function unlistInvalidSwings(
-  { repository, saver, updateList }: SwingContext,
-  ids: readonly string[],
-): Promise<void> {
+async function unlistInvalidSwings(context: SwingContext, ids: readonly string[]): Promise<void> {
+  const { repository, updateList } = context;
   const unindexedIds = await repository.unindexInvalidSwings(ids);
-  const invalidIds = unindexedIds.filter((id) => !saver.pendingSwingsById.has(id));
+  const invalidIds = unindexedIds.filter((id) => !isSavePending(context, id));
   updateList((list) => removeSummaries(list, invalidIds));
 }
 

@@ -15,3 +15,8 @@ export interface SwingContext {
   getList: () => SwingList;
   updateList: (update: (list: SwingList) => Partial<SwingList>) => void;
 }
+
+/** True while a save of the swing, such as Undo, is pending. It supersedes any earlier change. */
+export function isSavePending({ saver }: SwingContext, id: string): boolean {
+  return saver.pendingSwingsById.has(id);
+}

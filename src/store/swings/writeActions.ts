@@ -1,7 +1,7 @@
 import { applySwingEdit, summarizeSwing, type Swing, type SwingEdit } from '@/logic/models/swing';
 
 import { loadSwings, verifyRecords } from './readActions';
-import type { SwingContext } from './swingContext';
+import { isSavePending, type SwingContext } from './swingContext';
 import { removeSummaries, upsertSummaries } from './swingList';
 
 /** An import in batches. The list changes once, so screens do not recompute for each batch. */
@@ -10,11 +10,6 @@ export interface SwingImport {
   importBatch: (swings: readonly Swing[]) => Promise<number>;
   /** Lists every swing written so far. Call it also after a failure. */
   finishImport: () => void;
-}
-
-/** True while a save of the swing, such as Undo, is pending. It supersedes any earlier change. */
-function isSavePending({ saver }: SwingContext, id: string): boolean {
-  return saver.pendingSwingsById.has(id);
 }
 
 function listSwing({ importedSummariesById, updateList }: SwingContext, swing: Swing): void {
