@@ -82,8 +82,13 @@ describe.each(LANGUAGE_TAGS)('%s.json', (tag) => {
   });
 });
 
+/** Phrases of three or more words whose translation is spelled as in English. */
+const IDENTICAL_PHRASE_KEYS: Partial<Record<LanguageTag, string[]>> = {
+  nl: ['progress.countTitle.week'],
+};
+
 it.each(LANGUAGE_TAGS.filter((tag) => tag !== 'en'))('%s.json has no English sentence', (tag) => {
   expect(
-    findFaultyKeys(tag, (text, englishText) => text === englishText && text.split(' ').length > 3),
-  ).toEqual([]);
+    findFaultyKeys(tag, (text, englishText) => text === englishText && text.split(' ').length > 2),
+  ).toEqual(IDENTICAL_PHRASE_KEYS[tag] ?? []);
 });
