@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import Compass from 'lucide-react-native/icons/compass';
 import type { ReactNode } from 'react';
 
-import { EmptyState } from '@/components/screen/EmptyState';
-import { Screen } from '@/components/screen/Screen';
+import { EmptyState } from '@/components/ui/screen/EmptyState';
+import { Screen } from '@/components/ui/screen/Screen';
 import { useLocalization } from '@/hooks/useLocalization';
 
 export default function NotFoundScreen(): ReactNode {

@@ -3,11 +3,11 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 
 import { CalibrationSteps } from '@/components/calibration/CalibrationSteps';
-import { IconButton } from '@/components/IconButton';
-import { closeScreen } from '@/components/navigation';
-import { EmptyState } from '@/components/screen/EmptyState';
-import { Screen } from '@/components/screen/Screen';
-import { ScreenHeader } from '@/components/screen/ScreenHeader';
+import { closeScreen } from '@/components/shell/navigation';
+import { IconButton } from '@/components/ui/IconButton';
+import { EmptyState } from '@/components/ui/screen/EmptyState';
+import { Screen } from '@/components/ui/screen/Screen';
+import { ScreenHeader } from '@/components/ui/screen/ScreenHeader';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useMeasurementStore } from '@/hooks/useStores';
 

@@ -3,10 +3,10 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Table from 'lucide-react-native/icons/table';
 import type { ReactNode } from 'react';
 
-import { AppText } from '@/components/AppText';
 import { TransferCard } from '@/components/data/TransferCard';
-import { Screen, ScreenScrollView } from '@/components/screen/Screen';
-import { BackHeader } from '@/components/screen/ScreenHeader';
+import { AppText } from '@/components/ui/AppText';
+import { Screen, ScreenScrollView } from '@/components/ui/screen/Screen';
+import { BackHeader } from '@/components/ui/screen/ScreenHeader';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useStores } from '@/hooks/useStores';
 

@@ -5,12 +5,12 @@ import HandGrab from 'lucide-react-native/icons/hand-grab';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 
-import { TopicCard } from '@/components/cards/TopicCard';
 import { HelpItem } from '@/components/help/HelpItem';
-import { Screen, ScreenScrollView } from '@/components/screen/Screen';
-import { BackHeader } from '@/components/screen/ScreenHeader';
-import { SPORT_GLYPHS } from '@/components/sportGlyphs';
 import { PHASES } from '@/components/swing/phases';
+import { TopicCard } from '@/components/ui/cards/TopicCard';
+import { Screen, ScreenScrollView } from '@/components/ui/screen/Screen';
+import { BackHeader } from '@/components/ui/screen/ScreenHeader';
+import { SPORT_GLYPHS } from '@/components/ui/sportGlyphs';
 import { useLocalization } from '@/hooks/useLocalization';
 import { SPORT_IDS } from '@/logic/models/sport';
 

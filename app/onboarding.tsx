@@ -1,13 +1,13 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { BackHandler, Platform, StyleSheet } from 'react-native';
 
-import { Wordmark } from '@/components/brand/Wordmark';
 import { Introduction } from '@/components/onboarding/Introduction';
 import { INTRO_PANELS } from '@/components/onboarding/IntroPanel';
 import { SportChoice } from '@/components/onboarding/SportChoice';
-import { Row } from '@/components/Row';
-import { Screen } from '@/components/screen/Screen';
-import { TextButton } from '@/components/TextButton';
+import { Wordmark } from '@/components/ui/brand/Wordmark';
+import { Row } from '@/components/ui/Row';
+import { Screen } from '@/components/ui/screen/Screen';
+import { TextButton } from '@/components/ui/TextButton';
 import { useLocalization } from '@/hooks/useLocalization';
 import { SPACING } from '@/theme/metrics';
 

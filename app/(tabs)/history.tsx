@@ -2,12 +2,12 @@ import { useState, type ReactNode } from 'react';
 
 import { HistoryList } from '@/components/history/HistoryList';
 import { HistoryLoadGate } from '@/components/history/HistoryLoadGate';
-import { FilterPills } from '@/components/inputs/FilterPills';
-import { openMeasure } from '@/components/navigation';
-import { EmptyState } from '@/components/screen/EmptyState';
-import { Screen } from '@/components/screen/Screen';
-import { ScreenHeader } from '@/components/screen/ScreenHeader';
-import { SPORT_GLYPHS } from '@/components/sportGlyphs';
+import { openMeasure } from '@/components/shell/navigation';
+import { FilterPills } from '@/components/ui/inputs/FilterPills';
+import { EmptyState } from '@/components/ui/screen/EmptyState';
+import { Screen } from '@/components/ui/screen/Screen';
+import { ScreenHeader } from '@/components/ui/screen/ScreenHeader';
+import { SPORT_GLYPHS } from '@/components/ui/sportGlyphs';
 import { useTimeZoneOffsetMinutes } from '@/hooks/useClock';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useSportOptions } from '@/hooks/useSportOptions';

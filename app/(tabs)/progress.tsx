@@ -1,14 +1,14 @@
 import { useState, type ReactNode } from 'react';
 
-import { AppText } from '@/components/AppText';
 import { HistoryLoadGate } from '@/components/history/HistoryLoadGate';
-import { FilterPills } from '@/components/inputs/FilterPills';
-import { SegmentedControl } from '@/components/inputs/SegmentedControl';
 import { ProgressCharts } from '@/components/progress/ProgressCharts';
 import { RecordCard } from '@/components/progress/RecordCard';
-import { FullBleed, Screen, ScreenScrollView } from '@/components/screen/Screen';
-import { ScreenHeader } from '@/components/screen/ScreenHeader';
-import { TileGrid } from '@/components/stats/TileGrid';
+import { AppText } from '@/components/ui/AppText';
+import { FilterPills } from '@/components/ui/inputs/FilterPills';
+import { SegmentedControl } from '@/components/ui/inputs/SegmentedControl';
+import { FullBleed, Screen, ScreenScrollView } from '@/components/ui/screen/Screen';
+import { ScreenHeader } from '@/components/ui/screen/ScreenHeader';
+import { TileGrid } from '@/components/ui/stats/TileGrid';
 import { useTimeZoneOffsetMinutes } from '@/hooks/useClock';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useSelectedSport } from '@/hooks/useSelectedSport';

@@ -3,11 +3,11 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 
 import { HistoryLoadGate } from '@/components/history/HistoryLoadGate';
-import { closeScreen } from '@/components/navigation';
-import { EmptyState } from '@/components/screen/EmptyState';
-import { Screen } from '@/components/screen/Screen';
-import { BackHeader } from '@/components/screen/ScreenHeader';
 import { SessionSummary } from '@/components/session/SessionSummary';
+import { closeScreen } from '@/components/shell/navigation';
+import { EmptyState } from '@/components/ui/screen/EmptyState';
+import { Screen } from '@/components/ui/screen/Screen';
+import { BackHeader } from '@/components/ui/screen/ScreenHeader';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useSessionStats } from '@/hooks/useSessionStats';
 

@@ -3,12 +3,12 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 
-import { closeScreen } from '@/components/navigation';
-import { EmptyState } from '@/components/screen/EmptyState';
-import { LoadingState } from '@/components/screen/LoadingState';
-import { Screen } from '@/components/screen/Screen';
-import { BackHeader } from '@/components/screen/ScreenHeader';
+import { closeScreen } from '@/components/shell/navigation';
 import { SwingDetail } from '@/components/swing/SwingDetail';
+import { EmptyState } from '@/components/ui/screen/EmptyState';
+import { LoadingState } from '@/components/ui/screen/LoadingState';
+import { Screen } from '@/components/ui/screen/Screen';
+import { BackHeader } from '@/components/ui/screen/ScreenHeader';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useSwing } from '@/hooks/useSwing';
 

@@ -10,7 +10,7 @@ import {
 } from 'react';
 import { View } from 'react-native';
 
-import { layoutStyles } from '@/components/layoutStyles';
+import { layoutStyles } from '@/components/ui/layoutStyles';
 import { useLocalization } from '@/hooks/useLocalization';
 import { DEFAULT_LANGUAGE, type LanguageTag } from '@/i18n/languages';
 

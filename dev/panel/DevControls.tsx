@@ -11,7 +11,7 @@ import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Row } from '@/components/Row';
+import { Row } from '@/components/ui/Row';
 import { useSettingsStore, useStores } from '@/hooks/useStores';
 import type { DevEnvironmentProps } from '@dev/environment/devEnvironment';
 import type { DevOptions } from '@dev/environment/devOptions';

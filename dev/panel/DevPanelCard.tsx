@@ -4,11 +4,11 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { useSurfaceStyles } from '@/components/cards/useSurfaceStyles';
-import { Icon } from '@/components/Icon';
-import { layoutStyles } from '@/components/layoutStyles';
-import { Touchable } from '@/components/Touchable';
+import { AppText } from '@/components/ui/AppText';
+import { useSurfaceStyles } from '@/components/ui/cards/useSurfaceStyles';
+import { Icon } from '@/components/ui/Icon';
+import { layoutStyles } from '@/components/ui/layoutStyles';
+import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/theme/metrics';
 import type { DevEnvironmentProps } from '@dev/environment/devEnvironment';
 

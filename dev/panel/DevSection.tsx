@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
+import { AppText } from '@/components/ui/AppText';
 import { SPACING } from '@/theme/metrics';
 
 export function DevSection({ title, children }: { title: string; children: ReactNode }): ReactNode {

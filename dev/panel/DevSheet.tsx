@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { Sheet } from '@/components/screen/Sheet';
+import { Sheet } from '@/components/ui/screen/Sheet';
 
 interface DevSheetProps {
   title: string;

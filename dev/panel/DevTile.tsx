@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { useSurfaceStyles } from '@/components/cards/useSurfaceStyles';
-import { Icon, type Glyph } from '@/components/Icon';
-import { Touchable } from '@/components/Touchable';
+import { AppText } from '@/components/ui/AppText';
+import { useSurfaceStyles } from '@/components/ui/cards/useSurfaceStyles';
+import { Icon, type Glyph } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/theme/metrics';
 
 interface DevTileProps {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { AppText } from '@/components/AppText';
+import { AppText } from '@/components/ui/AppText';
 import { RADIUS } from '@/theme/metrics';
 import type { DevEnvironmentProps } from '@dev/environment/devEnvironment';
 

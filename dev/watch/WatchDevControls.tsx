@@ -9,7 +9,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Row } from '@/components/Row';
+import { Row } from '@/components/ui/Row';
 import type { WorkoutError } from '@/logic/watch/linkState';
 import type { TransportState } from '@dev/fakes/fakeWatchTransport';
 import { DevSection } from '@dev/panel/DevSection';

@@ -2,8 +2,8 @@ import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
 import { useServices } from '@/hooks/useServices';
 import { ColorSchemeContext } from '@/hooks/useTheme';
 import { COLOR_PALETTES } from '@/theme/colors';

@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 
 import type { SpeedUnit } from '@/logic/models/settings';
 import { convertFromKmh } from '@/logic/speedUnits';
-import type { SpeedPoint } from '@/store/liveSpeedStore';
+import type { SpeedPoint } from '@/store/liveSpeed/liveSpeedStore';
 
 import { useLiveSpeedStore } from './useStores';
 

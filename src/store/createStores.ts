@@ -1,16 +1,16 @@
 import type { Services } from '@/services/types';
 
-import { createCalibrationStore, type CalibrationStore } from './calibrationStore';
-import { createDataStore, type DataStore } from './dataStore';
-import { createLiveSpeedStore, type LiveSpeedStore } from './liveSpeedStore';
+import { createCalibrationStore, type CalibrationStore } from './calibration/calibrationStore';
+import { createDataStore, type DataStore } from './data/dataStore';
+import { createLiveSpeedStore, type LiveSpeedStore } from './liveSpeed/liveSpeedStore';
+import { createMeasurementStore, type MeasurementStore } from './measurement/measurementStore';
 import { createSwingAnnouncer } from './measurement/swingAnnouncer';
-import { createMeasurementStore, type MeasurementStore } from './measurementStore';
-import { createSessionStore, type SessionStore } from './sessionStore';
-import { createSettingsStore, type SettingsStore } from './settingsStore';
-import { createSwingStore, type SwingStore } from './swingStore';
-import { createToastStore, type ToastStore } from './toastStore';
-import { createUndoStore, type UndoStore } from './undoStore';
-import { createWatchStore, type WatchStore } from './watchStore';
+import { createSessionStore, type SessionStore } from './sessions/sessionStore';
+import { createSettingsStore, type SettingsStore } from './settings/settingsStore';
+import { createSwingStore, type SwingStore } from './swings/swingStore';
+import { createToastStore, type ToastStore } from './toasts/toastStore';
+import { createUndoStore, type UndoStore } from './undo/undoStore';
+import { createWatchStore, type WatchStore } from './watch/watchStore';
 
 export interface Stores {
   toastStore: ToastStore;

@@ -1,7 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { FontScalingContext } from '@/components/AppText';
+import { FontScalingContext } from '@/components/ui/AppText';
 import { LocalizationContext } from '@/hooks/useLocalization';
 import { ColorSchemeContext } from '@/hooks/useTheme';
 import { createLocalization } from '@/i18n/localization';

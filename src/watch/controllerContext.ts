@@ -5,7 +5,7 @@ import type { WatchError } from '@/logic/watch/linkState';
 import type { PhoneMessage, WatchMessage } from '@/logic/watch/messages';
 import type { SportSelection } from '@/logic/watch/sportSelection';
 import type { WatchSettings } from '@/storage/watchSettingsRepository';
-import type { LiveSpeedStore } from '@/store/liveSpeedStore';
+import type { LiveSpeedStore } from '@/store/liveSpeed/liveSpeedStore';
 import type { startSwingCapture } from '@/store/measurement/swingCapture';
 import type { LinkEndpoint } from '@/store/watch/linkEndpoint';
 

@@ -1,6 +1,6 @@
 import { buildBatch } from '@/logic/watch/batching';
 import type { OutboxEntry } from '@/logic/watch/messages';
-import type { SpeedPoint } from '@/store/liveSpeedStore';
+import type { SpeedPoint } from '@/store/liveSpeed/liveSpeedStore';
 
 import { getSportSelection, type ControllerContext } from './controllerContext';
 

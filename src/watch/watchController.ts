@@ -10,7 +10,7 @@ import {
   createWatchSettingsRepository,
   type WatchSettings,
 } from '@/storage/watchSettingsRepository';
-import { createLiveSpeedStore } from '@/store/liveSpeedStore';
+import { createLiveSpeedStore } from '@/store/liveSpeed/liveSpeedStore';
 import { startSwingCapture } from '@/store/measurement/swingCapture';
 import { createLinkEndpoint } from '@/store/watch/linkEndpoint';
 

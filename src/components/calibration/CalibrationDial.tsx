@@ -17,8 +17,8 @@ import { CALIBRATION_DURATION_MS } from '@/logic/motion/calibration';
 import type { ColorName } from '@/theme/colors';
 
 import { LevelBubble } from './LevelBubble';
-import { Icon, type Glyph } from '../Icon';
-import { layoutStyles } from '../layoutStyles';
+import { Icon, type Glyph } from '../ui/Icon';
+import { layoutStyles } from '../ui/layoutStyles';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 

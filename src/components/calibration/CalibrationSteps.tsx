@@ -6,10 +6,10 @@ import { useLocalization } from '@/hooks/useLocalization';
 import { SPACING } from '@/theme/metrics';
 
 import { CalibrationDial } from './CalibrationDial';
-import { AppText } from '../AppText';
-import { Button } from '../Button';
-import { closeScreen } from '../navigation';
-import { ScreenFooter, ScreenScrollView } from '../screen/Screen';
+import { closeScreen } from '../shell/navigation';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { ScreenFooter, ScreenScrollView } from '../ui/screen/Screen';
 
 export function CalibrationSteps(): ReactNode {
   const { translate } = useLocalization();

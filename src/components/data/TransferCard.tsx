@@ -4,11 +4,11 @@ import { useLocalization } from '@/hooks/useLocalization';
 import { useDataStore, useSwingStore } from '@/hooks/useStores';
 
 import { TransferResultBanner, type TransferResult } from './TransferResultBanner';
-import { AppText } from '../AppText';
-import { Button } from '../Button';
-import { TopicCard } from '../cards/TopicCard';
-import type { Glyph } from '../Icon';
-import { ProgressBar } from '../stats/ProgressBar';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { TopicCard } from '../ui/cards/TopicCard';
+import type { Glyph } from '../ui/Icon';
+import { ProgressBar } from '../ui/stats/ProgressBar';
 
 interface TransferCardProps {
   kind: 'backup' | 'restore' | 'csv';

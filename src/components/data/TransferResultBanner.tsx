@@ -5,7 +5,7 @@ import { useLocalization } from '@/hooks/useLocalization';
 import { joinDetails } from '@/i18n/joinDetails';
 import type { ExportResult, RestoreResult } from '@/logic/backup/transferResults';
 
-import { Banner } from '../cards/Banner';
+import { Banner } from '../ui/cards/Banner';
 
 export type TransferResult = ExportResult | RestoreResult;
 

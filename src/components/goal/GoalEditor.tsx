@@ -8,12 +8,12 @@ import type { SportId } from '@/logic/models/sport';
 import { stepGoal, suggestGoal } from '@/logic/stats/goals';
 import { SPACING } from '@/theme/metrics';
 
-import { AppText } from '../AppText';
-import { Button } from '../Button';
-import { layoutStyles } from '../layoutStyles';
-import { Row } from '../Row';
-import { QuantityText } from '../stats/QuantityText';
-import { TextButton } from '../TextButton';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { layoutStyles } from '../ui/layoutStyles';
+import { Row } from '../ui/Row';
+import { QuantityText } from '../ui/stats/QuantityText';
+import { TextButton } from '../ui/TextButton';
 
 /** In the user's unit. */
 const GOAL_STEPS = [-5, -1, 1, 5];

@@ -5,13 +5,13 @@ import { useLocalization } from '@/hooks/useLocalization';
 import { joinDetails, joinSpokenDetails } from '@/i18n/joinDetails';
 import { isGoalReached } from '@/logic/stats/goals';
 
-import { AppText } from '../AppText';
-import { Card } from '../cards/Card';
-import { Chevron } from '../Chevron';
-import { Icon } from '../Icon';
-import { Row } from '../Row';
-import { ProgressBar } from '../stats/ProgressBar';
-import { Touchable } from '../Touchable';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/cards/Card';
+import { Chevron } from '../ui/Chevron';
+import { Icon } from '../ui/Icon';
+import { Row } from '../ui/Row';
+import { ProgressBar } from '../ui/stats/ProgressBar';
+import { Touchable } from '../ui/Touchable';
 
 interface GoalProgressCardProps {
   goalKmh: number;

@@ -9,9 +9,9 @@ import type { SportId } from '@/logic/models/sport';
 
 import { GoalEditor } from './GoalEditor';
 import { GoalProgressCard } from './GoalProgressCard';
-import { CardList } from '../cards/CardList';
-import { LinkRow } from '../cards/ListRow';
-import { Sheet } from '../screen/Sheet';
+import { CardList } from '../ui/cards/CardList';
+import { LinkRow } from '../ui/cards/ListRow';
+import { Sheet } from '../ui/screen/Sheet';
 
 /** The sport's goal, or the offer to set one, with the sheet that edits it. */
 export function GoalSection({ sportId }: { sportId: SportId }): ReactNode {

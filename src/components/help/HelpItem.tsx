@@ -5,10 +5,10 @@ import type { ColorName } from '@/theme/colors';
 import { SPACING } from '@/theme/metrics';
 import { TEXT_VARIANTS } from '@/theme/typography';
 
-import { AppText } from '../AppText';
-import { Dot } from '../Dot';
-import { Icon, type Glyph } from '../Icon';
-import { layoutStyles } from '../layoutStyles';
+import { AppText } from '../ui/AppText';
+import { Dot } from '../ui/Dot';
+import { Icon, type Glyph } from '../ui/Icon';
+import { layoutStyles } from '../ui/layoutStyles';
 
 interface HelpItemProps {
   title?: string;

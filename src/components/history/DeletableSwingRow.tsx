@@ -9,9 +9,9 @@ import { createStylesHook } from '@/hooks/useTheme';
 import type { SwingSummary } from '@/logic/models/swing';
 
 import { SwingRow } from './SwingRow';
-import { Icon } from '../Icon';
-import { layoutStyles, LEFT_TO_RIGHT_STYLE } from '../layoutStyles';
-import { TapFilterContext } from '../Touchable';
+import { Icon } from '../ui/Icon';
+import { layoutStyles, LEFT_TO_RIGHT_STYLE } from '../ui/layoutStyles';
+import { TapFilterContext } from '../ui/Touchable';
 
 /** A swipe past half of this width deletes the swing. */
 const DELETE_ACTION_WIDTH = 120;

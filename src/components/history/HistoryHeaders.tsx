@@ -8,12 +8,12 @@ import type { SwingSummary } from '@/logic/models/swing';
 import { computeSpeedStats } from '@/logic/stats/speedStats';
 import { SPACING } from '@/theme/metrics';
 
-import { AppText } from '../AppText';
-import { Chevron } from '../Chevron';
-import { layoutStyles } from '../layoutStyles';
-import { openSession } from '../navigation';
-import { Row } from '../Row';
-import { Touchable } from '../Touchable';
+import { openSession } from '../shell/navigation';
+import { AppText } from '../ui/AppText';
+import { Chevron } from '../ui/Chevron';
+import { layoutStyles } from '../ui/layoutStyles';
+import { Row } from '../ui/Row';
+import { Touchable } from '../ui/Touchable';
 
 interface HeaderProps {
   /** The swings under the header. Never empty. */

@@ -9,7 +9,7 @@ import { SPACING } from '@/theme/metrics';
 import { DeletableSwingRow } from './DeletableSwingRow';
 import { DayHeader, SessionHeader } from './HistoryHeaders';
 import { UnsavedSwingsBanner } from './UnsavedSwingsBanner';
-import { CardSegment } from '../cards/CardSegment';
+import { CardSegment } from '../ui/cards/CardSegment';
 
 function renderItem({ item }: ListRenderItemInfo<HistoryItem>): ReactElement {
   switch (item.kind) {

@@ -4,8 +4,8 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useSwingStore } from '@/hooks/useStores';
 
-import { EmptyState } from '../screen/EmptyState';
-import { LoadingState } from '../screen/LoadingState';
+import { EmptyState } from '../ui/screen/EmptyState';
+import { LoadingState } from '../ui/screen/LoadingState';
 
 /** Renders `children` once the swings have loaded, and the loading or error state until then. */
 export function HistoryLoadGate({ children }: PropsWithChildren): ReactNode {

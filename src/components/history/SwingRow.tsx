@@ -11,16 +11,16 @@ import { joinDetails, joinSpokenDetails } from '@/i18n/joinDetails';
 import type { SwingSummary } from '@/logic/models/swing';
 import { SPACING, TIGHT_SPACING } from '@/theme/metrics';
 
-import { AppText } from '../AppText';
-import { GlyphTile } from '../GlyphTile';
-import { Icon } from '../Icon';
-import { layoutStyles } from '../layoutStyles';
-import { openSwing } from '../navigation';
-import { Row } from '../Row';
-import { SPORT_GLYPHS } from '../sportGlyphs';
-import { QuantityText } from '../stats/QuantityText';
-import { TextColumn } from '../TextColumn';
-import { Touchable } from '../Touchable';
+import { openSwing } from '../shell/navigation';
+import { AppText } from '../ui/AppText';
+import { GlyphTile } from '../ui/GlyphTile';
+import { Icon } from '../ui/Icon';
+import { layoutStyles } from '../ui/layoutStyles';
+import { Row } from '../ui/Row';
+import { SPORT_GLYPHS } from '../ui/sportGlyphs';
+import { QuantityText } from '../ui/stats/QuantityText';
+import { TextColumn } from '../ui/TextColumn';
+import { Touchable } from '../ui/Touchable';
 
 interface SwingRowProps extends Pick<
   AccessibilityProps,

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useSwingStore } from '@/hooks/useStores';
 
-import { Banner, type BannerProps } from '../cards/Banner';
+import { Banner, type BannerProps } from '../ui/cards/Banner';
 
 /** Offers Retry for as long as any swing exists only in memory. */
 export function UnsavedSwingsBanner({ style }: Pick<BannerProps, 'style'>): ReactNode {

@@ -9,8 +9,8 @@ import type { SessionStats } from '@/logic/stats/sessionStats';
 import { isWorkoutError } from '@/logic/watch/linkState';
 
 import { LiveSpeedCard } from './LiveSpeedCard';
-import { Banner } from '../cards/Banner';
 import { SessionLink } from '../session/SessionLink';
+import { Banner } from '../ui/cards/Banner';
 import { WatchErrorCard } from '../watch/WatchErrorCard';
 
 interface ActivityPanelProps {

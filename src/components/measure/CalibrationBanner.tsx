@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useCalibrationStore, useMeasurementStore } from '@/hooks/useStores';
 
-import { Banner } from '../cards/Banner';
-import { openCalibration } from '../navigation';
+import { openCalibration } from '../shell/navigation';
+import { Banner } from '../ui/cards/Banner';
 
 /** Offers calibration until one is saved. The phone's offsets do not apply to the watch. */
 export function CalibrationBanner(): ReactNode {

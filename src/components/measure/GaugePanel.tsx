@@ -8,7 +8,7 @@ import { GAUGE_SIZE } from './gaugeGeometry';
 import { RecordBurst } from './RecordBurst';
 import { SpeedGauge } from './SpeedGauge';
 import { StatusLine } from './StatusLine';
-import { layoutStyles } from '../layoutStyles';
+import { layoutStyles } from '../ui/layoutStyles';
 
 /** At the default text size. With less room than this, the screen scrolls. */
 const MIN_GAUGE_HEIGHT = 120;

@@ -7,12 +7,12 @@ import Svg from 'react-native-svg';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useLivePoints } from '@/hooks/useLiveSpeed';
 import { useLocalization } from '@/hooks/useLocalization';
-import { LIVE_WINDOW_MS } from '@/store/liveSpeedStore';
+import { LIVE_WINDOW_MS } from '@/store/liveSpeed/liveSpeedStore';
 import { SPACING } from '@/theme/metrics';
 
-import { Card } from '../cards/Card';
-import { AreaCurve } from '../charts/Curves';
-import type { PlotPoint } from '../charts/plot';
+import { Card } from '../ui/cards/Card';
+import { AreaCurve } from '../ui/charts/Curves';
+import type { PlotPoint } from '../ui/charts/plot';
 
 /** Keeps the tremor of a resting hand from filling the chart. */
 const MIN_RANGE_KMH = 40;

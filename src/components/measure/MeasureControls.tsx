@@ -10,8 +10,8 @@ import { useMeasurementStore, useSettingsStore } from '@/hooks/useStores';
 import { useColors } from '@/hooks/useTheme';
 import { ICON_SIZE, SPACING } from '@/theme/metrics';
 
-import { Button } from '../Button';
-import type { GlyphProps } from '../Icon';
+import { Button } from '../ui/Button';
+import type { GlyphProps } from '../ui/Icon';
 import { SourceToggle } from '../watch/SourceToggle';
 
 function StartGlyph({ color }: GlyphProps): ReactNode {

@@ -4,8 +4,8 @@ import { useLocalization } from '@/hooks/useLocalization';
 import { useSelectedSport } from '@/hooks/useSelectedSport';
 import { useSwingStore } from '@/hooks/useStores';
 
-import { StatTile } from '../stats/StatTile';
-import { TileGrid } from '../stats/TileGrid';
+import { StatTile } from '../ui/stats/StatTile';
+import { TileGrid } from '../ui/stats/TileGrid';
 
 export function MeasureTiles({ sessionSwingCount }: { sessionSwingCount: number }): ReactNode {
   const { translate, formatSpeed, formatCount } = useLocalization();

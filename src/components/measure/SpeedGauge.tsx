@@ -16,8 +16,8 @@ import { TEXT_VARIANTS } from '@/theme/typography';
 
 import { GaugeDial } from './GaugeDial';
 import { GAUGE_SIZE } from './gaugeGeometry';
-import { AppText } from '../AppText';
-import { LEFT_TO_RIGHT_STYLE } from '../layoutStyles';
+import { AppText } from '../ui/AppText';
+import { LEFT_TO_RIGHT_STYLE } from '../ui/layoutStyles';
 
 // Each new speed restarts the animation, so a curve that starts slowly would barely move.
 const ARC_ANIMATION = { duration: TRANSITION_DURATION_MS, easing: Easing.out(Easing.cubic) };

@@ -8,11 +8,11 @@ import { useSportOptions } from '@/hooks/useSportOptions';
 import { useSettingsStore } from '@/hooks/useStores';
 import { RADIUS, SPACING } from '@/theme/metrics';
 
-import { AppText } from '../AppText';
-import { useSurfaceStyles } from '../cards/useSurfaceStyles';
-import { Icon } from '../Icon';
-import { ChipGroup } from '../inputs/ChipGroup';
-import { SPORT_GLYPHS } from '../sportGlyphs';
+import { AppText } from '../ui/AppText';
+import { useSurfaceStyles } from '../ui/cards/useSurfaceStyles';
+import { Icon } from '../ui/Icon';
+import { ChipGroup } from '../ui/inputs/ChipGroup';
+import { SPORT_GLYPHS } from '../ui/sportGlyphs';
 
 export function SportChips(): ReactNode {
   const { surface, selected } = useSurfaceStyles();

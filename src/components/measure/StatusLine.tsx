@@ -9,10 +9,10 @@ import { joinDetails } from '@/i18n/joinDetails';
 import { isGoalReached } from '@/logic/stats/goals';
 import type { ColorName } from '@/theme/colors';
 
-import { AppText } from '../AppText';
-import { Dot } from '../Dot';
-import { layoutStyles } from '../layoutStyles';
-import { Row } from '../Row';
+import { AppText } from '../ui/AppText';
+import { Dot } from '../ui/Dot';
+import { layoutStyles } from '../ui/layoutStyles';
+import { Row } from '../ui/Row';
 
 const STATUS_COLORS: Record<MeasurementStatus, ColorName> = {
   idle: 'textSecondary',

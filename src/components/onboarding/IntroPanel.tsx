@@ -7,8 +7,8 @@ import { SPACING } from '@/theme/metrics';
 import { CalibrationIllustration } from './CalibrationIllustration';
 import { GripIllustration } from './GripIllustration';
 import { SwingIllustration } from './SwingIllustration';
-import { AppText } from '../AppText';
-import { ScreenScrollView } from '../screen/Screen';
+import { AppText } from '../ui/AppText';
+import { ScreenScrollView } from '../ui/screen/Screen';
 
 export const INTRO_PANELS = [
   { key: 'grip', Illustration: GripIllustration },

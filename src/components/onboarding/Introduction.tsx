@@ -7,10 +7,10 @@ import { RADIUS, SPACING } from '@/theme/metrics';
 
 import { INTRO_PANELS, IntroPanel } from './IntroPanel';
 import { SwipePager } from './SwipePager';
-import { Button } from '../Button';
-import { DOT_SIZE } from '../Dot';
-import { Row } from '../Row';
-import { ScreenFooter } from '../screen/Screen';
+import { Button } from '../ui/Button';
+import { DOT_SIZE } from '../ui/Dot';
+import { Row } from '../ui/Row';
+import { ScreenFooter } from '../ui/screen/Screen';
 
 interface IntroductionProps {
   panelIndex: number;

@@ -9,15 +9,15 @@ import { useSportOptions } from '@/hooks/useSportOptions';
 import { useSettingsStore } from '@/hooks/useStores';
 import { SPACING, TIGHT_SPACING } from '@/theme/metrics';
 
-import { AppText } from '../AppText';
-import { Button } from '../Button';
-import { useSurfaceStyles } from '../cards/useSurfaceStyles';
-import { GlyphTile } from '../GlyphTile';
-import { Icon } from '../Icon';
-import { layoutStyles } from '../layoutStyles';
-import { ScreenFooter, ScreenScrollView } from '../screen/Screen';
-import { SPORT_GLYPHS } from '../sportGlyphs';
-import { Touchable } from '../Touchable';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { useSurfaceStyles } from '../ui/cards/useSurfaceStyles';
+import { GlyphTile } from '../ui/GlyphTile';
+import { Icon } from '../ui/Icon';
+import { layoutStyles } from '../ui/layoutStyles';
+import { ScreenFooter, ScreenScrollView } from '../ui/screen/Screen';
+import { SPORT_GLYPHS } from '../ui/sportGlyphs';
+import { Touchable } from '../ui/Touchable';
 
 /** The last step. Setting `onboardingDone` makes the root layout show Measure. */
 export function SportChoice(): ReactNode {

@@ -9,8 +9,8 @@ import { computeProgress, type ProgressRange } from '@/logic/stats/progress';
 
 import { SpeedHistoryCard } from './SpeedHistoryCard';
 import { SwingCountCard } from './SwingCountCard';
-import { Banner } from '../cards/Banner';
 import { GoalSection } from '../goal/GoalSection';
+import { Banner } from '../ui/cards/Banner';
 
 interface ProgressChartsProps {
   sportId: SportId;

@@ -8,17 +8,17 @@ import { joinSpokenDetails } from '@/i18n/joinDetails';
 import type { SportId } from '@/logic/models/sport';
 import { SPACING, TIGHT_SPACING } from '@/theme/metrics';
 
-import { AppText } from '../AppText';
-import { useSurfaceStyles } from '../cards/useSurfaceStyles';
-import { Chevron } from '../Chevron';
-import { Icon } from '../Icon';
-import { layoutStyles } from '../layoutStyles';
-import { openSwing } from '../navigation';
-import { Row } from '../Row';
-import { SPORT_GLYPHS } from '../sportGlyphs';
-import { QuantityText } from '../stats/QuantityText';
-import { TextColumn } from '../TextColumn';
-import { Touchable } from '../Touchable';
+import { openSwing } from '../shell/navigation';
+import { AppText } from '../ui/AppText';
+import { useSurfaceStyles } from '../ui/cards/useSurfaceStyles';
+import { Chevron } from '../ui/Chevron';
+import { Icon } from '../ui/Icon';
+import { layoutStyles } from '../ui/layoutStyles';
+import { Row } from '../ui/Row';
+import { SPORT_GLYPHS } from '../ui/sportGlyphs';
+import { QuantityText } from '../ui/stats/QuantityText';
+import { TextColumn } from '../ui/TextColumn';
+import { Touchable } from '../ui/Touchable';
 
 /** Two cards fit in a row on any phone, and three on none. */
 const MIN_CARD_WIDTH = 140;

@@ -9,11 +9,11 @@ import type { Progress } from '@/logic/stats/progress';
 import { SPACING } from '@/theme/metrics';
 
 import { SpeedHistoryChart } from './SpeedHistoryChart';
-import { Card } from '../cards/Card';
-import { Legend, LegendItem } from '../charts/Legend';
-import { Row } from '../Row';
-import { QuantityText } from '../stats/QuantityText';
-import { SpeedChange } from '../stats/SpeedChange';
+import { Card } from '../ui/cards/Card';
+import { Legend, LegendItem } from '../ui/charts/Legend';
+import { Row } from '../ui/Row';
+import { QuantityText } from '../ui/stats/QuantityText';
+import { SpeedChange } from '../ui/stats/SpeedChange';
 
 export function SpeedHistoryCard({
   progress,

@@ -7,10 +7,10 @@ import { convertFromKmh } from '@/logic/speedUnits';
 import type { Progress } from '@/logic/stats/progress';
 
 import { buildTimeAxis, formatPeriod, getPeriodCenter } from './timeAxis';
-import { Chart } from '../charts/Chart';
-import { AreaCurve, LineCurve, PointMarker } from '../charts/Curves';
-import { GoalLine } from '../charts/GoalLine';
-import { projectPoints, type ChartPoint, type Domain, type Plot } from '../charts/plot';
+import { Chart } from '../ui/charts/Chart';
+import { AreaCurve, LineCurve, PointMarker } from '../ui/charts/Curves';
+import { GoalLine } from '../ui/charts/GoalLine';
+import { projectPoints, type ChartPoint, type Domain, type Plot } from '../ui/charts/plot';
 
 const CHART_HEIGHT = 164;
 const EMPTY_Y_DOMAIN: Domain = [0, 100];

@@ -6,9 +6,9 @@ import type { PeriodUnit } from '@/logic/stats/periods';
 import type { Progress } from '@/logic/stats/progress';
 
 import { buildTimeAxis, formatPeriod, getPeriodCenter } from './timeAxis';
-import { Card } from '../cards/Card';
-import { Bars } from '../charts/Bars';
-import { Chart } from '../charts/Chart';
+import { Card } from '../ui/cards/Card';
+import { Bars } from '../ui/charts/Bars';
+import { Chart } from '../ui/charts/Chart';
 
 const CHART_HEIGHT = 112;
 const MIN_AXIS_SWING_COUNT = 10;

@@ -3,7 +3,7 @@ import { getDayStart } from '@/logic/stats/localDays';
 import type { DayRange } from '@/logic/stats/periods';
 import type { Progress } from '@/logic/stats/progress';
 
-import type { AxisTick, Domain } from '../charts/plot';
+import type { AxisTick, Domain } from '../ui/charts/plot';
 
 /** On a longer axis, a day and month without the year would be ambiguous. */
 const MAX_YEARLESS_DAY_COUNT = 330;

@@ -7,13 +7,13 @@ import { joinDetails, joinSpokenDetails } from '@/i18n/joinDetails';
 import type { SessionStats } from '@/logic/stats/sessionStats';
 import { SPACING } from '@/theme/metrics';
 
-import { AppText } from '../AppText';
-import { useSurfaceStyles } from '../cards/useSurfaceStyles';
-import { Chevron } from '../Chevron';
-import { GlyphTile } from '../GlyphTile';
-import { layoutStyles } from '../layoutStyles';
-import { openSession } from '../navigation';
-import { Touchable } from '../Touchable';
+import { openSession } from '../shell/navigation';
+import { AppText } from '../ui/AppText';
+import { useSurfaceStyles } from '../ui/cards/useSurfaceStyles';
+import { Chevron } from '../ui/Chevron';
+import { GlyphTile } from '../ui/GlyphTile';
+import { layoutStyles } from '../ui/layoutStyles';
+import { Touchable } from '../ui/Touchable';
 
 interface SessionLinkProps {
   stats: SessionStats;

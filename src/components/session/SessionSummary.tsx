@@ -12,15 +12,15 @@ import { SPACING } from '@/theme/metrics';
 
 import { StrokeSideTiles } from './StrokeSideTiles';
 import { SwingBarsCard } from './SwingBarsCard';
-import { CardSegment } from '../cards/CardSegment';
 import { GoalProgressCard } from '../goal/GoalProgressCard';
 import { SwingRow } from '../history/SwingRow';
-import { ScreenFooter } from '../screen/Screen';
-import { BackHeader } from '../screen/ScreenHeader';
 import { SessionShareCard } from '../share/SessionShareCard';
 import { ShareButton } from '../share/ShareButton';
-import { StatTile } from '../stats/StatTile';
-import { TileGrid } from '../stats/TileGrid';
+import { CardSegment } from '../ui/cards/CardSegment';
+import { ScreenFooter } from '../ui/screen/Screen';
+import { BackHeader } from '../ui/screen/ScreenHeader';
+import { StatTile } from '../ui/stats/StatTile';
+import { TileGrid } from '../ui/stats/TileGrid';
 
 export function SessionSummary({ stats }: { stats: SessionStats }): ReactNode {
   const { translate, formatDate } = useLocalization();

@@ -6,10 +6,10 @@ import { strokeSideSchema, type SwingSummary } from '@/logic/models/swing';
 import { computeSpeedStats } from '@/logic/stats/speedStats';
 import { SPACING, TIGHT_SPACING } from '@/theme/metrics';
 
-import { AppText } from '../AppText';
-import { useSurfaceStyles } from '../cards/useSurfaceStyles';
-import { TileGrid } from '../stats/TileGrid';
-import { TextColumn } from '../TextColumn';
+import { AppText } from '../ui/AppText';
+import { useSurfaceStyles } from '../ui/cards/useSurfaceStyles';
+import { TileGrid } from '../ui/stats/TileGrid';
+import { TextColumn } from '../ui/TextColumn';
 
 /** Compares forehands with backhands. Renders nothing if no swing has a stroke side. */
 export function StrokeSideTiles({ swings }: { swings: SwingSummary[] }): ReactNode {

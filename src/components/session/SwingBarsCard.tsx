@@ -8,13 +8,13 @@ import { useSwingStore } from '@/hooks/useStores';
 import { convertFromKmh } from '@/logic/speedUnits';
 import { computeSessionChangeKmh, type SessionStats } from '@/logic/stats/sessionStats';
 
-import { AppText } from '../AppText';
-import { Card } from '../cards/Card';
-import { Bars } from '../charts/Bars';
-import { Chart } from '../charts/Chart';
-import { GoalLine } from '../charts/GoalLine';
-import { openSwing } from '../navigation';
-import { SpeedChange } from '../stats/SpeedChange';
+import { openSwing } from '../shell/navigation';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/cards/Card';
+import { Bars } from '../ui/charts/Bars';
+import { Chart } from '../ui/charts/Chart';
+import { GoalLine } from '../ui/charts/GoalLine';
+import { SpeedChange } from '../ui/stats/SpeedChange';
 
 const CHART_HEIGHT = 180;
 const X_TICK_COUNT = 8;

@@ -13,7 +13,7 @@ import { APPEARANCES, AppearanceSheet } from './AppearanceSheet';
 import { LanguageSheet } from './LanguageSheet';
 import { SettingsSection } from './SettingsSection';
 import { SheetRow } from './SheetRow';
-import { LinkRow } from '../cards/ListRow';
+import { LinkRow } from '../ui/cards/ListRow';
 import { WatchStatusSheet } from '../watch/WatchStatusSheet';
 
 export function AppSettings(): ReactNode {

@@ -8,11 +8,11 @@ import { useLocalization } from '@/hooks/useLocalization';
 import { useSettingsStore } from '@/hooks/useStores';
 import { FOLLOW_DEVICE, settingsSchema } from '@/logic/models/settings';
 
-import { CardList } from '../cards/CardList';
-import { ListRow } from '../cards/ListRow';
-import { Icon } from '../Icon';
-import { Sheet, type SheetVisibilityProps } from '../screen/Sheet';
-import { Touchable } from '../Touchable';
+import { CardList } from '../ui/cards/CardList';
+import { ListRow } from '../ui/cards/ListRow';
+import { Icon } from '../ui/Icon';
+import { Sheet, type SheetVisibilityProps } from '../ui/screen/Sheet';
+import { Touchable } from '../ui/Touchable';
 
 export const APPEARANCES = {
   dark: { glyph: Moon, labelKey: 'settings.appearances.dark' },

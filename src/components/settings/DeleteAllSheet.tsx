@@ -3,11 +3,11 @@ import { useState, type ReactNode } from 'react';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useDataStore } from '@/hooks/useStores';
 
-import { AppText } from '../AppText';
-import { Button } from '../Button';
-import { Banner } from '../cards/Banner';
-import { TextField } from '../inputs/TextField';
-import { Sheet, type SheetVisibilityProps } from '../screen/Sheet';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { Banner } from '../ui/cards/Banner';
+import { TextField } from '../ui/inputs/TextField';
+import { Sheet, type SheetVisibilityProps } from '../ui/screen/Sheet';
 
 /** The same in every language. */
 const CONFIRMATION_WORD = 'DELETE';

@@ -9,9 +9,9 @@ import { FOLLOW_DEVICE } from '@/logic/models/settings';
 import { BUTTON_HEIGHT } from '@/theme/metrics';
 import { TEXT_VARIANTS } from '@/theme/typography';
 
-import { Button } from '../Button';
-import { Card } from '../cards/Card';
-import { Sheet, type SheetVisibilityProps } from '../screen/Sheet';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/cards/Card';
+import { Sheet, type SheetVisibilityProps } from '../ui/screen/Sheet';
 
 export function LanguageSheet(sheetProps: SheetVisibilityProps): ReactNode {
   const colors = useColors();

@@ -13,9 +13,9 @@ import { settingsSchema } from '@/logic/models/settings';
 
 import { SettingsSection } from './SettingsSection';
 import { SwitchRow } from './SwitchRow';
-import { LinkRow, ListRow } from '../cards/ListRow';
-import { SegmentedControl } from '../inputs/SegmentedControl';
-import { openCalibration } from '../navigation';
+import { openCalibration } from '../shell/navigation';
+import { LinkRow, ListRow } from '../ui/cards/ListRow';
+import { SegmentedControl } from '../ui/inputs/SegmentedControl';
 
 export function MeasuringSettings(): ReactNode {
   const { translate } = useLocalization();

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/theme/metrics';
 
-import { AppText } from '../AppText';
-import { CardList } from '../cards/CardList';
+import { AppText } from '../ui/AppText';
+import { CardList } from '../ui/cards/CardList';
 
 export function SettingsSection({
   title,

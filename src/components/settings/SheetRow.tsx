@@ -1,7 +1,7 @@
 import { useState, type ComponentType, type ReactNode } from 'react';
 
-import { LinkRow, type ListRowProps } from '../cards/ListRow';
-import type { SheetVisibilityProps } from '../screen/Sheet';
+import { LinkRow, type ListRowProps } from '../ui/cards/ListRow';
+import type { SheetVisibilityProps } from '../ui/screen/Sheet';
 
 interface SheetRowProps extends ListRowProps {
   value?: string;

@@ -6,8 +6,8 @@ import { useLocalization } from '@/hooks/useLocalization';
 import { createStylesHook } from '@/hooks/useTheme';
 import { RADIUS, TRANSITION_DURATION_MS } from '@/theme/metrics';
 
-import { ListRow, type ListRowProps } from '../cards/ListRow';
-import { Touchable } from '../Touchable';
+import { ListRow, type ListRowProps } from '../ui/cards/ListRow';
+import { Touchable } from '../ui/Touchable';
 
 const THUMB_SIZE = 22;
 const THUMB_TRAVEL = 20;

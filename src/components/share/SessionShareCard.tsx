@@ -6,7 +6,7 @@ import { joinDetails } from '@/i18n/joinDetails';
 import type { SessionStats } from '@/logic/stats/sessionStats';
 
 import { ShareCard } from './ShareCard';
-import { Bars } from '../charts/Bars';
+import { Bars } from '../ui/charts/Bars';
 
 /** Aligns the outer bars with the card's text, as a fraction of the width of all bars. */
 const SIDE_MARGIN_RATIO = 0.075;

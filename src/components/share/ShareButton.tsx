@@ -10,11 +10,11 @@ import { COLOR_PALETTES } from '@/theme/colors';
 import { BORDER_WIDTH, SPACING } from '@/theme/metrics';
 
 import { SHARE_CARD_SIZE } from './ShareCard';
-import { FontScalingContext } from '../AppText';
-import { Button } from '../Button';
-import { useSurfaceStyles } from '../cards/useSurfaceStyles';
-import { layoutStyles } from '../layoutStyles';
-import { Sheet } from '../screen/Sheet';
+import { FontScalingContext } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { useSurfaceStyles } from '../ui/cards/useSurfaceStyles';
+import { layoutStyles } from '../ui/layoutStyles';
+import { Sheet } from '../ui/screen/Sheet';
 
 const IMAGE_SIZE = { widthPx: 1080, heightPx: 1350 };
 

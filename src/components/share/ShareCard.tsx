@@ -7,16 +7,16 @@ import { useLocalization } from '@/hooks/useLocalization';
 import type { SportId } from '@/logic/models/sport';
 import { SPACING } from '@/theme/metrics';
 
-import { AppText } from '../AppText';
-import { ArcBackdrop } from '../brand/ArcBackdrop';
-import { Wordmark } from '../brand/Wordmark';
-import type { Domain, Plot } from '../charts/plot';
-import { Icon } from '../Icon';
-import { layoutStyles } from '../layoutStyles';
-import { Row } from '../Row';
-import { SPORT_GLYPHS } from '../sportGlyphs';
-import { QuantityText } from '../stats/QuantityText';
-import { RecordBadge } from '../stats/RecordBadge';
+import { AppText } from '../ui/AppText';
+import { ArcBackdrop } from '../ui/brand/ArcBackdrop';
+import { Wordmark } from '../ui/brand/Wordmark';
+import type { Domain, Plot } from '../ui/charts/plot';
+import { Icon } from '../ui/Icon';
+import { layoutStyles } from '../ui/layoutStyles';
+import { Row } from '../ui/Row';
+import { SPORT_GLYPHS } from '../ui/sportGlyphs';
+import { QuantityText } from '../ui/stats/QuantityText';
+import { RecordBadge } from '../ui/stats/RecordBadge';
 
 /** The card has the same layout on every phone, and its preview is scaled to fit. */
 export const SHARE_CARD_SIZE = { width: 360, height: 450 } as const;

@@ -7,8 +7,8 @@ import { joinDetails } from '@/i18n/joinDetails';
 import type { Swing } from '@/logic/models/swing';
 
 import { ShareCard } from './ShareCard';
-import { AreaCurve, PointMarker } from '../charts/Curves';
-import { projectPoints, type Plot } from '../charts/plot';
+import { AreaCurve, PointMarker } from '../ui/charts/Curves';
+import { projectPoints, type Plot } from '../ui/charts/plot';
 
 export function SwingShareCard({ swing }: { swing: Swing }): ReactNode {
   const { translate, formatDuration, formatAcceleration } = useLocalization();

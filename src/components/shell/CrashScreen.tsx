@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 
 import { useLocalization } from '@/hooks/useLocalization';
 
-import { EmptyState } from '../screen/EmptyState';
-import { Screen } from '../screen/Screen';
+import { EmptyState } from '../ui/screen/EmptyState';
+import { Screen } from '../ui/screen/Screen';
 
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
   const { translate } = useLocalization();

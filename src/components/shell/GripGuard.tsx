@@ -3,8 +3,8 @@ import { BackHandler, Platform, View, type GestureResponderEvent } from 'react-n
 
 import { useMeasurementStore, useStores } from '@/hooks/useStores';
 
-import { layoutStyles } from '../layoutStyles';
-import { TapFilterContext } from '../Touchable';
+import { layoutStyles } from '../ui/layoutStyles';
+import { TapFilterContext } from '../ui/Touchable';
 
 const MAX_TAP_DURATION_MS = 500;
 

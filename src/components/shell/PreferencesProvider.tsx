@@ -11,7 +11,7 @@ import { createLocalization } from '@/i18n/localization';
 import { FOLLOW_DEVICE } from '@/logic/models/settings';
 import { COLOR_PALETTES } from '@/theme/colors';
 
-import { layoutStyles } from '../layoutStyles';
+import { layoutStyles } from '../ui/layoutStyles';
 
 /** Applies the language, layout direction, unit and colour scheme of the settings. */
 export function PreferencesProvider({ children }: PropsWithChildren): ReactNode {

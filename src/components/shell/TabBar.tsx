@@ -10,9 +10,9 @@ import { useLocalization } from '@/hooks/useLocalization';
 import { createStylesHook } from '@/hooks/useTheme';
 import { BORDER_WIDTH, RADIUS, SPACING, TAB_BAR_HEIGHT, TIGHT_SPACING } from '@/theme/metrics';
 
-import { AppText } from '../AppText';
-import { Icon, type Glyph } from '../Icon';
-import { Touchable } from '../Touchable';
+import { AppText } from '../ui/AppText';
+import { Icon, type Glyph } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
 
 const TABS = [
   { routeName: 'index', labelKey: 'tabs.measure', glyph: Gauge },

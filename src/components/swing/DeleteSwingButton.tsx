@@ -5,11 +5,11 @@ import { useCallback, useState, type ReactNode } from 'react';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useUndoStore } from '@/hooks/useStores';
 
-import { AppText } from '../AppText';
-import { Button } from '../Button';
-import { IconButton } from '../IconButton';
-import { closeScreen } from '../navigation';
-import { Sheet } from '../screen/Sheet';
+import { closeScreen } from '../shell/navigation';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { IconButton } from '../ui/IconButton';
+import { Sheet } from '../ui/screen/Sheet';
 
 export function DeleteSwingButton({ swingId }: { swingId: string }): ReactNode {
   const { translate } = useLocalization();

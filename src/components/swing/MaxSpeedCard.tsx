@@ -12,12 +12,12 @@ import { joinSpokenDetails } from '@/i18n/joinDetails';
 import type { Swing } from '@/logic/models/swing';
 import { SPACING } from '@/theme/metrics';
 
-import { AppText } from '../AppText';
-import { Card } from '../cards/Card';
-import { Row } from '../Row';
-import { QuantityText } from '../stats/QuantityText';
-import { RecordBadge } from '../stats/RecordBadge';
-import { TextColumn } from '../TextColumn';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/cards/Card';
+import { Row } from '../ui/Row';
+import { QuantityText } from '../ui/stats/QuantityText';
+import { RecordBadge } from '../ui/stats/RecordBadge';
+import { TextColumn } from '../ui/TextColumn';
 
 const MIN_COMPARISON_WIDTH = 90;
 

@@ -5,8 +5,8 @@ import { useLocalization } from '@/hooks/useLocalization';
 import { useNoteDraft } from '@/hooks/useNoteDraft';
 import { MAX_NOTE_LENGTH, type Swing } from '@/logic/models/swing';
 
-import { Card } from '../cards/Card';
-import { TextField } from '../inputs/TextField';
+import { Card } from '../ui/cards/Card';
+import { TextField } from '../ui/inputs/TextField';
 
 interface NoteCardProps {
   swing: Swing;

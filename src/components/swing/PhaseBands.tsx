@@ -6,7 +6,7 @@ import { useColors } from '@/hooks/useTheme';
 import type { SwingPhases } from '@/logic/models/swing';
 
 import { PHASES } from './phases';
-import type { Plot } from '../charts/plot';
+import type { Plot } from '../ui/charts/plot';
 
 const BAND_OPACITY = 0.15;
 const BAND_GAP = 1;

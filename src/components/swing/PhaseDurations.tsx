@@ -4,8 +4,8 @@ import { useLocalization } from '@/hooks/useLocalization';
 import type { SwingPhases } from '@/logic/models/swing';
 
 import { PHASES } from './phases';
-import { LegendValue } from '../charts/Legend';
-import { Row } from '../Row';
+import { LegendValue } from '../ui/charts/Legend';
+import { Row } from '../ui/Row';
 
 export function PhaseDurations({ phases }: { phases: SwingPhases }): ReactNode {
   const { translate, formatDuration } = useLocalization();

@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { useLocalization } from '@/hooks/useLocalization';
 import type { Swing } from '@/logic/models/swing';
 
-import { Card } from '../cards/Card';
-import { LegendValue } from '../charts/Legend';
-import { Row } from '../Row';
-import { ProgressBar } from '../stats/ProgressBar';
+import { Card } from '../ui/cards/Card';
+import { LegendValue } from '../ui/charts/Legend';
+import { Row } from '../ui/Row';
+import { ProgressBar } from '../ui/stats/ProgressBar';
 
 /** Splits the max speed into the speed model's arm term and wrist term. */
 export function SpeedSourcesCard({ swing }: { swing: Swing }): ReactNode {

@@ -4,8 +4,8 @@ import { useLocalization } from '@/hooks/useLocalization';
 import { useSwingStore } from '@/hooks/useStores';
 import { strokeSideSchema, type StrokeSide, type Swing } from '@/logic/models/swing';
 
-import { Card } from '../cards/Card';
-import { SegmentedControl } from '../inputs/SegmentedControl';
+import { Card } from '../ui/cards/Card';
+import { SegmentedControl } from '../ui/inputs/SegmentedControl';
 
 /** Shows the detected stroke side, and lets the user correct it. */
 export function StrokeSideCard({ swing }: { swing: Swing }): ReactNode {

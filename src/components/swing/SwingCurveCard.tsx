@@ -9,9 +9,9 @@ import { alignAtPeak } from '@/logic/stats/curveAlignment';
 
 import { PhaseDurations } from './PhaseDurations';
 import { CURVE_KINDS, SwingCurveChart, type CurveKind } from './SwingCurveChart';
-import { Card } from '../cards/Card';
-import { Legend, LegendItem } from '../charts/Legend';
-import { SegmentedControl } from '../inputs/SegmentedControl';
+import { Card } from '../ui/cards/Card';
+import { Legend, LegendItem } from '../ui/charts/Legend';
+import { SegmentedControl } from '../ui/inputs/SegmentedControl';
 
 /** The acceleration or speed curve over the phases. The speed curve is compared with the record. */
 export function SwingCurveCard({ swing }: { swing: Swing }): ReactNode {

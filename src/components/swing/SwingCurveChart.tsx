@@ -6,9 +6,9 @@ import type { Swing, SwingSample } from '@/logic/models/swing';
 import { convertFromKmh } from '@/logic/speedUnits';
 
 import { PhaseBands } from './PhaseBands';
-import { Chart } from '../charts/Chart';
-import { LineCurve, PointMarker } from '../charts/Curves';
-import { projectPoints, type ChartPoint, type Plot } from '../charts/plot';
+import { Chart } from '../ui/charts/Chart';
+import { LineCurve, PointMarker } from '../ui/charts/Curves';
+import { projectPoints, type ChartPoint, type Plot } from '../ui/charts/plot';
 
 const CHART_HEIGHT = 190;
 const X_TICK_COUNT = 3;

@@ -13,16 +13,16 @@ import { NoteCard } from './NoteCard';
 import { SpeedSourcesCard } from './SpeedSourcesCard';
 import { StrokeSideCard } from './StrokeSideCard';
 import { SwingCurveCard } from './SwingCurveCard';
-import { Banner } from '../cards/Banner';
 import { UnsavedSwingsBanner } from '../history/UnsavedSwingsBanner';
-import { layoutStyles } from '../layoutStyles';
-import { ScreenFooter, ScreenScrollView } from '../screen/Screen';
-import { BackHeader } from '../screen/ScreenHeader';
 import { SessionLink } from '../session/SessionLink';
 import { ShareButton } from '../share/ShareButton';
 import { SwingShareCard } from '../share/SwingShareCard';
-import { StatTile } from '../stats/StatTile';
-import { TileGrid } from '../stats/TileGrid';
+import { Banner } from '../ui/cards/Banner';
+import { layoutStyles } from '../ui/layoutStyles';
+import { ScreenFooter, ScreenScrollView } from '../ui/screen/Screen';
+import { BackHeader } from '../ui/screen/ScreenHeader';
+import { StatTile } from '../ui/stats/StatTile';
+import { TileGrid } from '../ui/stats/TileGrid';
 
 export function SwingDetail({ swing }: { swing: Swing }): ReactNode {
   const { translate, formatDate, formatSpeed, formatAcceleration, formatDuration } =

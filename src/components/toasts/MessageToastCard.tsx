@@ -4,13 +4,13 @@ import { StyleSheet } from 'react-native';
 
 import { useLocalization } from '@/hooks/useLocalization';
 import { useToastStore } from '@/hooks/useStores';
-import type { MessageToast } from '@/store/toastStore';
+import type { MessageToast } from '@/store/toasts/toastStore';
 import { SPACING } from '@/theme/metrics';
 
 import { ToastSurface } from './ToastSurface';
-import { AppText } from '../AppText';
-import { Icon } from '../Icon';
-import { TextButton } from '../TextButton';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { TextButton } from '../ui/TextButton';
 
 export function MessageToastCard({ toast }: { toast: MessageToast }): ReactNode {
   const { translate } = useLocalization();

@@ -6,17 +6,17 @@ import { useIsRecord } from '@/hooks/useIsRecord';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useToastStore } from '@/hooks/useStores';
 import { joinSpokenDetails } from '@/i18n/joinDetails';
-import type { SwingToast } from '@/store/toastStore';
+import type { SwingToast } from '@/store/toasts/toastStore';
 import { SPACING, TRANSITION_DURATION_MS } from '@/theme/metrics';
 
 import { ToastSurface } from './ToastSurface';
-import { Chevron } from '../Chevron';
-import { layoutStyles } from '../layoutStyles';
-import { openSwing } from '../navigation';
-import { Row } from '../Row';
-import { QuantityText } from '../stats/QuantityText';
-import { RecordBadge } from '../stats/RecordBadge';
-import { Touchable } from '../Touchable';
+import { openSwing } from '../shell/navigation';
+import { Chevron } from '../ui/Chevron';
+import { layoutStyles } from '../ui/layoutStyles';
+import { Row } from '../ui/Row';
+import { QuantityText } from '../ui/stats/QuantityText';
+import { RecordBadge } from '../ui/stats/RecordBadge';
+import { Touchable } from '../ui/Touchable';
 
 export function SwingToastCard({ toast }: { toast: SwingToast }): ReactNode {
   const { translate, formatSpeed } = useLocalization();

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useToastStore } from '@/hooks/useStores';
-import type { Toast } from '@/store/toastStore';
+import type { Toast } from '@/store/toasts/toastStore';
 import { BUTTON_HEIGHT, SPACING, TIGHT_SPACING } from '@/theme/metrics';
 
 import { MessageToastCard } from './MessageToastCard';

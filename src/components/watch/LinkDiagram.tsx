@@ -10,9 +10,9 @@ import { createStylesHook, useColors } from '@/hooks/useTheme';
 import type { LinkStatus } from '@/logic/watch/linkState';
 import { BORDER_WIDTH, RADIUS, SPACING } from '@/theme/metrics';
 
-import { Icon, type Glyph } from '../Icon';
-import { Row } from '../Row';
 import { LINK_STATUS_COLORS } from './linkStatusColors';
+import { Icon, type Glyph } from '../ui/Icon';
+import { Row } from '../ui/Row';
 
 const STATUS_GLYPHS: Record<LinkStatus, Glyph> = {
   notPaired: Link2Off,

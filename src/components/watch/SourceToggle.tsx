@@ -6,11 +6,11 @@ import { useMeasurementStore, useWatchStore } from '@/hooks/useStores';
 import type { SensorSource } from '@/logic/models/fields';
 import { BUTTON_HEIGHT } from '@/theme/metrics';
 
-import { Dot } from '../Dot';
 import { LINK_STATUS_COLORS } from './linkStatusColors';
 import { WatchStatusSheet } from './WatchStatusSheet';
-import type { ChoiceOption } from '../inputs/choiceProps';
-import { SegmentedControl } from '../inputs/SegmentedControl';
+import { Dot } from '../ui/Dot';
+import type { ChoiceOption } from '../ui/inputs/choiceProps';
+import { SegmentedControl } from '../ui/inputs/SegmentedControl';
 
 /** Selects the device that measures. Without a paired watch, Watch opens the status sheet. */
 export function SourceToggle(): ReactNode {

@@ -6,14 +6,14 @@ import { useLocalization } from '@/hooks/useLocalization';
 import { useWatchStore } from '@/hooks/useStores';
 import { RADIUS, SPACING } from '@/theme/metrics';
 
-import { AppText } from '../AppText';
-import { useSurfaceStyles } from '../cards/useSurfaceStyles';
-import { Icon } from '../Icon';
-import { layoutStyles } from '../layoutStyles';
-import { Row } from '../Row';
-import { Touchable } from '../Touchable';
 import { LINK_STATUS_COLORS } from './linkStatusColors';
 import { WatchStatusSheet } from './WatchStatusSheet';
+import { AppText } from '../ui/AppText';
+import { useSurfaceStyles } from '../ui/cards/useSurfaceStyles';
+import { Icon } from '../ui/Icon';
+import { layoutStyles } from '../ui/layoutStyles';
+import { Row } from '../ui/Row';
+import { Touchable } from '../ui/Touchable';
 
 /** Shows the link status, and opens the status sheet. */
 export function WatchBadge(): ReactNode {

@@ -6,7 +6,7 @@ import { useWatchStore } from '@/hooks/useStores';
 import { isWorkoutError } from '@/logic/watch/linkState';
 
 import { WatchStatusSheet } from './WatchStatusSheet';
-import { Banner } from '../cards/Banner';
+import { Banner } from '../ui/cards/Banner';
 
 /** Says why Start is blocked on the watch, and opens the steps that fix it. */
 export function WatchErrorCard(): ReactNode {

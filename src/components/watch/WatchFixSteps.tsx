@@ -7,10 +7,10 @@ import type { TranslationKey } from '@/i18n/translator';
 import type { WorkoutError } from '@/logic/watch/linkState';
 import { RADIUS, SPACING } from '@/theme/metrics';
 
-import { AppText } from '../AppText';
-import { Banner } from '../cards/Banner';
-import { layoutStyles } from '../layoutStyles';
-import { Row } from '../Row';
+import { AppText } from '../ui/AppText';
+import { Banner } from '../ui/cards/Banner';
+import { layoutStyles } from '../ui/layoutStyles';
+import { Row } from '../ui/Row';
 
 export function WatchFixSteps({ error }: { error: WorkoutError }): ReactNode {
   const styles = useStyles();

@@ -7,12 +7,12 @@ import { useWatchStore } from '@/hooks/useStores';
 import { isWorkoutError } from '@/logic/watch/linkState';
 import { SPACING } from '@/theme/metrics';
 
-import { AppText } from '../AppText';
-import { Button } from '../Button';
 import { LinkDiagram } from './LinkDiagram';
 import { LINK_STATUS_COLORS } from './linkStatusColors';
 import { WatchFixSteps } from './WatchFixSteps';
-import { Sheet, type SheetVisibilityProps } from '../screen/Sheet';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { Sheet, type SheetVisibilityProps } from '../ui/screen/Sheet';
 
 function LastContact(): ReactNode {
   const { translate, formatDate } = useLocalization();

@@ -1,13 +1,13 @@
 import type { Services } from '@/services/types';
 
-import type { CalibrationStore } from '../calibrationStore';
-import type { MeasurementStore } from '../measurementStore';
-import type { SessionStore } from '../sessionStore';
-import type { SettingsStore } from '../settingsStore';
-import type { SwingStore } from '../swingStore';
-import type { ToastStore } from '../toastStore';
-import type { UndoStore } from '../undoStore';
-import type { WatchStore } from '../watchStore';
+import type { CalibrationStore } from '../calibration/calibrationStore';
+import type { MeasurementStore } from '../measurement/measurementStore';
+import type { SessionStore } from '../sessions/sessionStore';
+import type { SettingsStore } from '../settings/settingsStore';
+import type { SwingStore } from '../swings/swingStore';
+import type { ToastStore } from '../toasts/toastStore';
+import type { UndoStore } from '../undo/undoStore';
+import type { WatchStore } from '../watch/watchStore';
 
 export interface DeletionDependencies {
   services: Pick<Services, 'files'>;

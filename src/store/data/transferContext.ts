@@ -1,6 +1,6 @@
-import type { SessionStore } from '../sessionStore';
-import type { SettingsStore } from '../settingsStore';
-import type { SwingStore } from '../swingStore';
+import type { SessionStore } from '../sessions/sessionStore';
+import type { SettingsStore } from '../settings/settingsStore';
+import type { SwingStore } from '../swings/swingStore';
 
 /** What an export or a restore works with. */
 export interface TransferContext {

@@ -4,12 +4,12 @@ import type { Services } from '@/services/types';
 
 import type { AnnounceSwing } from './swingAnnouncer';
 import { startSwingCapture, type SensorFault, type SwingCapture } from './swingCapture';
-import type { CalibrationStore } from '../calibrationStore';
-import type { LiveSpeedStore } from '../liveSpeedStore';
-import type { SessionStore } from '../sessionStore';
-import type { SettingsStore } from '../settingsStore';
-import type { SwingStore } from '../swingStore';
-import type { ToastStore } from '../toastStore';
+import type { CalibrationStore } from '../calibration/calibrationStore';
+import type { LiveSpeedStore } from '../liveSpeed/liveSpeedStore';
+import type { SessionStore } from '../sessions/sessionStore';
+import type { SettingsStore } from '../settings/settingsStore';
+import type { SwingStore } from '../swings/swingStore';
+import type { ToastStore } from '../toasts/toastStore';
 
 export type Interruption = 'background' | SensorFault;
 

@@ -3,10 +3,10 @@ import type { Swing } from '@/logic/models/swing';
 import { convertFromKmh } from '@/logic/speedUnits';
 import type { Services } from '@/services/types';
 
-import type { LiveSpeedStore } from '../liveSpeedStore';
-import type { SettingsStore } from '../settingsStore';
-import type { SwingStore } from '../swingStore';
-import type { ToastStore } from '../toastStore';
+import type { LiveSpeedStore } from '../liveSpeed/liveSpeedStore';
+import type { SettingsStore } from '../settings/settingsStore';
+import type { SwingStore } from '../swings/swingStore';
+import type { ToastStore } from '../toasts/toastStore';
 
 /** Confirms a swing by toast, gauge, haptic and speech. `swing` must already be in the swing store. */
 export type AnnounceSwing = (swing: Swing) => void;

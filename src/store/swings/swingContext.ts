@@ -1,9 +1,9 @@
 import type { SwingSummary } from '@/logic/models/swing';
 import type { SwingRepository } from '@/storage/swingRepository';
 
-import type { ToastStore } from '../toastStore';
 import type { SwingList } from './swingList';
 import type { SwingSaver } from './swingSaver';
+import type { ToastStore } from '../toasts/toastStore';
 
 /** What the swing store's actions work with. */
 export interface SwingContext {

@@ -1,7 +1,7 @@
 import type { Swing } from '@/logic/models/swing';
 import type { SwingRepository } from '@/storage/swingRepository';
 
-import type { ToastStore } from '../toastStore';
+import type { ToastStore } from '../toasts/toastStore';
 
 // Gives a transient error, such as a locked database, time to clear.
 export const SAVE_RETRY_DELAY_MS = 1000;

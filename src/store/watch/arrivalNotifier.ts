@@ -1,7 +1,7 @@
 import type { Swing } from '@/logic/models/swing';
 
 import type { AnnounceSwing } from '../measurement/swingAnnouncer';
-import type { ToastStore } from '../toastStore';
+import type { ToastStore } from '../toasts/toastStore';
 
 /** Covers the longest swing and one retransmission. Feedback for an older swing would mislead. */
 const MAX_LIVE_SWING_AGE_MS = 6000;

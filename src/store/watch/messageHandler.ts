@@ -3,10 +3,10 @@ import { shallow } from 'zustand/vanilla/shallow';
 import type { Session } from '@/logic/models/session';
 import type { BatchMessage, PingMessage, WatchMessage } from '@/logic/watch/messages';
 
-import type { SpeedPoint } from '../liveSpeedStore';
-import type { SessionStore } from '../sessionStore';
 import { updateLinkState } from './linkStateActions';
 import type { WatchContext } from './watchContext';
+import type { SpeedPoint } from '../liveSpeed/liveSpeedStore';
+import type { SessionStore } from '../sessions/sessionStore';
 
 /** A watch app that was killed or reinstalled never sends the end of its session. */
 function interruptOrphanedSessions(sessionStore: SessionStore, current: Session | null): void {

@@ -8,7 +8,7 @@ import {
 import { createId } from '@/services/createId';
 import type { Unsubscribe } from '@/services/types';
 
-import type { SettingsState, SettingsStore } from '../settingsStore';
+import type { SettingsState, SettingsStore } from '../settings/settingsStore';
 
 interface RemoteControlDependencies {
   settingsStore: SettingsStore;

@@ -4,10 +4,10 @@ import type { BatchMessage, OutboxEntry } from '@/logic/watch/messages';
 import type { KeyValueStorage, Unsubscribe } from '@/services/types';
 import { createTaskQueue } from '@/storage/taskQueue';
 
-import type { SessionStore } from '../sessionStore';
-import type { SwingStore } from '../swingStore';
 import { createArrivalNotifier, type ArrivalNotifierDependencies } from './arrivalNotifier';
 import { createDeliveryLog } from './deliveryLog';
+import type { SessionStore } from '../sessions/sessionStore';
+import type { SwingStore } from '../swings/swingStore';
 
 export interface SwingInboxDependencies extends ArrivalNotifierDependencies {
   storage: KeyValueStorage;

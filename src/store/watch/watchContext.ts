@@ -4,11 +4,11 @@ import type { PhoneMessage, WatchMessage } from '@/logic/watch/messages';
 import type { WatchLink } from '@/services/types';
 import type { ValueRepository } from '@/storage/valueRepository';
 
-import type { LiveSpeedStore } from '../liveSpeedStore';
-import type { SettingsStore } from '../settingsStore';
 import type { LinkEndpoint } from './linkEndpoint';
 import type { RemoteControl } from './remoteControl';
 import type { SwingInbox, SwingInboxDependencies } from './swingInbox';
+import type { LiveSpeedStore } from '../liveSpeed/liveSpeedStore';
+import type { SettingsStore } from '../settings/settingsStore';
 
 /** What the phone knows about the watch. */
 export interface WatchSnapshot extends LinkState {

@@ -3,7 +3,7 @@ import { PING_INTERVAL_MS, type WatchError } from '@/logic/watch/linkState';
 import type { KeyValueStorage, WatchLink } from '@/services/types';
 import { createStores } from '@/store/createStores';
 import type { startSwingCapture } from '@/store/measurement/swingCapture';
-import type { Toast } from '@/store/toastStore';
+import type { Toast } from '@/store/toasts/toastStore';
 import { createFakeMotionSource } from '@dev/fakes/fakeMotionSource';
 import { createFakeServices } from '@dev/fakes/fakeServices';
 import { createFakeStorage, type FakeStorage } from '@dev/fakes/fakeStorage';

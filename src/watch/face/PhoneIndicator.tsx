@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { AppText } from '@/components/AppText';
-import { Dot } from '@/components/Dot';
-import { Icon } from '@/components/Icon';
-import { layoutStyles } from '@/components/layoutStyles';
-import { Row } from '@/components/Row';
+import { AppText } from '@/components/ui/AppText';
+import { Dot } from '@/components/ui/Dot';
+import { Icon } from '@/components/ui/Icon';
+import { layoutStyles } from '@/components/ui/layoutStyles';
+import { Row } from '@/components/ui/Row';
 import { LINK_STATUS_COLORS } from '@/components/watch/linkStatusColors';
 import { useLocalization } from '@/hooks/useLocalization';
 import { joinSpokenDetails } from '@/i18n/joinDetails';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { AppText } from '@/components/AppText';
+import { AppText } from '@/components/ui/AppText';
 import { useLocalization } from '@/hooks/useLocalization';
 import type { Translate } from '@/i18n/translator';
 import { convertFromKmh } from '@/logic/speedUnits';

@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { AppText } from '@/components/AppText';
-import { IconButton } from '@/components/IconButton';
-import { Row } from '@/components/Row';
+import { AppText } from '@/components/ui/AppText';
+import { IconButton } from '@/components/ui/IconButton';
+import { Row } from '@/components/ui/Row';
 import { useLocalization } from '@/hooks/useLocalization';
 import { SPORT_IDS } from '@/logic/models/sport';
 import { SPACING } from '@/theme/metrics';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Button } from '@/components/Button';
+import { Button } from '@/components/ui/Button';
 import { useLocalization } from '@/hooks/useLocalization';
 import { createStylesHook } from '@/hooks/useTheme';
 import { isWorkoutError } from '@/logic/watch/linkState';

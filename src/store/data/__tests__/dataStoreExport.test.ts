@@ -12,7 +12,7 @@ import {
   launchSeededApp,
   readSharedFile,
   saveSwingOnFullDisk,
-} from './testApp';
+} from '../../__tests__/testApp';
 
 const swing = buildSwing({ startedAt: '2026-03-14T10:00:00.000Z' });
 const laterSwing = buildSwing({ startedAt: '2026-03-14T10:01:00.000Z' });

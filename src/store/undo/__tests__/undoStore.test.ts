@@ -7,7 +7,7 @@ import {
   pressToastAction,
   readListedSwings,
   relaunchApp,
-} from './testApp';
+} from '../../__tests__/testApp';
 
 const firstSwing = buildSwing({ startedAt: '2026-03-14T10:00:00.000Z', note: 'New strings' });
 const secondSwing = buildSwing({ startedAt: '2026-03-14T10:01:00.000Z' });

@@ -10,7 +10,7 @@ import {
   readSharedFile,
   restoreBackup,
   type TestApp,
-} from './testApp';
+} from '../../__tests__/testApp';
 
 const swing = buildSwing({ maxSpeedKmh: 80 });
 

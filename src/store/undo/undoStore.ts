@@ -3,8 +3,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Swing } from '@/logic/models/swing';
 import { createTaskQueue } from '@/storage/taskQueue';
 
-import type { SwingStore } from './swingStore';
-import type { ToastStore } from './toastStore';
+import type { SwingStore } from '../swings/swingStore';
+import type { ToastStore } from '../toasts/toastStore';
 
 const UNDO_TIMEOUT_MS = 5000;
 

@@ -7,10 +7,10 @@ import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
 import { useLocalization } from '@/hooks/useLocalization';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/metrics';
 
+import { closeScreen } from '../../shell/navigation';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { layoutStyles } from '../layoutStyles';
-import { closeScreen } from '../navigation';
 import { Row } from '../Row';
 
 interface ScreenHeaderProps {

@@ -8,8 +8,8 @@ import {
   type Interruption,
   type PhoneSession,
   type PhoneSessionDependencies,
-} from './measurement/phoneSession';
-import type { WatchStore } from './watchStore';
+} from './phoneSession';
+import type { WatchStore } from '../watch/watchStore';
 
 export interface MeasurementState {
   source: SensorSource;

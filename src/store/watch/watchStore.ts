@@ -5,17 +5,17 @@ import { watchMessageSchema, type WatchCommand } from '@/logic/watch/messages';
 import type { Unsubscribe } from '@/services/types';
 import { createLinkStateRepository } from '@/storage/linkStateRepository';
 
-import { createLinkEndpoint } from './watch/linkEndpoint';
+import { createLinkEndpoint } from './linkEndpoint';
 import {
   getDisconnectedStatus,
   interruptSession,
   markDisconnected,
   restoreLinkState,
-} from './watch/linkStateActions';
-import { handleMessage } from './watch/messageHandler';
-import { createRemoteControl } from './watch/remoteControl';
-import { createSwingInbox } from './watch/swingInbox';
-import type { WatchContext, WatchSnapshot, WatchStoreDependencies } from './watch/watchContext';
+} from './linkStateActions';
+import { handleMessage } from './messageHandler';
+import { createRemoteControl } from './remoteControl';
+import { createSwingInbox } from './swingInbox';
+import type { WatchContext, WatchSnapshot, WatchStoreDependencies } from './watchContext';
 
 export interface WatchState extends WatchSnapshot {
   /** Call at launch, after the settings have loaded. */

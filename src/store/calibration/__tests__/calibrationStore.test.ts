@@ -7,7 +7,7 @@ import {
   launchSeededApp,
   relaunchApp,
   type TestApp,
-} from './testApp';
+} from '../../__tests__/testApp';
 
 const NOW = '2026-05-01T08:00:00.000Z';
 const OFFSETS = { gyroBias: { x: 0.01, y: 0, z: -0.02 }, accelBias: { x: 0, y: 0, z: 0.1 } };

@@ -9,8 +9,8 @@ import {
   readListedSwings,
   relaunchApp,
   saveSwingOnFullDisk,
-} from './testApp';
-import { SAVE_RETRY_DELAY_MS } from '../swings/swingSaver';
+} from '../../__tests__/testApp';
+import { SAVE_RETRY_DELAY_MS } from '../swingSaver';
 
 const swing = buildSwing({ maxSpeedKmh: 80, startedAt: '2026-03-14T10:00:00.000Z' });
 const recordSwing = buildSwing({ maxSpeedKmh: 95, startedAt: '2026-03-14T10:01:00.000Z' });

@@ -8,7 +8,7 @@ import {
   launchApp,
   launchSeededApp,
   relaunchApp,
-} from './testApp';
+} from '../../__tests__/testApp';
 
 const stoppedSession = buildSession();
 const runningSession = buildSession({ state: 'measuring', endedAt: null });

@@ -8,7 +8,7 @@ import {
   launchApp,
   launchSeededApp,
   relaunchApp,
-} from './testApp';
+} from '../../__tests__/testApp';
 
 const swing = buildSwing({ maxSpeedKmh: 80, startedAt: '2026-03-14T10:00:00.000Z' });
 const recordSwing = buildSwing({ maxSpeedKmh: 95, startedAt: '2026-03-14T10:01:00.000Z' });

@@ -1,7 +1,13 @@
 import type { PickedFile } from '@/services/types';
 import { buildSession, buildSwing } from '@dev/fixtures/builders';
 
-import { createBackupText, getListedIds, launchApp, relaunchApp, restoreBackup } from './testApp';
+import {
+  createBackupText,
+  getListedIds,
+  launchApp,
+  relaunchApp,
+  restoreBackup,
+} from '../../__tests__/testApp';
 
 const swings = [buildSwing(), buildSwing()];
 

@@ -12,7 +12,7 @@ import {
   relaunchApp,
   restoreBackup,
   type TestApp,
-} from './testApp';
+} from '../../__tests__/testApp';
 
 const session = buildSession();
 const goalsKmh = { tennis: 96.56064, golf: 150 };

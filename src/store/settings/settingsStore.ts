@@ -6,7 +6,7 @@ import type { KeyValueStorage, LocaleService } from '@/services/types';
 import { createSettingsRepository } from '@/storage/settingsRepository';
 import { createTaskQueue } from '@/storage/taskQueue';
 
-import type { ToastStore } from './toastStore';
+import type { ToastStore } from '../toasts/toastStore';
 
 export interface SettingsState {
   settings: Settings;

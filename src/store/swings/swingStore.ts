@@ -4,16 +4,10 @@ import type { Swing, SwingEdit } from '@/logic/models/swing';
 import type { KeyValueStorage } from '@/services/types';
 import { createSwingRepository } from '@/storage/swingRepository';
 
-import {
-  listSwingIds,
-  loadSwings,
-  readSwing,
-  readSwings,
-  type SwingBatch,
-} from './swings/readActions';
-import type { SwingContext } from './swings/swingContext';
-import type { SwingList } from './swings/swingList';
-import { createSwingSaver } from './swings/swingSaver';
+import { listSwingIds, loadSwings, readSwing, readSwings, type SwingBatch } from './readActions';
+import type { SwingContext } from './swingContext';
+import type { SwingList } from './swingList';
+import { createSwingSaver } from './swingSaver';
 import {
   beginImport,
   deleteAllSwings,
@@ -22,8 +16,8 @@ import {
   importSwings,
   saveSwing,
   type SwingImport,
-} from './swings/writeActions';
-import type { ToastStore } from './toastStore';
+} from './writeActions';
+import type { ToastStore } from '../toasts/toastStore';
 
 export interface SwingState extends SwingList {
   /** The swings that exist only in memory, because their write and its retry failed. */

@@ -4,7 +4,7 @@ import type { Calibration, SensorOffsets } from '@/logic/models/calibration';
 import type { KeyValueStorage } from '@/services/types';
 import { createCalibrationRepository } from '@/storage/calibrationRepository';
 
-import type { ToastStore } from './toastStore';
+import type { ToastStore } from '../toasts/toastStore';
 
 export interface CalibrationState {
   calibration: Calibration | null;

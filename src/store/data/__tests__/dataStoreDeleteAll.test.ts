@@ -11,8 +11,8 @@ import {
   restoreBackup,
   saveSwingOnFullDisk,
   type TestApp,
-} from './testApp';
-import { SAVE_RETRY_DELAY_MS } from '../swings/swingSaver';
+} from '../../__tests__/testApp';
+import { SAVE_RETRY_DELAY_MS } from '../../swings/swingSaver';
 
 const swing = buildSwing();
 

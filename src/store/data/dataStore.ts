@@ -4,11 +4,11 @@ import type { ExportResult, RestoreResult } from '@/logic/backup/transferResults
 import type { Services } from '@/services/types';
 import { createTaskQueue } from '@/storage/taskQueue';
 
-import { deleteAllData, type DeletionDependencies } from './data/deleteAllData';
-import { exportFile } from './data/exportFile';
-import { BACKUP_FORMAT, CSV_FORMAT, type ExportFormat } from './data/exportFormats';
-import { restoreFile } from './data/restoreFile';
-import type { TransferContext } from './data/transferContext';
+import { deleteAllData, type DeletionDependencies } from './deleteAllData';
+import { exportFile } from './exportFile';
+import { BACKUP_FORMAT, CSV_FORMAT, type ExportFormat } from './exportFormats';
+import { restoreFile } from './restoreFile';
+import type { TransferContext } from './transferContext';
 
 type TransferKind = 'csv' | 'backup' | 'restore';
 

@@ -7,7 +7,7 @@ import {
   launchSeededApp,
   readListedSwings,
   relaunchApp,
-} from './testApp';
+} from '../../__tests__/testApp';
 
 const swing = buildSwing();
 const editedSwing = { ...swing, note: 'Wind' };

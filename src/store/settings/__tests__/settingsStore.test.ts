@@ -3,7 +3,13 @@ import { encodeValue } from '@/storage/versionedValue';
 import { createFakeLocale } from '@dev/fakes/fakeLocale';
 import { createFakeStorage } from '@dev/fakes/fakeStorage';
 
-import { createSeededStorage, getToastKeys, launchApp, relaunchApp, type TestApp } from './testApp';
+import {
+  createSeededStorage,
+  getToastKeys,
+  launchApp,
+  relaunchApp,
+  type TestApp,
+} from '../../__tests__/testApp';
 
 function getSettings({ settingsStore }: TestApp) {
   return settingsStore.getState().settings;
