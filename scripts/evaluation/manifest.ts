@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import { z } from 'zod';
 
+import { handednessSchema } from '@/logic/models/settings';
 import { sportIdSchema } from '@/logic/models/sport';
 
 import { parseFile } from '../recordings/recordingFiles';
@@ -16,6 +17,16 @@ const expectedSwingSchema = z.object({
   isSaturated: z.boolean(),
 });
 
+/** A swing as optical motion capture measured it. The last three fields are for golf only. */
+const referenceSwingSchema = z.object({
+  peakMs: z.number(),
+  modelSpeedKmh: z.number().positive(),
+  maxHandSpeedKmh: z.number().positive(),
+  clubheadSpeedKmh: z.number().positive().optional(),
+  backswingMs: z.number().positive().optional(),
+  downswingMs: z.number().positive().optional(),
+});
+
 const recordingSchema = z.object({ file: z.string() });
 
 const entrySchema = z.discriminatedUnion('category', [
@@ -24,6 +35,9 @@ const entrySchema = z.discriminatedUnion('category', [
     sport: sportIdSchema,
     swingTimesMs: z.array(z.number()),
     ambiguousTimesMs: z.array(z.number()).default([]),
+    handed: handednessSchema.default('right'),
+    positionFile: z.string().optional(),
+    referenceSwings: z.array(referenceSwingSchema).optional(),
   }),
   recordingSchema.extend({
     category: z.literal('simulated'),
@@ -37,7 +51,9 @@ const entrySchema = z.discriminatedUnion('category', [
 
 const categorizedEntrySchema = z.looseObject({ category: z.string().default('simulated') });
 
-/** `file` and `referenceFile` are relative to `directory`. */
+export type ReferenceSwing = z.infer<typeof referenceSwingSchema>;
+
+/** `file`, `positionFile` and `referenceFile` are relative to `directory`. */
 export type ManifestEntry = z.infer<typeof entrySchema> & { directory: string };
 export type EntryOf<Category extends ManifestEntry['category']> = Extract<
   ManifestEntry,

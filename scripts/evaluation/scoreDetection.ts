@@ -19,7 +19,10 @@ interface DetectionResult {
 }
 
 function detectSwings(recording: Recording<'swing'>): DetectionResult {
-  const { swings } = replaySamples(recording.samples, { sportId: recording.sport });
+  const { swings } = replaySamples(recording.samples, {
+    sportId: recording.sport,
+    handedness: recording.handed,
+  });
   const { matches, falseSwings } = matchSwings(
     swings,
     recording.swingTimesMs,

@@ -23,6 +23,7 @@ function buildRecording(overrides: Partial<Recording<'swing'>> = {}): Recording<
     samples: SWING_SAMPLES,
     swingTimesMs: [2200],
     ambiguousTimesMs: [],
+    handed: 'right',
     ...overrides,
   };
 }
