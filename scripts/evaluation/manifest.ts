@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { z } from 'zod';
 
-import { handednessSchema } from '@/logic/models/settings';
+import { settingsSchema } from '@/logic/models/settings';
 import { sportIdSchema } from '@/logic/models/sport';
 
 import { parseFile } from '../recordings/recordingFiles';
@@ -35,7 +35,7 @@ const entrySchema = z.discriminatedUnion('category', [
     sport: sportIdSchema,
     swingTimesMs: z.array(z.number()),
     ambiguousTimesMs: z.array(z.number()).default([]),
-    handed: handednessSchema.default('right'),
+    handed: settingsSchema.shape.handed.default('right'),
     positionFile: z.string().optional(),
     referenceSwings: z.array(referenceSwingSchema).optional(),
   }),
