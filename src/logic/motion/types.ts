@@ -23,14 +23,19 @@ export interface DetectedSwing extends SwingMeasurement {
   startMs: number;
 }
 
-export type RejectionReason =
-  | 'tooShort'
-  | 'tooLong'
-  | 'refractoryPeriod'
-  | 'implausibleSpeed'
-  | 'sampleGap'
-  | 'sustainedMotion'
-  | 'impact';
+/** Each reason has a hint with its remedy, under `measure.rejection` in the language files. */
+export const REJECTION_REASONS = [
+  'tooGentle',
+  'tooShort',
+  'tooLong',
+  'refractoryPeriod',
+  'implausibleSpeed',
+  'sampleGap',
+  'sustainedMotion',
+  'noArc',
+  'freeFlight',
+] as const;
+export type RejectionReason = (typeof REJECTION_REASONS)[number];
 
 /** A firm stroke that the detector discarded. */
 export interface SwingRejection {

@@ -6,6 +6,7 @@ import { idSchema } from '../models/fields';
 import { sessionSchema } from '../models/session';
 import { settingsSchema } from '../models/settings';
 import { swingSchema } from '../models/swing';
+import { REJECTION_REASONS } from '../motion/types';
 
 /** A swing with its session as of that swing, or, if `swing` is null, the end of a session. */
 export const outboxEntrySchema = z.object({
@@ -36,15 +37,7 @@ const speedSchema = z.object({
 
 const rejectionSchema = z.object({
   type: z.literal('rejection'),
-  reason: z.enum([
-    'tooShort',
-    'tooLong',
-    'refractoryPeriod',
-    'implausibleSpeed',
-    'sampleGap',
-    'sustainedMotion',
-    'impact',
-  ]),
+  reason: z.enum(REJECTION_REASONS),
 });
 
 const batchSchema = z.object({

@@ -44,13 +44,13 @@ describe.each(SPORT_IDS)('in %s', (sportId) => {
   it.each([0.3, 1.5])('rejects a drop from %d m', (heightM) => {
     const result = replayMotion(surroundWithRest(createDrop(heightM)), sportId);
 
-    expect(result).toMatchObject({ swings: [], rejections: [{ reason: 'impact' }] });
+    expect(result).toMatchObject({ swings: [], rejections: [{ reason: 'freeFlight' }] });
   });
 
   it('rejects a knock', () => {
     const result = replayMotion(surroundWithRest(createKnock()), sportId);
 
-    expect(result).toMatchObject({ swings: [], rejections: [{ reason: 'impact' }] });
+    expect(result).toMatchObject({ swings: [], rejections: [{ reason: 'noArc' }] });
   });
 
   it('counts a swing that follows a run', () => {

@@ -16,15 +16,14 @@ const MIN_SPEED_GAIN_FRACTION = 0.2;
 /** A knock or a shake turns the device less than this. The arc of a stroke is wider. */
 const MAX_NARROW_SWEEP_RAD = 1.5;
 
-export type MotionClass = 'stroke' | 'impact' | 'sustainedMotion';
+export type MotionClass = 'stroke' | 'freeFlight' | 'noArc' | 'sustainedMotion';
 
 export function isIsolated({ backgroundFraction }: StrokeFeatures): boolean {
   return backgroundFraction <= MAX_ISOLATED_BACKGROUND_FRACTION;
 }
 
-function isImpact({ isAfterFreeFall, peakWidthFraction, sweepRad }: StrokeFeatures): boolean {
-  const isKnock = peakWidthFraction < MIN_PEAK_WIDTH_FRACTION && sweepRad < MAX_NARROW_SWEEP_RAD;
-  return isAfterFreeFall || isKnock;
+function isKnock({ peakWidthFraction, sweepRad }: StrokeFeatures): boolean {
+  return peakWidthFraction < MIN_PEAK_WIDTH_FRACTION && sweepRad < MAX_NARROW_SWEEP_RAD;
 }
 
 function isShake({ speedGainFraction, sweepRad }: StrokeFeatures): boolean {
@@ -38,7 +37,8 @@ function hasStrokeArc({ sweepRad, backgroundFraction, bounceCount }: StrokeFeatu
 }
 
 export function classifyMotion(features: StrokeFeatures): MotionClass {
-  if (isImpact(features)) return 'impact';
+  if (features.isAfterFreeFall) return 'freeFlight';
+  if (isKnock(features)) return 'noArc';
   if (isShake(features)) return 'sustainedMotion';
   return isIsolated(features) || hasStrokeArc(features) ? 'stroke' : 'sustainedMotion';
 }

@@ -45,7 +45,7 @@ export function createSwingArbiter(
   }
 
   function supersedePending(stroke: SwingCandidate): void {
-    if (!pending || stroke.defect === 'impact') return;
+    if (!pending || stroke.defect === 'noArc' || stroke.defect === 'freeFlight') return;
     if (isBackswingOf(pending.candidate, stroke, rules)) pending = null;
   }
 
