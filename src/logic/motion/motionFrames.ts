@@ -1,7 +1,8 @@
 import { bisector } from 'd3-array';
-import { vec3, type ReadonlyVec3 } from 'gl-matrix';
+import { vec3, type ReadonlyQuat, type ReadonlyVec3 } from 'gl-matrix';
 
 import { MS_PER_S } from './physics';
+import type { MotionSample } from './types';
 
 /** One sample in the world frame, whose z axis points up. */
 export interface MotionFrame {
@@ -17,6 +18,10 @@ export interface MotionFrame {
   angularVelocity: ReadonlyVec3;
   angularSpeedRadS: number;
   isSaturated: boolean;
+  /** The repaired and calibrated readings, in the device frame. */
+  sample: MotionSample;
+  /** The rotation from the device frame to the world frame. */
+  orientation: ReadonlyQuat;
 }
 
 /** On the sensor clock. */

@@ -1,12 +1,15 @@
-import { quat, type vec3 } from 'gl-matrix';
+import { quat, vec3, type ReadonlyQuat, type ReadonlyVec3 } from 'gl-matrix';
 
-// For values that change at every sample. gl-matrix's own `create` has only 32 bits, and Hermes
-// allocates an object for each fractional number that is written to a plain array.
-
+/** Returns a zero vector. gl-matrix's own `create` has only 32 bits. */
 export function createVector(): vec3 {
-  return new Float64Array(3);
+  return [0, 0, 0];
 }
 
-export function createQuaternion(): quat {
-  return quat.identity(new Float64Array(4));
+export function rotateVector(vector: ReadonlyVec3, rotation: ReadonlyQuat): ReadonlyVec3 {
+  return vec3.transformQuat([0, 0, 0], vector, rotation);
+}
+
+/** Returns the rotation that applies `inner` first and `outer` second. */
+export function composeRotations(outer: ReadonlyQuat, inner: ReadonlyQuat): ReadonlyQuat {
+  return quat.multiply([0, 0, 0, 1], outer, inner);
 }

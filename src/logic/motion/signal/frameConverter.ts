@@ -3,7 +3,7 @@ import { vec3 } from 'gl-matrix';
 import type { MotionFrame } from '../motionFrames';
 import { GRAVITY_MS2 } from '../physics';
 import type { MotionSample } from '../types';
-import { createVector } from '../vectors';
+import { rotateVector } from '../vectors';
 import { createOrientationFilter } from './orientationFilter';
 import { computeAngularSpeedRadS } from './samples';
 
@@ -12,12 +12,13 @@ const SMOOTHING_TIME_CONSTANT_MS = 25;
 
 export interface FrameConverter {
   convertSample: (sample: MotionSample, isSaturated: boolean) => MotionFrame;
+  /** False until gravity has been measured on a steady device, or averaged over enough motion. */
+  isTiltSettled: () => boolean;
 }
 
 /** Rotates the samples of one continuous stream into the world frame and removes gravity. */
 export function createFrameConverter(): FrameConverter {
   const orientationFilter = createOrientationFilter();
-  const worldGyro = createVector();
   let previous: MotionFrame | null = null;
 
   function smoothAccel(timeMs: number, accelMs2: number): number {
@@ -29,10 +30,8 @@ export function createFrameConverter(): FrameConverter {
 
   function convertSample(sample: MotionSample, isSaturated: boolean): MotionFrame {
     const orientation = orientationFilter.updateOrientation(sample);
-    const { worldAccel } = orientationFilter;
+    const worldAccel = rotateVector([sample.ax, sample.ay, sample.az], orientation);
     const linearAccel: vec3 = [worldAccel[0], worldAccel[1], worldAccel[2] - GRAVITY_MS2];
-    vec3.set(worldGyro, sample.gx, sample.gy, sample.gz);
-    vec3.transformQuat(worldGyro, worldGyro, orientation);
     const accelMs2 = vec3.length(linearAccel);
 
     previous = {
@@ -40,12 +39,14 @@ export function createFrameConverter(): FrameConverter {
       linearAccel,
       accelMs2,
       smoothedAccelMs2: smoothAccel(sample.t, accelMs2),
-      angularVelocity: [worldGyro[0], worldGyro[1], worldGyro[2]],
+      angularVelocity: rotateVector([sample.gx, sample.gy, sample.gz], orientation),
       angularSpeedRadS: computeAngularSpeedRadS(sample),
       isSaturated,
+      sample,
+      orientation,
     };
     return previous;
   }
 
-  return { convertSample };
+  return { convertSample, isTiltSettled: orientationFilter.isTiltSettled };
 }

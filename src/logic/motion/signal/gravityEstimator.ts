@@ -23,6 +23,7 @@ const MAX_DISAGREEMENT_MS = 500;
 /** All vectors are in the gyro-integrated frame. */
 export interface GravityEstimator {
   restartEstimate: (accel: ReadonlyVec3) => void;
+  isSettled: () => boolean;
   /** The next call overwrites the result. */
   updateGravity: (
     accel: ReadonlyVec3,
@@ -92,5 +93,9 @@ export function createGravityEstimator(): GravityEstimator {
     return gravity;
   }
 
-  return { restartEstimate, updateGravity };
+  return {
+    restartEstimate,
+    updateGravity,
+    isSettled: () => isFromSteadyDevice || ageMs >= TIME_CONSTANT_MS,
+  };
 }
