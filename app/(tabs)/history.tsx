@@ -1,23 +1,21 @@
 import { useState, type ReactNode } from 'react';
 
 import { HistoryList } from '@/components/history/HistoryList';
-import { HistoryLoadGate } from '@/components/history/HistoryLoadGate';
 import { openMeasure } from '@/components/shell/navigation';
+import { HistoryLoadGate } from '@/components/storage/HistoryLoadGate';
 import { FilterPills } from '@/components/ui/inputs/FilterPills';
 import { EmptyState } from '@/components/ui/screen/EmptyState';
 import { Screen } from '@/components/ui/screen/Screen';
 import { ScreenHeader } from '@/components/ui/screen/ScreenHeader';
 import { SPORT_GLYPHS } from '@/components/ui/sportGlyphs';
-import { useTimeZoneOffsetMinutes } from '@/hooks/useClock';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useSportOptions } from '@/hooks/useSportOptions';
 import { useSportSwings } from '@/hooks/useSportSwings';
-import { useSwingStore } from '@/hooks/useStores';
 import type { SportId } from '@/logic/models/sport';
 
 export default function HistoryScreen(): ReactNode {
   const { translate } = useLocalization();
-  const hasSwings = useSwingStore((state) => state.summaries.length > 0);
+  const hasSwings = useSportSwings(null).length > 0;
 
   return (
     <Screen>
@@ -41,7 +39,6 @@ function FilteredHistory(): ReactNode {
   const [sportId, setSportId] = useState<SportId | null>(null);
   const sportOptions = useSportOptions();
   const swings = useSportSwings(sportId);
-  const timeZoneOffsetMinutes = useTimeZoneOffsetMinutes();
 
   return (
     <>
@@ -58,7 +55,7 @@ function FilteredHistory(): ReactNode {
           action={{ label: translate('history.showAll'), onPress: () => setSportId(null) }}
         />
       ) : (
-        <HistoryList key={`${sportId}:${timeZoneOffsetMinutes}`} swings={swings} />
+        <HistoryList key={sportId} swings={swings} />
       )}
     </>
   );

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { UnsavedSwingsBanner } from '@/components/history/UnsavedSwingsBanner';
 import { ActivityPanel } from '@/components/measure/ActivityPanel';
 import { CalibrationBanner } from '@/components/measure/CalibrationBanner';
 import { GaugePanel } from '@/components/measure/GaugePanel';
 import { MeasureControls } from '@/components/measure/MeasureControls';
 import { MeasureTiles } from '@/components/measure/MeasureTiles';
 import { SportChips } from '@/components/measure/SportChips';
+import { StorageNotice } from '@/components/storage/StorageNotice';
 import { FullBleed, Screen, ScreenScrollView } from '@/components/ui/screen/Screen';
 import { ScreenHeader } from '@/components/ui/screen/ScreenHeader';
 import { WatchBadge } from '@/components/watch/WatchBadge';
@@ -32,7 +32,7 @@ export default function MeasureScreen(): ReactNode {
         <FullBleed>
           <SportChips />
         </FullBleed>
-        <UnsavedSwingsBanner />
+        <StorageNotice />
         <CalibrationBanner />
         <GaugePanel />
         <MeasureTiles sessionSwingCount={sessionStats?.swingCount ?? 0} />

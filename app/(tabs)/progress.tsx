@@ -1,15 +1,14 @@
 import { useState, type ReactNode } from 'react';
 
-import { HistoryLoadGate } from '@/components/history/HistoryLoadGate';
 import { ProgressCharts } from '@/components/progress/ProgressCharts';
 import { RecordCard } from '@/components/progress/RecordCard';
+import { HistoryLoadGate } from '@/components/storage/HistoryLoadGate';
 import { AppText } from '@/components/ui/AppText';
 import { FilterPills } from '@/components/ui/inputs/FilterPills';
 import { SegmentedControl } from '@/components/ui/inputs/SegmentedControl';
 import { FullBleed, Screen, ScreenScrollView } from '@/components/ui/screen/Screen';
 import { ScreenHeader } from '@/components/ui/screen/ScreenHeader';
 import { TileGrid } from '@/components/ui/stats/TileGrid';
-import { useTimeZoneOffsetMinutes } from '@/hooks/useClock';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useSelectedSport } from '@/hooks/useSelectedSport';
 import { useSportOptions } from '@/hooks/useSportOptions';
@@ -28,7 +27,6 @@ export default function ProgressScreen(): ReactNode {
   const [filteredSportId, setFilteredSportId] = useState<SportId | null>(null);
   const measuredSportId = useSelectedSport();
   const sportId = filteredSportId ?? measuredSportId;
-  const timeZoneOffsetMinutes = useTimeZoneOffsetMinutes();
 
   return (
     <Screen>
@@ -49,7 +47,7 @@ export default function ProgressScreen(): ReactNode {
               onSelect={setFilteredSportId}
             />
           </FullBleed>
-          <ProgressCharts key={timeZoneOffsetMinutes} sportId={sportId} range={range} />
+          <ProgressCharts sportId={sportId} range={range} />
           <AppText role="heading" variant="sectionTitle">
             {translate('progress.records')}
           </AppText>

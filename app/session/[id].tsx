@@ -2,9 +2,9 @@ import { useLocalSearchParams } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 
-import { HistoryLoadGate } from '@/components/history/HistoryLoadGate';
 import { SessionSummary } from '@/components/session/SessionSummary';
 import { closeScreen } from '@/components/shell/navigation';
+import { HistoryLoadGate } from '@/components/storage/HistoryLoadGate';
 import { EmptyState } from '@/components/ui/screen/EmptyState';
 import { Screen } from '@/components/ui/screen/Screen';
 import { BackHeader } from '@/components/ui/screen/ScreenHeader';

@@ -1,7 +1,9 @@
 import { cumsum, range } from 'd3-array';
 
+import { FIRST_PLAYER_ID } from '@/logic/models/player';
 import type { Session } from '@/logic/models/session';
 import type { Swing } from '@/logic/models/swing';
+import { getUtcOffsetMinutes } from '@/logic/time/timeZones';
 import { buildId } from '@dev/fixtures/builders';
 import { createRandom, type Random } from '@dev/simulator/random';
 import { SPORT_TECHNIQUES } from '@dev/simulator/sportTechniques';
@@ -55,6 +57,8 @@ function createSessionSwings(
       sportId,
       source: 'phone',
       startedAt: new Date(startedAtMs + offsetMs).toISOString(),
+      utcOffsetMinutes: getUtcOffsetMinutes(startedAtMs, null),
+      playerId: FIRST_PLAYER_ID,
       note: random.drawUniform(0, 1) < NOTE_PROBABILITY ? random.drawItem(NOTES) : null,
       ...getMeasurement(sportId, drawStrokeType(sportId, random), speedKmh),
     };

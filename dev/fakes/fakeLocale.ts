@@ -1,4 +1,5 @@
 import type { DeviceLocale } from '@/logic/models/deviceLocale';
+import type { TimeZone } from '@/logic/time/timeZones';
 import type { LocaleService } from '@/services/types';
 
 /** Without a region, the default speed unit is km/h. */
@@ -10,11 +11,17 @@ const DEFAULT_DEVICE_LOCALE: DeviceLocale = {
 
 export interface FakeLocale extends LocaleService {
   updateDeviceLocale: (patch: Partial<DeviceLocale>) => void;
+  setTimeZone: (timeZone: string) => void;
 }
 
 export function createFakeLocale(overrides: Partial<DeviceLocale> = {}): FakeLocale {
   let deviceLocale = { ...DEFAULT_DEVICE_LOCALE, ...overrides };
+  let timeZone: TimeZone = null;
   return {
+    getTimeZone: () => timeZone,
+    setTimeZone(newTimeZone) {
+      timeZone = newTimeZone;
+    },
     getDeviceLocale: () => deviceLocale,
     updateDeviceLocale(patch) {
       deviceLocale = { ...deviceLocale, ...patch };

@@ -2,6 +2,7 @@ import type { Services } from '@/services/types';
 import { createUnpairedWatchLink } from '@/services/unpairedWatchLink';
 
 import { createFakeAppLifecycle, type FakeAppLifecycle } from './fakeAppLifecycle';
+import { createFakeReportError, type FakeReportError } from './fakeErrorLog';
 import { createFakeFiles, type FakeFiles } from './fakeFiles';
 import { createFakeHaptics, type FakeHaptics } from './fakeHaptics';
 import { createFakeKeepAwake, type FakeKeepAwake } from './fakeKeepAwake';
@@ -21,6 +22,7 @@ export interface FakeServices extends Services {
   speech: FakeSpeech;
   share: FakeShare;
   files: FakeFiles;
+  reportError: FakeReportError;
 }
 
 /** `FakeServices` in which each member of `Overrides` keeps its own type. */
@@ -41,6 +43,7 @@ export function createFakeServices(overrides?: Partial<Services>): Services {
     speech: createFakeSpeech(),
     share: createFakeShare(),
     files: createFakeFiles(),
+    reportError: createFakeReportError(),
     ...overrides,
   };
 }

@@ -6,23 +6,21 @@ import { advanceTime, renderApp } from '@dev/testing/renderApp';
 import { getHeading } from '@dev/testing/screenSteps';
 import { getTimestampDaysAgo, resetClock } from '@dev/testing/testClock';
 
-/** At 01:00 and 12:00 today. Two time zones to the west, the first one belongs to yesterday. */
-const NIGHT_AND_NOON_SWINGS = [-11 * 60, 0].map((minutesAfterNoon) =>
-  buildSwing({ startedAt: getTimestampDaysAgo(0, minutesAfterNoon) }),
+/** 18:00 on 1 June and 09:00 on 2 June in Los Angeles. In Berlin, both are on 2 June. */
+const LOS_ANGELES_SWINGS = ['2026-06-02T01:00:00.000Z', '2026-06-02T16:00:00.000Z'].map(
+  (startedAt) => buildSwing({ startedAt, utcOffsetMinutes: -420 }),
 );
 
 function buildSwingDaysAgo(dayCount: number) {
   return buildSwing({ startedAt: getTimestampDaysAgo(dayCount) });
 }
 
-function moveTwoTimeZonesWest({ appLifecycle }: FakeServices) {
-  const offsetMinutes = new Date().getTimezoneOffset() + 120;
-  jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(offsetMinutes);
+function moveToTimeZone({ appLifecycle, locale }: FakeServices, timeZone: string) {
+  locale.setTimeZone(timeZone);
   act(appLifecycle.enterForeground);
 }
 
 beforeEach(resetClock);
-afterEach(() => jest.spyOn(Date.prototype, 'getTimezoneOffset').mockRestore());
 
 describe('History', () => {
   const url = '/history';
@@ -45,10 +43,27 @@ describe('History', () => {
     expect(getHeading('Sat, Jun 20')).toBeOnTheScreen();
   });
 
-  it('groups the swings by the days of a new time zone', async () => {
-    const { services } = await renderApp({ url, swings: NIGHT_AND_NOON_SWINGS });
+  it('keeps the days of the place where the swings were made', async () => {
+    const { services } = await renderApp({ url, swings: LOS_ANGELES_SWINGS });
 
-    moveTwoTimeZonesWest(services);
+    moveToTimeZone(services, 'Europe/Berlin');
+
+    expect(getHeading('Mon, Jun 1')).toBeOnTheScreen();
+  });
+
+  it('keeps the times of the place where the swings were made', async () => {
+    const { services } = await renderApp({ url, swings: LOS_ANGELES_SWINGS });
+
+    moveToTimeZone(services, 'Europe/Berlin');
+
+    expect(screen.getAllByText(/\b0?9:00/)).not.toHaveLength(0);
+  });
+
+  it('takes today from a new time zone without a restart', async () => {
+    jest.setSystemTime(Date.parse('2026-06-02T16:30:00Z'));
+    const { services } = await renderApp({ url, swings: LOS_ANGELES_SWINGS.slice(1) });
+
+    moveToTimeZone(services, 'Pacific/Kiritimati');
 
     expect(getHeading('Yesterday')).toBeOnTheScreen();
   });
@@ -67,10 +82,11 @@ describe('Progress', () => {
     expect(screen.getByText('No swings in this range')).toBeOnTheScreen();
   });
 
-  it('groups the swings by the days of a new time zone', async () => {
-    const { services } = await renderApp({ url, swings: NIGHT_AND_NOON_SWINGS });
+  it('keeps the days of the place where the swings were made', async () => {
+    jest.setSystemTime(Date.parse('2026-06-04T12:00:00Z'));
+    const { services } = await renderApp({ url, swings: LOS_ANGELES_SWINGS });
 
-    moveTwoTimeZonesWest(services);
+    moveToTimeZone(services, 'Europe/Berlin');
 
     expect(screen.getByRole('img', { name: /2 days of swings/ })).toBeOnTheScreen();
   });

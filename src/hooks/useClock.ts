@@ -1,19 +1,12 @@
 import { useCallback, useSyncExternalStore } from 'react';
 
-import { getDayIndex } from '@/logic/stats/localDays';
+import { getDayIndex } from '@/logic/time/localTime';
+import { getTimeInZone, type TimeZone } from '@/logic/time/timeZones';
 
 import { useServices } from './useServices';
 
 /** No event signals midnight or a time-zone change while the app is open. */
 const POLL_INTERVAL_MS = 60_000;
-
-function getTodayIndex(): number {
-  return getDayIndex(Date.now());
-}
-
-function getTimeZoneOffsetMinutes(): number {
-  return new Date().getTimezoneOffset();
-}
 
 /** Returns the delay until the next full minute, because midnight falls on one in every time zone. */
 function getPollDelayMs(): number {
@@ -21,7 +14,7 @@ function getPollDelayMs(): number {
 }
 
 /** Returns the result of `getValue`, read again each minute and on return to the foreground. */
-function useClockValue(getValue: () => number): number {
+function useClockValue<Value>(getValue: () => Value): Value {
   const { appLifecycle } = useServices();
 
   const subscribeToClock = useCallback(
@@ -44,12 +37,12 @@ function useClockValue(getValue: () => number): number {
   return useSyncExternalStore(subscribeToClock, getValue);
 }
 
-/** Returns the index of the current local day. */
-export function useTodayIndex(): number {
-  return useClockValue(getTodayIndex);
+export function useTimeZone(): TimeZone {
+  return useClockValue(useServices().locale.getTimeZone);
 }
 
-/** Serves as the `key` of a component that memoises local days, so that it computes them again. */
-export function useTimeZoneOffsetMinutes(): number {
-  return useClockValue(getTimeZoneOffsetMinutes);
+/** Returns the index of the current day in the device's time zone. */
+export function useTodayIndex(): number {
+  const timeZone = useTimeZone();
+  return useClockValue(() => getDayIndex(getTimeInZone(Date.now(), timeZone)));
 }

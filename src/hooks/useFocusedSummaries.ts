@@ -5,7 +5,7 @@ import type { SwingSummary } from '@/logic/models/swing';
 
 import { useStores, useSwingStore } from './useStores';
 
-/** Follows the swing summaries only while the screen is focused, so a hidden screen does no work. */
+/** Returns every player's summaries. A hidden screen keeps its last ones, and so does no work. */
 export function useFocusedSummaries(): readonly SwingSummary[] {
   const isFocused = useIsFocused();
   const [snapshot, setSnapshot] = useState(useStores().swingStore.getState().summaries);

@@ -1,3 +1,5 @@
+import type { LocalTime } from '@/logic/time/localTime';
+
 import type { Locale } from './resolveLocale';
 
 const DATE_STYLES = {
@@ -12,21 +14,20 @@ const DATE_STYLES = {
 
 export type DateStyle = keyof typeof DATE_STYLES;
 
-/** Formats the Unix time `timeMs` in the device's time zone. */
-export type FormatDate = (timeMs: number, style: DateStyle) => string;
+export type FormatDate = (localTime: LocalTime, style: DateStyle) => string;
 
 export function createDateFormatter({ localeTag, is24HourClock }: Locale): FormatDate {
   const clockOptions: Intl.DateTimeFormatOptions =
     is24HourClock === null ? {} : { hourCycle: is24HourClock ? 'h23' : 'h12' };
   const formatCache: Record<string, Intl.DateTimeFormat> = {};
 
-  return (timeMs, style) => {
-    // A formatter keeps the time zone of its construction, so the UTC offset is part of the key.
-    const cacheKey = `${style}:${new Date(timeMs).getTimezoneOffset()}`;
-    formatCache[cacheKey] ??= new Intl.DateTimeFormat(localeTag, {
+  return (localTime, style) => {
+    formatCache[style] ??= new Intl.DateTimeFormat(localeTag, {
       ...DATE_STYLES[style],
       ...clockOptions,
+      // `localTime` already includes its UTC offset.
+      timeZone: 'UTC',
     });
-    return formatCache[cacheKey].format(timeMs);
+    return formatCache[style].format(localTime);
   };
 }

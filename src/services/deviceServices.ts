@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { createAppLifecycle } from './appLifecycle';
+import { logError } from './errorLog';
 import { createFileService } from './fileService';
 import { createHapticsService } from './hapticsService';
 import { createKeepAwakeService } from './keepAwakeService';
@@ -24,5 +25,6 @@ export function createDeviceServices(): Services {
     speech: createSpeechService(),
     share: createShareService(),
     files: createFileService(),
+    reportError: logError,
   };
 }

@@ -5,16 +5,16 @@ import {
   NotificationFeedbackType,
 } from 'expo-haptics';
 
+import { logRejection } from './errorLog';
 import type { HapticsService } from './types';
-import { warnOnRejection } from './warnOnRejection';
 
 export function createHapticsService(): HapticsService {
   return {
     playSwingFeedback() {
-      warnOnRejection('impactAsync', impactAsync(ImpactFeedbackStyle.Heavy));
+      logRejection('impactAsync', impactAsync(ImpactFeedbackStyle.Heavy));
     },
     playRecordFeedback() {
-      warnOnRejection('notificationAsync', notificationAsync(NotificationFeedbackType.Success));
+      logRejection('notificationAsync', notificationAsync(NotificationFeedbackType.Success));
     },
   };
 }

@@ -1,6 +1,20 @@
 import { getCalendars, getLocales } from 'expo-localization';
+import memoize from 'lodash/memoize';
 
+import { getUtcOffsetMinutes } from '@/logic/time/timeZones';
+
+import { logError } from './errorLog';
 import type { LocaleService } from './types';
+
+/** The system can report a name, such as `GMT+0530`, that `Intl` rejects. */
+const isSupportedTimeZone = memoize((timeZone: string): boolean => {
+  try {
+    return Number.isInteger(getUtcOffsetMinutes(Date.now(), timeZone));
+  } catch (cause) {
+    logError(new Error(`Intl does not support timeZone ${timeZone}`, { cause }));
+    return false;
+  }
+});
 
 export function createLocaleService(): LocaleService {
   return {
@@ -12,6 +26,10 @@ export function createLocaleService(): LocaleService {
         regionCode: locales[0].regionCode,
         is24HourClock: getCalendars()[0].uses24hourClock,
       };
+    },
+    getTimeZone() {
+      const { timeZone } = getCalendars()[0];
+      return timeZone !== null && isSupportedTimeZone(timeZone) ? timeZone : null;
     },
   };
 }

@@ -1,8 +1,8 @@
 import * as Speech from 'expo-speech';
 import { Platform } from 'react-native';
 
+import { logRejection } from './errorLog';
 import type { SpeechService, SpeechVoice } from './types';
-import { warnOnRejection } from './warnOnRejection';
 
 // A voice's tag has a region but no script, and on Android it can have a legacy language code.
 // zh-HK is left out because its voices speak Cantonese.
@@ -54,7 +54,7 @@ function createSpeechOptions(voice: SpeechVoice): Speech.SpeechOptions {
 
 function speakText(text: string, voice: SpeechVoice): void {
   // Utterances queue. The native module runs both calls in order, so `stop` need not be awaited.
-  warnOnRejection('Speech.stop', Speech.stop());
+  logRejection('Speech.stop', Speech.stop());
   Speech.speak(text, createSpeechOptions(voice));
 }
 

@@ -2,8 +2,12 @@ import type { View } from 'react-native';
 
 import type { DeviceLocale } from '@/logic/models/deviceLocale';
 import type { MotionSample } from '@/logic/motion/types';
+import type { TimeZone } from '@/logic/time/timeZones';
 
 export type Unsubscribe = () => void;
+
+/** Logs an error that the app has handled. Nothing leaves the device. */
+export type ReportError = (error: unknown) => void;
 
 export interface MotionSource {
   /** Resolves to true if the device has both an accelerometer and a gyroscope. */
@@ -49,6 +53,7 @@ export interface KeepAwakeService {
 
 export interface LocaleService {
   getDeviceLocale: () => DeviceLocale;
+  getTimeZone: () => TimeZone;
 }
 
 export interface SpeechVoice {
@@ -111,4 +116,5 @@ export interface Services {
   speech: SpeechService;
   share: ShareService;
   files: FileService;
+  reportError: ReportError;
 }

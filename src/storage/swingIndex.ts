@@ -21,7 +21,14 @@ const REBUILD_BATCH_SWING_COUNT = 100;
 // The ids skip their pattern, which is most of the validation time. Each `id` must match a key.
 const swingSummarySchema = swingSchema
   .pick({ sportId: true, durationMs: true, maxSpeedKmh: true, strokeSide: true })
-  .extend({ id: z.string(), sessionId: z.string(), startedAtMs: z.number(), hasNote: z.boolean() });
+  .extend({
+    id: z.string(),
+    sessionId: z.string(),
+    playerId: z.string(),
+    utcOffsetMinutes: z.number(),
+    startedAtMs: z.number(),
+    hasNote: z.boolean(),
+  });
 
 export type SwingIndex = PagedCollection<SwingSummary>;
 

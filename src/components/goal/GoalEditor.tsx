@@ -1,9 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 
+import { useGoalKmh, useGoalSetter } from '@/hooks/useGoalKmh';
 import { useLocalization } from '@/hooks/useLocalization';
-import { useSettingsStore } from '@/hooks/useStores';
-import type { Settings } from '@/logic/models/settings';
 import type { SportId } from '@/logic/models/sport';
 import { stepGoal, suggestGoal } from '@/logic/stats/goals';
 import { SPACING } from '@/theme/metrics';
@@ -26,10 +25,8 @@ interface GoalEditorProps {
 
 export function GoalEditor({ sportId, recordKmh, onDone }: GoalEditorProps): ReactNode {
   const { translate, formatGoalSpeed, formatSpeed, formatStep, unit } = useLocalization();
-  const updateSettings = useSettingsStore((state) => state.updateSettings);
-  const { [sportId]: savedGoalKmh, ...otherGoalsKmh } = useSettingsStore(
-    (state) => state.settings.goalsKmh,
-  );
+  const savedGoalKmh = useGoalKmh(sportId);
+  const setGoal = useGoalSetter(sportId);
   const [draftKmh, setDraftKmh] = useState(savedGoalKmh ?? suggestGoal(recordKmh, sportId, unit));
 
   function stepDraft(step: number): void {
@@ -41,8 +38,8 @@ export function GoalEditor({ sportId, recordKmh, onDone }: GoalEditorProps): Rea
     }
   }
 
-  function saveGoals(goalsKmh: Settings['goalsKmh']): void {
-    void updateSettings({ goalsKmh });
+  function saveGoal(goalKmh: number | null): void {
+    setGoal(goalKmh);
     onDone();
   }
 
@@ -67,16 +64,13 @@ export function GoalEditor({ sportId, recordKmh, onDone }: GoalEditorProps): Rea
           />
         ))}
       </Row>
-      <Button
-        label={translate('common.save')}
-        onPress={() => saveGoals({ ...otherGoalsKmh, [sportId]: draftKmh })}
-      />
+      <Button label={translate('common.save')} onPress={() => saveGoal(draftKmh)} />
       {savedGoalKmh !== undefined && (
         <View style={layoutStyles.centered}>
           <TextButton
             label={translate('goal.clear')}
             color="danger"
-            onPress={() => saveGoals(otherGoalsKmh)}
+            onPress={() => saveGoal(null)}
           />
         </View>
       )}

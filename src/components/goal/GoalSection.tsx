@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 
 import { useGoalKmh } from '@/hooks/useGoalKmh';
 import { useLocalization } from '@/hooks/useLocalization';
-import { useSwingStore } from '@/hooks/useStores';
+import { useRecord } from '@/hooks/useRecord';
 import { joinDetails } from '@/i18n/joinDetails';
 import type { SportId } from '@/logic/models/sport';
 
@@ -17,7 +17,7 @@ import { Sheet } from '../ui/screen/Sheet';
 export function GoalSection({ sportId }: { sportId: SportId }): ReactNode {
   const { translate } = useLocalization();
   const goalKmh = useGoalKmh(sportId);
-  const recordKmh = useSwingStore((state) => state.records[sportId]?.maxSpeedKmh);
+  const recordKmh = useRecord(sportId)?.maxSpeedKmh;
   const [isEditing, setIsEditing] = useState(false);
 
   return (

@@ -6,6 +6,7 @@ import { useLocalization } from '@/hooks/useLocalization';
 import { joinDetails, joinSpokenDetails } from '@/i18n/joinDetails';
 import type { SwingSummary } from '@/logic/models/swing';
 import { computeSpeedStats } from '@/logic/stats/speedStats';
+import { getLocalStartTime } from '@/logic/time/localTime';
 import { SPACING } from '@/theme/metrics';
 
 import { openSession } from '../shell/navigation';
@@ -28,7 +29,7 @@ export function DayHeader({ swings }: HeaderProps): ReactNode {
   return (
     <Row isJustified style={styles.dayHeader}>
       <AppText role="heading" variant="sectionTitle">
-        {formatDay(swings[0].startedAtMs, 'weekdayMonthDay')}
+        {formatDay(getLocalStartTime(swings[0]), 'weekdayMonthDay')}
       </AppText>
       <AppText variant="caption" color="textSecondary">
         {joinDetails(

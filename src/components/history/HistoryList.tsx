@@ -8,7 +8,7 @@ import { SPACING } from '@/theme/metrics';
 
 import { DeletableSwingRow } from './DeletableSwingRow';
 import { DayHeader, SessionHeader } from './HistoryHeaders';
-import { UnsavedSwingsBanner } from './UnsavedSwingsBanner';
+import { StorageNotice } from '../storage/StorageNotice';
 import { CardSegment } from '../ui/cards/CardSegment';
 
 function renderItem({ item }: ListRenderItemInfo<HistoryItem>): ReactElement {
@@ -44,7 +44,7 @@ export function HistoryList({ swings }: { swings: readonly SwingSummary[] }): Re
       getItemType={(item) => item.kind}
       // By default the list anchors its first visible row, which hides new swings above it.
       maintainVisibleContentPosition={{ disabled: true }}
-      ListHeaderComponent={<UnsavedSwingsBanner style={styles.cardGap} />}
+      ListHeaderComponent={<StorageNotice style={styles.cardGap} />}
       contentContainerStyle={styles.content}
     />
   );

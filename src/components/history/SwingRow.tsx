@@ -9,6 +9,7 @@ import { useSwingStore } from '@/hooks/useStores';
 import { createStylesHook } from '@/hooks/useTheme';
 import { joinDetails, joinSpokenDetails } from '@/i18n/joinDetails';
 import type { SwingSummary } from '@/logic/models/swing';
+import { getLocalStartTime } from '@/logic/time/localTime';
 import { SPACING, TIGHT_SPACING } from '@/theme/metrics';
 
 import { openSwing } from '../shell/navigation';
@@ -36,7 +37,7 @@ export function SwingRow({ swing, ...accessibilityProps }: SwingRowProps): React
   const isUnsaved = useSwingStore((state) => state.unsavedSwingIds.has(swing.id));
 
   const sportName = translate(`sports.${swing.sportId}`);
-  const time = formatDate(swing.startedAtMs, 'timeWithSeconds');
+  const time = formatDate(getLocalStartTime(swing), 'timeWithSeconds');
   const speed = formatSpeed(swing.maxSpeedKmh);
   const duration = formatDuration(swing.durationMs).text;
   const accessibilityLabel = joinSpokenDetails(

@@ -6,7 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useMeasurementStatus } from '@/hooks/useMeasurementStatus';
-import { useMeasurementStore, useSettingsStore } from '@/hooks/useStores';
+import { useSelectedPlayer } from '@/hooks/useSelectedPlayer';
+import { useMeasurementStore } from '@/hooks/useStores';
 import { useColors } from '@/hooks/useTheme';
 import { ICON_SIZE, SPACING } from '@/theme/metrics';
 
@@ -28,7 +29,7 @@ export function MeasureControls(): ReactNode {
   const { translate, direction } = useLocalization();
   const isCompact = useIsCompactScreen();
   const status = useMeasurementStatus();
-  const handedness = useSettingsStore((state) => state.settings.handed);
+  const handedness = useSelectedPlayer().handed;
   const startMeasuring = useMeasurementStore((state) => state.startMeasuring);
   const stopMeasuring = useMeasurementStore((state) => state.stopMeasuring);
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useLocalization } from '@/hooks/useLocalization';
+import { useRecord } from '@/hooks/useRecord';
 import { useSelectedSport } from '@/hooks/useSelectedSport';
 import { useSwingStore } from '@/hooks/useStores';
 
@@ -10,7 +11,7 @@ import { TileGrid } from '../ui/stats/TileGrid';
 export function MeasureTiles({ sessionSwingCount }: { sessionSwingCount: number }): ReactNode {
   const { translate, formatSpeed, formatCount } = useLocalization();
   const sportId = useSelectedSport();
-  const record = useSwingStore((state) => state.records[sportId]);
+  const record = useRecord(sportId);
   const lastSwing = useSwingStore((state) =>
     state.summaries.findLast((swing) => swing.sportId === sportId),
   );

@@ -9,8 +9,9 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
+import { useRecord } from '@/hooks/useRecord';
 import { useSelectedSport } from '@/hooks/useSelectedSport';
-import { useSwingStore, useToastStore } from '@/hooks/useStores';
+import { useToastStore } from '@/hooks/useStores';
 import { createStylesHook } from '@/hooks/useTheme';
 import { RADIUS } from '@/theme/metrics';
 
@@ -26,7 +27,7 @@ interface RecordBurstProps {
 /** Celebrates a new record once, as its toast appears. */
 export function RecordBurst({ radius }: RecordBurstProps): ReactNode {
   const sportId = useSelectedSport();
-  const recordId = useSwingStore((state) => state.records[sportId]?.id);
+  const recordId = useRecord(sportId)?.id;
   const isNewRecord = useToastStore((state) =>
     state.toasts.some((toast) => toast.kind === 'swing' && toast.swingId === recordId),
   );

@@ -6,8 +6,8 @@ import { useGoalKmh } from '@/hooks/useGoalKmh';
 import { useLiveReading } from '@/hooks/useLiveSpeed';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useMeasurementStatus } from '@/hooks/useMeasurementStatus';
+import { useRecord } from '@/hooks/useRecord';
 import { useSelectedSport } from '@/hooks/useSelectedSport';
-import { useSwingStore } from '@/hooks/useStores';
 import { joinSpokenDetails } from '@/i18n/joinDetails';
 import { getGaugeMaximum } from '@/logic/gaugeRange';
 import { convertFromKmh } from '@/logic/speedUnits';
@@ -27,7 +27,7 @@ export function SpeedGauge({ scale }: { scale: number }): ReactNode {
   const { translate, formatNumber, unit } = useLocalization();
   const sportId = useSelectedSport();
   const isMeasuring = useMeasurementStatus() === 'measuring';
-  const recordKmh = useSwingStore((state) => state.records[sportId]?.maxSpeedKmh);
+  const recordKmh = useRecord(sportId)?.maxSpeedKmh;
   const goalKmh = useGoalKmh(sportId);
   const reading = useLiveReading(unit);
 

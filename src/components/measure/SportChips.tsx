@@ -5,7 +5,7 @@ import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useSelectedSport } from '@/hooks/useSelectedSport';
 import { useSportOptions } from '@/hooks/useSportOptions';
-import { useSettingsStore } from '@/hooks/useStores';
+import { useMeasurementStore } from '@/hooks/useStores';
 import { RADIUS, SPACING } from '@/theme/metrics';
 
 import { AppText } from '../ui/AppText';
@@ -18,7 +18,7 @@ export function SportChips(): ReactNode {
   const { surface, selected } = useSurfaceStyles();
   const { translate } = useLocalization();
   const isCompact = useIsCompactScreen();
-  const updateSettings = useSettingsStore((state) => state.updateSettings);
+  const selectSport = useMeasurementStore((state) => state.selectSport);
   const sportOptions = useSportOptions();
   const selectedSportId = useSelectedSport();
 
@@ -27,7 +27,7 @@ export function SportChips(): ReactNode {
       accessibilityLabel={translate('measure.sport')}
       options={sportOptions}
       selectedValue={selectedSportId}
-      onSelect={(defaultSport) => updateSettings({ defaultSport })}
+      onSelect={selectSport}
       contentStyle={styles.chips}
       renderChip={({ value: sportId, label }, isSelected) => {
         const color = isSelected ? 'accentText' : 'textSecondary';

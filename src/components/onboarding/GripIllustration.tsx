@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
-import { useSettingsStore } from '@/hooks/useStores';
+import { useSelectedPlayer } from '@/hooks/useSelectedPlayer';
 import { useColors } from '@/hooks/useTheme';
 
 import { PhoneShape } from './PhoneShape';
@@ -20,7 +20,7 @@ const THUMB_PATH =
 /** A hand around the phone, with a wrist strap, inside a ring of clear space. */
 export function GripIllustration(): ReactNode {
   const colors = useColors();
-  const isLeftHanded = useSettingsStore((state) => state.settings.handed === 'left');
+  const isLeftHanded = useSelectedPlayer().handed === 'left';
   const skinProps = { fill: colors.surfaceRaised, stroke: colors.textSecondary };
 
   return (

@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { useDayFormatter } from '@/hooks/useDayFormatter';
 import { useLocalization } from '@/hooks/useLocalization';
-import { useSwingStore } from '@/hooks/useStores';
+import { useRecord } from '@/hooks/useRecord';
 import { joinSpokenDetails } from '@/i18n/joinDetails';
 import type { SportId } from '@/logic/models/sport';
+import { getLocalStartTime } from '@/logic/time/localTime';
 import { SPACING, TIGHT_SPACING } from '@/theme/metrics';
 
 import { openSwing } from '../shell/navigation';
@@ -27,10 +28,10 @@ export function RecordCard({ sportId }: { sportId: SportId }): ReactNode {
   const { surface } = useSurfaceStyles();
   const { translate, formatSpeed } = useLocalization();
   const formatDay = useDayFormatter();
-  const record = useSwingStore((state) => state.records[sportId]);
+  const record = useRecord(sportId);
   const sportName = translate(`sports.${sportId}`);
   const speed = record && formatSpeed(record.maxSpeedKmh);
-  const caption = record ? formatDay(record.startedAtMs) : translate('common.noValue');
+  const caption = record ? formatDay(getLocalStartTime(record)) : translate('common.noValue');
   const label = joinSpokenDetails(translate('common.record'), sportName, speed?.text, caption);
   const cardStyle = [surface, styles.card];
 

@@ -1,7 +1,7 @@
 import type { Localization } from '@/i18n/localization';
-import { getDayStart } from '@/logic/stats/localDays';
 import type { DayRange } from '@/logic/stats/periods';
 import type { Progress } from '@/logic/stats/progress';
+import { getDayStart } from '@/logic/time/localTime';
 
 import type { AxisTick, Domain } from '../ui/charts/plot';
 
@@ -25,7 +25,7 @@ export function buildTimeAxis(
     xDomain: [firstDayIndex - 0.5, lastDayIndex + 0.5],
     xTicks: [firstDayIndex, Math.round(getPeriodCenter(axis)), lastDayIndex].map((value) => ({
       value,
-      label: formatDate(getDayStart(value).getTime(), style),
+      label: formatDate(getDayStart(value), style),
     })),
   };
 }
@@ -35,9 +35,9 @@ export function formatPeriod(
   periodIndex: number,
   { formatDate, translate }: Localization,
 ): string {
-  const startMs = getDayStart(periods[periodIndex].firstDayIndex).getTime();
+  const startTime = getDayStart(periods[periodIndex].firstDayIndex);
   if (periodUnit === 'week') {
-    return translate('progress.weekOf', { date: formatDate(startMs, 'mediumDate') });
+    return translate('progress.weekOf', { date: formatDate(startTime, 'mediumDate') });
   }
-  return formatDate(startMs, periodUnit === 'day' ? 'weekdayMonthDay' : 'monthYear');
+  return formatDate(startTime, periodUnit === 'day' ? 'weekdayMonthDay' : 'monthYear');
 }

@@ -26,15 +26,15 @@ export function SessionSummary({ stats }: { stats: SessionStats }): ReactNode {
   const { translate, formatDate } = useLocalization();
   const formatDay = useDayFormatter();
   const session = useSessionStore((state) => state.sessionsById.get(stats.sessionId));
-  const { startedAtMs, durationMinutes } = getSessionTiming(stats, session);
+  const { startTime, durationMinutes } = getSessionTiming(stats, session);
 
   return (
     <>
       <BackHeader
         title={translate(`session.title.${stats.sportId}`)}
         subtitle={joinDetails(
-          formatDay(startedAtMs),
-          formatDate(startedAtMs, 'time'),
+          formatDay(startTime),
+          formatDate(startTime, 'time'),
           translate('units.minutes', { minutes: durationMinutes }),
         )}
       />

@@ -5,11 +5,14 @@ import Vibrate from 'lucide-react-native/icons/vibrate';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactNode } from 'react';
 
+import { useTimeZone } from '@/hooks/useClock';
 import { useDayFormatter } from '@/hooks/useDayFormatter';
 import { useHasOfflineVoice } from '@/hooks/useHasOfflineVoice';
 import { useLocalization } from '@/hooks/useLocalization';
-import { useCalibrationStore, useSettingsStore } from '@/hooks/useStores';
-import { settingsSchema } from '@/logic/models/settings';
+import { useSelectedPlayer } from '@/hooks/useSelectedPlayer';
+import { useCalibrationStore, useMeasurementStore, useSettingsStore } from '@/hooks/useStores';
+import { HANDEDNESS_VALUES, SPEED_UNITS } from '@/logic/models/settings';
+import { getTimeInZone } from '@/logic/time/timeZones';
 
 import { SettingsSection } from './SettingsSection';
 import { SwitchRow } from './SwitchRow';
@@ -22,14 +25,17 @@ export function MeasuringSettings(): ReactNode {
   const formatDay = useDayFormatter();
   const settings = useSettingsStore((state) => state.settings);
   const updateSettings = useSettingsStore((state) => state.updateSettings);
+  const { handed } = useSelectedPlayer();
+  const selectHandedness = useMeasurementStore((state) => state.selectHandedness);
+  const timeZone = useTimeZone();
   const calibration = useCalibrationStore((state) => state.calibration);
   const hasOfflineVoice = useHasOfflineVoice();
 
-  const unitOptions = settingsSchema.shape.unit.options.map((value) => ({
+  const unitOptions = SPEED_UNITS.map((value) => ({
     value,
     label: translate(`units.${value}`),
   }));
-  const handOptions = settingsSchema.shape.handed.options.map((value) => ({
+  const handOptions = HANDEDNESS_VALUES.map((value) => ({
     value,
     label: translate(`settings.hands.${value}`),
   }));
@@ -50,8 +56,8 @@ export function MeasuringSettings(): ReactNode {
           isInline
           accessibilityLabel={translate('settings.handedness')}
           options={handOptions}
-          selectedValue={settings.handed}
-          onSelect={(handed) => updateSettings({ handed })}
+          selectedValue={handed}
+          onSelect={selectHandedness}
         />
       </ListRow>
       <SwitchRow
@@ -71,7 +77,11 @@ export function MeasuringSettings(): ReactNode {
       <LinkRow
         glyph={LocateFixed}
         label={translate(calibration ? 'settings.recalibrate' : 'calibration.calibrate')}
-        value={calibration ? formatDay(Date.parse(calibration.createdAt)) : undefined}
+        value={
+          calibration
+            ? formatDay(getTimeInZone(Date.parse(calibration.createdAt), timeZone))
+            : undefined
+        }
         onPress={openCalibration}
       />
     </SettingsSection>

@@ -4,6 +4,7 @@ import { useIsRecord } from '@/hooks/useIsRecord';
 import { useLocalization } from '@/hooks/useLocalization';
 import { joinDetails } from '@/i18n/joinDetails';
 import type { SessionStats } from '@/logic/stats/sessionStats';
+import { getLocalStartTime } from '@/logic/time/localTime';
 
 import { ShareCard } from './ShareCard';
 import { Bars } from '../ui/charts/Bars';
@@ -25,7 +26,7 @@ export function SessionShareCard({ stats }: { stats: SessionStats }): ReactNode 
       speedLabel={translate('common.best')}
       speedKmh={stats.bestKmh}
       isRecord={isRecord}
-      startedAtMs={swings[0].startedAtMs}
+      startTime={getLocalStartTime(swings[0])}
       details={joinDetails(
         translate('common.swingCount', { count: swingCount }),
         translate('session.averageSpeed', { speed: formatSpeed(stats.averageKmh).text }),

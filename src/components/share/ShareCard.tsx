@@ -5,6 +5,7 @@ import Svg from 'react-native-svg';
 
 import { useLocalization } from '@/hooks/useLocalization';
 import type { SportId } from '@/logic/models/sport';
+import type { LocalTime } from '@/logic/time/localTime';
 import { SPACING } from '@/theme/metrics';
 
 import { AppText } from '../ui/AppText';
@@ -30,7 +31,7 @@ interface ShareCardProps {
   speedLabel: string;
   speedKmh: number;
   isRecord: boolean;
-  startedAtMs: number;
+  startTime: LocalTime;
   details: string;
   xDomain: Domain;
   /** Returns the SVG elements of the graph, whose y axis runs from 0 to `speedKmh`. */
@@ -43,7 +44,7 @@ export function ShareCard({
   speedLabel,
   speedKmh,
   isRecord,
-  startedAtMs,
+  startTime,
   details,
   xDomain,
   renderSeries,
@@ -79,7 +80,7 @@ export function ShareCard({
       </Svg>
       <Row isJustified style={styles.section}>
         <AppText variant="caption" color="textSecondary">
-          {formatDate(startedAtMs, 'longDate')}
+          {formatDate(startTime, 'longDate')}
         </AppText>
         <AppText variant="caption" color="textSecondary">
           {details}

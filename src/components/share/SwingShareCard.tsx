@@ -4,7 +4,8 @@ import type { ReactNode } from 'react';
 import { useIsRecord } from '@/hooks/useIsRecord';
 import { useLocalization } from '@/hooks/useLocalization';
 import { joinDetails } from '@/i18n/joinDetails';
-import type { Swing } from '@/logic/models/swing';
+import { summarizeSwing, type Swing } from '@/logic/models/swing';
+import { getLocalStartTime } from '@/logic/time/localTime';
 
 import { ShareCard } from './ShareCard';
 import { AreaCurve, PointMarker } from '../ui/charts/Curves';
@@ -33,7 +34,7 @@ export function SwingShareCard({ swing }: { swing: Swing }): ReactNode {
       speedLabel={translate('swing.maxSpeed')}
       speedKmh={swing.maxSpeedKmh}
       isRecord={isRecord}
-      startedAtMs={Date.parse(swing.startedAt)}
+      startTime={getLocalStartTime(summarizeSwing(swing))}
       details={joinDetails(
         formatDuration(swing.durationMs).text,
         formatAcceleration(swing.peakAccelMs2).text,

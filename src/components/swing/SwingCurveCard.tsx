@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { useLocalization } from '@/hooks/useLocalization';
-import { useSwingStore } from '@/hooks/useStores';
+import { useRecord } from '@/hooks/useRecord';
 import { useSwing } from '@/hooks/useSwing';
 import { joinDetails } from '@/i18n/joinDetails';
 import type { Swing } from '@/logic/models/swing';
@@ -17,7 +17,7 @@ import { SegmentedControl } from '../ui/inputs/SegmentedControl';
 export function SwingCurveCard({ swing }: { swing: Swing }): ReactNode {
   const { translate, formatSpeed } = useLocalization();
   const [curveKind, setCurveKind] = useState<CurveKind>('acceleration');
-  const recordId = useSwingStore((state) => state.records[swing.sportId]?.id ?? null);
+  const recordId = useRecord(swing.sportId, swing.playerId)?.id ?? null;
   const isCompared = curveKind === 'speed' && recordId !== swing.id;
   const recordSwing = useSwing(isCompared ? recordId : null).swing;
   const options = CURVE_KINDS.map((value) => ({

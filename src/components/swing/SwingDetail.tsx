@@ -5,7 +5,8 @@ import { useDayFormatter } from '@/hooks/useDayFormatter';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useSessionStats } from '@/hooks/useSessionStats';
 import { joinDetails } from '@/i18n/joinDetails';
-import type { Swing } from '@/logic/models/swing';
+import { summarizeSwing, type Swing } from '@/logic/models/swing';
+import { getLocalStartTime } from '@/logic/time/localTime';
 
 import { DeleteSwingButton } from './DeleteSwingButton';
 import { MaxSpeedCard } from './MaxSpeedCard';
@@ -13,10 +14,10 @@ import { NoteCard } from './NoteCard';
 import { SpeedSourcesCard } from './SpeedSourcesCard';
 import { StrokeSideCard } from './StrokeSideCard';
 import { SwingCurveCard } from './SwingCurveCard';
-import { UnsavedSwingsBanner } from '../history/UnsavedSwingsBanner';
 import { SessionLink } from '../session/SessionLink';
 import { ShareButton } from '../share/ShareButton';
 import { SwingShareCard } from '../share/SwingShareCard';
+import { StorageNotice } from '../storage/StorageNotice';
 import { Banner } from '../ui/cards/Banner';
 import { layoutStyles } from '../ui/layoutStyles';
 import { ScreenFooter, ScreenScrollView } from '../ui/screen/Screen';
@@ -31,7 +32,7 @@ export function SwingDetail({ swing }: { swing: Swing }): ReactNode {
   const sessionStats = useSessionStats(swing.sessionId);
   const scrollViewRef = useRef<ScrollView>(null);
   const [isEditingNote, setIsEditingNote] = useState(false);
-  const startedAtMs = Date.parse(swing.startedAt);
+  const startTime = getLocalStartTime(summarizeSwing(swing));
 
   // The keyboard shortens the scroll view, and the note is its last card.
   function scrollToNote(): void {
@@ -43,8 +44,8 @@ export function SwingDetail({ swing }: { swing: Swing }): ReactNode {
       <BackHeader
         title={translate(`swing.title.${swing.sportId}`)}
         subtitle={joinDetails(
-          formatDay(startedAtMs),
-          formatDate(startedAtMs, 'time'),
+          formatDay(startTime),
+          formatDate(startTime, 'time'),
           translate(`sources.${swing.source}`),
         )}
         accessory={<DeleteSwingButton swingId={swing.id} />}
@@ -55,7 +56,7 @@ export function SwingDetail({ swing }: { swing: Swing }): ReactNode {
           onLayout={scrollToNote}
           onContentSizeChange={scrollToNote}
         >
-          <UnsavedSwingsBanner />
+          <StorageNotice />
           <MaxSpeedCard swing={swing} />
           <TileGrid>
             <StatTile

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useTimeZone } from '@/hooks/useClock';
 import { useDayFormatter } from '@/hooks/useDayFormatter';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useWatchStore } from '@/hooks/useStores';
+import { getTimeInZone } from '@/logic/time/timeZones';
 import { isWorkoutError } from '@/logic/watch/linkState';
 import { SPACING } from '@/theme/metrics';
 
@@ -17,13 +19,17 @@ import { Sheet, type SheetVisibilityProps } from '../ui/screen/Sheet';
 function LastContact(): ReactNode {
   const { translate, formatDate } = useLocalization();
   const formatDay = useDayFormatter();
+  const timeZone = useTimeZone();
   const lastMessageAt = useWatchStore((state) => state.lastMessageAt);
   if (lastMessageAt === null) return null;
 
-  const timeMs = Date.parse(lastMessageAt);
+  const localTime = getTimeInZone(Date.parse(lastMessageAt), timeZone);
   return (
     <AppText variant="caption" color="textSecondary" align="center">
-      {translate('watch.lastContact', { day: formatDay(timeMs), time: formatDate(timeMs, 'time') })}
+      {translate('watch.lastContact', {
+        day: formatDay(localTime),
+        time: formatDate(localTime, 'time'),
+      })}
     </AppText>
   );
 }

@@ -1,10 +1,11 @@
 /** @jest-environment ./dev/testing/timeZoneEnvironment.js */
 import type { SpeedUnit } from '@/logic/models/settings';
+import { convertToLocalTime } from '@/logic/time/localTime';
 
 import { LANGUAGE_TAGS, LANGUAGES } from '../languages';
 import { createLocalization } from '../localization';
 
-const EVENING_MS = Date.parse('2026-05-01T18:42:00Z');
+const EVENING = convertToLocalTime(Date.parse('2026-05-01T18:42:00Z'), 0);
 
 function buildLocalization(
   language: string,
@@ -103,19 +104,16 @@ describe('times', () => {
     ['en', /^6:42\sPM$/],
     ['de', /^18:42$/],
   ])('uses the customary clock of %s', (language, expectedPattern) => {
-    expect(buildLocalization(language).formatDate(EVENING_MS, 'time')).toMatch(expectedPattern);
+    expect(buildLocalization(language).formatDate(EVENING, 'time')).toMatch(expectedPattern);
   });
 
   it("honours the device's 24-hour setting", () => {
-    expect(buildLocalization('en', 'kmh', true).formatDate(EVENING_MS, 'time')).toBe('18:42');
+    expect(buildLocalization('en', 'kmh', true).formatDate(EVENING, 'time')).toBe('18:42');
   });
 
-  it('follows a time-zone change', () => {
-    const { formatDate } = buildLocalization('de');
-    formatDate(EVENING_MS, 'time');
-
+  it("does not shift a local time by the engine's time zone", () => {
     setTimeZone('Europe/Berlin');
 
-    expect(formatDate(EVENING_MS, 'time')).toBe('20:42');
+    expect(buildLocalization('de').formatDate(EVENING, 'time')).toBe('18:42');
   });
 });

@@ -2,8 +2,8 @@ import Papa from 'papaparse';
 
 import type { Swing } from '../models/swing';
 import { roundToDisplayedSpeed } from '../speedUnits';
-import { formatLocalDateTime } from './localDateTime';
 import type { RecordsBySport } from '../stats/records';
+import { convertToLocalTime, formatIsoDateTime } from '../time/localTime';
 
 // Without it, Excel reads UTF-8 in the system's legacy encoding.
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -42,7 +42,9 @@ type CsvField = string | number | boolean | null;
 type CsvRow = Record<(typeof COLUMN_NAMES)[number], CsvField>;
 
 function buildRow(swing: Swing, records: RecordsBySport): CsvRow {
-  const { date, time } = formatLocalDateTime(Date.parse(swing.startedAt));
+  const { date, time } = formatIsoDateTime(
+    convertToLocalTime(Date.parse(swing.startedAt), swing.utcOffsetMinutes),
+  );
   return {
     date,
     time,

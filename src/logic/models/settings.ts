@@ -5,6 +5,9 @@ import { sportIdSchema } from './sport';
 /** The `language` or `appearance` value that follows the device. */
 export const FOLLOW_DEVICE = 'system';
 
+export const SPEED_UNITS = ['kmh', 'mph'] as const;
+export const HANDEDNESS_VALUES = ['left', 'right'] as const;
+
 export const settingsSchema = z.object({
   unit: z.enum(['kmh', 'mph']),
   /** A language tag, or `FOLLOW_DEVICE`. */

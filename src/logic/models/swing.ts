@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { idSchema, sensorSourceSchema, timestampSchema } from './fields';
+import { FIRST_PLAYER_ID } from './player';
 import { sportIdSchema } from './sport';
 
 export const MAX_NOTE_LENGTH = 200;
@@ -28,6 +29,21 @@ const swingSampleSchema = z.object({
 });
 export type SwingSample = z.infer<typeof swingSampleSchema>;
 
+const swingPathSchema = z.object({
+  points: z.array(z.object({ tMs: z.int(), xM: z.number(), yM: z.number(), zM: z.number() })),
+  planeTiltDeg: magnitudeSchema,
+  lengthM: magnitudeSchema,
+  maxHandSpeedKmh: magnitudeSchema,
+});
+export type SwingPath = z.infer<typeof swingPathSchema>;
+export type PathPoint = SwingPath['points'][number];
+
+const pathOmissionReasonSchema = z.enum(['shortLeadIn', 'sensorLimit', 'poorFit']);
+export type PathOmissionReason = z.infer<typeof pathOmissionReasonSchema>;
+
+const swingTempoSchema = z.object({ backswingMs: durationMsSchema, downswingMs: durationMsSchema });
+export type SwingTempo = z.infer<typeof swingTempoSchema>;
+
 /** The fields of a swing that the motion pipeline computes. */
 const swingMeasurementSchema = z.object({
   durationMs: durationMsSchema,
@@ -41,6 +57,9 @@ const swingMeasurementSchema = z.object({
   /** Null outside tennis, and for overhead or ambiguous strokes. */
   strokeSide: strokeSideSchema.nullable(),
   phases: swingPhasesSchema,
+  path: swingPathSchema.nullable().default(null),
+  pathOmissionReason: pathOmissionReasonSchema.nullable().default(null),
+  tempo: swingTempoSchema.nullable().default(null),
   samples: z.array(swingSampleSchema).max(MAX_SWING_SAMPLE_COUNT),
 });
 export type SwingMeasurement = z.infer<typeof swingMeasurementSchema>;
@@ -51,6 +70,8 @@ export const swingSchema = z.object({
   sportId: sportIdSchema,
   source: sensorSourceSchema,
   startedAt: timestampSchema,
+  utcOffsetMinutes: z.int().default(0),
+  playerId: z.string().default(FIRST_PLAYER_ID),
   note: z.string().max(MAX_NOTE_LENGTH).nullable(),
   ...swingMeasurementSchema.shape,
 });
@@ -67,7 +88,14 @@ export function applySwingEdit(swing: Swing, edit: SwingEdit): Swing {
 /** The fields that lists, charts and records need. Every summary is held in memory. */
 export interface SwingSummary extends Pick<
   Swing,
-  'id' | 'sessionId' | 'sportId' | 'durationMs' | 'maxSpeedKmh' | 'strokeSide'
+  | 'id'
+  | 'sessionId'
+  | 'playerId'
+  | 'utcOffsetMinutes'
+  | 'sportId'
+  | 'durationMs'
+  | 'maxSpeedKmh'
+  | 'strokeSide'
 > {
   /** `startedAt` as Unix time. */
   startedAtMs: number;
@@ -78,7 +106,9 @@ export function summarizeSwing(swing: Swing): SwingSummary {
   return {
     id: swing.id,
     sessionId: swing.sessionId,
+    playerId: swing.playerId,
     sportId: swing.sportId,
+    utcOffsetMinutes: swing.utcOffsetMinutes,
     startedAtMs: Date.parse(swing.startedAt),
     durationMs: swing.durationMs,
     maxSpeedKmh: swing.maxSpeedKmh,

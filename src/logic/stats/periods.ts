@@ -1,7 +1,9 @@
-import { getDayIndex, getDayStart } from './localDays';
+import { groups } from 'd3-array';
+import { utcDay, utcMonday, utcMonth, type TimeInterval } from 'd3-time';
+
 import { startTimeBisector } from './startTimeBisector';
 import type { SwingSummary } from '../models/swing';
-import { DAYS_PER_WEEK } from '../timeUnits';
+import { getDayIndex, getDayStart, getLocalStartTime } from '../time/localTime';
 
 export type PeriodUnit = 'day' | 'week' | 'month';
 
@@ -15,27 +17,26 @@ interface PeriodGroup extends DayRange {
   swings: SwingSummary[];
 }
 
-const MONDAY = 1;
+const INTERVALS: Record<PeriodUnit, TimeInterval> = {
+  day: utcDay,
+  week: utcMonday,
+  month: utcMonth,
+};
+
+const EPOCH = new Date(0);
+
+/** Returns the calendar day of the place where `swing` was made. */
+export function getSwingDayIndex(swing: SwingSummary): number {
+  return getDayIndex(getLocalStartTime(swing));
+}
 
 /** Returns the day, the week from Monday or the month that contains `dayIndex`. */
 export function getPeriod(dayIndex: number, unit: PeriodUnit): DayRange {
-  if (unit === 'day') return { firstDayIndex: dayIndex, lastDayIndex: dayIndex };
-
-  const date = getDayStart(dayIndex);
-  if (unit === 'week') {
-    const firstDayIndex = dayIndex - ((date.getDay() - MONDAY + DAYS_PER_WEEK) % DAYS_PER_WEEK);
-    return { firstDayIndex, lastDayIndex: firstDayIndex + DAYS_PER_WEEK - 1 };
-  }
-
-  const lastDate = new Date(date.getFullYear(), date.getMonth() + 1, 0);
+  const start = INTERVALS[unit].floor(new Date(getDayStart(dayIndex)));
   return {
-    firstDayIndex: dayIndex - date.getDate() + 1,
-    lastDayIndex: getDayIndex(lastDate.getTime()),
+    firstDayIndex: utcDay.count(EPOCH, start),
+    lastDayIndex: utcDay.count(EPOCH, INTERVALS[unit].offset(start)) - 1,
   };
-}
-
-function countSwingsBefore(swings: readonly SwingSummary[], dayIndex: number): number {
-  return startTimeBisector.left(swings, getDayStart(dayIndex).getTime());
 }
 
 /** `swings` must be in ascending `startedAtMs`. */
@@ -43,22 +44,24 @@ export function selectSwingsInRange(
   swings: readonly SwingSummary[],
   { firstDayIndex, lastDayIndex }: DayRange,
 ): SwingSummary[] {
-  return swings.slice(
-    countSwingsBefore(swings, firstDayIndex),
-    countSwingsBefore(swings, lastDayIndex + 1),
+  // A UTC offset is under one day, so the search adds a day at each end.
+  const candidates = swings.slice(
+    startTimeBisector.left(swings, getDayStart(firstDayIndex - 1)),
+    startTimeBisector.left(swings, getDayStart(lastDayIndex + 2)),
   );
+  return candidates.filter((swing) => {
+    const dayIndex = getSwingDayIndex(swing);
+    return dayIndex >= firstDayIndex && dayIndex <= lastDayIndex;
+  });
 }
 
-/** Returns the periods that have swings, oldest first. `swings` must be in ascending `startedAtMs`. */
+/** Returns the periods that have swings, oldest first. Each keeps the order of `swings`. */
 export function groupByPeriod(swings: readonly SwingSummary[], unit: PeriodUnit): PeriodGroup[] {
-  const groups: PeriodGroup[] = [];
-  let startIndex = 0;
-  while (startIndex < swings.length) {
-    const period = getPeriod(getDayIndex(swings[startIndex].startedAtMs), unit);
-    // Where a clock change crosses midnight, a swing can follow the start of the next day.
-    const endIndex = Math.max(countSwingsBefore(swings, period.lastDayIndex + 1), startIndex + 1);
-    groups.push({ ...period, swings: swings.slice(startIndex, endIndex) });
-    startIndex = endIndex;
-  }
-  return groups;
+  const days = groups(swings, getSwingDayIndex).sort(([first], [second]) => first - second);
+  return groups(days, ([dayIndex]) => getPeriod(dayIndex, unit).firstDayIndex).map(
+    ([firstDayIndex, periodDays]) => ({
+      ...getPeriod(firstDayIndex, unit),
+      swings: periodDays.flatMap(([, daySwings]) => daySwings),
+    }),
+  );
 }

@@ -1,6 +1,8 @@
-import { getDayIndex } from './localDays';
+import { extent } from 'd3-array';
+
 import {
   getPeriod,
+  getSwingDayIndex,
   groupByPeriod,
   selectSwingsInRange,
   type DayRange,
@@ -39,11 +41,12 @@ function getDayRange(
   todayIndex: number,
 ): DayRange {
   const firstDayIndex = todayIndex - RANGE_DAY_COUNTS[range] + 1;
-  if (range !== 'all' || swings.length === 0) return { firstDayIndex, lastDayIndex: todayIndex };
+  if (range !== 'all') return { firstDayIndex, lastDayIndex: todayIndex };
 
+  const [minDayIndex = firstDayIndex, maxDayIndex = todayIndex] = extent(swings, getSwingDayIndex);
   return {
-    firstDayIndex: Math.min(firstDayIndex, getDayIndex(swings[0].startedAtMs)),
-    lastDayIndex: Math.max(todayIndex, getDayIndex(swings[swings.length - 1].startedAtMs)),
+    firstDayIndex: Math.min(firstDayIndex, minDayIndex),
+    lastDayIndex: Math.max(todayIndex, maxDayIndex),
   };
 }
 

@@ -4,6 +4,7 @@ import { computeSpeedStats, type SpeedStats } from './speedStats';
 import type { Session } from '../models/session';
 import type { SportId } from '../models/sport';
 import type { SwingSummary } from '../models/swing';
+import { convertToLocalTime, type LocalTime } from '../time/localTime';
 import { MS_PER_MINUTE } from '../timeUnits';
 
 export interface SessionStats extends SpeedStats {
@@ -50,17 +51,15 @@ export function computeSessionChangeKmh(
   return previousStats ? averageKmh - previousStats.averageKmh : null;
 }
 
-/** Takes the times from `session`, or from the swings where `session` is missing or has not ended. */
+/** A session lasts from Start, or from its first swing if `session` is missing, to its last swing. */
 export function getSessionTiming(
   { swings }: SessionStats,
   session: Session | undefined,
-): { startedAtMs: number; durationMinutes: number } {
+): { startTime: LocalTime; durationMinutes: number } {
   const startedAtMs = session ? Date.parse(session.startedAt) : swings[0].startedAtMs;
-  const endedAtMs = session?.endedAt
-    ? Date.parse(session.endedAt)
-    : swings[swings.length - 1].startedAtMs;
+  const endedAtMs = swings[swings.length - 1].startedAtMs;
   return {
-    startedAtMs,
+    startTime: convertToLocalTime(startedAtMs, swings[0].utcOffsetMinutes),
     durationMinutes: Math.max(Math.round((endedAtMs - startedAtMs) / MS_PER_MINUTE), 1),
   };
 }

@@ -1,7 +1,13 @@
-import { mean, sum } from 'd3-array';
+import { mean, quantile, sum } from 'd3-array';
 
 /** With fewer days, one good or bad day decides the slope. */
-const MIN_TREND_DAY_COUNT = 5;
+export const MIN_TREND_DAY_COUNT = 5;
+
+/** Tukey's outer fence, in interquartile ranges. */
+const FENCE_RANGE_COUNT = 3;
+
+/** A break of up to a month is ordinary, however close together the other days are. */
+const MIN_FENCE_DAY_COUNT = 30;
 
 interface DailyBest {
   dayIndex: number;
@@ -14,8 +20,23 @@ export interface Trend {
   dayCount: number;
 }
 
-/** Fits a least-squares line to `days`, which must be ascending. Returns null for too few days. */
-export function computeTrend(days: readonly DailyBest[]): Trend | null {
+/** A day far from all the others, such as one dated by a wrong clock, would decide the slope. */
+function omitRemoteDays(days: readonly DailyBest[]): DailyBest[] {
+  const lowerQuartile = quantile(days, 0.25, (day) => day.dayIndex) ?? 0;
+  const upperQuartile = quantile(days, 0.75, (day) => day.dayIndex) ?? 0;
+  const fenceDayCount = Math.max(
+    FENCE_RANGE_COUNT * (upperQuartile - lowerQuartile),
+    MIN_FENCE_DAY_COUNT,
+  );
+  return days.filter(
+    ({ dayIndex }) =>
+      dayIndex >= lowerQuartile - fenceDayCount && dayIndex <= upperQuartile + fenceDayCount,
+  );
+}
+
+/** Fits a least-squares line to `allDays`, which must be ascending. Returns null for too few days. */
+export function computeTrend(allDays: readonly DailyBest[]): Trend | null {
+  const days = omitRemoteDays(allDays);
   if (days.length < MIN_TREND_DAY_COUNT) return null;
 
   const meanDayIndex = mean(days, (day) => day.dayIndex) ?? 0;

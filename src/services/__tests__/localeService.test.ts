@@ -1,4 +1,5 @@
 import { createLocaleService } from '../localeService';
+import { waitForWarning } from './waitForWarning';
 
 const mockGetLocales = jest.fn();
 const mockGetCalendars = jest.fn();
@@ -29,6 +30,20 @@ describe('createLocaleService', () => {
     mockGetCalendars.mockReturnValue([{ uses24hourClock }]);
 
     expect(createLocaleService().getDeviceLocale().is24HourClock).toBe(uses24hourClock);
+  });
+
+  it("takes the time zone from the device's calendar", () => {
+    mockGetCalendars.mockReturnValue([{ timeZone: 'Europe/Berlin' }]);
+
+    expect(createLocaleService().getTimeZone()).toBe('Europe/Berlin');
+  });
+
+  it('reports no time zone if Intl rejects its name', async () => {
+    mockGetCalendars.mockReturnValue([{ timeZone: 'GMT+0530' }]);
+    const warning = waitForWarning();
+
+    expect(createLocaleService().getTimeZone()).toBeNull();
+    await warning;
   });
 
   it('reports a language that changed while the app was running', () => {

@@ -1,5 +1,6 @@
-import { formatLocalDateTime } from '@/logic/backup/localDateTime';
 import type { ExportCounts } from '@/logic/backup/transferResults';
+import { formatIsoDateTime } from '@/logic/time/localTime';
+import { getTimeInZone } from '@/logic/time/timeZones';
 import type { FileService } from '@/services/types';
 
 import type { ExportFormat } from './exportFormats';
@@ -11,7 +12,7 @@ export async function exportFile(
   files: FileService,
   context: TransferContext,
 ): Promise<{ uri: string; counts: ExportCounts }> {
-  const fileName = format.getFileName(formatLocalDateTime(Date.now()).date);
+  const fileName = format.getFileName(formatIsoDateTime(getTimeInZone(Date.now(), null)).date);
   const writer = await files.createCacheFile(fileName);
   try {
     return { uri: writer.uri, counts: await format.writeContents(writer, context) };

@@ -2,6 +2,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { SensorSource } from '@/logic/models/fields';
 import type { Session } from '@/logic/models/session';
+import type { Handedness } from '@/logic/models/settings';
+import type { SportId } from '@/logic/models/sport';
 
 import {
   startPhoneSession,
@@ -24,6 +26,9 @@ export interface MeasurementState {
   stopMeasuring: () => void;
   /** Stops measuring, and ignores `startMeasuring` until the returned function is called. */
   blockMeasuring: () => () => void;
+  selectSport: (sportId: SportId) => void;
+  /** Sets the selected player's handedness. */
+  selectHandedness: (handed: Handedness) => void;
   /** Stops a session that is running on the other source. */
   selectSource: (source: SensorSource) => void;
   /** True if the phone is measuring and was swinging at or after the Unix time `timeMs`. */
@@ -83,6 +88,8 @@ export function createMeasurementStore(
         isBlocked = false;
       };
     },
+    selectSport: (defaultSport) => void settingsStore.getState().updateSettings({ defaultSport }),
+    selectHandedness: (handed) => void settingsStore.getState().updateSettings({ handed }),
     selectSource(source) {
       if (source === get().source) return;
       get().stopMeasuring();

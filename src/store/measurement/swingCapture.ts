@@ -1,7 +1,9 @@
+import { FIRST_PLAYER_ID } from '@/logic/models/player';
 import type { Session } from '@/logic/models/session';
 import type { Swing } from '@/logic/models/swing';
 import { createMotionPipeline } from '@/logic/motion/motionPipeline';
 import type { MotionPipelineOptions } from '@/logic/motion/types';
+import { getUtcOffsetMinutes } from '@/logic/time/timeZones';
 import { createId } from '@/services/createId';
 import type { MotionSource } from '@/services/types';
 
@@ -54,6 +56,8 @@ export function startSwingCapture({
         sportId: session.sportId,
         source: session.source,
         startedAt: new Date(startMs + clockOffsetMs).toISOString(),
+        utcOffsetMinutes: getUtcOffsetMinutes(Date.now(), null),
+        playerId: FIRST_PLAYER_ID,
         note: null,
       }),
   });

@@ -27,7 +27,7 @@ describe('the summary', () => {
   it('shows when the session started and how long it lasted', async () => {
     await renderApp(SESSION);
 
-    expect(screen.getByText('Today · 12:00 · 20 min')).toBeOnTheScreen();
+    expect(screen.getByText('Today · 12:00 · 3 min')).toBeOnTheScreen();
   });
 
   it('shows the count, best, average and spread', async () => {

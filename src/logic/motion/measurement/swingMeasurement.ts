@@ -64,6 +64,9 @@ export function measureSwing(
     isSaturated: sliceFrames(frames, span.startMs, span.endMs).some((frame) => frame.isSaturated),
     strokeSide: profile.id === 'tennis' ? classifyStrokeSide(frames, peakTimeMs, handedness) : null,
     phases: computePhases(curve, { accelPeak, speedPeak }, durationMs),
+    path: null,
+    pathOmissionReason: null,
+    tempo: null,
     samples: selectSamples(curve, [accelPeak, speedPeak, lastPoint]),
   };
 }

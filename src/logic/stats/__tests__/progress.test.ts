@@ -1,13 +1,14 @@
 import { buildSwingSummary } from '@dev/fixtures/builders';
 
-import { getDayStart } from '../localDays';
+import { getDayStart } from '../../time/localTime';
 import { computeProgress } from '../progress';
 
 const TODAY_INDEX = 21_000;
 
 function buildSwingDaysAgo(dayCount: number, maxSpeedKmh = 80) {
   return buildSwingSummary({
-    startedAtMs: getDayStart(TODAY_INDEX - dayCount).getTime(),
+    startedAtMs: getDayStart(TODAY_INDEX - dayCount),
+    utcOffsetMinutes: 0,
     maxSpeedKmh,
   });
 }

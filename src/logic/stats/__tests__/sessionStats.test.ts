@@ -67,13 +67,14 @@ describe('getSessionTiming', () => {
     'current',
   )!;
 
-  it('measures a stored session from Start to Stop', () => {
+  it('measures from Start to the last swing, however late Stop is', () => {
+    const firstSwingMs = stats.swings[0].startedAtMs;
     const session = buildSession({
-      startedAt: '2026-03-14T10:00:00Z',
-      endedAt: '2026-03-14T10:20:00Z',
+      startedAt: new Date(firstSwingMs - 60_000).toISOString(),
+      endedAt: new Date(firstSwingMs + 540 * 60_000).toISOString(),
     });
 
-    expect(getSessionTiming(stats, session).durationMinutes).toBe(20);
+    expect(getSessionTiming(stats, session).durationMinutes).toBe(3);
   });
 
   it('measures from the first swing to the last if the session is not stored', () => {

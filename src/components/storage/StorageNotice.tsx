@@ -6,7 +6,7 @@ import { useSwingStore } from '@/hooks/useStores';
 import { Banner, type BannerProps } from '../ui/cards/Banner';
 
 /** Offers Retry for as long as any swing exists only in memory. */
-export function UnsavedSwingsBanner({ style }: Pick<BannerProps, 'style'>): ReactNode {
+export function StorageNotice({ style }: Pick<BannerProps, 'style'>): ReactNode {
   const { translate } = useLocalization();
   const unsavedCount = useSwingStore((state) => state.unsavedSwingIds.size);
   const retryUnsavedSwings = useSwingStore((state) => state.retryUnsavedSwings);

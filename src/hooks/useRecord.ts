@@ -1,0 +1,12 @@
+import type { SportId } from '@/logic/models/sport';
+import type { SwingSummary } from '@/logic/models/swing';
+
+import { usePlayerId } from './useSelectedPlayer';
+import { useSwingStore } from './useStores';
+
+/** `playerId` defaults to the selected player. There is no record until the history has loaded. */
+export function useRecord(sportId: SportId, playerId?: string): SwingSummary | undefined {
+  const ownerId = usePlayerId(playerId);
+  const record = useSwingStore((state) => state.records[sportId]);
+  return record?.playerId === ownerId ? record : undefined;
+}

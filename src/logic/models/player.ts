@@ -1,0 +1,32 @@
+import type { Handedness } from './settings';
+import type { SportId } from './sport';
+
+/** The same on every phone, so that the first player's swings never depend on the stored roster. */
+export const FIRST_PLAYER_ID = 'first';
+
+/** In the order in which new players receive them. */
+export const PLAYER_COLORS = [
+  'gold',
+  'blue',
+  'green',
+  'orange',
+  'violet',
+  'teal',
+  'pink',
+  'lime',
+] as const;
+export type PlayerColor = (typeof PLAYER_COLORS)[number];
+
+export interface Player {
+  id: string;
+  /** Null until the user enters one. */
+  name: string | null;
+  color: PlayerColor;
+  handed: Handedness;
+  /** Unrounded, so that a goal entered in mph converts back exactly. */
+  goalsKmh: Partial<Record<SportId, number>>;
+}
+
+export function createPlayer(id: string): Player {
+  return { id, name: null, color: 'gold', handed: 'right', goalsKmh: {} };
+}
