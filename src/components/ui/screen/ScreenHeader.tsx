@@ -15,7 +15,7 @@ import { Row } from '../Row';
 
 interface ScreenHeaderProps {
   title: string;
-  /** Shown at the trailing edge. */
+  /** Shown at the trailing edge, such as `HeaderAction` buttons. */
   accessory?: ReactNode;
 }
 
@@ -42,7 +42,7 @@ export function BackHeader({ title, subtitle, accessory }: BackHeaderProps): Rea
   const { translate, direction } = useLocalization();
 
   return (
-    <Row gap="md" style={styles.header}>
+    <Row gap="md" style={[styles.header, styles.backHeader]}>
       <IconButton
         glyph={direction === 'rtl' ? ChevronRight : ChevronLeft}
         color="textPrimary"
@@ -56,12 +56,12 @@ export function BackHeader({ title, subtitle, accessory }: BackHeaderProps): Rea
           </AppText>
         )}
         {subtitle !== undefined && (
-          <AppText variant="caption" color="textSecondary" style={styles.subtitle}>
+          <AppText variant="caption" color="textSecondary">
             {subtitle}
           </AppText>
         )}
       </View>
-      {accessory}
+      <Row>{accessory}</Row>
     </Row>
   );
 }
@@ -74,5 +74,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
   },
   compactHeader: { minHeight: MIN_TOUCH_SIZE + SPACING.sm },
-  subtitle: { marginBottom: SPACING.sm },
+  backHeader: { paddingBottom: SPACING.sm },
 });
