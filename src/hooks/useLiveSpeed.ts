@@ -2,18 +2,29 @@ import { useIsFocused } from 'expo-router';
 
 import type { SpeedUnit } from '@/logic/models/settings';
 import { convertFromKmh } from '@/logic/speedUnits';
-import type { SpeedPoint } from '@/store/liveSpeed/liveSpeedStore';
+import { selectStrokeSpeedKmh, type SpeedPoint } from '@/store/liveSpeed/liveSpeedStore';
 
-import { useLiveSpeedStore } from './useStores';
+import { useCurrentSession } from './useCurrentSession';
+import { useLiveSpeedStore, useSwingStore } from './useStores';
 
 const NO_POINTS: readonly SpeedPoint[] = [];
+
+/** Returns the max speed of the current session's last swing. */
+export function useHeldSpeedKmh(): number | null {
+  const sessionId = useCurrentSession()?.id;
+  return useSwingStore(
+    ({ summaries }) =>
+      summaries.findLast((swing) => swing.sessionId === sessionId)?.maxSpeedKmh ?? null,
+  );
+}
 
 /** Returns the held or live speed as a whole number in `unit`. It is 0 on a hidden screen. */
 export function useLiveReading(unit: SpeedUnit): number {
   const isFocused = useIsFocused();
+  const heldSpeedKmh = useHeldSpeedKmh();
 
-  return useLiveSpeedStore(({ heldSpeedKmh, points }) => {
-    const speedKmh = heldSpeedKmh ?? points.at(-1)?.speedKmh ?? 0;
+  return useLiveSpeedStore((state) => {
+    const speedKmh = selectStrokeSpeedKmh(state) ?? heldSpeedKmh ?? 0;
     return isFocused ? Math.round(convertFromKmh(speedKmh, unit)) : 0;
   });
 }

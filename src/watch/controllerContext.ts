@@ -17,6 +17,8 @@ export interface FaceState {
   settings: WatchSettings;
   /** The running session, or the latest one since launch. */
   session: Session | null;
+  /** The max speed of the last swing of `session`. */
+  lastSpeedKmh: number | null;
   /** Set by a blocked Start, and cleared when its cause is gone. */
   error: WatchError;
   /** True from a discarded stroke until the next swing or the end of the session. */

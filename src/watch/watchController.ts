@@ -50,6 +50,7 @@ async function loadFaceStore(storage: KeyValueStorage): Promise<WatchController[
   const faceStore = createStore<FaceState>(() => ({
     settings: storedSettings ?? DEFAULT_SETTINGS,
     session: null,
+    lastSpeedKmh: null,
     error: 'none',
     isLastStrokeRejected: false,
     isPhoneConnected: false,

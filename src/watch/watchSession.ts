@@ -37,7 +37,7 @@ export function startWatchSession(
       ...capturedSwing,
       startedAt: formatPhoneTime(Date.parse(capturedSwing.startedAt)),
     };
-    liveSpeedStore.getState().holdSpeed(swing.maxSpeedKmh);
+    faceStore.setState({ lastSpeedKmh: swing.maxSpeedKmh });
     updateSession({ swingCount: session.swingCount + 1 });
     enqueueEntry(context, { id: swing.id, session, swing });
     sendPing(context);
@@ -52,12 +52,13 @@ export function startWatchSession(
       faceStore.setState({ isLastStrokeRejected: true });
       endpoint.sendMessage({ type: 'rejection', reason });
     },
-    onLiveSpeed(timeMs, speedKmh) {
-      liveSpeedStore.getState().pushSpeed(timeMs, speedKmh);
-      sendSpeed({ timeMs, speedKmh });
+    onLiveSpeed(point) {
+      liveSpeedStore.getState().pushSpeed(point);
+      sendSpeed(point);
     },
     onFault: onSensorFault,
   });
+  faceStore.setState({ lastSpeedKmh: null });
   updateSession({ state: 'measuring' });
 
   return function endSession(state) {

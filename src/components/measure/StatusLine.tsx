@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 
 import { useGoalKmh } from '@/hooks/useGoalKmh';
+import { useHeldSpeedKmh } from '@/hooks/useLiveSpeed';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useMeasurementStatus, type MeasurementStatus } from '@/hooks/useMeasurementStatus';
 import { useSelectedSport } from '@/hooks/useSelectedSport';
-import { useLiveSpeedStore, useMeasurementStore, useWatchStore } from '@/hooks/useStores';
+import { useMeasurementStore, useWatchStore } from '@/hooks/useStores';
 import { joinDetails } from '@/i18n/joinDetails';
 import { isGoalReached } from '@/logic/stats/goals';
 import type { ColorName } from '@/theme/colors';
@@ -28,7 +29,7 @@ function useStatusText(): { text: string; color: ColorName } {
   const isWatchSource = useMeasurementStore((state) => state.source === 'watch');
   const watchStatus = useWatchStore((state) => state.status);
   const goalKmh = useGoalKmh(sportId);
-  const heldSpeedKmh = useLiveSpeedStore((state) => state.heldSpeedKmh);
+  const heldSpeedKmh = useHeldSpeedKmh();
 
   if (isWatchSource && watchStatus !== 'connected') {
     return {

@@ -32,7 +32,9 @@ export type PingMessage = z.infer<typeof pingSchema>;
 const speedSchema = z.object({
   type: z.literal('speed'),
   /** `timeMs` is on the watch's sensor clock. */
-  points: z.array(z.object({ timeMs: z.number(), speedKmh: z.number().nonnegative() })),
+  points: z.array(
+    z.object({ timeMs: z.number(), speedKmh: z.number().nonnegative(), isSwinging: z.boolean() }),
+  ),
 });
 
 const rejectionSchema = z.object({

@@ -5,26 +5,33 @@ export const LIVE_WINDOW_MS = 3000;
 /** Just under 30 Hz: faster rendering can stall the Android UI thread, which loses samples. */
 const PUBLISH_INTERVAL_MS = 34;
 
-/** Long enough to finish the follow-through and look at the screen. */
-const HOLD_DURATION_MS = 3000;
+/** Covers the delay from a stroke's end to its result, so the previous result does not flash. */
+const RESULT_DELAY_MS = 300;
 
 export interface SpeedPoint {
+  /** Can be on any monotonic clock. */
   timeMs: number;
   speedKmh: number;
+  /** True during a stroke, and false at rest and while walking. */
+  isSwinging: boolean;
 }
 
 export interface LiveSpeedState {
   /** The highest speed of each `PUBLISH_INTERVAL_MS` within `LIVE_WINDOW_MS`, oldest first. */
   points: readonly SpeedPoint[];
-  /** The latest swing's max speed, for `HOLD_DURATION_MS`. */
-  heldSpeedKmh: number | null;
-  /** `timeMs` can be on any monotonic clock. */
-  pushSpeed: (timeMs: number, speedKmh: number) => void;
-  holdSpeed: (maxSpeedKmh: number) => void;
+  pushSpeed: (point: SpeedPoint) => void;
   clearSpeeds: () => void;
 }
 
 export type LiveSpeedStore = StoreApi<LiveSpeedState>;
+
+/** Returns the live speed from a stroke's start until its result is due, and null otherwise. */
+export function selectStrokeSpeedKmh({ points }: LiveSpeedState): number | null {
+  const lastPoint = points.at(-1);
+  const lastStrokePoint = points.findLast((point) => point.isSwinging);
+  if (lastPoint === undefined || lastStrokePoint === undefined) return null;
+  return lastPoint.timeMs - lastStrokePoint.timeMs <= RESULT_DELAY_MS ? lastPoint.speedKmh : null;
+}
 
 function appendPoint(points: readonly SpeedPoint[], point: SpeedPoint): readonly SpeedPoint[] {
   const lastPoint = points.at(-1);
@@ -34,35 +41,27 @@ function appendPoint(points: readonly SpeedPoint[], point: SpeedPoint): readonly
     return [...points.filter(({ timeMs }) => point.timeMs - timeMs <= LIVE_WINDOW_MS), point];
   }
   if (point.speedKmh <= lastPoint.speedKmh) return points;
-  return [...points.slice(0, -1), { timeMs: lastPoint.timeMs, speedKmh: point.speedKmh }];
+  return [...points.slice(0, -1), { ...point, timeMs: lastPoint.timeMs }];
 }
 
 export function createLiveSpeedStore(): LiveSpeedStore {
   let bufferedPoints: readonly SpeedPoint[] = [];
   let publishTimer: ReturnType<typeof setTimeout> | undefined;
-  let holdTimer: ReturnType<typeof setTimeout> | undefined;
 
   return createStore<LiveSpeedState>((set) => ({
     points: [],
-    heldSpeedKmh: null,
 
-    pushSpeed: (timeMs, speedKmh) => {
-      bufferedPoints = appendPoint(bufferedPoints, { timeMs, speedKmh });
+    pushSpeed: (point) => {
+      bufferedPoints = appendPoint(bufferedPoints, point);
       publishTimer ??= setTimeout(() => {
         publishTimer = undefined;
         set({ points: bufferedPoints });
       }, PUBLISH_INTERVAL_MS);
     },
 
-    holdSpeed: (maxSpeedKmh) => {
-      clearTimeout(holdTimer);
-      holdTimer = setTimeout(() => set({ heldSpeedKmh: null }), HOLD_DURATION_MS);
-      set({ heldSpeedKmh: maxSpeedKmh });
-    },
-
     clearSpeeds: () => {
       bufferedPoints = [];
-      set({ points: bufferedPoints, heldSpeedKmh: null });
+      set({ points: bufferedPoints });
     },
   }));
 }

@@ -3,19 +3,17 @@ import type { Swing } from '@/logic/models/swing';
 import { convertFromKmh } from '@/logic/speedUnits';
 import type { Services } from '@/services/types';
 
-import type { LiveSpeedStore } from '../liveSpeed/liveSpeedStore';
 import type { SettingsStore } from '../settings/settingsStore';
 import type { SwingStore } from '../swings/swingStore';
 import type { ToastStore } from '../toasts/toastStore';
 
-/** Confirms a swing by toast, gauge, haptic and speech. `swing` must already be in the swing store. */
+/** Confirms a swing by toast, haptic and speech. `swing` must already be in the swing store. */
 export type AnnounceSwing = (swing: Swing) => void;
 
 interface SwingAnnouncerDependencies {
   services: Pick<Services, 'haptics' | 'speech' | 'locale'>;
   settingsStore: SettingsStore;
   swingStore: SwingStore;
-  liveSpeedStore: LiveSpeedStore;
   toastStore: ToastStore;
 }
 
@@ -23,7 +21,6 @@ export function createSwingAnnouncer({
   services: { haptics, speech, locale },
   settingsStore,
   swingStore,
-  liveSpeedStore,
   toastStore,
 }: SwingAnnouncerDependencies): AnnounceSwing {
   async function speakSpeed(speedKmh: number, isRecord: boolean): Promise<void> {
@@ -44,7 +41,6 @@ export function createSwingAnnouncer({
     const playFeedback = isRecord ? haptics.playRecordFeedback : haptics.playSwingFeedback;
 
     toastStore.getState().showSwing(id, maxSpeedKmh);
-    liveSpeedStore.getState().holdSpeed(maxSpeedKmh);
     if (isHapticsEnabled) playFeedback();
     if (isSpeechEnabled) void speakSpeed(maxSpeedKmh, isRecord);
   };

@@ -8,6 +8,7 @@ import { createId } from '@/services/createId';
 import type { MotionSource } from '@/services/types';
 
 import { startSampleWatchdog } from './sampleWatchdog';
+import type { SpeedPoint } from '../liveSpeed/liveSpeedStore';
 
 export type SensorFault = 'sensorsStalled' | 'lowSampleRate';
 
@@ -19,7 +20,7 @@ interface SwingCaptureOptions extends Pick<
   session: Session;
   onSwing: (swing: Swing) => void;
   /** Called for every sample. `timeMs` is on the sensor clock. */
-  onLiveSpeed: (timeMs: number, speedKmh: number) => void;
+  onLiveSpeed: (point: SpeedPoint) => void;
   onFault: (fault: SensorFault) => void;
 }
 
@@ -70,8 +71,9 @@ export function startSwingCapture({
     pipeline.pushSample(sample);
     // A pipeline callback can stop the capture.
     if (isStopped) return;
-    if (pipeline.isSwingInProgress()) lastSwingMotionMs = Date.now();
-    onLiveSpeed(sample.t, pipeline.getLiveSpeedKmh());
+    const isSwinging = pipeline.isSwingInProgress();
+    if (isSwinging) lastSwingMotionMs = Date.now();
+    onLiveSpeed({ timeMs: sample.t, speedKmh: pipeline.getLiveSpeedKmh(), isSwinging });
   });
 
   return {

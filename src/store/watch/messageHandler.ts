@@ -46,7 +46,7 @@ function handlePing(context: WatchContext, ping: PingMessage): void {
 function handleSpeedPoints(context: WatchContext, points: readonly SpeedPoint[]): void {
   if (context.getSnapshot().session?.state !== 'measuring') return;
   const { pushSpeed } = context.liveSpeedStore.getState();
-  for (const { timeMs, speedKmh } of points) pushSpeed(timeMs, speedKmh);
+  for (const point of points) pushSpeed(point);
 }
 
 /** An unsaved batch gets no acknowledgement, so the watch retransmits it. */

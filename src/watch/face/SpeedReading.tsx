@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { AppText } from '@/components/ui/AppText';
 import { useLocalization } from '@/hooks/useLocalization';
 import type { Translate } from '@/i18n/translator';
-import { convertFromKmh } from '@/logic/speedUnits';
+import { selectStrokeSpeedKmh } from '@/store/liveSpeed/liveSpeedStore';
 import { SPACING } from '@/theme/metrics';
 
 import type { FaceState } from '../controllerContext';
@@ -25,15 +25,15 @@ function getStatusText(state: FaceState, translate: Translate): string | null {
   return session?.state === 'measuring' ? translate('measure.status.measuring') : null;
 }
 
-/** The live speed, which holds each swing's max speed, above the session's status. */
+/** The live speed of a stroke, or else the last swing's max speed, above the session's status. */
 export function SpeedReading({ controller }: ControllerProps): ReactNode {
   const { faceStore, liveSpeedStore } = controller;
-  const { translate, formatNumber, unit } = useLocalization();
+  const { translate, formatSpeed } = useLocalization();
   const isMeasuring = useStore(faceStore, ({ session }) => session?.state === 'measuring');
   const statusText = useStore(faceStore, (state) => getStatusText(state, translate));
-  const speed = useStore(liveSpeedStore, ({ heldSpeedKmh, points }) =>
-    Math.round(convertFromKmh(heldSpeedKmh ?? points.at(-1)?.speedKmh ?? 0, unit)),
-  );
+  const lastSpeedKmh = useStore(faceStore, (state) => state.lastSpeedKmh);
+  const strokeSpeedKmh = useStore(liveSpeedStore, selectStrokeSpeedKmh);
+  const speed = formatSpeed(strokeSpeedKmh ?? lastSpeedKmh ?? 0);
 
   return (
     <View accessible style={styles.reading}>
@@ -43,10 +43,10 @@ export function SpeedReading({ controller }: ControllerProps): ReactNode {
         align="center"
         style={styles.speed}
       >
-        {formatNumber(speed)}
+        {speed.value}
       </AppText>
       <AppText variant="caption" color="textSecondary" align="center">
-        {translate(`units.${unit}`)}
+        {speed.unit}
       </AppText>
       <AppText variant="captionStrong" align="center" numberOfLines={1} adjustsFontSizeToFit>
         {statusText}

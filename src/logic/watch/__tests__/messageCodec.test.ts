@@ -5,7 +5,10 @@ import { buildId } from '@dev/fixtures/builders';
 import { createMessageCodec } from '../messageCodec';
 import { watchMessageSchema, type WatchMessage } from '../messages';
 
-const SPEED_MESSAGE: WatchMessage = { type: 'speed', points: [{ timeMs: 20, speedKmh: 42 }] };
+const SPEED_MESSAGE: WatchMessage = {
+  type: 'speed',
+  points: [{ timeMs: 20, speedKmh: 42, isSwinging: true }],
+};
 const REJECTION_MESSAGE: WatchMessage = { type: 'rejection', reason: 'tooShort' };
 
 function createCodec(label: string) {

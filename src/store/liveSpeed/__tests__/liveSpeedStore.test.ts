@@ -1,6 +1,6 @@
 import { range } from 'd3-array';
 
-import { createLiveSpeedStore, type LiveSpeedStore } from '../liveSpeedStore';
+import { createLiveSpeedStore, selectStrokeSpeedKmh, type LiveSpeedStore } from '../liveSpeedStore';
 
 /** Pushes one speed every 10 ms. */
 function streamSpeeds(
@@ -9,15 +9,15 @@ function streamSpeeds(
   getSpeedKmh = (timeMs: number) => timeMs,
 ) {
   for (const timeMs of range(0, durationMs, 10)) {
-    store.getState().pushSpeed(timeMs, getSpeedKmh(timeMs));
+    store.getState().pushSpeed({ timeMs, speedKmh: getSpeedKmh(timeMs), isSwinging: false });
     jest.advanceTimersByTime(10);
   }
 }
 
-describe('liveSpeedStore', () => {
-  beforeEach(() => jest.useFakeTimers());
-  afterEach(() => jest.useRealTimers());
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
 
+describe('liveSpeedStore', () => {
   it('publishes a 100 Hz stream at no more than 30 Hz', () => {
     const store = createLiveSpeedStore();
     const listener = jest.fn();
@@ -47,22 +47,32 @@ describe('liveSpeedStore', () => {
 
   it("follows a new source whose clock is behind the previous source's", () => {
     const store = createLiveSpeedStore();
-    store.getState().pushSpeed(3_600_000, 96);
+    store.getState().pushSpeed({ timeMs: 3_600_000, speedKmh: 96, isSwinging: true });
 
     streamSpeeds(store, 100, () => 5);
 
     expect(store.getState().points.at(-1)?.speedKmh).toBe(5);
   });
+});
+
+describe('selectStrokeSpeedKmh', () => {
+  it('is null for motion without a stroke', () => {
+    const store = createLiveSpeedStore();
+
+    streamSpeeds(store, 1000, () => 5);
+
+    expect(selectStrokeSpeedKmh(store.getState())).toBeNull();
+  });
 
   it.each([
-    [2999, 96],
-    [3000, null],
-  ])('after %i ms holds %s', (elapsedMs, expectedKmh) => {
+    [200, 5],
+    [500, null],
+  ])('%i ms after a stroke is %s', (elapsedMs, expectedKmh) => {
     const store = createLiveSpeedStore();
-    store.getState().holdSpeed(96);
+    store.getState().pushSpeed({ timeMs: 0, speedKmh: 96, isSwinging: true });
 
-    jest.advanceTimersByTime(elapsedMs);
+    streamSpeeds(store, elapsedMs, () => 5);
 
-    expect(store.getState().heldSpeedKmh).toBe(expectedKmh);
+    expect(selectStrokeSpeedKmh(store.getState())).toBe(expectedKmh);
   });
 });
