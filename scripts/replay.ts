@@ -6,7 +6,7 @@ import { SPORT_IDS } from '@/logic/models/sport';
 import { replaySamples, type ReplayOptions } from '@dev/simulator/replaySamples';
 
 import { reportFailure, runCommand } from './cli/runCommand';
-import { readRecording } from './recordings/recordingFiles';
+import { readValidatedRecording } from './recordings/recordingFiles';
 import { formatReplayJson, formatReplayTable } from './recordings/replayReport';
 
 const USAGE = `Usage: npm run -s replay -- --sport SPORT [--handed right|left] [--json] FILE...
@@ -26,7 +26,7 @@ function parseChoice<Choice extends string>(
 }
 
 function replayFile(file: string, options: ReplayOptions, isJson: boolean): void {
-  const result = replaySamples(readRecording(file), options);
+  const result = replaySamples(readValidatedRecording(file), options);
   if (result.hasLowSampleRate) {
     console.warn(`${file}: the sample rate is under 20 Hz, at which the app stops measuring`);
   }

@@ -1,11 +1,18 @@
 import { greatest } from 'd3-array';
 import Papa from 'papaparse';
 
-import { findDecimalSeparator, parseNumber, type DecimalSeparator } from './numberFormat';
+import {
+  findDecimalSeparator,
+  getFractionLength,
+  isIncompleteNumber,
+  parseNumber,
+  type DecimalSeparator,
+} from './numberFormat';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 /** Title rows and logger metadata can precede the header. */
 const MAX_HEADER_LINE_NUMBER = 100;
+const NUMBER_START_PATTERN = /^\W*\d/;
 
 interface Header {
   lineNumber: number;
@@ -47,7 +54,7 @@ function findHeader(text: string, columns: readonly string[]): Header {
   return header;
 }
 
-/** Returns the rows after the header that are not blank. */
+/** Returns the rows after the header, except blank ones and a last one that ends inside quotes. */
 function splitRows(text: string, header: Header): Row[] {
   const rows: Row[] = [];
   let lineNumber = 1;
@@ -56,6 +63,8 @@ function splitRows(text: string, header: Header): Row[] {
     delimiter: header.delimiter,
     newline: '\n',
     step({ data: cells, errors, meta }) {
+      const isLastLine = lineEndIndex === -1;
+      if (isLastLine && errors[0]?.code === 'MissingQuotes') return;
       if (errors.length > 0) throw new Error(`line ${lineNumber}: ${errors[0].message}`);
       const isBlank = cells.every((cell) => cell.trim() === '');
       if (lineNumber > header.lineNumber && !isBlank) rows.push({ lineNumber, cells });
@@ -81,6 +90,31 @@ function getCell({ cells }: Row, index: number): string {
   return cells[index]?.trim() ?? '';
 }
 
+/** True for a second header row, such as "ms,m/s2". */
+function isUnitRow(row: Row, columnIndexes: readonly number[]): boolean {
+  return columnIndexes.every((index) => !NUMBER_START_PATTERN.test(getCell(row, index)));
+}
+
+/**
+ * True if the writer stopped inside the last of several rows. A number that is cut between its
+ * digits is still a number, so without a line end it must have all the decimals of its column.
+ */
+function isLastRowTruncated(
+  rows: readonly Row[],
+  lastColumnIndex: number,
+  hasLineEnd: boolean,
+): boolean {
+  const lastRow = rows[rows.length - 1];
+  const hasLaterCells = lastRow.cells.length > lastColumnIndex + 1;
+  if (rows.length === 1 || hasLaterCells) return false;
+
+  const lastCell = getCell(lastRow, lastColumnIndex);
+  if (isIncompleteNumber(lastCell)) return true;
+  if (hasLineEnd) return false;
+  const fractionLength = getFractionLength(lastCell);
+  return rows.some((row) => getFractionLength(getCell(row, lastColumnIndex)) > fractionLength);
+}
+
 function detectDecimalSeparator(
   rows: readonly Row[],
   columnIndexes: readonly number[],
@@ -98,8 +132,8 @@ function detectDecimalSeparator(
 }
 
 /**
- * Reads the lower-case `columns` of a CSV text as numbers, and ignores all other columns.
- * Throws an error whose message starts with the line number.
+ * Reads the lower-case `columns` of a CSV text as numbers, and ignores all other columns and a
+ * truncated last row. Throws an error whose message starts with the line number.
  */
 export function parseNumericCsv<Column extends string>(
   rawText: string,
@@ -108,8 +142,10 @@ export function parseNumericCsv<Column extends string>(
   const text = rawText.replace(/^\uFEFF/, '').replace(/\r\n?/g, '\n');
   const header = findHeader(text, columns);
   const rows = splitRows(text, header);
-  if (rows.length === 0) throw new Error(`line ${header.lineNumber}: no rows follow the header`);
   const columnIndexes = columns.map((column) => header.names.indexOf(column));
+  if (rows.length > 0 && isUnitRow(rows[0], columnIndexes)) rows.shift();
+  if (rows.length === 0) throw new Error(`line ${header.lineNumber}: no rows follow the header`);
+  if (isLastRowTruncated(rows, Math.max(...columnIndexes), text.endsWith('\n'))) rows.pop();
   const decimalSeparator = detectDecimalSeparator(rows, columnIndexes);
 
   return rows.map((row) => {

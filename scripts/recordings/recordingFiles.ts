@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import type { MotionSample } from '@/logic/motion/types';
 
 import { parseNumericCsv } from './numericCsv';
+import { validateRecording } from './recordingValidation';
 
 const SAMPLE_COLUMNS = ['t', 'ax', 'ay', 'az', 'gx', 'gy', 'gz'] as const;
 
@@ -18,4 +19,13 @@ export function parseFile<Result>(filePath: string, parseText: (text: string) =>
 
 export function readRecording(filePath: string): MotionSample[] {
   return parseFile(filePath, (text) => parseNumericCsv(text, SAMPLE_COLUMNS));
+}
+
+/** Like `readRecording`, and also throws if the units or the order of the rows are wrong. */
+export function readValidatedRecording(filePath: string): MotionSample[] {
+  return parseFile(filePath, (text) => {
+    const samples = parseNumericCsv(text, SAMPLE_COLUMNS);
+    validateRecording(samples);
+    return samples;
+  });
 }

@@ -3,25 +3,29 @@ import { parseNumericCsv } from '../numericCsv';
 const COLUMNS = ['t', 'ax'];
 
 it.each([
-  ['plain text', 't,ax\n0,9.81\n1250,-0.5'],
+  ['plain text', 't,ax\n0,9.81\n1250,-0.5\n'],
   ['a byte-order mark', '\uFEFFt,ax\n0,9.81\n1250,-0.5\n'],
   ['CRLF line ends', 't,ax\r\n0,9.81\r\n1250,-0.5\r\n'],
   ['CR line ends', 't,ax\r0,9.81\r1250,-0.5\r'],
-  ['semicolons', 't;ax\n0;9.81\n1250;-0.5'],
-  ['tabs', 't\tax\n0\t9.81\n1250\t-0.5'],
+  ['semicolons', 't;ax\n0;9.81\n1250;-0.5\n'],
+  ['tabs', 't\tax\n0\t9.81\n1250\t-0.5\n'],
   ['blank rows', '\nt,ax\n\n0,9.81\n,\n1250,-0.5\n \n'],
-  ['reordered columns', 'ax,t\n9.81,0\n-0.5,1250'],
-  ['an extra column', 't,note,ax\n0,"slow, low",9.81\n1250,,-0.5'],
-  ['trailing delimiters', 't,ax\n0,9.81,\n1250,-0.5,'],
-  ['upper case and spaces', ' T , Ax \n0, 9.81\n1250, -0.5'],
-  ['quoted cells', '"t","ax"\n"0","9.81"\n"1250","-0.5"'],
-  ['title rows', 'sep=;\nTennis, Monday, court 2\nt;ax\n0;9.81\n1250;-0.5'],
-  ['decimal commas', 't;ax\n0;9,81\n1250;-0,5'],
-  ['quoted decimal commas', 't,ax\n0,"9,81"\n1250,"-0,5"'],
-  ['digit grouping', 't,ax\n0,9.81\n"1,250",-0.5'],
-  ['digit grouping and decimal commas', 't;ax\n0;9,81\n1.250;-0,5'],
-  ['exponents', 't,ax\n0,9.81E+00\n1.25e3,-5e-1'],
-  ['a typographic minus sign', 't,ax\n0,9.81\n1250,−0.5'],
+  ['reordered columns', 'ax,t\n9.81,0\n-0.5,1250\n'],
+  ['an extra column', 't,note,ax\n0,"slow, low",9.81\n1250,,-0.5\n'],
+  ['trailing delimiters', 't,ax\n0,9.81,\n1250,-0.5,\n'],
+  ['upper case and spaces', ' T , Ax \n0, 9.81\n1250, -0.5\n'],
+  ['quoted cells', '"t","ax"\n"0","9.81"\n"1250","-0.5"\n'],
+  ['title rows', 'sep=;\nTennis, Monday, court 2\nt;ax\n0;9.81\n1250;-0.5\n'],
+  ['a row of units', 't,ax\nms,m/s2\n0,9.81\n1250,-0.5\n'],
+  ['decimal commas', 't;ax\n0;9,81\n1250;-0,5\n'],
+  ['quoted decimal commas', 't,ax\n0,"9,81"\n1250,"-0,5"\n'],
+  ['digit grouping', 't,ax\n0,9.81\n"1,250",-0.5\n'],
+  ['digit grouping and decimal commas', 't;ax\n0;9,81\n1.250;-0,5\n'],
+  ['exponents', 't,ax\n0,9.81E+00\n1.25e3,-5e-1\n'],
+  ['a typographic minus sign', 't,ax\n0,9.81\n1250,−0.5\n'],
+  ['no line end after the last row', 't,ax\n0,9.81\n1250,-0.50'],
+  ['an empty last column', 't,ax,note\n0,9.81,slow\n1250,-0.5,\n'],
+  ['an omitted last column', 't,ax,note\n0,9.81,slow\n1250,-0.5\n'],
 ])('reads a file with %s', (_description, text) => {
   expect(parseNumericCsv(text, COLUMNS)).toEqual([
     { t: 0, ax: 9.81 },
@@ -29,8 +33,23 @@ it.each([
   ]);
 });
 
-it('reads nan as a missing value', () => {
-  expect(parseNumericCsv('t,ax\n0,nan', COLUMNS)).toEqual([{ t: 0, ax: NaN }]);
+it.each([
+  ['before a delimiter', '10'],
+  ['before a delimiter and then terminated', '10\n'],
+  ['after a delimiter', '10,'],
+  ['after a sign', '10,-'],
+  ['between integer digits', '10,1'],
+  ['between decimals', '10,1.2'],
+  ['before an exponent', '10,1.25'],
+  ['after the sign of an exponent', '10,1.25e-'],
+  ['inside an exponent', '10,1.25e-0'],
+  ['inside quotes', '10,"1.2'],
+])('ignores a last row that is truncated %s', (_description, lastRow) => {
+  expect(parseNumericCsv(`t,ax\n0,9.81e+00\n${lastRow}`, COLUMNS)).toEqual([{ t: 0, ax: 9.81 }]);
+});
+
+it.each(['nan', 'NA', 'n/a', 'null', '-inf'])('reads %s as a missing value', (cell) => {
+  expect(parseNumericCsv(`t,ax\n0,${cell}`, COLUMNS)).toEqual([{ t: 0, ax: NaN }]);
 });
 
 it.each([
@@ -40,7 +59,7 @@ it.each([
   ['only a header', 't,ax\n', 'line 1: no rows'],
   ['text in a cell', 't,ax\n0,1\n\n10,fast', /^line 4: .* column ax, found "fast"/],
   ['an empty cell', 't,ax\n0,', /^line 2: .* column ax/],
-  ['a truncated row', 't,ax\n0,1\n10', /^line 3: .* column ax/],
+  ['a truncated row before the last', 't,ax\n0,1\n10\n20,1', /^line 3: .* column ax/],
   ['a bad cell after a cell of two lines', 't,ax,note\n0,1,"a\nb"\n10,?,', 'line 4:'],
   ['an unclosed quote', 't,ax\n0,1\n10,"2\n20,3', 'line 3:'],
   ['an unquoted decimal comma', 't,ax\n0,9,81', 'line 2: expected 2 cells, found 3'],
