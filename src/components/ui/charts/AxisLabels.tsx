@@ -1,72 +1,74 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { useLocalization } from '@/hooks/useLocalization';
 import { SPACING } from '@/theme/metrics';
 
-import type { AxisTick, Plot } from './plot';
+import { getLabelInterval, selectSeparateLabels } from './labelLayout';
+import { AXIS_LABEL_HEIGHT, X_LABEL_OVERHANG, type AxisTick, type Plot } from './plot';
 import { AppText } from '../AppText';
 
-const LABEL_BOX = { width: 110, height: 20 };
+const Y_LABEL_BOX_WIDTH = 110;
+const MIN_X_LABEL_GAP = SPACING.sm;
 
-/** A label whose tick is this close to an end of the axis aligns with that end. */
-const EDGE_DISTANCE = 26;
-
-/** A label of at most this many characters fits centred under any tick. */
-const MAX_NARROW_LABEL_LENGTH = 3;
-
-interface AxisLabelsProps {
+interface YAxisLabelsProps {
   plot: Plot;
-  xTicks: AxisTick[];
-  yTicks: number[];
-  yUnit: string | undefined;
+  ticks: number[];
+  unit: string | undefined;
 }
 
-function getXLabelPosition({ left, right, xScale }: Plot, { value, label }: AxisTick): ViewStyle {
-  const x = xScale(value);
-  const isWide = label.length > MAX_NARROW_LABEL_LENGTH;
-  if (isWide && x - left < EDGE_DISTANCE) return { left, alignItems: 'flex-start' };
-  if (isWide && right - x < EDGE_DISTANCE) {
-    return { left: right - LABEL_BOX.width, alignItems: 'flex-end' };
-  }
-  return { left: x - LABEL_BOX.width / 2, alignItems: 'center' };
-}
-
-/** Uses native text, because SVG text does not shape Arabic or Indic scripts. */
-export function AxisLabels({ plot, xTicks, yTicks, yUnit }: AxisLabelsProps): ReactNode {
+export function YAxisLabels({ plot, ticks, unit }: YAxisLabelsProps): ReactNode {
   const { formatNumber } = useLocalization();
-  const yLabelLeft = plot.left - SPACING.sm - LABEL_BOX.width;
+  const left = plot.left - SPACING.sm - Y_LABEL_BOX_WIDTH;
 
   return (
     <>
-      {yUnit !== undefined && (
-        <AxisLabel text={yUnit} position={{ top: 0, left: 0, alignItems: 'flex-start' }} />
-      )}
-      {yTicks.map((tick) => (
+      {unit !== undefined && <AxisLabel text={unit} style={styles.unitLabel} />}
+      {ticks.map((tick) => (
         <AxisLabel
           key={tick}
           text={formatNumber(tick)}
-          position={{
-            top: plot.yScale(tick) - LABEL_BOX.height / 2,
-            left: yLabelLeft,
-            alignItems: 'flex-end',
-          }}
-        />
-      ))}
-      {xTicks.map((tick) => (
-        <AxisLabel
-          key={tick.value}
-          text={tick.label}
-          position={{ top: plot.bottom + SPACING.xs, ...getXLabelPosition(plot, tick) }}
+          style={[styles.yLabel, { left, top: plot.yScale(tick) - AXIS_LABEL_HEIGHT / 2 }]}
         />
       ))}
     </>
   );
 }
 
-function AxisLabel({ text, position }: { text: string; position: ViewStyle }): ReactNode {
+/** Omits the labels that would overlap. Widths are measured, as they depend on script and font. */
+export function XAxisLabels({ plot, ticks }: { plot: Plot; ticks: AxisTick[] }): ReactNode {
+  const [widthsByLabel, setWidthsByLabel] = useState<Partial<Record<string, number>>>({});
+  const bounds = { start: plot.left - X_LABEL_OVERHANG, end: plot.right + X_LABEL_OVERHANG };
+  const labels = ticks.map((tick) => ({
+    ...tick,
+    ...getLabelInterval(plot.xScale(tick.value), widthsByLabel[tick.label] ?? 0, bounds),
+    isMeasured: tick.label in widthsByLabel,
+  }));
+  const separateLabels = selectSeparateLabels(labels, MIN_X_LABEL_GAP);
+
+  function storeWidth(label: string, width: number): void {
+    // A hidden screen reports a width of 0.
+    if (width > 0) setWidthsByLabel((widths) => ({ ...widths, [label]: width }));
+  }
+
+  return labels
+    .filter((label) => !label.isMeasured || separateLabels.includes(label))
+    .map(({ value, label, start, isMeasured }) => (
+      <AxisLabel
+        // A new text of the same width emits a layout event only in a new view.
+        key={`${value}:${label}`}
+        testID="x-axis-label"
+        text={label}
+        onLayout={({ nativeEvent }) => storeWidth(label, nativeEvent.layout.width)}
+        style={isMeasured ? { left: start, top: plot.bottom + SPACING.xs } : styles.unmeasuredLabel}
+      />
+    ));
+}
+
+/** Uses native text, because SVG text does not shape Arabic or Indic scripts. */
+function AxisLabel({ text, style, ...viewProps }: ViewProps & { text: string }): ReactNode {
   return (
-    <View style={[styles.labelBox, position]}>
+    <View style={[styles.label, style]} {...viewProps}>
       <AppText variant="axis" color="textSecondary">
         {text}
       </AppText>
@@ -75,5 +77,8 @@ function AxisLabel({ text, position }: { text: string; position: ViewStyle }): R
 }
 
 const styles = StyleSheet.create({
-  labelBox: { ...LABEL_BOX, position: 'absolute', justifyContent: 'center' },
+  label: { position: 'absolute', height: AXIS_LABEL_HEIGHT, justifyContent: 'center' },
+  unitLabel: { top: 0, left: 0 },
+  yLabel: { width: Y_LABEL_BOX_WIDTH, alignItems: 'flex-end' },
+  unmeasuredLabel: { left: 0, opacity: 0 },
 });

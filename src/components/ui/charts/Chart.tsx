@@ -5,20 +5,17 @@ import Svg, { Line } from 'react-native-svg';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useColors } from '@/hooks/useTheme';
 
-import { AxisLabels } from './AxisLabels';
-import { createPlot, type AxisTick, type Domain, type Plot } from './plot';
+import { XAxisLabels, YAxisLabels } from './AxisLabels';
+import { createPlot, getYTicks, type AxisTick, type Plot, type PlotDomains } from './plot';
 import { TouchLayer, type TouchLayerProps } from './TouchLayer';
 import { LEFT_TO_RIGHT_STYLE } from '../layoutStyles';
 
-const Y_TICK_COUNT = 3;
-
-interface ChartProps extends Omit<TouchLayerProps, 'plot'> {
+interface ChartProps extends PlotDomains, Omit<TouchLayerProps, 'plot'> {
   /** The spoken summary of the data. */
   accessibilityLabel: string;
   height: number;
-  xDomain: Domain;
+  /** In ascending `value`. Labels that would overlap are omitted. */
   xTicks: AxisTick[];
-  yDomain: Domain;
   yUnit?: string;
   /** Returns the SVG elements that draw the data. */
   renderSeries: (plot: Plot) => ReactNode;
@@ -31,14 +28,23 @@ export function Chart({
   xDomain,
   xTicks,
   yDomain,
+  siblingYDomain,
   yUnit,
   renderSeries,
   ...touchLayerProps
 }: ChartProps): ReactNode {
   const colors = useColors();
   const { width, onLayout } = useLayoutSize();
-  const plot = createPlot({ width, height, xDomain, yDomain, hasUnitLabel: yUnit !== undefined });
-  const yTicks = plot.yScale.ticks(Y_TICK_COUNT).filter(Number.isInteger);
+  const plot = createPlot({
+    width,
+    height,
+    xDomain,
+    yDomain,
+    siblingYDomain,
+    hasUnitLabel: yUnit !== undefined,
+    hasXLabels: xTicks.length > 0,
+  });
+  const yTicks = getYTicks(plot);
 
   return (
     <View
@@ -64,7 +70,8 @@ export function Chart({
             ))}
             {renderSeries(plot)}
           </Svg>
-          <AxisLabels plot={plot} xTicks={xTicks} yTicks={yTicks} yUnit={yUnit} />
+          <YAxisLabels plot={plot} ticks={yTicks} unit={yUnit} />
+          <XAxisLabels plot={plot} ticks={xTicks} />
           <TouchLayer plot={plot} {...touchLayerProps} />
         </>
       )}
