@@ -1,8 +1,16 @@
 type OptionalDetail = string | false | null | undefined;
 
-/** Joins independent facts into one line, such as "Tennis · 520 ms". Skips absent ones. */
+const ARABIC_SCRIPT_PATTERN = /[\u0600-\u06FF]/;
+const ARABIC_COMMA = '\u060C';
+
+/**
+ * Joins independent facts into one line, such as "Tennis · 520 ms". Skips absent ones. Text in
+ * Arabic script gets a comma instead, because the Arabic-Indic zero is a dot.
+ */
 export function joinDetails(...details: OptionalDetail[]): string {
-  return details.filter(Boolean).join(' · ');
+  const presentDetails = details.filter(Boolean);
+  const isArabicScript = ARABIC_SCRIPT_PATTERN.test(presentDetails.join(''));
+  return presentDetails.join(isArabicScript ? `${ARABIC_COMMA} ` : ' · ');
 }
 
 /** Joins independent facts into an accessibility label. Screen readers pause at each comma. */

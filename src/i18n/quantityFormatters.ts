@@ -1,5 +1,10 @@
 import type { SpeedUnit } from '@/logic/models/settings';
-import { roundToDisplayedSpeed, SPEED_FRACTION_DIGIT_COUNT } from '@/logic/speedUnits';
+import {
+  compareSpeeds,
+  roundToDisplayedSpeed,
+  SPEED_FRACTION_DIGIT_COUNT,
+  SPEED_RESOLUTION,
+} from '@/logic/speedUnits';
 
 import type { LayoutDirection } from './languages';
 import type { FormatNumber } from './numberFormatter';
@@ -12,6 +17,13 @@ export interface QuantityFormatters {
   formatGoalSpeed: (speedKmh: number) => Quantity;
   /** With a plus or minus sign. */
   formatSpeedChange: (changeKmh: number) => Quantity;
+  /**
+   * The displayed `speedKmh` minus the displayed `baselineKmh`, with its sign. Speeds that do not
+   * tie but are displayed as the same mph value give "<0.1".
+   */
+  formatSpeedDifference: (speedKmh: number, baselineKmh: number) => Quantity;
+  /** `formatSpeedDifference` without the sign, for a remainder such as the distance to a goal. */
+  formatSpeedGap: (speedKmh: number, baselineKmh: number) => Quantity;
   /** With a plus-minus sign. */
   formatSpeedSpread: (spreadKmh: number) => Quantity;
   formatAcceleration: (accelMs2: number) => Quantity;
@@ -45,10 +57,23 @@ export function createQuantityFormatters({
     return createQuantity({ sign, digits: formatNumber(value), unit: unitLabel }, direction);
   }
 
-  function formatSpeedMagnitude(speedKmh: number, sign = ''): Quantity {
-    const magnitude = roundToDisplayedSpeed(Math.abs(speedKmh), unit);
-    const digits = formatNumber(magnitude, SPEED_FRACTION_DIGIT_COUNT);
+  function formatDisplayedSpeed(displayedSpeed: number, sign: string): Quantity {
+    const digits = formatNumber(displayedSpeed, SPEED_FRACTION_DIGIT_COUNT);
     return createQuantity({ sign, digits, unit: speedUnitLabel }, direction);
+  }
+
+  function formatSpeedMagnitude(speedKmh: number, sign = ''): Quantity {
+    return formatDisplayedSpeed(roundToDisplayedSpeed(Math.abs(speedKmh), unit), sign);
+  }
+
+  function formatDisplayedGap(speedKmh: number, baselineKmh: number, sign = ''): Quantity {
+    const gap = Math.abs(
+      roundToDisplayedSpeed(speedKmh, unit) - roundToDisplayedSpeed(baselineKmh, unit),
+    );
+    const isBelowResolution = gap === 0 && compareSpeeds(speedKmh, baselineKmh) !== 0;
+    return isBelowResolution
+      ? formatDisplayedSpeed(SPEED_RESOLUTION, '<')
+      : formatDisplayedSpeed(gap, sign);
   }
 
   return {
@@ -61,6 +86,11 @@ export function createQuantityFormatters({
     },
     formatSpeedChange: (changeKmh) =>
       formatSpeedMagnitude(changeKmh, getChangeSign(roundToDisplayedSpeed(changeKmh, unit))),
+    formatSpeedDifference: (speedKmh, baselineKmh) => {
+      const sign = getChangeSign(compareSpeeds(speedKmh, baselineKmh));
+      return formatDisplayedGap(speedKmh, baselineKmh, sign);
+    },
+    formatSpeedGap: (speedKmh, baselineKmh) => formatDisplayedGap(speedKmh, baselineKmh),
     formatSpeedSpread: (spreadKmh) => formatSpeedMagnitude(spreadKmh, '±'),
     formatAcceleration: (accelMs2) => formatWholeNumber(accelMs2, translate('units.ms2')),
     formatDuration: (durationMs) => formatWholeNumber(durationMs, translate('units.ms')),

@@ -72,6 +72,11 @@ describe.each(LANGUAGE_TAGS)('%s.json', (tag) => {
     );
   });
 
+  // A number is a placeholder, so that it is written in the digits of the user's locale.
+  it('has no literal digit', () => {
+    expect(findFaultyKeys(tag, (text) => /\p{Nd}/u.test(text))).toEqual([]);
+  });
+
   it('does not translate the name Velarc', () => {
     expect(
       findFaultyKeys(

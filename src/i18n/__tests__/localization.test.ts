@@ -74,18 +74,46 @@ describe('speeds', () => {
   });
 
   it.each([
-    [2.34, '+2.3'],
-    [-2.34, '−2.3'],
-    [-0.01, '±0.0'],
-  ])('writes a change of %f km/h as %s', (changeKmh, expectedValue) => {
-    expect(buildLocalization('en').formatSpeedChange(changeKmh).value).toBe(expectedValue);
-  });
-
-  it.each([
     ['kmh', '100'],
     ['mph', '62.1'],
   ] as const)('writes a goal of 100 km/h in %s as %s', (unit, expectedValue) => {
     expect(buildLocalization('en', unit).formatGoalSpeed(100).value).toBe(expectedValue);
+  });
+});
+
+describe('speed differences', () => {
+  it.each([
+    // 82.3 − 80.1
+    [82.34, 80.06, 'kmh', '+2.2'],
+    // 46.6 − 61.5
+    [75.04, 98.9, 'mph', '−14.9'],
+  ] as const)(
+    'subtracts %f and %f km/h as displayed in %s',
+    (speedKmh, baselineKmh, unit, expectedValue) => {
+      const { formatSpeedDifference } = buildLocalization('en', unit);
+
+      expect(formatSpeedDifference(speedKmh, baselineKmh).value).toBe(expectedValue);
+    },
+  );
+
+  it.each(['kmh', 'mph'] as const)('writes a tie as ±0.0 in %s', (unit) => {
+    expect(buildLocalization('en', unit).formatSpeedDifference(80.14, 80.06).value).toBe('±0.0');
+  });
+
+  it('writes the gap between 105 and a displayed 99.1 as 5.9', () => {
+    expect(buildLocalization('en').formatSpeedGap(105, 99.05).value).toBe('5.9');
+  });
+
+  it('writes the gap between 100 and 99.9 km/h as <0.1 mph', () => {
+    expect(buildLocalization('en', 'mph').formatSpeedGap(100, 99.9).value).toBe('<0.1');
+  });
+
+  it.each(['kmh', 'mph'] as const)('adds a part and its gap up to the total in %s', (unit) => {
+    const { formatSpeed, formatSpeedGap } = buildLocalization('en', unit);
+
+    const sum = Number(formatSpeed(30.26).value) + Number(formatSpeedGap(80.54, 30.26).value);
+
+    expect(sum).toBeCloseTo(Number(formatSpeed(80.54).value));
   });
 });
 
@@ -95,7 +123,7 @@ describe('right-to-left quantities', () => {
   });
 
   it('isolates a signed number from left to right', () => {
-    expect(buildLocalization('he').formatSpeedChange(2.3).value).toBe('\u2066+2.3\u2069');
+    expect(buildLocalization('he').formatSpeedDifference(82.3, 80).value).toBe('\u2066+2.3\u2069');
   });
 });
 

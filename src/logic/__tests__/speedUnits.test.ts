@@ -3,6 +3,7 @@ import { range } from 'd3-array';
 import {
   convertFromKmh,
   convertToKmh,
+  getLowestKmhDisplayedAs,
   getRegionSpeedUnit,
   roundToDisplayedSpeed,
 } from '../speedUnits';
@@ -20,6 +21,15 @@ describe('speed units', () => {
     );
 
     expect(displayedMph).toEqual(speedsMph);
+  });
+
+  it('finds the km/h value at which each whole mph value begins', () => {
+    for (const speedMph of range(1, 187)) {
+      const lowestKmh = getLowestKmhDisplayedAs(speedMph, 'mph');
+
+      expect(roundToDisplayedSpeed(lowestKmh, 'mph')).toBe(speedMph);
+      expect(roundToDisplayedSpeed(lowestKmh - 0.1, 'mph')).toBeLessThan(speedMph);
+    }
   });
 
   it.each([

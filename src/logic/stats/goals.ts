@@ -1,7 +1,12 @@
 import type { SpeedUnit } from '../models/settings';
 import type { SportId } from '../models/sport';
 import { SPORT_PROFILES } from '../motion/sportProfiles';
-import { convertFromKmh, convertToKmh, roundToDisplayedSpeed } from '../speedUnits';
+import {
+  compareSpeeds,
+  convertFromKmh,
+  getLowestKmhDisplayedAs,
+  roundToDisplayedSpeed,
+} from '../speedUnits';
 
 /** In the user's unit. A suggested goal is a multiple of it, and no goal is below it. */
 const GOAL_INCREMENT = 5;
@@ -20,11 +25,18 @@ export function isGoalReached(speedKmh: number, goalKmh: number, unit: SpeedUnit
   return roundToDisplayedSpeed(speedKmh, unit) >= roundToDisplayedSpeed(goalKmh, unit);
 }
 
-/** Returns the goal that is `step` units from `goalKmh`, as a whole and measurable speed in `unit`. */
+export function hasReachedGoal(speedKmh: number, goalKmh: number): boolean {
+  return compareSpeeds(speedKmh, goalKmh) >= 0;
+}
+
+/**
+ * Returns the goal that is `step` units from `goalKmh`, as a whole and measurable speed in `unit`.
+ * Every speed that is displayed as that number reaches it.
+ */
 export function stepGoal(goalKmh: number, step: number, sportId: SportId, unit: SpeedUnit): number {
   const maxGoal = Math.floor(convertFromKmh(SPORT_PROFILES[sportId].maxPlausibleSpeedKmh, unit));
   const goal = Math.round(convertFromKmh(goalKmh, unit)) + step;
-  return convertToKmh(Math.min(Math.max(goal, GOAL_INCREMENT), maxGoal), unit);
+  return getLowestKmhDisplayedAs(Math.min(Math.max(goal, GOAL_INCREMENT), maxGoal), unit);
 }
 
 /** Returns the next round speed in `unit` above `recordKmh`. */

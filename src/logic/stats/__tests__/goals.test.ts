@@ -1,20 +1,32 @@
-import { isGoalReached, stepGoal, suggestGoal } from '../goals';
+import { hasReachedGoal, stepGoal, suggestGoal } from '../goals';
 
 const KMH_PER_MPH = 1.609344;
 
-describe('isGoalReached', () => {
+describe('hasReachedGoal', () => {
   it.each([
     [100, true],
     [99.96, true],
     [99.94, false],
-  ])('compares %f km/h with 100 km/h as it is displayed', (speedKmh, expected) => {
-    expect(isGoalReached(speedKmh, 100, 'kmh')).toBe(expected);
+  ])('compares %f km/h with 100 km/h at 0.1 km/h', (speedKmh, expected) => {
+    expect(hasReachedGoal(speedKmh, 100)).toBe(expected);
   });
+
+  it.each([
+    { speedKmh: 96.5, displayedMph: '60.0', expected: true },
+    { speedKmh: 96.4, displayedMph: '59.9', expected: false },
+  ])(
+    'is $expected for $displayedMph mph and a goal entered as 60 mph',
+    ({ speedKmh, expected }) => {
+      const goalKmh = stepGoal(59 * KMH_PER_MPH, 1, 'tennis', 'mph');
+
+      expect(hasReachedGoal(speedKmh, goalKmh)).toBe(expected);
+    },
+  );
 });
 
 describe('stepGoal', () => {
   it('steps a goal set in km/h to a whole number of mph', () => {
-    expect(stepGoal(100, 1, 'tennis', 'mph')).toBe(63 * KMH_PER_MPH);
+    expect(stepGoal(100, 1, 'tennis', 'mph') / KMH_PER_MPH).toBeCloseTo(63, 1);
   });
 
   it('stops at the highest speed that the sport can record', () => {

@@ -1,6 +1,15 @@
 import { buildSwingSummary } from '@dev/fixtures/builders';
 
-import { findRecords } from '../records';
+import { findFastestSwing, findRecords } from '../records';
+
+describe('findFastestSwing', () => {
+  it('selects a later swing that is faster by 0.1 km/h', () => {
+    const earlier = buildSwingSummary({ maxSpeedKmh: 80.14, startedAtMs: 1000 });
+    const later = buildSwingSummary({ maxSpeedKmh: 80.16, startedAtMs: 2000 });
+
+    expect(findFastestSwing([earlier, later])).toBe(later);
+  });
+});
 
 describe('findRecords', () => {
   it('has no records without swings', () => {
@@ -15,9 +24,9 @@ describe('findRecords', () => {
     expect(findRecords([tennis, golf, slowerTennis])).toEqual({ tennis, golf });
   });
 
-  it('gives a tie to the earlier swing in either list order', () => {
-    const earlier = buildSwingSummary({ maxSpeedKmh: 95, startedAtMs: 1000 });
-    const later = buildSwingSummary({ maxSpeedKmh: 95, startedAtMs: 2000 });
+  it('gives a tie at 0.1 km/h to the earlier swing in either list order', () => {
+    const earlier = buildSwingSummary({ maxSpeedKmh: 80.1, startedAtMs: 1000 });
+    const later = buildSwingSummary({ maxSpeedKmh: 80.14, startedAtMs: 2000 });
 
     expect(findRecords([earlier, later]).tennis).toBe(earlier);
     expect(findRecords([later, earlier]).tennis).toBe(earlier);
