@@ -4,12 +4,19 @@ import { parseArgs } from 'node:util';
 import { formatMetrics, hasMissedTarget } from './cli/metrics';
 import { runCommand } from './cli/runCommand';
 import { readManifests, selectEntries } from './evaluation/manifest';
-import { loadOrientationRecording, loadRecording } from './evaluation/recordings';
+import { detectOpticalSwings } from './evaluation/opticalSwings';
+import {
+  loadOpticalRecordings,
+  loadOrientationRecording,
+  loadRecording,
+} from './evaluation/recordings';
 import { scoreAccuracy } from './evaluation/scoreAccuracy';
 import { scoreDetection } from './evaluation/scoreDetection';
 import { scoreNegatives } from './evaluation/scoreNegatives';
 import { scoreOrientation } from './evaluation/scoreOrientation';
+import { scorePath } from './evaluation/scorePath';
 import { scoreStillness } from './evaluation/scoreStillness';
+import { scoreTempo } from './evaluation/scoreTempo';
 
 const USAGE = `Usage: npm run evaluate -- DIRECTORY
 
@@ -24,10 +31,15 @@ function runEvaluation(): void {
   if (positionals.length !== 1) throw new Error(USAGE);
 
   const entries = readManifests(positionals[0]);
+  const opticalSwings = loadOpticalRecordings(selectEntries(entries, 'swing')).flatMap(
+    detectOpticalSwings,
+  );
   const metrics = [
     ...scoreDetection(selectEntries(entries, 'swing').map(loadRecording)),
     ...scoreNegatives(selectEntries(entries, 'negative').map(loadRecording)),
     ...scoreAccuracy(selectEntries(entries, 'simulated').map(loadRecording)),
+    ...scorePath(opticalSwings),
+    ...scoreTempo(opticalSwings),
     ...scoreOrientation(selectEntries(entries, 'orientation').map(loadOrientationRecording)),
     ...scoreStillness(selectEntries(entries, 'stationary').map(loadRecording)),
   ];

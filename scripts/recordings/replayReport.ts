@@ -52,6 +52,9 @@ export function formatReplayJson(file: string, { swings, rejections }: ReplayRes
       phases: swing.phases,
       isSaturated: swing.isSaturated,
       strokeSide: swing.strokeSide,
+      path: swing.path,
+      pathOmissionReason: swing.pathOmissionReason,
+      tempo: swing.tempo,
       emittedAtMs: roundTimeMs(swing.emittedAtMs),
     })),
     rejections: rejections.map(({ startMs, reason }) => ({

@@ -1,4 +1,4 @@
-import { median, quantile } from 'd3-array';
+import { quantile } from 'd3-array';
 
 import { GRAVITY_MS2, RAD_PER_DEG } from '@/logic/motion/physics';
 import { computeAngularSpeedRadS } from '@/logic/motion/signal/samples';

@@ -3,7 +3,9 @@ import { maxIndex, sum } from 'd3-array';
 import type { Handedness } from '../../models/settings';
 import type { SwingSample } from '../../models/swing';
 import { sliceFrames, type MotionFrame, type TimeSpan } from '../motionFrames';
+import { measureHandPath } from '../path/handPath';
 import type { SportProfile } from '../sportProfiles';
+import { computeTempo, findBackswing } from '../tempo/golfTempo';
 import type { DetectedSwing } from '../types';
 import { computeSwingCurve, CURVE_STEP_MS, type CurvePoint } from './speedModel';
 import { classifyStrokeSide } from './strokeSide';
@@ -53,6 +55,8 @@ export function measureSwing(
   const lastPoint = curve[curve.length - 1];
   const durationMs = Math.round(lastPoint.elapsedMs);
   const peakTimeMs = span.startMs + accelPeak.elapsedMs;
+  const peakSpeedMs = span.startMs + speedPeak.elapsedMs;
+  const backswing = profile.id === 'golf' ? findBackswing(frames, peakSpeedMs) : null;
 
   return {
     startMs: span.startMs,
@@ -64,9 +68,8 @@ export function measureSwing(
     isSaturated: sliceFrames(frames, span.startMs, span.endMs).some((frame) => frame.isSaturated),
     strokeSide: profile.id === 'tennis' ? classifyStrokeSide(frames, peakTimeMs, handedness) : null,
     phases: computePhases(curve, { accelPeak, speedPeak }, durationMs),
-    path: null,
-    pathOmissionReason: null,
-    tempo: null,
+    ...measureHandPath(frames, { ...span, peakSpeedMs, takeawayMs: backswing?.startMs }),
+    tempo: backswing && computeTempo(backswing, peakSpeedMs),
     samples: selectSamples(curve, [accelPeak, speedPeak, lastPoint]),
   };
 }

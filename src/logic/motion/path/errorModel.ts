@@ -1,0 +1,59 @@
+// How large each unknown part of the raw velocity is, and how it varies with time. Every constant
+// is a standard deviation on one axis, and every matrix a covariance between intervals, in (m/s)².
+import { cumsum } from 'd3-array';
+
+import { MS_PER_S } from '../physics';
+import type { Matrix } from './choleskySolver';
+import type { MotionInterval } from './motionIntervals';
+
+/** The integral can start in the middle of an earlier stroke. */
+const INITIAL_VELOCITY_MPS = 10;
+/** The gravity that a tilt error of about 1° leaves in the linear acceleration. */
+const GRAVITY_RESIDUAL_MS2 = 0.2;
+/** The scale and alignment errors of consumer sensors. */
+const IMPULSE_ERROR_FRACTION = 0.03;
+/** A reconstructed reading is about ten times as uncertain as a measured one. */
+const SATURATED_IMPULSE_ERROR_FRACTION = 0.3;
+
+/** A player's steps and shifts of weight, and the time for which one lasts. */
+const BODY_VELOCITY_MPS = 0.2;
+const BODY_CORRELATION_MS = 1000;
+/** The elbow and the wrist bend, and more so the faster the device turns. */
+const JOINT_VELOCITY_MPS = 0.2;
+const JOINT_LEVER_M = 0.08;
+
+function computeImpulseVariance({ impulseMps, saturatedImpulseMps }: MotionInterval): number {
+  return (
+    (impulseMps * IMPULSE_ERROR_FRACTION) ** 2 +
+    (saturatedImpulseMps * SATURATED_IMPULSE_ERROR_FRACTION) ** 2
+  );
+}
+
+/** The drift is a constant, plus a ramp from gravity, plus a random walk with a step per impulse. */
+export function computeDriftCovariance(intervals: readonly MotionInterval[]): Matrix {
+  const rampsMps = intervals.map(
+    ({ middleMs }) => (GRAVITY_RESIDUAL_MS2 * (middleMs - intervals[0].middleMs)) / MS_PER_S,
+  );
+  const walkVariances = cumsum(intervals, computeImpulseVariance);
+  return rampsMps.map((rowRampMps, row) =>
+    rampsMps.map(
+      (columnRampMps, column) =>
+        INITIAL_VELOCITY_MPS ** 2 +
+        rowRampMps * columnRampMps +
+        walkVariances[Math.min(row, column)],
+    ),
+  );
+}
+
+/** The hand's velocity that a rigid arm on a fixed pivot does not explain. */
+export function computeBodyCovariance(intervals: readonly MotionInterval[]): Matrix {
+  return intervals.map(({ middleMs, angularSpeedRadS }, index) => {
+    const row = intervals.map(
+      (other) =>
+        BODY_VELOCITY_MPS ** 2 *
+        Math.exp(-Math.abs(other.middleMs - middleMs) / BODY_CORRELATION_MS),
+    );
+    row[index] += (JOINT_VELOCITY_MPS + JOINT_LEVER_M * angularSpeedRadS) ** 2;
+    return row;
+  });
+}

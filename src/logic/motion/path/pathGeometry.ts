@@ -1,0 +1,103 @@
+import { cumsum, max, minIndex, pairs, range } from 'd3-array';
+import { scaleLinear } from 'd3-scale';
+import { vec3 } from 'gl-matrix';
+import sortedUniq from 'lodash/sortedUniq';
+
+import type { PathPoint, SwingPath } from '../../models/swing';
+import { createCubicSpline } from '../cubicSpline';
+import type { TimeSpan } from '../motionFrames';
+import { KMH_PER_MS, RAD_PER_DEG } from '../physics';
+import { createVector } from '../vectors';
+import type { HandState } from './handTrajectory';
+
+/** Keeps a stored path under 1.5 KB. */
+const MAX_POINT_COUNT = 64;
+/** Points are spaced by distance, and to this extent by time, so that a replay shows a pause. */
+const TIME_SPACING_WEIGHT = 0.25;
+
+/** The extent of a path and the two moments of its swing, on the sensor clock. */
+export interface PathTiming extends TimeSpan {
+  swingStartMs: number;
+  peakSpeedMs: number;
+}
+
+function roundToDecimals(value: number, decimalCount: number): number {
+  const scale = 10 ** decimalCount;
+  // JSON has no -0, so it would not survive storage.
+  return Math.round(value * scale) / scale || 0;
+}
+
+/** Returns the distance along the path at each state. */
+function computeDistancesM(states: readonly HandState[]): number[] {
+  return [0, ...cumsum(pairs(states, (from, to) => vec3.distance(from.position, to.position)))];
+}
+
+/** Returns ascending whole ms from the swing start. */
+function selectPointTimesMs(
+  states: readonly HandState[],
+  distancesM: readonly number[],
+  { startMs, endMs, swingStartMs }: PathTiming,
+): number[] {
+  const lengthM = distancesM[distancesM.length - 1];
+  const timesMs = states.map(({ timeMs }) => Math.min(Math.max(timeMs, startMs), endMs));
+  const fractions = timesMs.map(
+    (timeMs, index) =>
+      (TIME_SPACING_WEIGHT * (timeMs - startMs)) / (endMs - startMs) +
+      ((1 - TIME_SPACING_WEIGHT) * distancesM[index]) / lengthM,
+  );
+  const getTimeMs = scaleLinear(fractions, timesMs);
+  return sortedUniq(
+    range(MAX_POINT_COUNT).map((index) =>
+      roundToDecimals(getTimeMs(index / (MAX_POINT_COUNT - 1)) - swingStartMs, 0),
+    ),
+  );
+}
+
+/** The device has no heading, so the hand is put at the origin at peak speed, moving toward +x. */
+function computeAlignedPoints(
+  states: readonly HandState[],
+  pointTimesMs: readonly number[],
+  { swingStartMs, peakSpeedMs }: PathTiming,
+): PathPoint[] {
+  const timesMs = states.map((state) => state.timeMs);
+  const [getX, getY, getZ] = [0, 1, 2].map((axis) =>
+    createCubicSpline(
+      timesMs,
+      states.map((state) => state.position[axis]),
+    ),
+  );
+  const getPosition = (timeMs: number): vec3 => [getX(timeMs), getY(timeMs), getZ(timeMs)];
+  const peakPosition = getPosition(peakSpeedMs);
+  const { velocity } = states[minIndex(timesMs, (timeMs) => Math.abs(timeMs - peakSpeedMs))];
+  const headingRad = Math.atan2(velocity[1], velocity[0]);
+
+  return pointTimesMs.map((tMs) => {
+    const offset = vec3.subtract(createVector(), getPosition(swingStartMs + tMs), peakPosition);
+    const [x, y, z] = vec3.rotateZ(offset, offset, createVector(), -headingRad);
+    return { tMs, xM: roundToDecimals(x, 3), yM: roundToDecimals(y, 3), zM: roundToDecimals(z, 3) };
+  });
+}
+
+/**
+ * Returns the angle of the swing's plane to the horizontal. Velocity × acceleration is normal to
+ * the plane in which the hand curves, and its sum is dominated by the fast part of the swing.
+ */
+function computePlaneTiltDeg(states: readonly HandState[]): number {
+  const normal = createVector();
+  for (const { velocity, linearAccel } of states) {
+    vec3.add(normal, normal, vec3.cross(createVector(), velocity, linearAccel));
+  }
+  return Math.atan2(Math.hypot(normal[0], normal[1]), Math.abs(normal[2])) / RAD_PER_DEG;
+}
+
+/** Reduces the hand's states to the aligned points and the figures that a swing stores. */
+export function buildSwingPath(states: readonly HandState[], timing: PathTiming): SwingPath {
+  const distancesM = computeDistancesM(states);
+  const maxSpeedMps = max(states, (state) => vec3.length(state.velocity)) ?? 0;
+  return {
+    points: computeAlignedPoints(states, selectPointTimesMs(states, distancesM, timing), timing),
+    planeTiltDeg: roundToDecimals(computePlaneTiltDeg(states), 1),
+    lengthM: roundToDecimals(distancesM[distancesM.length - 1], 2),
+    maxHandSpeedKmh: roundToDecimals(maxSpeedMps * KMH_PER_MS, 2),
+  };
+}

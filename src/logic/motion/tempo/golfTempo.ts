@@ -1,0 +1,83 @@
+import { least, maxIndex, range } from 'd3-array';
+import { vec3 } from 'gl-matrix';
+import findLastIndex from 'lodash/findLastIndex';
+
+import type { SwingTempo } from '../../models/swing';
+import { createCubicSpline } from '../cubicSpline';
+import { computeMeanVector, sliceFrames, type MotionFrame, type TimeSpan } from '../motionFrames';
+import { MS_PER_S, RAD_PER_DEG } from '../physics';
+import { createVector } from '../vectors';
+
+/** Covers a slow backswing, a pause at the top and a slow downswing. */
+const MAX_TAKEAWAY_TO_PEAK_MS = 3000;
+/** Even the fastest downswing fills this time before the peak, so it gives the swing's axis. */
+const AXIS_WINDOW_MS = 200;
+/** The takeaway is where the backswing reaches this fraction of its highest rate. */
+const TAKEAWAY_RATE_FRACTION = 0.1;
+/** The arms and the wrists reverse within this time of each other. */
+const REVERSAL_MARGIN_MS = 50;
+/** A smaller rotation is a waggle. */
+const MIN_BACKSWING_ANGLE_RAD = 45 * RAD_PER_DEG;
+
+/** Returns the rotation rate about the swing's axis at each frame. A backswing is positive. */
+function computeBackwardRates(frames: readonly MotionFrame[], peakMs: number): number[] {
+  const downswingFrames = sliceFrames(frames, peakMs - AXIS_WINDOW_MS, peakMs);
+  const axis = vec3.normalize(
+    createVector(),
+    computeMeanVector(downswingFrames, 'angularVelocity'),
+  );
+  return frames.map((frame) => -vec3.dot(frame.angularVelocity, axis));
+}
+
+/** Returns the time of the slowest rotation near `reversalMs`, located between the frames. */
+function findTopMs(frames: readonly MotionFrame[], reversalMs: number): number {
+  // Angular speed has a corner at a reversal, and its square is smooth.
+  const getSquaredSpeed = createCubicSpline(
+    frames.map((frame) => frame.timeMs),
+    frames.map((frame) => frame.angularSpeedRadS ** 2),
+  );
+  const endMs = Math.min(reversalMs + REVERSAL_MARGIN_MS, frames[frames.length - 1].timeMs);
+  return least(range(reversalMs - REVERSAL_MARGIN_MS, endMs), getSquaredSpeed) ?? reversalMs;
+}
+
+/**
+ * Returns the start of the fastest backward rotation, or null if it precedes the frames. A waggle
+ * before that rotation and a bounce at the top are slower.
+ */
+function findTakeawayMs(frames: readonly MotionFrame[], rates: readonly number[]): number | null {
+  const fastestIndex = maxIndex(rates);
+  const takeawayRate = rates[fastestIndex] * TAKEAWAY_RATE_FRACTION;
+  const index = findLastIndex(rates, (rate) => rate <= takeawayRate, fastestIndex);
+  if (index === -1) return null;
+  const fraction = (takeawayRate - rates[index]) / (rates[index + 1] - rates[index]);
+  return frames[index].timeMs + fraction * (frames[index + 1].timeMs - frames[index].timeMs);
+}
+
+function computeAngleRad(frames: readonly MotionFrame[], { startMs, endMs }: TimeSpan): number {
+  const meanVelocity = computeMeanVector(sliceFrames(frames, startMs, endMs), 'angularVelocity');
+  return (vec3.length(meanVelocity) * (endMs - startMs)) / MS_PER_S;
+}
+
+/**
+ * Returns the span from the takeaway to the top, for the golf swing whose speed peaks at `peakMs`.
+ * Returns null if no distinct backswing precedes it.
+ */
+export function findBackswing(history: readonly MotionFrame[], peakMs: number): TimeSpan | null {
+  const frames = sliceFrames(history, peakMs - MAX_TAKEAWAY_TO_PEAK_MS, peakMs);
+  const rates = computeBackwardRates(frames, peakMs);
+  const reversalIndex = findLastIndex(rates, (rate) => rate > 0);
+  if (reversalIndex === -1) return null;
+  const startMs = findTakeawayMs(frames, rates.slice(0, reversalIndex + 1));
+  if (startMs === null) return null;
+
+  const backswing = { startMs, endMs: findTopMs(frames, frames[reversalIndex].timeMs) };
+  return computeAngleRad(frames, backswing) >= MIN_BACKSWING_ANGLE_RAD ? backswing : null;
+}
+
+/** The downswing lasts from the top to the peak speed, which stands for impact. */
+export function computeTempo(backswing: TimeSpan, peakMs: number): SwingTempo {
+  return {
+    backswingMs: Math.round(backswing.endMs - backswing.startMs),
+    downswingMs: Math.round(peakMs - backswing.endMs),
+  };
+}
