@@ -22,6 +22,8 @@ export interface MotionFrame {
   sample: MotionSample;
   /** The rotation from the device frame to the world frame. */
   orientation: ReadonlyQuat;
+  /** The rotation from the gyro-integrated frame to the world frame. */
+  tiltCorrection: ReadonlyQuat;
 }
 
 /** On the sensor clock. */

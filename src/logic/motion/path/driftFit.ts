@@ -1,20 +1,18 @@
-import { sum } from 'd3-array';
+import chunk from 'lodash/chunk';
 import zipWith from 'lodash/zipWith';
 
-import { computeDotProduct, createCholeskySolver, type LinearSolver } from './choleskySolver';
+import {
+  computeDotProduct,
+  factorizeMatrix,
+  substituteBackward,
+  substituteForward,
+  type Matrix,
+} from './cholesky';
 import { computeBodyCovariance, computeDriftCovariance } from './errorModel';
 import type { MotionInterval } from './motionIntervals';
+import { computeArmRegressors, computeTiltRegressor, type Regressor } from './regressors';
 
 const AXES = [0, 1, 2];
-/** The standard deviation of each component of the arm. It decides only those that never turn. */
-const ARM_LENGTH_M = 0.5;
-
-/** One world axis of the model. Each array has a value for each interval. */
-interface AxisEquations {
-  rawVelocities: number[];
-  /** The velocities that 1 m of arm along each of the three device axes would cause. */
-  armColumns: number[][];
-}
 
 export interface DriftFit {
   /** For each world axis, the drift in each interval, in m/s. */
@@ -23,70 +21,69 @@ export interface DriftFit {
   residualRatio: number;
 }
 
-function buildEquations(intervals: readonly MotionInterval[], worldAxis: number): AxisEquations {
-  return {
-    rawVelocities: intervals.map(({ rawVelocity }) => rawVelocity[worldAxis]),
-    armColumns: AXES.map((deviceAxis) =>
-      intervals.map(({ orientationRate }) => orientationRate[deviceAxis * 3 + worldAxis]),
+/** Returns the three axes of `velocities` in sequence, with independent errors of variance 1. */
+function whitenVelocities(velocities: Regressor, covarianceFactor: Matrix): number[] {
+  return AXES.flatMap((axis) =>
+    substituteForward(
+      covarianceFactor,
+      velocities.map((velocity) => velocity[axis]),
     ),
-  };
+  );
 }
 
-/** Returns the vector from the pivot to the hand, in the device frame, from the normal equations. */
-function fitArm(equations: readonly AxisEquations[], applyWeights: LinearSolver): number[] {
-  const normalMatrix = AXES.map((row) =>
-    AXES.map((column) => (row === column ? ARM_LENGTH_M ** -2 : 0)),
+/** Each coefficient has a prior variance of 1, which decides it if its column is about 0. */
+function fitRidgeRegression(
+  observations: readonly number[],
+  columns: Matrix,
+): { coefficients: number[]; residuals: number[] } {
+  const normalFactor = factorizeMatrix(
+    columns.map((left) =>
+      columns.map((right) => computeDotProduct(left, right) + (left === right ? 1 : 0)),
+    ),
   );
-  const normalVector = [0, 0, 0];
-  for (const { rawVelocities, armColumns } of equations) {
-    for (const row of AXES) {
-      const weightedColumn = applyWeights(armColumns[row]);
-      normalVector[row] += computeDotProduct(weightedColumn, rawVelocities);
-      for (const column of AXES) {
-        normalMatrix[row][column] += computeDotProduct(weightedColumn, armColumns[column]);
-      }
-    }
-  }
-  return createCholeskySolver(normalMatrix)(normalVector);
-}
-
-function subtractArmVelocity(
-  { rawVelocities, armColumns }: AxisEquations,
-  armM: readonly number[],
-): number[] {
-  const [xColumn, yColumn, zColumn] = armColumns;
-  const [xM, yM, zM] = armM;
-  return rawVelocities.map(
-    (velocity, index) => velocity - xColumn[index] * xM - yColumn[index] * yM - zColumn[index] * zM,
+  const normalVector = columns.map((column) => computeDotProduct(column, observations));
+  const coefficients = substituteBackward(
+    normalFactor,
+    substituteForward(normalFactor, normalVector),
   );
+  const residuals = observations.map((observation, index) => {
+    const row = columns.map((column) => column[index]);
+    return observation - computeDotProduct(row, coefficients);
+  });
+  return { coefficients, residuals };
 }
 
 /**
  * Separates the drift from the hand's motion by generalized least squares, with the model
  *
- *   raw velocity = orientation rate · arm + body motion + drift.
- *
- * The arm is an unknown vector that is fixed to the device, so the grip makes no difference.
+ *   raw velocity = rotation of a rigid arm + body motion + drift.
  */
 export function fitDrift(intervals: readonly MotionInterval[]): DriftFit {
   const driftCovariance = computeDriftCovariance(intervals);
-  const covariance = zipWith(
-    driftCovariance,
-    computeBodyCovariance(intervals),
-    (driftRow, bodyRow) => driftRow.map((value, column) => value + bodyRow[column]),
-  );
-  const applyWeights = createCholeskySolver(covariance);
-  const equations = AXES.map((axis) => buildEquations(intervals, axis));
-
-  const armM = fitArm(equations, applyWeights);
-  const residuals = equations.map((axisEquations) => subtractArmVelocity(axisEquations, armM));
-  const weightedResiduals = residuals.map(applyWeights);
-  const chiSquare = sum(zipWith(residuals, weightedResiduals, computeDotProduct));
-
-  return {
-    driftsByAxis: weightedResiduals.map((values) =>
-      driftCovariance.map((row) => computeDotProduct(row, values)),
+  const covarianceFactor = factorizeMatrix(
+    zipWith(driftCovariance, computeBodyCovariance(intervals), (driftRow, bodyRow) =>
+      driftRow.map((value, column) => value + bodyRow[column]),
     ),
-    residualRatio: Math.sqrt(chiSquare / (AXES.length * intervals.length)),
+  );
+  const tiltRegressor = computeTiltRegressor(intervals);
+  const rawVelocities = intervals.map((interval) => interval.rawVelocity);
+  const { coefficients, residuals } = fitRidgeRegression(
+    whitenVelocities(rawVelocities, covarianceFactor),
+    [tiltRegressor, ...computeArmRegressors(intervals)].map((regressor) =>
+      whitenVelocities(regressor, covarianceFactor),
+    ),
+  );
+  const [tiltCoefficient] = coefficients;
+
+  const driftsByAxis = chunk(residuals, intervals.length).map((axisResiduals, axis) => {
+    const weights = substituteBackward(covarianceFactor, axisResiduals);
+    return driftCovariance.map(
+      (row, index) =>
+        computeDotProduct(row, weights) + tiltCoefficient * tiltRegressor[index][axis],
+    );
+  });
+  return {
+    driftsByAxis,
+    residualRatio: Math.sqrt(computeDotProduct(residuals, residuals) / residuals.length),
   };
 }

@@ -1,5 +1,5 @@
 import { pairs, range } from 'd3-array';
-import { mat3, vec3, type ReadonlyMat3, type ReadonlyVec3 } from 'gl-matrix';
+import { mat3, vec3, type ReadonlyMat3, type ReadonlyQuat, type ReadonlyVec3 } from 'gl-matrix';
 import sortedUniq from 'lodash/sortedUniq';
 
 import { findFrameIndex, type MotionFrame } from '../motionFrames';
@@ -12,10 +12,13 @@ const INTERVAL_MS = 125;
 /** The means of a run of frames. */
 export interface MotionInterval {
   middleMs: number;
+  durationMs: number;
   /** The integral of linear acceleration, in m/s. It differs from the true velocity by the drift. */
   rawVelocity: ReadonlyVec3;
   /** The derivative of the orientation matrix. It maps a vector on the device to its velocity. */
   orientationRate: ReadonlyMat3;
+  /** The rotation from the gyro-integrated frame to the world frame. */
+  tiltCorrection: ReadonlyQuat;
   angularSpeedRadS: number;
   /** The integral of the acceleration's magnitude over all frames, and over the saturated ones. */
   impulseMps: number;
@@ -34,6 +37,7 @@ function summarizeInterval(
 ): MotionInterval {
   const first = frames[0];
   const last = frames[frames.length - 1];
+  const durationMs = last.timeMs - first.timeMs;
   const rawVelocity = createVector();
   let angularSpeedRadS = 0;
   let impulseMps = 0;
@@ -41,7 +45,7 @@ function summarizeInterval(
   frames.forEach((frame, index) => {
     // By the trapezoidal rule, a frame stands for half of the time between its neighbours.
     const frameMs = ((frames[index + 1] ?? last).timeMs - (frames[index - 1] ?? first).timeMs) / 2;
-    const weight = frameMs / (last.timeMs - first.timeMs);
+    const weight = frameMs / durationMs;
     const frameImpulseMps = (frame.accelMs2 * frameMs) / MS_PER_S;
     vec3.scaleAndAdd(rawVelocity, rawVelocity, rawVelocities[index], weight);
     angularSpeedRadS += frame.angularSpeedRadS * weight;
@@ -51,8 +55,10 @@ function summarizeInterval(
 
   return {
     middleMs: (first.timeMs + last.timeMs) / 2,
+    durationMs,
     rawVelocity,
     orientationRate: computeOrientationRate(first, last),
+    tiltCorrection: frames[Math.floor(frames.length / 2)].tiltCorrection,
     angularSpeedRadS,
     impulseMps,
     saturatedImpulseMps,

@@ -44,6 +44,7 @@ export function createFrameConverter(): FrameConverter {
       isSaturated,
       sample,
       orientation,
+      tiltCorrection: orientationFilter.getTiltCorrection(),
     };
     return previous;
   }

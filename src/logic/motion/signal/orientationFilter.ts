@@ -21,6 +21,8 @@ export interface OrientationFilter {
    * heading is arbitrary.
    */
   updateOrientation: (sample: MotionSample) => ReadonlyQuat;
+  /** Returns the part of the orientation that the accelerometer has contributed so far. */
+  getTiltCorrection: () => ReadonlyQuat;
   /** False until gravity has been measured on a steady device, or averaged over enough motion. */
   isTiltSettled: () => boolean;
 }
@@ -97,5 +99,9 @@ export function createOrientationFilter(): OrientationFilter {
     return composeRotations(tiltCorrection, gyroOrientation);
   }
 
-  return { updateOrientation, isTiltSettled: gravityEstimator.isSettled };
+  return {
+    updateOrientation,
+    getTiltCorrection: () => tiltCorrection,
+    isTiltSettled: gravityEstimator.isSettled,
+  };
 }
