@@ -3,7 +3,7 @@
 import { cumsum } from 'd3-array';
 
 import { MS_PER_S } from '../physics';
-import type { Matrix } from './choleskySolver';
+import type { Matrix } from './cholesky';
 import type { MotionInterval } from './motionIntervals';
 
 /** The integral can start in the middle of an earlier stroke. */
