@@ -1,5 +1,6 @@
 import { LANGUAGE_TAGS } from '@/i18n/languages';
 
+import { tapControl } from './support/gestures';
 import { MAIN_SCREEN_GOALS_KMH, MAIN_SCREEN_SWINGS, MAIN_SCREEN_URLS } from './support/mainScreens';
 import { expect, test } from './support/test';
 import { findOverflowingTexts } from './support/textOverflow';
@@ -28,7 +29,7 @@ for (const language of LANGUAGE_TAGS) {
       await app.waitForTransition();
       expect.soft(await findOverflowingTexts(page), stepName).toEqual([]);
 
-      await page.getByRole('button').last().click();
+      await tapControl(page.getByRole('button').last());
     }
   });
 }

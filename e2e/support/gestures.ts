@@ -1,7 +1,12 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { DOUBLE_TAP_INTERVAL_MS, DOUBLE_TAP_RADIUS } from '@/logic/doubleTap';
+import { MS_PER_S } from '@/logic/motion/physics';
+
 /** A gesture handler needs several move events to recognise a drag. */
 const DRAG_STEP_COUNT = 10;
+
+const TAP_DURATION_MS = 40;
 
 export const POINTER_TYPES = ['mouse', 'touch'] as const;
 
@@ -24,6 +29,45 @@ export async function getPoint(locator: Locator, widthRatio = 0.5): Promise<Poin
   const box = await locator.boundingBox();
   if (!box) throw new Error(`${locator} has no bounding box`);
   return { x: box.x + box.width * widthRatio, y: box.y + box.height / 2 };
+}
+
+const lastTapsByPage = new WeakMap<Page, Point & { timeMs: number }>();
+
+/** Clicks `control`. It waits first if the click would form a double tap with the previous one. */
+export async function tapControl(control: Locator): Promise<void> {
+  const page = control.page();
+  await control.hover();
+  const { x, y } = await getPoint(control);
+  const lastTap = lastTapsByPage.get(page);
+  if (lastTap && Math.hypot(x - lastTap.x, y - lastTap.y) <= DOUBLE_TAP_RADIUS) {
+    await page.waitForTimeout(Math.max(lastTap.timeMs + DOUBLE_TAP_INTERVAL_MS - Date.now(), 0));
+  }
+  await control.click();
+  lastTapsByPage.set(page, { x, y, timeMs: Date.now() });
+}
+
+/**
+ * Touches the position of `control` twice, with `pauseMs` between the touches. The events carry
+ * their timestamps, as on a phone, so a busy machine does not lengthen the pause.
+ */
+export async function doubleTapControl(control: Locator, pauseMs: number): Promise<void> {
+  const page = control.page();
+  await page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
+  const point = await getPoint(control);
+  const session = await page.context().newCDPSession(page);
+  const firstStartMs = Date.now();
+
+  for (const startMs of [firstStartMs, firstStartMs + TAP_DURATION_MS + pauseMs]) {
+    const touchEvents = [
+      { type: 'touchStart' as const, touchPoints: [point], timeMs: startMs },
+      { type: 'touchEnd' as const, touchPoints: [], timeMs: startMs + TAP_DURATION_MS },
+    ];
+    for (const { timeMs, ...event } of touchEvents) {
+      await page.waitForTimeout(Math.max(timeMs - Date.now(), 0));
+      await session.send('Input.dispatchTouchEvent', { ...event, timestamp: timeMs / MS_PER_S });
+    }
+  }
+  await session.detach();
 }
 
 async function dragMouse(

@@ -1,5 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { tapControl } from './gestures';
+
 /** In the side margin of a screen, where no nested view takes the wheel event. */
 const SCROLL_POINT = { x: 8, y: 300 };
 
@@ -11,15 +13,15 @@ export function getButton(page: Page, name: string | RegExp): Locator {
 }
 
 export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await getButton(page, name).first().click();
+  await tapControl(getButton(page, name).first());
 }
 
 export async function selectOption(page: Page, name: string): Promise<void> {
-  await page.getByRole('radio', { name, exact: true }).click();
+  await tapControl(page.getByRole('radio', { name, exact: true }));
 }
 
 export async function selectTab(page: Page, name: string): Promise<void> {
-  await page.getByRole('tab', { name, exact: true }).click();
+  await tapControl(page.getByRole('tab', { name, exact: true }));
 }
 
 /** The mounted swing rows of History or of a session summary, in English. */
