@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useToastStore } from '@/hooks/useStores';
 import type { MessageToast } from '@/store/toasts/toastStore';
@@ -14,6 +15,7 @@ import { TextButton } from '../ui/TextButton';
 
 export function MessageToastCard({ toast }: { toast: MessageToast }): ReactNode {
   const { translate } = useLocalization();
+  const isCompact = useIsCompactScreen();
   const dismissToast = useToastStore((state) => state.dismissToast);
   const message = translate(toast.messageKey, { count: toast.count });
   const isError = toast.tone === 'error';
@@ -26,7 +28,9 @@ export function MessageToastCard({ toast }: { toast: MessageToast }): ReactNode 
   return (
     <ToastSurface announcement={message} borderColor={isError ? 'danger' : 'border'}>
       {isError && <Icon glyph={CircleAlert} size="md" color="danger" />}
-      <AppText style={styles.message}>{message}</AppText>
+      <AppText variant={isCompact ? 'caption' : 'body'} style={styles.message}>
+        {message}
+      </AppText>
       {toast.action && <TextButton label={translate(toast.action.labelKey)} onPress={runAction} />}
     </ToastSurface>
   );

@@ -1,51 +1,89 @@
-import type { ReactNode } from 'react';
+import Watch from 'lucide-react-native/icons/watch';
+import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 
 import { useIsRecord } from '@/hooks/useIsRecord';
 import { useLocalization } from '@/hooks/useLocalization';
-import { useToastStore } from '@/hooks/useStores';
+import { useSelectedSport } from '@/hooks/useSelectedSport';
+import { useSportSwings } from '@/hooks/useSportSwings';
+import { useMeasurementStore, useWatchStore } from '@/hooks/useStores';
 import { joinSpokenDetails } from '@/i18n/joinDetails';
+import { findFastestSwing } from '@/logic/stats/records';
 import type { SwingToast } from '@/store/toasts/toastStore';
 import { SPACING, TRANSITION_DURATION_MS } from '@/theme/metrics';
 
 import { ToastSurface } from './ToastSurface';
 import { openSwing } from '../shell/navigation';
+import { AppText } from '../ui/AppText';
 import { Chevron } from '../ui/Chevron';
+import { Icon } from '../ui/Icon';
 import { layoutStyles } from '../ui/layoutStyles';
 import { Row } from '../ui/Row';
 import { QuantityText } from '../ui/stats/QuantityText';
 import { RecordBadge } from '../ui/stats/RecordBadge';
 import { Touchable } from '../ui/Touchable';
+import { LINK_STATUS_COLORS } from '../watch/linkStatusColors';
+
+/** Returns the best speed of the selected sport without `swingId`, if that swing is its record. */
+function usePreviousRecordKmh(swingId: string): number | undefined {
+  const swings = useSportSwings(useSelectedSport());
+
+  return useMemo(() => {
+    if (findFastestSwing(swings)?.id !== swingId) return undefined;
+    return findFastestSwing(swings.filter(({ id }) => id !== swingId))?.maxSpeedKmh;
+  }, [swings, swingId]);
+}
 
 export function SwingToastCard({ toast }: { toast: SwingToast }): ReactNode {
-  const { translate, formatSpeed } = useLocalization();
-  const dismissToast = useToastStore((state) => state.dismissToast);
+  const { translate, formatSpeed, formatSpeedDifference } = useLocalization();
+  const isWatchSource = useMeasurementStore((state) => state.source === 'watch');
+  const watchStatus = useWatchStore((state) => state.status);
   const isRecord = useIsRecord(toast.swingId);
+  const previousRecordKmh = usePreviousRecordKmh(toast.swingId);
   const speed = formatSpeed(toast.maxSpeedKmh);
-  const label = joinSpokenDetails(speed.text, isRecord && translate('measure.newRecord'));
-
-  function handlePress(): void {
-    dismissToast(toast.key);
-    openSwing(toast.swingId);
-  }
+  const margin =
+    previousRecordKmh === undefined
+      ? undefined
+      : formatSpeedDifference(toast.maxSpeedKmh, previousRecordKmh);
+  const label = joinSpokenDetails(
+    speed.text,
+    isRecord && translate('measure.newRecord'),
+    margin?.text,
+  );
 
   return (
     <ToastSurface announcement={label} borderColor={isRecord ? 'accent' : 'accentMuted'}>
       <Touchable
         accessibilityLabel={label}
         accessibilityHint={translate('measure.openSwing')}
-        onPress={handlePress}
+        onPress={() => openSwing(toast.swingId)}
         style={styles.content}
       >
-        <Row isJustified style={layoutStyles.fill}>
-          <QuantityText quantity={speed} />
-          {isRecord && (
-            <Animated.View entering={ZoomIn.duration(TRANSITION_DURATION_MS)}>
+        <Row style={layoutStyles.fill}>
+          {/* The toast covers the header, which shows the link status. */}
+          {isWatchSource && (
+            <Icon glyph={Watch} size="md" color={LINK_STATUS_COLORS[watchStatus]} />
+          )}
+          {isRecord ? (
+            <Animated.View
+              entering={ZoomIn.duration(TRANSITION_DURATION_MS)}
+              style={layoutStyles.shrink}
+            >
               <RecordBadge label={translate('measure.newRecord')} />
             </Animated.View>
+          ) : (
+            <AppText variant="label" color="textSecondary" style={layoutStyles.shrink}>
+              {translate(isWatchSource ? `watch.status.${watchStatus}` : 'swing.maxSpeed')}
+            </AppText>
+          )}
+          {isRecord && margin && (
+            <AppText variant="captionStrong" color="success">
+              {margin.value}
+            </AppText>
           )}
         </Row>
+        <QuantityText quantity={speed} />
         <Chevron />
       </Touchable>
     </ToastSurface>
@@ -53,11 +91,5 @@ export function SwingToastCard({ toast }: { toast: SwingToast }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingVertical: SPACING.xs,
-  },
+  content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
 });

@@ -1,17 +1,23 @@
-import { usePathname } from 'expo-router';
-import type { ReactNode } from 'react';
+import { usePathname, useSegments } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useToastStore } from '@/hooks/useStores';
-import type { Toast } from '@/store/toasts/toastStore';
-import { BUTTON_HEIGHT, SPACING, TIGHT_SPACING } from '@/theme/metrics';
+import { isErrorToast, SWING_TOAST_KEY, type Toast } from '@/store/toasts/toastStore';
+import { BUTTON_HEIGHT, SPACING, TAB_BAR_HEIGHT, TIGHT_SPACING } from '@/theme/metrics';
 
 import { MessageToastCard } from './MessageToastCard';
 import { SwingToastCard } from './SwingToastCard';
 
-/** Clears both the tab bar and a screen's pinned button. */
-const BOTTOM_OFFSET = BUTTON_HEIGHT + SPACING.xl;
+const FOOTER_HEIGHT = BUTTON_HEIGHT + SPACING.lg;
+
+/** The height of the controls that are pinned to the bottom, by the first segment of the route. */
+const BOTTOM_BAR_HEIGHTS: Partial<Record<string, number>> = {
+  '(tabs)': TAB_BAR_HEIGHT,
+  calibration: FOOTER_HEIGHT,
+  onboarding: FOOTER_HEIGHT,
+};
 
 function renderToast(toast: Toast): ReactNode {
   return toast.kind === 'swing' ? (
@@ -22,17 +28,27 @@ function renderToast(toast: Toast): ReactNode {
 }
 
 /**
- * Stacks toasts at the bottom of the screen. Measure shows only the latest one, over its title, so
- * that the sport chips and Stop stay free.
+ * Measure shows only the latest toast, over its header, so that the sport chips and Stop stay free.
+ * Other screens stack the messages at the bottom, and show no swing toast.
  */
 export function ToastHost(): ReactNode {
-  const toasts = useToastStore((state) => state.toasts);
+  const allToasts = useToastStore((state) => state.toasts);
+  const isSheetOpen = useToastStore((state) => state.openSheetCount > 0);
+  const dismissToast = useToastStore((state) => state.dismissToast);
   const insets = useSafeAreaInsets();
+  const [firstSegment] = useSegments();
   const isOnMeasure = usePathname() === '/';
+
+  // Back on Measure, the toast could be about a swing that was deleted on the other screen.
+  useEffect(() => dismissToast(SWING_TOAST_KEY), [dismissToast, isOnMeasure]);
+
+  const toasts = isSheetOpen ? allToasts.filter((toast) => !isErrorToast(toast)) : allToasts;
+  const visibleToasts = isOnMeasure
+    ? toasts.slice(-1)
+    : toasts.filter((toast) => toast.kind === 'message');
   const position = isOnMeasure
     ? { top: insets.top + TIGHT_SPACING.xs }
-    : { bottom: insets.bottom + BOTTOM_OFFSET };
-  const visibleToasts = isOnMeasure ? toasts.slice(-1) : toasts;
+    : { bottom: insets.bottom + (BOTTOM_BAR_HEIGHTS[firstSegment] ?? 0) + SPACING.sm };
 
   return <View style={[styles.host, position]}>{visibleToasts.map(renderToast)}</View>;
 }

@@ -6,6 +6,8 @@ import { createStylesHook, useColors } from '@/hooks/useTheme';
 import type { ColorName } from '@/theme/colors';
 import { BORDER_WIDTH, RADIUS, SPACING, TRANSITION_DURATION_MS } from '@/theme/metrics';
 
+export const TOAST_MIN_HEIGHT = 48;
+
 interface ToastSurfaceProps {
   /** Read out by screen readers when the toast appears or changes. */
   announcement: string;
@@ -38,11 +40,11 @@ export function ToastSurface({
 
 const useStyles = createStylesHook((colors) => ({
   surface: {
-    minHeight: 48,
+    minHeight: TOAST_MIN_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
     backgroundColor: colors.surfaceRaised,
     borderRadius: RADIUS.md,
     borderWidth: BORDER_WIDTH,

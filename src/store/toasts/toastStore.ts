@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { TranslationKey } from '@/i18n/translator';
 
 const DEFAULT_TOAST_DURATION_MS = 4000;
-const SWING_TOAST_KEY = 'swing';
+export const SWING_TOAST_KEY = 'swing';
 
 interface ToastMessage {
   messageKey: TranslationKey;
@@ -31,14 +31,22 @@ export type Toast = MessageToast | SwingToast;
 export interface ToastState {
   /** Oldest first. */
   toasts: readonly Toast[];
+  /** While a sheet is open, it shows the error toasts. */
+  openSheetCount: number;
   /** Replaces a toast with the same `messageKey` and restarts its timeout. */
   showMessage: (message: ToastMessage) => void;
   showSwing: (swingId: string, maxSpeedKmh: number) => void;
   dismissToast: (key: Toast['key']) => void;
   dismissAllToasts: () => void;
+  /** Counts a sheet as open until the returned function is called. */
+  registerSheet: () => () => void;
 }
 
 export type ToastStore = StoreApi<ToastState>;
+
+export function isErrorToast(toast: Toast): toast is MessageToast & { tone: 'error' } {
+  return toast.kind === 'message' && toast.tone === 'error';
+}
 
 /** An error or an action stays for its full duration. Other toasts replace one another. */
 function isReplaceable(toast: Toast): boolean {
@@ -64,12 +72,17 @@ export function createToastStore(): ToastStore {
 
     return {
       toasts: [],
+      openSheetCount: 0,
       showMessage: (message) =>
         showToast({ ...message, kind: 'message', key: message.messageKey }, message.durationMs),
       showSwing: (swingId, maxSpeedKmh) =>
         showToast({ kind: 'swing', key: SWING_TOAST_KEY, swingId, maxSpeedKmh }),
       dismissToast: (key) => removeToasts((toast) => toast.key === key),
       dismissAllToasts: () => set({ toasts: [] }),
+      registerSheet() {
+        set({ openSheetCount: get().openSheetCount + 1 });
+        return () => set({ openSheetCount: get().openSheetCount - 1 });
+      },
     };
   });
 }

@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,14 +8,18 @@ import { useLocalization } from '@/hooks/useLocalization';
 import { createStylesHook } from '@/hooks/useTheme';
 import { BORDER_WIDTH, RADIUS, SPACING, TRANSITION_DURATION_MS } from '@/theme/metrics';
 
+import { SheetErrors } from '../../toasts/SheetErrors';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { layoutStyles } from '../layoutStyles';
 import { Row } from '../Row';
+import { Touchable } from '../Touchable';
 
 export interface SheetVisibilityProps {
   isVisible: boolean;
   onClose: () => void;
+  /** Called when the sheet has left the screen, after its closing animation. */
+  onDismiss?: () => void;
 }
 
 interface SheetProps extends SheetVisibilityProps {
@@ -23,8 +27,18 @@ interface SheetProps extends SheetVisibilityProps {
   children: ReactNode;
 }
 
+/**
+ * `Modal` calls its own `onDismiss` only on iOS, but on every platform it unmounts its children
+ * when it has been dismissed.
+ */
+function DismissListener({ onDismiss }: Pick<SheetProps, 'onDismiss'>): ReactNode {
+  const handleUnmount = useEffectEvent(() => onDismiss?.());
+  useEffect(() => () => handleUnmount(), []);
+  return null;
+}
+
 /** A bottom sheet. The scrim, the close button and Android's back button call `onClose`. */
-export function Sheet({ isVisible, onClose, title, children }: SheetProps): ReactNode {
+export function Sheet({ isVisible, onClose, onDismiss, title, children }: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { translate, direction } = useLocalization();
@@ -38,11 +52,14 @@ export function Sheet({ isVisible, onClose, title, children }: SheetProps): Reac
       statusBarTranslucent
       navigationBarTranslucent
     >
-      <Pressable
+      <DismissListener onDismiss={onDismiss} />
+      <Touchable
         aria-hidden
+        accessibilityLabel={translate('common.close')}
         tabIndex={-1}
         onPress={onClose}
         style={[StyleSheet.absoluteFill, styles.scrim]}
+        pressedStyle={null}
       />
       <KeyboardAvoidingView
         behavior="padding"
@@ -63,6 +80,7 @@ export function Sheet({ isVisible, onClose, title, children }: SheetProps): Reac
               onPress={onClose}
             />
           </Row>
+          <SheetErrors />
           <ScrollView
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
@@ -72,6 +90,8 @@ export function Sheet({ isVisible, onClose, title, children }: SheetProps): Reac
           </ScrollView>
         </Animated.View>
       </KeyboardAvoidingView>
+      {/* Blocks touches during the closing animation, in which the controls are still mounted. */}
+      {!isVisible && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </Modal>
   );
 }

@@ -6,6 +6,7 @@ import { RADIUS, TIGHT_SPACING } from '@/theme/metrics';
 
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
+import { layoutStyles } from '../layoutStyles';
 import { Row } from '../Row';
 
 export function RecordBadge({ label }: { label: string }): ReactNode {
@@ -14,7 +15,7 @@ export function RecordBadge({ label }: { label: string }): ReactNode {
   return (
     <Row gap="xs" style={styles.badge}>
       <Icon glyph={Trophy} size="sm" color="onAccent" />
-      <AppText variant="captionStrong" color="onAccent">
+      <AppText variant="captionStrong" color="onAccent" style={layoutStyles.shrink}>
         {label}
       </AppText>
     </Row>
