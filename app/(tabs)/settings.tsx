@@ -1,15 +1,14 @@
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import Upload from 'lucide-react-native/icons/upload';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppSettings } from '@/components/settings/AppSettings';
-import { DeleteAllSheet } from '@/components/settings/DeleteAllSheet';
+import { DeleteAllRow } from '@/components/settings/DeleteAllRow';
 import { MeasuringSettings } from '@/components/settings/MeasuringSettings';
 import { SettingsSection } from '@/components/settings/SettingsSection';
-import { SheetRow } from '@/components/settings/SheetRow';
+import { StorageNotice } from '@/components/storage/StorageNotice';
 import { AppText } from '@/components/ui/AppText';
 import { Wordmark } from '@/components/ui/brand/Wordmark';
 import { LinkRow } from '@/components/ui/cards/ListRow';
@@ -27,6 +26,7 @@ export default function SettingsScreen(): ReactNode {
     <Screen>
       <ScreenHeader title={translate('tabs.settings')} />
       <ScreenScrollView>
+        <StorageNotice />
         <MeasuringSettings />
         <AppSettings />
         <SettingsSection title={translate('settings.sections.data')}>
@@ -35,12 +35,7 @@ export default function SettingsScreen(): ReactNode {
             label={translate('data.title')}
             onPress={() => router.navigate('/data')}
           />
-          <SheetRow
-            glyph={Trash2}
-            label={translate('settings.deleteAll.title')}
-            isDestructive
-            sheet={DeleteAllSheet}
-          />
+          <DeleteAllRow />
         </SettingsSection>
         <View style={styles.about}>
           <Wordmark />

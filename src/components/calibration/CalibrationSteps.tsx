@@ -3,6 +3,8 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { useCalibrationFlow } from '@/hooks/useCalibrationFlow';
 import { useLocalization } from '@/hooks/useLocalization';
+import { CALIBRATION_DURATION_MS } from '@/logic/motion/calibration';
+import { MS_PER_S } from '@/logic/motion/physics';
 import { SPACING } from '@/theme/metrics';
 
 import { CalibrationDial } from './CalibrationDial';
@@ -44,7 +46,9 @@ export function CalibrationSteps(): ReactNode {
             {title}
           </AppText>
           <AppText variant="bodyLarge" color="textSecondary" align="center">
-            {translate(`calibration.${status}.body`)}
+            {translate(`calibration.${status}.body`, {
+              seconds: CALIBRATION_DURATION_MS / MS_PER_S,
+            })}
           </AppText>
         </View>
       </ScreenScrollView>

@@ -8,6 +8,7 @@ import { useLocalization } from '@/hooks/useLocalization';
 import { useSettingsStore } from '@/hooks/useStores';
 import { FOLLOW_DEVICE, settingsSchema } from '@/logic/models/settings';
 
+import { StorageNotice } from '../storage/StorageNotice';
 import { CardList } from '../ui/cards/CardList';
 import { ListRow } from '../ui/cards/ListRow';
 import { Icon } from '../ui/Icon';
@@ -27,6 +28,7 @@ export function AppearanceSheet(sheetProps: SheetVisibilityProps): ReactNode {
 
   return (
     <Sheet title={translate('settings.appearance')} {...sheetProps}>
+      <StorageNotice />
       <CardList>
         {settingsSchema.shape.appearance.options.map((appearance) => {
           const { glyph, labelKey } = APPEARANCES[appearance];

@@ -9,6 +9,7 @@ import { FOLLOW_DEVICE } from '@/logic/models/settings';
 import { BUTTON_HEIGHT } from '@/theme/metrics';
 import { TEXT_VARIANTS } from '@/theme/typography';
 
+import { StorageNotice } from '../storage/StorageNotice';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/cards/Card';
 import { Sheet, type SheetVisibilityProps } from '../ui/screen/Sheet';
@@ -22,6 +23,7 @@ export function LanguageSheet(sheetProps: SheetVisibilityProps): ReactNode {
 
   return (
     <Sheet title={translate('settings.language')} {...sheetProps}>
+      <StorageNotice />
       <Card style={styles.frame}>
         <Picker
           accessibilityLabel={translate('settings.language')}

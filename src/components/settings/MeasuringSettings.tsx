@@ -7,11 +7,12 @@ import type { ReactNode } from 'react';
 
 import { useTimeZone } from '@/hooks/useClock';
 import { useDayFormatter } from '@/hooks/useDayFormatter';
+import { useHandednessOptions } from '@/hooks/useHandednessOptions';
 import { useHasOfflineVoice } from '@/hooks/useHasOfflineVoice';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useSelectedPlayer } from '@/hooks/useSelectedPlayer';
 import { useCalibrationStore, useMeasurementStore, useSettingsStore } from '@/hooks/useStores';
-import { HANDEDNESS_VALUES, SPEED_UNITS } from '@/logic/models/settings';
+import { SPEED_UNITS } from '@/logic/models/settings';
 import { getTimeInZone } from '@/logic/time/timeZones';
 
 import { SettingsSection } from './SettingsSection';
@@ -35,10 +36,7 @@ export function MeasuringSettings(): ReactNode {
     value,
     label: translate(`units.${value}`),
   }));
-  const handOptions = HANDEDNESS_VALUES.map((value) => ({
-    value,
-    label: translate(`settings.hands.${value}`),
-  }));
+  const handOptions = useHandednessOptions();
 
   return (
     <SettingsSection title={translate('settings.sections.measuring')}>

@@ -1,21 +1,22 @@
-import { useState, type ComponentType, type ReactNode } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 
 import { LinkRow, type ListRowProps } from '../ui/cards/ListRow';
 import type { SheetVisibilityProps } from '../ui/screen/Sheet';
+import { useSheet } from '../ui/screen/useSheet';
 
 interface SheetRowProps extends ListRowProps {
-  value?: string;
+  value: string;
   sheet: ComponentType<SheetVisibilityProps>;
 }
 
 /** A row that opens `sheet`. */
 export function SheetRow({ sheet: SheetComponent, ...rowProps }: SheetRowProps): ReactNode {
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const { sheetProps, openSheet } = useSheet();
 
   return (
     <>
-      <LinkRow {...rowProps} onPress={() => setIsSheetVisible(true)} />
-      <SheetComponent isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)} />
+      <LinkRow {...rowProps} onPress={openSheet} />
+      <SheetComponent {...sheetProps} />
     </>
   );
 }
