@@ -63,7 +63,7 @@ test('the daily chart shows the best and the average of the touched day', async 
   await expect(chart).toContainText(/90\.0\skm\/h.*average 80\.0\skm\/h/);
 });
 
-test.describe('the bars of a session', () => {
+test.describe('the points of a session', () => {
   const swings = [70, 90, 80].map((maxSpeedKmh, swingIndex) =>
     buildSwing({ maxSpeedKmh, startedAt: `2026-03-14T10:0${swingIndex}:00.000Z` }),
   );
@@ -71,7 +71,7 @@ test.describe('the bars of a session', () => {
 
   test.beforeEach(({ app }) => app.openApp({ url, swings }));
 
-  test('open the swing of the tapped bar', async ({ page }) => {
+  test('open the swing of the tapped point', async ({ page }) => {
     await tapChart(page.getByRole('img', { name: 'Chart of each swing' }), 0.85);
 
     await expect(page).toHaveURL(`/swing/${swings[2].id}`);

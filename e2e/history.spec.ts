@@ -4,7 +4,7 @@ import arabic from '@/i18n/locales/ar.json';
 import { buildSwing } from '@dev/fixtures/builders';
 
 import { dragElement, POINTER_TYPES } from './support/gestures';
-import { getSwingRows, pressButton, selectTab } from './support/steps';
+import { getSwingRows, pressButton, scrollToEnd, selectTab } from './support/steps';
 import { expect, test } from './support/test';
 
 const SWIPE_DISTANCE = 150;
@@ -79,6 +79,20 @@ test('Undo restores every swing of a quick series of swipes', async ({ app, page
   await expect(getSwingRows(page)).toHaveCount(5);
 });
 
+test('the last row scrolls clear of the Undo toast', async ({ app, page }) => {
+  await app.openApp({ url, swings: buildSwings(20) });
+  await dragElement(getSwingRow(page, 50), { offsetX: -SWIPE_DISTANCE });
+  const toastTop = await page
+    .getByRole('alert')
+    .evaluate((toast) => toast.getBoundingClientRect().top);
+
+  await scrollToEnd(page);
+
+  await expect
+    .poll(() => getSwingRow(page, 69).evaluate((row) => row.getBoundingClientRect().bottom))
+    .toBeLessThanOrEqual(toastTop);
+});
+
 test('a row that is recycled after a deletion does not appear swiped', async ({ app, page }) => {
   await app.openApp({ url, swings: buildSwings(50) });
   await getSwingRow(page, 50).waitFor();
@@ -128,4 +142,13 @@ test('mounts no more than three screens of rows for 5,000 swings', async ({ app,
 
   await expect(getSwingRow(page, 99)).toBeVisible();
   expect(await getSwingRows(page).count()).toBeLessThanOrEqual((3 * listHeight) / rowHeight);
+});
+
+test('a session of 3,000 swings mounts fewer than 1,000 elements', async ({ app, page }) => {
+  const swings = buildSwings(3000);
+
+  await app.openApp({ url: `/session/${swings[0].sessionId}`, swings, isStorageInMemory: true });
+
+  await page.getByRole('img', { name: 'Chart of each swing' }).locator('svg').waitFor();
+  expect(await page.getByTestId('session-list').locator('*').count()).toBeLessThan(1000);
 });

@@ -1,9 +1,11 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { HistoryList } from '@/components/history/HistoryList';
 import { openMeasure } from '@/components/shell/navigation';
 import { HistoryLoadGate } from '@/components/storage/HistoryLoadGate';
-import { FilterPills } from '@/components/ui/inputs/FilterPills';
+import { StorageNotice } from '@/components/storage/StorageNotice';
+import { SportFilter } from '@/components/ui/inputs/SportFilter';
 import { EmptyState } from '@/components/ui/screen/EmptyState';
 import { Screen } from '@/components/ui/screen/Screen';
 import { ScreenHeader } from '@/components/ui/screen/ScreenHeader';
@@ -12,17 +14,22 @@ import { useLocalization } from '@/hooks/useLocalization';
 import { useSportOptions } from '@/hooks/useSportOptions';
 import { useSportSwings } from '@/hooks/useSportSwings';
 import type { SportId } from '@/logic/models/sport';
+import { SPACING } from '@/theme/metrics';
+import { useSessionExpansion, type SessionExpansion } from '@/hooks/useSessionExpansion';
 
 export default function HistoryScreen(): ReactNode {
   const { translate } = useLocalization();
   const hasSwings = useSportSwings(null).length > 0;
+  // Kept here, because a change of filter and the empty state unmount the list.
+  const expansion = useSessionExpansion();
 
   return (
     <Screen>
       <ScreenHeader title={translate('tabs.history')} />
+      <StorageNotice style={styles.notice} />
       <HistoryLoadGate>
         {hasSwings ? (
-          <FilteredHistory />
+          <FilteredHistory expansion={expansion} />
         ) : (
           <EmptyState
             title={translate('history.empty')}
@@ -34,7 +41,7 @@ export default function HistoryScreen(): ReactNode {
   );
 }
 
-function FilteredHistory(): ReactNode {
+function FilteredHistory({ expansion }: { expansion: SessionExpansion }): ReactNode {
   const { translate } = useLocalization();
   const [sportId, setSportId] = useState<SportId | null>(null);
   const sportOptions = useSportOptions();
@@ -42,12 +49,13 @@ function FilteredHistory(): ReactNode {
 
   return (
     <>
-      <FilterPills
-        accessibilityLabel={translate('measure.sport')}
-        options={[{ value: null, label: translate('history.allSports') }, ...sportOptions]}
-        selectedValue={sportId}
-        onSelect={setSportId}
-      />
+      <View style={styles.filter}>
+        <SportFilter
+          options={[{ value: null, label: translate('history.allSports') }, ...sportOptions]}
+          selectedValue={sportId}
+          onSelect={setSportId}
+        />
+      </View>
       {sportId !== null && swings.length === 0 ? (
         <EmptyState
           glyph={SPORT_GLYPHS[sportId]}
@@ -55,8 +63,13 @@ function FilteredHistory(): ReactNode {
           action={{ label: translate('history.showAll'), onPress: () => setSportId(null) }}
         />
       ) : (
-        <HistoryList key={sportId} swings={swings} />
+        <HistoryList key={sportId} swings={swings} hasAllSports={sportId === null} expansion={expansion} />
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  filter: { marginHorizontal: SPACING.lg, marginBottom: SPACING.xs },
+  notice: { marginHorizontal: SPACING.lg, marginBottom: SPACING.sm },
+});

@@ -9,6 +9,11 @@ const url = '/history';
 
 defineScene('history', ({ app }) => app.openApp({ ...REGULAR_PLAYER, url }));
 
+defineScene('history-collapsed', async ({ app, page }) => {
+  await app.openApp({ ...REGULAR_PLAYER, url });
+  await pressButton(page, /^Hide swings/);
+});
+
 defineScene('history-swipe', async ({ app, page }) => {
   await app.openApp({ ...REGULAR_PLAYER, url });
   const { x, y } = await getPoint(getSwingRows(page).nth(1));

@@ -1,8 +1,10 @@
 import { buildId, buildSwing } from '@dev/fixtures/builders';
+import { createRandom } from '@dev/simulator/random';
 
 import { defineScene } from './defineScene';
 import { REGULAR_PLAYER } from './seeds';
-import { pressButton } from '../../e2e/support/steps';
+import type { AppDriver } from '../../e2e/support/appDriver';
+import { pressButton, scrollToEnd } from '../../e2e/support/steps';
 
 const HISTORY_WITH_GOAL = {
   ...REGULAR_PLAYER,
@@ -10,10 +12,34 @@ const HISTORY_WITH_GOAL = {
   settings: { goalsKmh: { tennis: 110 } },
 };
 
+/** Opens a golf session whose speed drops by 10 km/h. */
+function openFadingSession(app: AppDriver, swingCount: number): Promise<void> {
+  const random = createRandom(1);
+  const swings = Array.from({ length: swingCount }, (_, swingIndex) =>
+    buildSwing({
+      sportId: 'golf',
+      maxSpeedKmh: random.drawUniform(105, 112) - (10 * swingIndex) / swingCount,
+      startedAt: new Date(Date.now() - (swingCount - swingIndex) * 8000).toISOString(),
+    }),
+  );
+  return app.openApp({ swings, url: `/session/${swings[0].sessionId}`, isStorageInMemory: true });
+}
+
 defineScene('session', async ({ app, page }) => {
   await app.openApp(HISTORY_WITH_GOAL);
   await pressButton(page, /^Tennis session/);
 });
+
+defineScene('session-rows', async ({ app, page }) => {
+  await app.openApp(HISTORY_WITH_GOAL);
+  await pressButton(page, /^Tennis session/);
+  await app.waitForTransition();
+  await scrollToEnd(page);
+});
+
+defineScene('session-fading', ({ app }) => openFadingSession(app, 12));
+
+defineScene('session-long', ({ app }) => openFadingSession(app, 3000));
 
 defineScene('session-share', async ({ app, page }) => {
   await app.openApp(HISTORY_WITH_GOAL);

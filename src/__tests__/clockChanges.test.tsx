@@ -1,14 +1,15 @@
 import { act, screen } from '@testing-library/react-native';
 
 import type { FakeServices } from '@dev/fakes/fakeServices';
-import { buildSwing } from '@dev/fixtures/builders';
+import { buildId, buildSwing } from '@dev/fixtures/builders';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
 import { getHeading } from '@dev/testing/screenSteps';
 import { getTimestampDaysAgo, resetClock } from '@dev/testing/testClock';
 
 /** 18:00 on 1 June and 09:00 on 2 June in Los Angeles. In Berlin, both are on 2 June. */
 const LOS_ANGELES_SWINGS = ['2026-06-02T01:00:00.000Z', '2026-06-02T16:00:00.000Z'].map(
-  (startedAt) => buildSwing({ startedAt, utcOffsetMinutes: -420 }),
+  (startedAt, swingIndex) =>
+    buildSwing({ startedAt, sessionId: buildId(`session${swingIndex}`), utcOffsetMinutes: -420 }),
 );
 
 function buildSwingDaysAgo(dayCount: number) {

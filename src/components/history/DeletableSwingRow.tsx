@@ -1,14 +1,13 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { memo, useContext, useRef, type ReactNode } from 'react';
+import { memo, useContext, useRef, useState, type ReactNode } from 'react';
 import { View, type AccessibilityActionEvent } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { useLocalization } from '@/hooks/useLocalization';
 import { useUndoStore } from '@/hooks/useStores';
 import { createStylesHook } from '@/hooks/useTheme';
-import type { SwingSummary } from '@/logic/models/swing';
 
-import { SwingRow } from './SwingRow';
+import { SwingRow, type SwingRowProps } from './SwingRow';
 import { Icon } from '../ui/Icon';
 import { layoutStyles, LEFT_TO_RIGHT_STYLE } from '../ui/layoutStyles';
 import { TapFilterContext } from '../ui/Touchable';
@@ -19,13 +18,13 @@ const DELETE_ACTION_WIDTH = 120;
 /** A row that a swipe against the reading direction, or a screen-reader action, deletes. */
 export const DeletableSwingRow = memo(function DeletableSwingRow({
   swing,
-}: {
-  swing: SwingSummary;
-}): ReactNode {
+  barRatio,
+}: Pick<SwingRowProps, 'swing' | 'barRatio'>): ReactNode {
   const styles = useStyles();
   const { translate, direction } = useLocalization();
   const deleteSwingWithUndo = useUndoStore((state) => state.deleteSwingWithUndo);
   const isTap = useContext(TapFilterContext);
+  const [swipeableKey, setSwipeableKey] = useState(0);
   const swipeableRef = useRef<SwipeableMethods>(null);
   const touchStartMsRef = useRef(Infinity);
   const swipeEndMsRef = useRef(-Infinity);
@@ -33,7 +32,8 @@ export const DeletableSwingRow = memo(function DeletableSwingRow({
   async function deleteSwing(): Promise<void> {
     await deleteSwingWithUndo(swing.id);
     // The list recycles this row for another swing, and a failed deletion leaves it in place.
-    swipeableRef.current?.reset();
+    // `reset()` would leave the tap gesture enabled, which cancels the row's presses on Android.
+    setSwipeableKey((key) => key + 1);
   }
 
   // A grip that slips while the phone measures must not delete a swing.
@@ -61,6 +61,7 @@ export const DeletableSwingRow = memo(function DeletableSwingRow({
 
   return (
     <Swipeable
+      key={swipeableKey}
       ref={swipeableRef}
       renderLeftActions={direction === 'rtl' ? renderDeleteAction : undefined}
       renderRightActions={direction === 'ltr' ? renderDeleteAction : undefined}
@@ -76,6 +77,7 @@ export const DeletableSwingRow = memo(function DeletableSwingRow({
         <TapFilterContext value={isTapWithoutSwipe}>
           <SwingRow
             swing={swing}
+            barRatio={barRatio}
             accessibilityActions={[{ name: 'delete', label: translate('common.delete') }]}
             onAccessibilityAction={handleAccessibilityAction}
           />

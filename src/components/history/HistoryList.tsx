@@ -3,37 +3,55 @@ import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { SwingSummary } from '@/logic/models/swing';
-import { buildHistoryItems, type HistoryItem } from '@/logic/stats/historyItems';
+import { buildHistoryItems, groupHistoryDays, type HistoryItem } from '@/logic/stats/historyItems';
 import { SPACING } from '@/theme/metrics';
 
+import { DayHeader } from './DayHeader';
 import { DeletableSwingRow } from './DeletableSwingRow';
-import { DayHeader, SessionHeader } from './HistoryHeaders';
-import { StorageNotice } from '../storage/StorageNotice';
+import { SessionHeader } from './SessionHeader';
 import { CardSegment } from '../ui/cards/CardSegment';
+import type { SessionExpansion } from '@/hooks/useSessionExpansion';
 
-function renderItem({ item }: ListRenderItemInfo<HistoryItem>): ReactElement {
-  switch (item.kind) {
-    case 'day':
-      return <DayHeader swings={item.swings} />;
-    case 'session':
-      return (
-        <CardSegment isFirst>
-          <SessionHeader swings={item.swings} />
-        </CardSegment>
-      );
-    case 'swing':
-      return (
-        <View style={item.isLastInSession && styles.cardGap}>
-          <CardSegment isLast={item.isLastInSession}>
-            <DeletableSwingRow swing={item.swing} />
-          </CardSegment>
-        </View>
-      );
-  }
+interface HistoryListProps {
+  swings: readonly SwingSummary[];
+  hasAllSports: boolean;
+  expansion: SessionExpansion;
 }
 
-export function HistoryList({ swings }: { swings: readonly SwingSummary[] }): ReactNode {
-  const items = useMemo(() => buildHistoryItems(swings), [swings]);
+export function HistoryList({ swings, hasAllSports, expansion }: HistoryListProps): ReactNode {
+  const { isExpandedBySessionId, setSessionExpanded } = expansion;
+  const days = useMemo(() => groupHistoryDays(swings), [swings]);
+  const items = useMemo(
+    () => buildHistoryItems(days, isExpandedBySessionId),
+    [days, isExpandedBySessionId],
+  );
+
+  function renderItem({ item }: ListRenderItemInfo<HistoryItem>): ReactElement {
+    switch (item.kind) {
+      case 'day':
+        return <DayHeader day={item.day} isSportNamed={hasAllSports} />;
+      case 'session':
+        return (
+          <View style={!item.isExpanded && styles.cardGap}>
+            <CardSegment isFirst isLast={!item.isExpanded}>
+              <SessionHeader
+                swings={item.swings}
+                isExpanded={item.isExpanded}
+                onExpandedChange={setSessionExpanded}
+              />
+            </CardSegment>
+          </View>
+        );
+      case 'swing':
+        return (
+          <View style={item.isLastInSession && styles.cardGap}>
+            <CardSegment isLast={item.isLastInSession}>
+              <DeletableSwingRow swing={item.swing} barRatio={item.barRatio} />
+            </CardSegment>
+          </View>
+        );
+    }
+  }
 
   return (
     <FlashList
@@ -44,13 +62,12 @@ export function HistoryList({ swings }: { swings: readonly SwingSummary[] }): Re
       getItemType={(item) => item.kind}
       // By default the list anchors its first visible row, which hides new swings above it.
       maintainVisibleContentPosition={{ disabled: true }}
-      ListHeaderComponent={<StorageNotice style={styles.cardGap} />}
       contentContainerStyle={styles.content}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  content: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
   cardGap: { marginBottom: SPACING.md },
 });

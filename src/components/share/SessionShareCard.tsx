@@ -4,7 +4,7 @@ import { useIsRecord } from '@/hooks/useIsRecord';
 import { useLocalization } from '@/hooks/useLocalization';
 import { joinDetails } from '@/i18n/joinDetails';
 import type { SessionStats } from '@/logic/stats/sessionStats';
-import { getLocalStartTime } from '@/logic/time/localTime';
+import { computeSpeedBuckets } from '@/logic/stats/speedBuckets';
 
 import { ShareCard } from './ShareCard';
 import { Bars } from '../ui/charts/Bars';
@@ -12,12 +12,16 @@ import { Bars } from '../ui/charts/Bars';
 /** Aligns the outer bars with the card's text, as a fraction of the width of all bars. */
 const SIDE_MARGIN_RATIO = 0.075;
 
+/** In a longer session, each bar is the best of several swings. */
+const MAX_BAR_COUNT = 60;
+
 export function SessionShareCard({ stats }: { stats: SessionStats }): ReactNode {
   const { translate, formatSpeed } = useLocalization();
   const { sportId, swings, swingCount, bestSwingIndex } = stats;
   const isRecord = useIsRecord(swings[bestSwingIndex].id);
-  const points = swings.map((swing, swingIndex) => ({ x: swingIndex + 0.5, y: swing.maxSpeedKmh }));
-  const sideMargin = swingCount * SIDE_MARGIN_RATIO;
+  const buckets = computeSpeedBuckets(swings, MAX_BAR_COUNT);
+  const points = buckets.map(({ bestKmh }, bucketIndex) => ({ x: bucketIndex + 0.5, y: bestKmh }));
+  const sideMargin = buckets.length * SIDE_MARGIN_RATIO;
 
   return (
     <ShareCard
@@ -26,19 +30,19 @@ export function SessionShareCard({ stats }: { stats: SessionStats }): ReactNode 
       speedLabel={translate('common.best')}
       speedKmh={stats.bestKmh}
       isRecord={isRecord}
-      startTime={getLocalStartTime(swings[0])}
+      startTime={stats.startTime}
       details={joinDetails(
         translate('common.swingCount', { count: swingCount }),
         translate('session.averageSpeed', { speed: formatSpeed(stats.averageKmh).text }),
       )}
-      xDomain={[-sideMargin, swingCount + sideMargin]}
+      xDomain={[-sideMargin, buckets.length + sideMargin]}
       renderSeries={(plot) => (
         <Bars
           plot={plot}
           points={points}
           xStep={1}
           color="accent"
-          highlightedIndex={bestSwingIndex}
+          highlightedIndex={buckets.findIndex((bucket) => bucket.bestSwingIndex === bestSwingIndex)}
         />
       )}
     />

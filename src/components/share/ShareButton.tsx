@@ -14,6 +14,7 @@ import { FontScalingContext } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { useSurfaceStyles } from '../ui/cards/useSurfaceStyles';
 import { layoutStyles } from '../ui/layoutStyles';
+import { HeaderAction } from '../ui/screen/HeaderAction';
 import { Sheet } from '../ui/screen/Sheet';
 
 const IMAGE_SIZE = { widthPx: 1080, heightPx: 1350 };
@@ -30,7 +31,7 @@ interface ShareButtonProps {
   children: ReactNode;
 }
 
-/** Opens a preview of `children`, and shares it as an image. */
+/** A header action that opens a preview of `children`, and shares it as an image. */
 export function ShareButton({ label, children }: ShareButtonProps): ReactNode {
   const { surface } = useSurfaceStyles();
   const { translate } = useLocalization();
@@ -54,7 +55,12 @@ export function ShareButton({ label, children }: ShareButtonProps): ReactNode {
 
   return (
     <>
-      <Button glyph={Share} label={label} onPress={() => setIsPreviewVisible(true)} />
+      <HeaderAction
+        isPrimary
+        glyph={Share}
+        accessibilityLabel={label}
+        onPress={() => setIsPreviewVisible(true)}
+      />
       <Sheet
         title={translate('share.preview')}
         isVisible={isPreviewVisible}

@@ -8,7 +8,7 @@ import { useUndoStore } from '@/hooks/useStores';
 import { closeScreen } from '../shell/navigation';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
-import { IconButton } from '../ui/IconButton';
+import { HeaderAction } from '../ui/screen/HeaderAction';
 import { Sheet } from '../ui/screen/Sheet';
 
 export function DeleteSwingButton({ swingId }: { swingId: string }): ReactNode {
@@ -35,7 +35,7 @@ export function DeleteSwingButton({ swingId }: { swingId: string }): ReactNode {
 
   return (
     <>
-      <IconButton
+      <HeaderAction
         glyph={Trash2}
         accessibilityLabel={translate('common.delete')}
         onPress={() => setIsConfirming(true)}

@@ -10,7 +10,7 @@ import { ProgressBar } from '../ui/stats/ProgressBar';
 
 /** Splits the max speed into the speed model's arm term and wrist term. */
 export function SpeedSourcesCard({ swing }: { swing: Swing }): ReactNode {
-  const { translate, formatSpeed } = useLocalization();
+  const { translate, formatSpeed, formatSpeedGap } = useLocalization();
   const { maxSpeedKmh, handSpeedAtPeakKmh: armKmh } = swing;
 
   return (
@@ -25,7 +25,7 @@ export function SpeedSourcesCard({ swing }: { swing: Swing }): ReactNode {
         <LegendValue
           color="textSecondary"
           label={translate('swing.wrist')}
-          quantity={formatSpeed(maxSpeedKmh - armKmh)}
+          quantity={formatSpeedGap(maxSpeedKmh, armKmh)}
         />
       </Row>
     </Card>

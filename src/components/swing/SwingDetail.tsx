@@ -6,24 +6,24 @@ import { useLocalization } from '@/hooks/useLocalization';
 import { useSessionStats } from '@/hooks/useSessionStats';
 import { joinDetails } from '@/i18n/joinDetails';
 import { summarizeSwing, type Swing } from '@/logic/models/swing';
+import { hasStrokeSides } from '@/logic/stats/strokeSides';
 import { getLocalStartTime } from '@/logic/time/localTime';
 
 import { DeleteSwingButton } from './DeleteSwingButton';
-import { MaxSpeedCard } from './MaxSpeedCard';
-import { NoteCard } from './NoteCard';
+import { NoteField } from './NoteField';
 import { SpeedSourcesCard } from './SpeedSourcesCard';
-import { StrokeSideCard } from './StrokeSideCard';
+import { StrokeSideField } from './StrokeSideField';
 import { SwingCurveCard } from './SwingCurveCard';
+import { SwingHeadline } from './SwingHeadline';
 import { SessionLink } from '../session/SessionLink';
 import { ShareButton } from '../share/ShareButton';
 import { SwingShareCard } from '../share/SwingShareCard';
 import { StorageNotice } from '../storage/StorageNotice';
 import { Banner } from '../ui/cards/Banner';
 import { layoutStyles } from '../ui/layoutStyles';
-import { ScreenFooter, ScreenScrollView } from '../ui/screen/Screen';
+import { ScreenScrollView } from '../ui/screen/Screen';
 import { BackHeader } from '../ui/screen/ScreenHeader';
-import { StatTile } from '../ui/stats/StatTile';
-import { TileGrid } from '../ui/stats/TileGrid';
+import { StatRow } from '../ui/stats/StatRow';
 
 export function SwingDetail({ swing }: { swing: Swing }): ReactNode {
   const { translate, formatDate, formatSpeed, formatAcceleration, formatDuration } =
@@ -34,7 +34,7 @@ export function SwingDetail({ swing }: { swing: Swing }): ReactNode {
   const [isEditingNote, setIsEditingNote] = useState(false);
   const startTime = getLocalStartTime(summarizeSwing(swing));
 
-  // The keyboard shortens the scroll view, and the note is its last card.
+  // The keyboard shortens the scroll view, and the note is its last child.
   function scrollToNote(): void {
     if (isEditingNote) scrollViewRef.current?.scrollToEnd();
   }
@@ -48,43 +48,45 @@ export function SwingDetail({ swing }: { swing: Swing }): ReactNode {
           formatDate(startTime, 'time'),
           translate(`sources.${swing.source}`),
         )}
-        accessory={<DeleteSwingButton swingId={swing.id} />}
+        accessory={
+          <>
+            <ShareButton label={translate('common.share')}>
+              <SwingShareCard swing={swing} />
+            </ShareButton>
+            <DeleteSwingButton swingId={swing.id} />
+          </>
+        }
       />
       <KeyboardAvoidingView behavior="padding" style={layoutStyles.fill}>
         <ScreenScrollView
           ref={scrollViewRef}
+          hasBottomInset
           onLayout={scrollToNote}
           onContentSizeChange={scrollToNote}
         >
           <StorageNotice />
-          <MaxSpeedCard swing={swing} />
-          <TileGrid>
-            <StatTile
-              label={translate('common.average')}
-              quantity={formatSpeed(swing.avgSpeedKmh)}
-            />
-            <StatTile
-              label={translate('swing.peakAcceleration')}
-              quantity={formatAcceleration(swing.peakAccelMs2)}
-            />
-            <StatTile
-              label={translate('swing.duration')}
-              quantity={formatDuration(swing.durationMs)}
-            />
-          </TileGrid>
+          <SwingHeadline swing={swing} />
+          <StatRow
+            stats={[
+              {
+                label: translate('swing.averageInSwing'),
+                quantity: formatSpeed(swing.avgSpeedKmh),
+              },
+              {
+                label: translate('swing.peakAcceleration'),
+                quantity: formatAcceleration(swing.peakAccelMs2),
+              },
+              { label: translate('swing.duration'), quantity: formatDuration(swing.durationMs) },
+            ]}
+          />
           {swing.isSaturated && <Banner message={translate('swing.saturated')} />}
           <SwingCurveCard swing={swing} />
           <SpeedSourcesCard swing={swing} />
-          {swing.sportId === 'tennis' && <StrokeSideCard swing={swing} />}
           {sessionStats && <SessionLink stats={sessionStats} />}
-          <NoteCard swing={swing} onFocusChange={setIsEditingNote} />
+          {hasStrokeSides(swing.sportId) && <StrokeSideField swing={swing} />}
+          <NoteField swing={swing} onFocusChange={setIsEditingNote} />
         </ScreenScrollView>
       </KeyboardAvoidingView>
-      <ScreenFooter>
-        <ShareButton label={translate('common.share')}>
-          <SwingShareCard swing={swing} />
-        </ShareButton>
-      </ScreenFooter>
     </>
   );
 }

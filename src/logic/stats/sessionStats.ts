@@ -1,21 +1,41 @@
-import { deviation, maxIndex } from 'd3-array';
+import { deviation, min } from 'd3-array';
 
+import { findFastestSwing } from './records';
 import { computeSpeedStats, type SpeedStats } from './speedStats';
 import type { Session } from '../models/session';
-import type { SportId } from '../models/sport';
 import type { SwingSummary } from '../models/swing';
-import { convertToLocalTime, type LocalTime } from '../time/localTime';
+import { getLocalStartTime, type LocalTime } from '../time/localTime';
 import { MS_PER_MINUTE } from '../timeUnits';
 
-export interface SessionStats extends SpeedStats {
-  sessionId: string;
-  sportId: SportId;
+export interface SessionStats
+  extends SpeedStats, Pick<SwingSummary, 'sessionId' | 'playerId' | 'sportId'> {
   /** Never empty, and in the order of the input. */
   swings: SwingSummary[];
-  /** The index in `swings` of the first swing with `bestKmh`. */
+  /** The time of the first swing, which dates the session on every screen. */
+  startTime: LocalTime;
+  /** The index in `swings` of the fastest swing. The earlier swing wins a tie. */
   bestSwingIndex: number;
+  slowestKmh: number;
   /** The sample standard deviation of `maxSpeedKmh`. Undefined for a single swing. */
   spreadKmh: number | undefined;
+}
+
+/** `swings` must be non-empty, belong to one session, and be in ascending `startedAtMs`. */
+export function summarizeSession(swings: SwingSummary[]): SessionStats {
+  const [firstSwing] = swings;
+  const speedsKmh = swings.map((swing) => swing.maxSpeedKmh);
+
+  return {
+    ...computeSpeedStats(swings),
+    sessionId: firstSwing.sessionId,
+    playerId: firstSwing.playerId,
+    sportId: firstSwing.sportId,
+    swings,
+    startTime: getLocalStartTime(firstSwing),
+    bestSwingIndex: swings.indexOf(findFastestSwing(swings) ?? firstSwing),
+    slowestKmh: min(speedsKmh) ?? 0,
+    spreadKmh: deviation(speedsKmh),
+  };
 }
 
 /** Returns null if none of `summaries` belongs to `sessionId`. */
@@ -24,42 +44,32 @@ export function computeSessionStats(
   sessionId: string,
 ): SessionStats | null {
   const swings = summaries.filter((swing) => swing.sessionId === sessionId);
-  if (swings.length === 0) return null;
-
-  return {
-    ...computeSpeedStats(swings),
-    sessionId,
-    sportId: swings[0].sportId,
-    swings,
-    bestSwingIndex: maxIndex(swings, (swing) => swing.maxSpeedKmh),
-    spreadKmh: deviation(swings, (swing) => swing.maxSpeedKmh),
-  };
+  return swings.length === 0 ? null : summarizeSession(swings);
 }
 
 /**
- * Returns the session's average minus that of the previous session of the same sport, or null if
- * there is none. `summaries` must be in ascending `startedAtMs`.
+ * Returns the same player's previous session of the same sport, or null if there is none.
+ * `summaries` must be in ascending `startedAtMs`.
  */
-export function computeSessionChangeKmh(
+export function findPreviousSession(
   summaries: readonly SwingSummary[],
-  { sportId, swings, averageKmh }: SessionStats,
-): number | null {
+  { playerId, sportId, swings }: SessionStats,
+): SessionStats | null {
   const previousSwing = summaries.findLast(
-    (swing) => swing.sportId === sportId && swing.startedAtMs < swings[0].startedAtMs,
+    (swing) =>
+      swing.playerId === playerId &&
+      swing.sportId === sportId &&
+      swing.startedAtMs < swings[0].startedAtMs,
   );
-  const previousStats = previousSwing && computeSessionStats(summaries, previousSwing.sessionId);
-  return previousStats ? averageKmh - previousStats.averageKmh : null;
+  return previousSwing ? computeSessionStats(summaries, previousSwing.sessionId) : null;
 }
 
 /** A session lasts from Start, or from its first swing if `session` is missing, to its last swing. */
-export function getSessionTiming(
+export function computeSessionMinutes(
   { swings }: SessionStats,
   session: Session | undefined,
-): { startTime: LocalTime; durationMinutes: number } {
+): number {
   const startedAtMs = session ? Date.parse(session.startedAt) : swings[0].startedAtMs;
   const endedAtMs = swings[swings.length - 1].startedAtMs;
-  return {
-    startTime: convertToLocalTime(startedAtMs, swings[0].utcOffsetMinutes),
-    durationMinutes: Math.max(Math.round((endedAtMs - startedAtMs) / MS_PER_MINUTE), 1),
-  };
+  return Math.max(Math.round((endedAtMs - startedAtMs) / MS_PER_MINUTE), 1);
 }

@@ -1,9 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { createFakeStorage } from '@dev/fakes/fakeStorage';
 import { buildId, buildSession, buildSwing } from '@dev/fixtures/builders';
 import { renderApp } from '@dev/testing/renderApp';
-import { captureSharedView, pressButton, selectOption } from '@dev/testing/screenSteps';
+import { captureSharedView, getButton, pressButton, selectOption } from '@dev/testing/screenSteps';
 import { getTimestampDaysAgo, resetClock } from '@dev/testing/testClock';
 
 const session = buildSession({
@@ -24,18 +24,17 @@ const SESSION = { url: `/session/${session.id}`, sessions: [session], swings };
 beforeEach(resetClock);
 
 describe('the summary', () => {
-  it('shows when the session started and how long it lasted', async () => {
+  it('shows the time of the first swing and the duration', async () => {
     await renderApp(SESSION);
 
-    expect(screen.getByText('Today · 12:00 · 3 min')).toBeOnTheScreen();
+    expect(screen.getByText('Today · 12:01 · 3 min')).toBeOnTheScreen();
   });
 
   it('shows the count, best, average and spread', async () => {
     await renderApp(SESSION);
 
-    expect(screen.getByText('3 swings')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Best, 90.0 km/h')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Average, 80.0 km/h')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Best of 3 swings, 90.0 km/h')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Average speed, 80.0 km/h')).toBeOnTheScreen();
     expect(screen.getByLabelText('Spread, ±10.0 km/h')).toBeOnTheScreen();
   });
 
@@ -46,6 +45,7 @@ describe('the summary', () => {
   });
 
   it.each([
+    ['tennis', '+16.0 km/h'],
     ['tennis', 'Average +6.0 km/h vs last session'],
     ['golf', 'Your first session in this sport'],
   ] as const)('after a %s session at 74 km/h, says "%s"', async (sportId, expectedText) => {
@@ -64,17 +64,29 @@ describe('the summary', () => {
   it('splits forehands from backhands', async () => {
     await renderApp(SESSION);
 
-    expect(screen.root).toHaveTextContent(/Forehand2 swingsbest 90\.0 km\/haverage 85\.0/);
-    expect(screen.root).toHaveTextContent(/Backhand1 swingbest 70\.0/);
+    expect(screen.root).toHaveTextContent(/Forehand2 swings · best 90\.0 km\/h85\.0/);
+    expect(screen.root).toHaveTextContent(/Backhand1 swing · best 70\.0/);
   });
 
   it.each([
-    [100, '10.0 km/h to go'],
-    [90, 'Goal reached'],
+    [100, 'To your goal, 10.0 km/h'],
+    [90, 'Goal reached, 90 km/h'],
   ])('with a goal of %i km/h, says "%s"', async (goalKmh, expectedText) => {
     await renderApp({ ...SESSION, settings: { goalsKmh: { tennis: goalKmh } } });
 
-    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    expect(screen.getByLabelText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('shows the slowest speed when there is no goal', async () => {
+    await renderApp(SESSION);
+
+    expect(screen.getByLabelText('Slowest, 70.0 km/h')).toBeOnTheScreen();
+  });
+
+  it('numbers each row by its position on the chart', async () => {
+    await renderApp(SESSION);
+
+    expect(within(getButton(/^Tennis, 90.*Swing 2$/)).getByText('2')).toBeOnTheScreen();
   });
 
   it('is shared as a card with the best speed, count and average', async () => {
@@ -94,8 +106,8 @@ describe('after a change to one of its swings', () => {
     await pressButton('Delete');
     await pressButton('Delete swing');
 
-    expect(screen.getByLabelText('Best, 80.0 km/h')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Average, 75.0 km/h')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Best of 2 swings, 80.0 km/h')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Average speed, 75.0 km/h')).toBeOnTheScreen();
   });
 
   it('counts a corrected stroke on its new side', async () => {

@@ -147,7 +147,15 @@ describe('the stroke side', () => {
     expect(screen.getByRole('radio', { name: 'Forehand' })).toBeChecked();
   });
 
-  it('is not offered outside tennis', async () => {
+  it.each(['badminton', 'tableTennis'] as const)('can be set by hand in %s', async (sportId) => {
+    const { readStoredSwing } = await openSwing({ sportId });
+
+    await selectOption('Forehand');
+
+    expect(await readStoredSwing()).toMatchObject({ strokeSide: 'forehand' });
+  });
+
+  it('is not offered in golf', async () => {
     await openSwing({ sportId: 'golf' });
 
     expect(screen.queryByRole('radio', { name: 'Forehand' })).not.toBeOnTheScreen();

@@ -22,7 +22,12 @@ describe('the analysis', () => {
   it.each([
     [
       'four metrics',
-      ['Max speed, 80.0 km/h', 'Average, 42.0 km/h', 'Peak accel., 73 m/s²', 'Duration, 520 ms'],
+      [
+        'Max speed, 80.0 km/h',
+        'Average in swing, 42.0 km/h',
+        'Peak acceleration, 73 m/s²',
+        'Duration, 520 ms',
+      ],
     ],
     ['phase durations', ['Preparation, 120 ms', 'Acceleration, 150 ms', 'Follow-through, 250 ms']],
     ['arm and wrist terms', ['Arm, 30.0 km/h', 'Wrist, 50.0 km/h']],
@@ -58,6 +63,52 @@ describe('the analysis', () => {
     await renderApp({ url, swings });
 
     expect(screen.getByText('−15.0 km/h')).toBeOnTheScreen();
+  });
+
+  it('subtracts the displayed values in mph', async () => {
+    // 46.54 and 61.45 mph.
+    const comparedSwings = [
+      { ...swing, maxSpeedKmh: 74.9 },
+      { ...recordSwing, maxSpeedKmh: 98.9 },
+    ];
+
+    await renderApp({ url, swings: comparedSwings, settings: { unit: 'mph' } });
+
+    expect(screen.getByText('−15.0 mph')).toBeOnTheScreen();
+  });
+
+  it.each([
+    [url, 'Ties your record'],
+    [recordUrl, 'Ties your next best'],
+  ])('words a tie on %s as "%s"', async (swingUrl, expectedText) => {
+    const tiedSwings = [
+      { ...recordSwing, maxSpeedKmh: 80.1 },
+      { ...swing, maxSpeedKmh: 80.14, startedAt: '2026-03-14T10:01:00.000Z' },
+    ];
+
+    await renderApp({ url: swingUrl, swings: tiedSwings });
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    expect(screen.queryByText(/±0\.0/)).not.toBeOnTheScreen();
+  });
+
+  it('compares only with swings of the same player', async () => {
+    const otherPlayerSwing = buildSwing({
+      maxSpeedKmh: 120,
+      playerId: buildId('other'),
+      sessionId: buildId('other'),
+    });
+
+    await renderApp({ url, swings: [...swings, otherPlayerSwing] });
+
+    expect(screen.getByText('−15.0 km/h')).toBeOnTheScreen();
+  });
+
+  it('shows arm and wrist terms that add up to the displayed max speed', async () => {
+    await renderApp({ url, swings: [{ ...swing, maxSpeedKmh: 80.04, handSpeedAtPeakKmh: 30.06 }] });
+
+    expect(screen.getByLabelText('Arm, 30.1 km/h')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Wrist, 49.9 km/h')).toBeOnTheScreen();
   });
 
   it('overlays the record on the speed curve', async () => {

@@ -40,6 +40,7 @@ interface BackHeaderProps extends Partial<ScreenHeaderProps> {
 /** The header of a pushed screen. */
 export function BackHeader({ title, subtitle, accessory }: BackHeaderProps): ReactNode {
   const { translate, direction } = useLocalization();
+  const isCompact = useIsCompactScreen();
 
   return (
     <Row gap="md" style={[styles.header, styles.backHeader]}>
@@ -51,7 +52,7 @@ export function BackHeader({ title, subtitle, accessory }: BackHeaderProps): Rea
       />
       <View style={layoutStyles.fill}>
         {title !== undefined && (
-          <AppText role="heading" variant="headerTitle">
+          <AppText role="heading" variant={isCompact ? 'sectionTitle' : 'headerTitle'}>
             {title}
           </AppText>
         )}

@@ -2,7 +2,7 @@ import type { SportId } from '@/logic/models/sport';
 import { MS_PER_MINUTE } from '@/logic/timeUnits';
 import { buildSession, buildSwingSummary } from '@dev/fixtures/builders';
 
-import { computeSessionChangeKmh, computeSessionStats, getSessionTiming } from '../sessionStats';
+import { computeSessionMinutes, computeSessionStats, findPreviousSession } from '../sessionStats';
 
 /** Builds one swing a minute. */
 function buildHistory(...swings: [sessionId: string, maxSpeedKmh: number, sportId?: SportId][]) {
@@ -29,6 +29,12 @@ describe('computeSessionStats', () => {
     });
   });
 
+  it('takes the earlier swing as the best when speeds tie at 0.1 km/h', () => {
+    const history = buildHistory(['current', 80.1], ['current', 80.14]);
+
+    expect(computeSessionStats(history, 'current')).toMatchObject({ bestSwingIndex: 0 });
+  });
+
   it('has no spread for one swing', () => {
     expect(computeSessionStats(buildHistory(['current', 80]), 'current')).toMatchObject({
       spreadKmh: undefined,
@@ -40,8 +46,8 @@ describe('computeSessionStats', () => {
   });
 });
 
-describe('computeSessionChangeKmh', () => {
-  it('compares with the latest earlier session of the same sport', () => {
+describe('findPreviousSession', () => {
+  it('returns the latest earlier session of the same sport', () => {
     const history = buildHistory(
       ['oldest', 50],
       ['previous', 70],
@@ -51,17 +57,27 @@ describe('computeSessionChangeKmh', () => {
       ['later', 99],
     );
 
-    expect(computeSessionChangeKmh(history, computeSessionStats(history, 'current')!)).toBe(3);
+    expect(findPreviousSession(history, computeSessionStats(history, 'current')!)).toMatchObject({
+      sessionId: 'previous',
+      averageKmh: 75,
+    });
+  });
+
+  it('skips the sessions of other players', () => {
+    const [otherSwing, currentSwing] = buildHistory(['other', 120], ['current', 78]);
+    const history = [{ ...otherSwing, playerId: 'other' }, currentSwing];
+
+    expect(findPreviousSession(history, computeSessionStats(history, 'current')!)).toBeNull();
   });
 
   it('returns null for the first session of a sport', () => {
     const history = buildHistory(['golf', 120, 'golf'], ['current', 78]);
 
-    expect(computeSessionChangeKmh(history, computeSessionStats(history, 'current')!)).toBeNull();
+    expect(findPreviousSession(history, computeSessionStats(history, 'current')!)).toBeNull();
   });
 });
 
-describe('getSessionTiming', () => {
+describe('computeSessionMinutes', () => {
   const stats = computeSessionStats(
     buildHistory(['current', 80], ['current', 80], ['current', 80]),
     'current',
@@ -74,10 +90,10 @@ describe('getSessionTiming', () => {
       endedAt: new Date(firstSwingMs + 540 * 60_000).toISOString(),
     });
 
-    expect(getSessionTiming(stats, session).durationMinutes).toBe(3);
+    expect(computeSessionMinutes(stats, session)).toBe(3);
   });
 
   it('measures from the first swing to the last if the session is not stored', () => {
-    expect(getSessionTiming(stats, undefined).durationMinutes).toBe(2);
+    expect(computeSessionMinutes(stats, undefined)).toBe(2);
   });
 });

@@ -5,15 +5,15 @@ import { useLocalization } from '@/hooks/useLocalization';
 import { useNoteDraft } from '@/hooks/useNoteDraft';
 import { MAX_NOTE_LENGTH, type Swing } from '@/logic/models/swing';
 
-import { Card } from '../ui/cards/Card';
+import { LabelledField } from './LabelledField';
 import { TextField } from '../ui/inputs/TextField';
 
-interface NoteCardProps {
+interface NoteFieldProps {
   swing: Swing;
   onFocusChange: (isFocused: boolean) => void;
 }
 
-export function NoteCard({ swing, onFocusChange }: NoteCardProps): ReactNode {
+export function NoteField({ swing, onFocusChange }: NoteFieldProps): ReactNode {
   const { translate, formatNumber } = useLocalization();
   const { text, changeText, saveDraft } = useNoteDraft(swing);
   const counter = `${formatNumber(text.length)} / ${formatNumber(MAX_NOTE_LENGTH)}`;
@@ -24,7 +24,7 @@ export function NoteCard({ swing, onFocusChange }: NoteCardProps): ReactNode {
   }
 
   return (
-    <Card title={translate('swing.note')} accessory={counter}>
+    <LabelledField label={translate('swing.note')} caption={counter}>
       <TextField
         accessibilityLabel={translate('swing.note')}
         placeholder={translate('swing.notePlaceholder')}
@@ -38,11 +38,11 @@ export function NoteCard({ swing, onFocusChange }: NoteCardProps): ReactNode {
         onBlur={handleBlur}
         style={styles.field}
       />
-    </Card>
+    </LabelledField>
   );
 }
 
 const styles = StyleSheet.create({
-  // The maximum keeps the whole card above the keyboard of a small phone.
+  // The maximum keeps the whole field above the keyboard of a small phone.
   field: { minHeight: 88, maxHeight: 150, textAlignVertical: 'top' },
 });

@@ -4,11 +4,11 @@ import { useLocalization } from '@/hooks/useLocalization';
 import { useSwingStore } from '@/hooks/useStores';
 import { strokeSideSchema, type StrokeSide, type Swing } from '@/logic/models/swing';
 
-import { Card } from '../ui/cards/Card';
+import { LabelledField } from './LabelledField';
 import { SegmentedControl } from '../ui/inputs/SegmentedControl';
 
-/** Shows the detected stroke side, and lets the user correct it. */
-export function StrokeSideCard({ swing }: { swing: Swing }): ReactNode {
+/** Lets the user set the stroke side, or correct the one that was detected in tennis. */
+export function StrokeSideField({ swing }: { swing: Swing }): ReactNode {
   const { translate } = useLocalization();
   const editSwing = useSwingStore((state) => state.editSwing);
   const [savedEdit, setSavedEdit] = useState<{ swing: Swing; strokeSide: StrokeSide | null }>();
@@ -24,13 +24,13 @@ export function StrokeSideCard({ swing }: { swing: Swing }): ReactNode {
   }
 
   return (
-    <Card title={translate('swing.stroke')}>
+    <LabelledField label={translate('swing.stroke')}>
       <SegmentedControl
         accessibilityLabel={translate('swing.stroke')}
         options={options}
         selectedValue={selectedSide}
         onSelect={saveSide}
       />
-    </Card>
+    </LabelledField>
   );
 }

@@ -1,0 +1,94 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useLocalization } from '@/hooks/useLocalization';
+import { createStylesHook } from '@/hooks/useTheme';
+import { joinDetails, joinSpokenDetails } from '@/i18n/joinDetails';
+import type { SwingSummary } from '@/logic/models/swing';
+import { summarizeSession } from '@/logic/stats/sessionStats';
+import { BORDER_WIDTH, RADIUS, SPACING, TIGHT_SPACING } from '@/theme/metrics';
+
+import { SessionSparkline } from './SessionSparkline';
+import { openSession } from '../shell/navigation';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { layoutStyles } from '../ui/layoutStyles';
+import { SPORT_GLYPHS } from '../ui/sportGlyphs';
+import { Touchable } from '../ui/Touchable';
+
+interface SessionHeaderProps {
+  /** Never empty, and oldest first. */
+  swings: SwingSummary[];
+  isExpanded: boolean;
+  onExpandedChange: (sessionId: string, isExpanded: boolean) => void;
+}
+
+/** Opens the session's summary. Its trailing button shows or hides the swings under it. */
+export const SessionHeader = memo(function SessionHeader({
+  swings,
+  isExpanded,
+  onExpandedChange,
+}: SessionHeaderProps): ReactNode {
+  const styles = useStyles();
+  const { translate, formatDate, formatSpeed } = useLocalization();
+  const { sessionId, sportId, startTime, swingCount, bestKmh } = summarizeSession(swings);
+  const sessionName = translate(`session.title.${sportId}`);
+  const time = formatDate(startTime, 'time');
+  const swingCountText = translate('common.swingCount', { count: swingCount });
+  const best = formatSpeed(bestKmh);
+
+  return (
+    <View style={styles.header}>
+      <Touchable
+        accessibilityLabel={joinSpokenDetails(
+          sessionName,
+          swingCountText,
+          translate('session.bestSpeed', { speed: best.text }),
+          time,
+        )}
+        onPress={() => openSession(sessionId)}
+        style={styles.link}
+      >
+        <View style={styles.glyph}>
+          <Icon glyph={SPORT_GLYPHS[sportId]} color="accentText" />
+        </View>
+        <View style={layoutStyles.shrink}>
+          <AppText variant="bodyStrong">
+            {joinDetails(translate(`sports.${sportId}`), time)}
+          </AppText>
+          <AppText variant="caption" color="textSecondary">
+            {joinDetails(swingCountText, translate('session.bestSpeed', { speed: best.value }))}
+          </AppText>
+        </View>
+        <SessionSparkline swings={swings} />
+      </Touchable>
+      <Touchable
+        accessibilityLabel={joinSpokenDetails(
+          translate(isExpanded ? 'history.hideSwings' : 'history.showSwings'),
+          sessionName,
+          time,
+        )}
+        aria-expanded={isExpanded}
+        onPress={() => onExpandedChange(sessionId, !isExpanded)}
+        style={[layoutStyles.centered, styles.toggle]}
+      >
+        <Icon glyph={isExpanded ? ChevronUp : ChevronDown} size="md" />
+      </Touchable>
+    </View>
+  );
+});
+
+const useStyles = createStylesHook((colors) => ({
+  header: { flexDirection: 'row', backgroundColor: colors.surfaceRaised },
+  link: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    padding: TIGHT_SPACING.md,
+  },
+  glyph: { padding: SPACING.sm, borderRadius: RADIUS.sm, backgroundColor: colors.surface },
+  toggle: { borderColor: colors.border, borderStartWidth: BORDER_WIDTH },
+}));

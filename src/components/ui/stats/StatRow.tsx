@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useLocalization } from '@/hooks/useLocalization';
+import { createStylesHook } from '@/hooks/useTheme';
+import { joinSpokenDetails } from '@/i18n/joinDetails';
+import type { Quantity } from '@/i18n/quantity';
+import type { ColorName } from '@/theme/colors';
+import { BORDER_WIDTH, SPACING, TIGHT_SPACING } from '@/theme/metrics';
+
+import { QuantityText } from './QuantityText';
+import { AppText } from '../AppText';
+import { TextColumn } from '../TextColumn';
+
+/** Three columns fit on the narrowest phone. */
+const MIN_COLUMN_WIDTH = 90;
+
+/** More characters than in "148.8" and "km/h" need the small value size. */
+const MAX_LARGE_CHARACTER_COUNT = 9;
+
+export interface Stat {
+  label: string;
+  quantity: Quantity | undefined;
+  color?: ColorName;
+}
+
+/** Secondary figures in columns between hairlines. With large system text, the columns wrap. */
+export function StatRow({ stats }: { stats: Stat[] }): ReactNode {
+  const styles = useStyles();
+  const { translate } = useLocalization();
+  const hasLongQuantity = stats.some(
+    ({ quantity }) =>
+      quantity && (quantity.value + quantity.unit).length > MAX_LARGE_CHARACTER_COUNT,
+  );
+
+  return (
+    <View style={styles.row}>
+      {stats.map(({ label, quantity, color }) => (
+        <TextColumn
+          key={label}
+          minWidth={MIN_COLUMN_WIDTH}
+          accessible
+          role="group"
+          accessibilityLabel={joinSpokenDetails(
+            label,
+            quantity?.text ?? translate('common.noValue'),
+          )}
+          style={styles.column}
+        >
+          <QuantityText
+            quantity={quantity}
+            variant={hasLongQuantity ? 'valueSmall' : 'value'}
+            color={color}
+          />
+          <AppText variant="unit" color="textSecondary" align="center">
+            {label}
+          </AppText>
+        </TextColumn>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm, overflow: 'hidden' },
+  column: {
+    alignItems: 'center',
+    paddingHorizontal: TIGHT_SPACING.xs,
+    borderColor: colors.border,
+    borderStartWidth: BORDER_WIDTH,
+    // Moves the hairline of each line's first column outside the row, which clips it.
+    marginStart: -BORDER_WIDTH,
+  },
+}));
