@@ -7,26 +7,23 @@ import { TEXT_VARIANTS } from '@/theme/typography';
 
 import { AppText } from '../ui/AppText';
 import { Dot } from '../ui/Dot';
-import { Icon, type Glyph } from '../ui/Icon';
 import { layoutStyles } from '../ui/layoutStyles';
 
 interface HelpItemProps {
-  title?: string;
+  title: string;
   text: string;
-  /** Replaces the bullet. */
-  glyph?: Glyph;
   color?: ColorName;
 }
 
 /** One bulleted entry of a help topic. */
-export function HelpItem({ title, text, glyph, color = 'accentText' }: HelpItemProps): ReactNode {
+export function HelpItem({ title, text, color = 'accentText' }: HelpItemProps): ReactNode {
   return (
     <View accessible style={styles.item}>
       <View style={styles.bullet}>
-        {glyph ? <Icon glyph={glyph} color={color} /> : <Dot color={color} />}
+        <Dot color={color} />
       </View>
       <View style={layoutStyles.fill}>
-        {title !== undefined && <AppText variant="bodyStrong">{title}</AppText>}
+        <AppText variant="bodyStrong">{title}</AppText>
         <AppText color="textSecondary">{text}</AppText>
       </View>
     </View>

@@ -5,29 +5,28 @@ import { useLocalization } from '@/hooks/useLocalization';
 import { SPACING } from '@/theme/metrics';
 
 import { CalibrationIllustration } from './CalibrationIllustration';
-import { GripIllustration } from './GripIllustration';
 import { SwingIllustration } from './SwingIllustration';
+import { GripIllustration } from '../grip/GripIllustration';
 import { AppText } from '../ui/AppText';
+import { IllustrationFrame } from '../ui/IllustrationFrame';
 import { ScreenScrollView } from '../ui/screen/Screen';
 
+const MIN_ILLUSTRATION_HEIGHT = 110;
+
 export const INTRO_PANELS = [
-  { key: 'grip', Illustration: GripIllustration },
-  { key: 'start', Illustration: SwingIllustration },
-  { key: 'calibrate', Illustration: CalibrationIllustration },
+  { key: 'grip', illustration: <GripIllustration sportId="tennis" /> },
+  { key: 'start', illustration: <SwingIllustration /> },
+  { key: 'calibrate', illustration: <CalibrationIllustration /> },
 ] as const;
 
 export function IntroPanel({ panelIndex }: { panelIndex: number }): ReactNode {
   const { translate } = useLocalization();
-  const { key, Illustration } = INTRO_PANELS[panelIndex];
+  const { key, illustration } = INTRO_PANELS[panelIndex];
 
   return (
     <ScreenScrollView contentContainerStyle={styles.content}>
-      <View aria-hidden style={styles.illustration}>
-        <View style={StyleSheet.absoluteFill}>
-          <Illustration />
-        </View>
-      </View>
-      <AppText variant="label" color="accentText">
+<IllustrationFrame minHeight={MIN_ILLUSTRATION_HEIGHT}>{illustration}</IllustrationFrame>
+      <AppText variant="label" color="accentText" style={styles.step}>
         {translate('onboarding.step', { step: panelIndex + 1, total: INTRO_PANELS.length })}
       </AppText>
       <View accessible role="heading">
@@ -44,6 +43,6 @@ export function IntroPanel({ panelIndex }: { panelIndex: number }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.sm, paddingHorizontal: SPACING.xl },
-  illustration: { flexGrow: 1, minHeight: 110, marginVertical: SPACING.sm },
+  content: { gap: SPACING.sm, paddingTop: SPACING.sm, paddingHorizontal: SPACING.xl },
+  step: { marginTop: SPACING.sm },
 });

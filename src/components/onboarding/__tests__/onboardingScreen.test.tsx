@@ -7,9 +7,9 @@ import { getHeading, pressButton, selectOption, selectTab } from '@dev/testing/s
 
 const settings = { onboardingDone: false };
 
-async function finishOnboarding(sportName = 'Tennis') {
+async function finishOnboarding(optionName = 'Tennis') {
   await pressButton('Skip');
-  await selectOption(sportName);
+  await selectOption(optionName);
   await pressButton('Let’s swing');
 }
 
@@ -39,13 +39,13 @@ describe('the introduction', () => {
     expect(screen.getByRole('heading')).toHaveTextContent(expectedHeading);
   });
 
-  it('skips to the choice of five sports', async () => {
+  it('skips to the choice of five sports and two hands', async () => {
     await renderApp({ settings });
 
     await pressButton('Skip');
 
-    const sportNames = screen.getAllByRole('radio').map(({ props }) => props.accessibilityLabel);
-    expect(sportNames).toEqual(['Tennis', 'Badminton', 'Table tennis', 'Baseball', 'Golf']);
+    const optionNames = screen.getAllByRole('radio').map(({ props }) => props.accessibilityLabel);
+    expect(optionNames).toEqual(['Tennis', 'Badminton', 'Table tennis', 'Baseball', 'Golf', 'Left', 'Right']);
   });
 
   it('returns from the sport choice to the last panel', async () => {
@@ -56,17 +56,41 @@ describe('the introduction', () => {
 
     expect(screen.getByText('Step 3 of 3')).toBeOnTheScreen();
   });
+});
+
+describe('the sport step', () => {
+  function getGripIllustration(sportId: string) {
+    return screen.getByTestId(`grip-illustration-${sportId}`, { includeHiddenElements: true });
+  }
+
+  beforeEach(async () => {
+    await renderApp({ settings });
+    await pressButton('Skip');
+  });
+
+  it('draws the grip of the chosen sport', async () => {
+    await selectOption('Golf');
+
+    expect(getGripIllustration('golf')).toBeOnTheScreen();
+  });
 
   it.each([
-    { handed: 'right', isMirrored: false },
-    { handed: 'left', isMirrored: true },
-  ] as const)('draws the grip of the $handed hand', async ({ handed, isMirrored }) => {
-    await renderApp({ settings: { ...settings, handed } });
+    { handName: 'Right', expectedScaleX: 1 },
+    { handName: 'Left', expectedScaleX: -1 },
+  ])('scales the grip by $expectedScaleX along x for $handName', async ({ handName, expectedScaleX }) => {
+    await selectOption(handName);
 
-    const illustration = screen.getByTestId('grip-illustration', { includeHiddenElements: true });
+    const [scaleX] = getGripIllustration('tennis').props.matrix;
+    expect(scaleX).toBe(expectedScaleX);
+  });
 
-    const [scaleX] = illustration.props.matrix;
-    expect(scaleX < 0).toBe(isMirrored);
+  it.each(['Golf', 'Left'])('keeps %s selected across Back', async (optionName) => {
+    await selectOption(optionName);
+
+    await pressButton('Back');
+    await pressButton('Next');
+
+    expect(screen.getByRole('radio', { name: optionName })).toBeChecked();
   });
 });
 
@@ -87,6 +111,15 @@ describe('finishing onboarding', () => {
 
     const stored = await readStorage(services.storage);
     expect(stored.settings).toMatchObject({ onboardingDone: true, defaultSport: 'golf' });
+  });
+
+  it('shows the chosen hand in Settings', async () => {
+    await renderApp({ settings });
+    await finishOnboarding('Left');
+
+    await selectTab('Settings');
+
+    expect(screen.getByRole('radio', { name: 'Left' })).toBeChecked();
   });
 
   it('leaves History empty', async () => {

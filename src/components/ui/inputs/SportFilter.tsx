@@ -23,29 +23,34 @@ const PILL_INSET = 3;
 const MIN_GLYPH_AND_NAME_WIDTH = 136;
 
 /** `Value` includes null if `options` has an entry for all sports. */
-type SportFilterProps<Value> = Omit<ChoiceProps<Value>, 'accessibilityLabel'>;
+interface SportFilterProps<Value> extends Omit<ChoiceProps<Value>, 'accessibilityLabel'> {
+  /** Names every sport, on as many lines as that takes. */
+  hasAllNames?: boolean;
+}
 
 /** A row of icon pills between the screen's margins. The selected pill shows its sport's name. */
 export function SportFilter<Value extends SportId | null>({
   options,
   selectedValue,
   onSelect,
+  hasAllNames,
 }: SportFilterProps<Value>): ReactNode {
   const { surface, selected } = useSurfaceStyles();
   const { translate } = useLocalization();
   const hasLargeText = useWindowDimensions().fontScale > 1;
   const rowWidth = useSafeAreaFrame().width - 2 * SPACING.lg;
   const maxPillWidth = rowWidth - (options.length - 1) * MIN_TOUCH_SIZE;
-  const hasGlyphBesideName = maxPillWidth >= MIN_GLYPH_AND_NAME_WIDTH;
+  const hasGlyphBesideName = hasAllNames || maxPillWidth >= MIN_GLYPH_AND_NAME_WIDTH;
 
   return (
     <View
       role="radiogroup"
       accessibilityLabel={translate('measure.sport')}
-      style={[styles.row, hasLargeText && styles.wrappingRow]}
+      style={[styles.row, (hasAllNames || hasLargeText) && styles.wrappingRow]}
     >
       {options.map(({ value, label }) => {
         const isSelected = value === selectedValue;
+        const isNamed = hasAllNames || isSelected;
         return (
           <Touchable
             key={label}
@@ -55,14 +60,14 @@ export function SportFilter<Value extends SportId | null>({
             onPress={() => onSelect(value)}
             style={[styles.target, isSelected && layoutStyles.shrink]}
           >
-            <View style={[surface, styles.pill, isSelected && [selected, styles.selectedPill]]}>
-              {value !== null && (!isSelected || hasGlyphBesideName) && (
+            <View style={[surface, styles.pill, isNamed && styles.namedPill, isSelected && selected]}>
+              {value !== null && (!isNamed || hasGlyphBesideName) && (
                 <Icon
                   glyph={SPORT_GLYPHS[value]}
                   color={isSelected ? 'accentText' : 'textSecondary'}
                 />
               )}
-              {(value === null || isSelected) && (
+              {(value === null || isNamed) && (
                 <AppText
                   variant="captionStrong"
                   color={isSelected ? 'accentText' : 'textSecondary'}
@@ -93,5 +98,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xs,
     borderRadius: RADIUS.full,
   },
-  selectedPill: { paddingHorizontal: SPACING.sm },
+  namedPill: { paddingHorizontal: SPACING.sm },
 });
