@@ -12,7 +12,6 @@ import { Screen, ScreenScrollView } from '@/components/ui/screen/Screen';
 import { BackHeader } from '@/components/ui/screen/ScreenHeader';
 import { useLocalization } from '@/hooks/useLocalization';
 
-
 export default function HelpScreen(): ReactNode {
   const { translate } = useLocalization();
 
@@ -20,7 +19,7 @@ export default function HelpScreen(): ReactNode {
     <Screen>
       <BackHeader title={translate('help.title')} />
       <ScreenScrollView hasBottomInset>
-<GripTopic />
+        <GripTopic />
         <TopicCard
           glyph={Gauge}
           title={translate('help.speed.title')}
@@ -36,7 +35,7 @@ export default function HelpScreen(): ReactNode {
             />
           ))}
         </TopicCard>
-<NotCountedTopic />
+        <NotCountedTopic />
         <TopicCard
           glyph={ShieldCheck}
           title={translate('help.privacy.title')}

@@ -1,10 +1,11 @@
-import type { Locator } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import { buildSwing } from '@dev/fixtures/builders';
 
 import { dragElement, getPoint, tapWhileHolding } from './support/gestures';
 import { pressButton } from './support/steps';
 import { expect, test } from './support/test';
+import { SMALL_PHONE_VIEWPORT } from './support/viewports';
 
 test.use({ hasTouch: true });
 
@@ -99,5 +100,44 @@ test.describe('the points of a session', () => {
 
     await expect(chart).toContainText(/70\.0\skm\/h.*Swing 1/);
     await expect(page).toHaveURL(url);
+  });
+});
+
+test.describe('the x labels on a 360 pt screen', () => {
+  test.use({ viewport: SMALL_PHONE_VIEWPORT });
+
+  /** Returns the smallest distance between adjacent labels, or undefined for fewer than two. */
+  async function getMinLabelGap(page: Page) {
+    const labels = await page
+      .getByTestId('x-axis-label')
+      .evaluateAll((elements) =>
+        elements
+          .map((element) => element.getBoundingClientRect())
+          .map(({ left, right }) => ({ left, right })),
+      );
+    const gaps = labels.slice(1).map(({ left }, labelIndex) => left - labels[labelIndex].right);
+    return gaps.length > 0 ? Math.min(...gaps) : undefined;
+  }
+
+  for (const durationMs of [400, 424]) {
+    test(`are separate for a swing of ${durationMs} ms in Arabic`, async ({ app, page }) => {
+      const swing = buildSwing({ durationMs });
+
+      await app.openApp({
+        url: `/swing/${swing.id}`,
+        swings: [swing],
+        settings: { language: 'ar' },
+      });
+
+      await expect.poll(() => getMinLabelGap(page)).toBeGreaterThan(4);
+    });
+  }
+
+  test('are separate for a session of 3,000 swings', async ({ app, page }) => {
+    const swings = Array.from({ length: 3000 }, () => buildSwing());
+
+    await app.openApp({ url: `/session/${swings[0].sessionId}`, swings, isStorageInMemory: true });
+
+    await expect.poll(() => getMinLabelGap(page)).toBeGreaterThan(4);
   });
 });

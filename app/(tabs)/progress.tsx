@@ -1,52 +1,53 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { ProgressCharts } from '@/components/progress/ProgressCharts';
+import { RecordAndGoalCard } from '@/components/progress/RecordAndGoalCard';
 import { RecordCard } from '@/components/progress/RecordCard';
+import { useProgressSport } from '@/components/progress/useProgressSport';
 import { HistoryLoadGate } from '@/components/storage/HistoryLoadGate';
+import { StorageNotice } from '@/components/storage/StorageNotice';
 import { AppText } from '@/components/ui/AppText';
-import { FilterPills } from '@/components/ui/inputs/FilterPills';
 import { SegmentedControl } from '@/components/ui/inputs/SegmentedControl';
-import { FullBleed, Screen, ScreenScrollView } from '@/components/ui/screen/Screen';
+import { SportFilter } from '@/components/ui/inputs/SportFilter';
+import { Screen, ScreenScrollView } from '@/components/ui/screen/Screen';
 import { ScreenHeader } from '@/components/ui/screen/ScreenHeader';
 import { TileGrid } from '@/components/ui/stats/TileGrid';
 import { useLocalization } from '@/hooks/useLocalization';
-import { useSelectedSport } from '@/hooks/useSelectedSport';
 import { useSportOptions } from '@/hooks/useSportOptions';
-import { SPORT_IDS, type SportId } from '@/logic/models/sport';
-import { PROGRESS_RANGES, type ProgressRange } from '@/logic/stats/progress';
+import { SPORT_IDS } from '@/logic/models/sport';
+import { PROGRESS_RANGES, RANGE_DAY_COUNTS, type ProgressRange } from '@/logic/stats/progress';
+import { SPACING } from '@/theme/metrics';
 
 export default function ProgressScreen(): ReactNode {
   const { translate } = useLocalization();
   const sportOptions = useSportOptions();
+  const [sportId, selectSport] = useProgressSport();
+  const [range, setRange] = useState<ProgressRange>('week');
   const rangeOptions = PROGRESS_RANGES.map((value) => ({
     value,
-    label: translate(`progress.ranges.${value}`),
+    label:
+      value === 'all'
+        ? translate('progress.ranges.all')
+        : translate('progress.ranges.days', { count: RANGE_DAY_COUNTS[value] }),
   }));
-
-  const [range, setRange] = useState<ProgressRange>('week');
-  const [filteredSportId, setFilteredSportId] = useState<SportId | null>(null);
-  const measuredSportId = useSelectedSport();
-  const sportId = filteredSportId ?? measuredSportId;
 
   return (
     <Screen>
       <ScreenHeader title={translate('tabs.progress')} />
       <HistoryLoadGate>
+        <View style={styles.filter}>
+          <SportFilter options={sportOptions} selectedValue={sportId} onSelect={selectSport} />
+        </View>
         <ScreenScrollView>
+          <StorageNotice />
+          <RecordAndGoalCard sportId={sportId} />
           <SegmentedControl
             accessibilityLabel={translate('progress.range')}
             options={rangeOptions}
             selectedValue={range}
             onSelect={setRange}
           />
-          <FullBleed>
-            <FilterPills
-              accessibilityLabel={translate('measure.sport')}
-              options={sportOptions}
-              selectedValue={sportId}
-              onSelect={setFilteredSportId}
-            />
-          </FullBleed>
           <ProgressCharts sportId={sportId} range={range} />
           <AppText role="heading" variant="sectionTitle">
             {translate('progress.records')}
@@ -61,3 +62,7 @@ export default function ProgressScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  filter: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+});

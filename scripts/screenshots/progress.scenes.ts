@@ -1,3 +1,4 @@
+import { MS_PER_DAY } from '@/logic/timeUnits';
 import { buildSwing } from '@dev/fixtures/builders';
 
 import { defineScene } from './defineScene';
@@ -37,3 +38,18 @@ defineScene('progress-goal', async ({ app, page }) => {
 });
 
 defineScene('progress-empty', ({ app }) => app.openApp({ url }));
+
+defineScene('progress-wrong-clock', async ({ app, page }) => {
+  const recentSwings = Array.from({ length: 20 }, (_, dayCount) =>
+    buildSwing({
+      startedAt: new Date(Date.now() - dayCount * MS_PER_DAY).toISOString(),
+      maxSpeedKmh: 92 - dayCount / 2 - (dayCount % 3),
+    }),
+  );
+  await app.openApp({
+    url,
+    swings: [buildSwing({ startedAt: '2000-01-01T12:00:00.000Z' }), ...recentSwings],
+    settings: { goalsKmh: { tennis: 90 } },
+  });
+  await selectOption(page, 'All time');
+});

@@ -1,4 +1,3 @@
-import Target from 'lucide-react-native/icons/target';
 import { useState, type ReactNode } from 'react';
 
 import { useGoalKmh } from '@/hooks/useGoalKmh';
@@ -8,9 +7,8 @@ import { joinDetails } from '@/i18n/joinDetails';
 import type { SportId } from '@/logic/models/sport';
 
 import { GoalEditor } from './GoalEditor';
-import { GoalProgressCard } from './GoalProgressCard';
-import { CardList } from '../ui/cards/CardList';
-import { LinkRow } from '../ui/cards/ListRow';
+import { GoalProgress } from './GoalProgress';
+import { StorageNotice } from '../storage/StorageNotice';
 import { Sheet } from '../ui/screen/Sheet';
 
 /** The sport's goal, or the offer to set one, with the sheet that edits it. */
@@ -22,27 +20,13 @@ export function GoalSection({ sportId }: { sportId: SportId }): ReactNode {
 
   return (
     <>
-      {goalKmh === undefined ? (
-        <CardList>
-          <LinkRow
-            glyph={Target}
-            label={translate('goal.set')}
-            description={translate('goal.prompt')}
-            onPress={() => setIsEditing(true)}
-          />
-        </CardList>
-      ) : (
-        <GoalProgressCard
-          goalKmh={goalKmh}
-          bestKmh={recordKmh ?? 0}
-          onEdit={() => setIsEditing(true)}
-        />
-      )}
+      <GoalProgress goalKmh={goalKmh} bestKmh={recordKmh ?? 0} onEdit={() => setIsEditing(true)} />
       <Sheet
         title={joinDetails(translate('goal.title'), translate(`sports.${sportId}`))}
         isVisible={isEditing}
         onClose={() => setIsEditing(false)}
       >
+        <StorageNotice />
         <GoalEditor sportId={sportId} recordKmh={recordKmh} onDone={() => setIsEditing(false)} />
       </Sheet>
     </>

@@ -18,13 +18,22 @@ interface GripGuideProps {
 }
 
 /** A choice of sport, with the drawing and the description of its grip. */
-export function GripGuide({ sportId, onSelectSport, minIllustrationHeight }: GripGuideProps): ReactNode {
+export function GripGuide({
+  sportId,
+  onSelectSport,
+  minIllustrationHeight,
+}: GripGuideProps): ReactNode {
   const { translate } = useLocalization();
   const sportOptions = useSportOptions();
 
   return (
     <>
-      <SportFilter options={sportOptions} selectedValue={sportId} onSelect={onSelectSport} hasAllNames />
+      <SportFilter
+        options={sportOptions}
+        selectedValue={sportId}
+        onSelect={onSelectSport}
+        hasAllNames
+      />
       <IllustrationFrame minHeight={minIllustrationHeight}>
         <GripIllustration sportId={sportId} />
       </IllustrationFrame>

@@ -5,9 +5,23 @@ import { useSelectedPlayer } from '@/hooks/useSelectedPlayer';
 import { useColors } from '@/hooks/useTheme';
 import type { SportId } from '@/logic/models/sport';
 
-import { BADMINTON_RACKET, BAT, CLUB, PADDLE, TENNIS_RACKET, type EquipmentShape } from './equipmentShapes';
+import {
+  BADMINTON_RACKET,
+  BAT,
+  CLUB,
+  PADDLE,
+  TENNIS_RACKET,
+  type EquipmentShape,
+} from './equipmentShapes';
 import { Hands } from './Hands';
-import { BAT_GRIP, CLUB_GRIP, HANDSHAKE_GRIP, PADDLE_GRIP, THUMB_GRIP, type HandPart } from './handShapes';
+import {
+  BAT_GRIP,
+  CLUB_GRIP,
+  HANDSHAKE_GRIP,
+  PADDLE_GRIP,
+  THUMB_GRIP,
+  type HandPart,
+} from './handShapes';
 
 interface GripDrawing {
   equipment: EquipmentShape;
@@ -17,11 +31,31 @@ interface GripDrawing {
 }
 
 const GRIP_DRAWINGS: Record<SportId, GripDrawing> = {
-  tennis: { equipment: TENNIS_RACKET, handParts: HANDSHAKE_GRIP, transform: 'translate(46 80) rotate(-44)' },
-  badminton: { equipment: BADMINTON_RACKET, handParts: THUMB_GRIP, transform: 'translate(44 78) rotate(-44)' },
-  tableTennis: { equipment: PADDLE, handParts: PADDLE_GRIP, transform: 'translate(6 34) rotate(32) scale(1.16)' },
-  baseball: { equipment: BAT, handParts: BAT_GRIP, transform: 'translate(-6 90) rotate(28) scale(0.94)' },
-  golf: { equipment: CLUB, handParts: CLUB_GRIP, transform: 'translate(20 -34) rotate(188) scale(0.88)' },
+  tennis: {
+    equipment: TENNIS_RACKET,
+    handParts: HANDSHAKE_GRIP,
+    transform: 'translate(46 80) rotate(-44)',
+  },
+  badminton: {
+    equipment: BADMINTON_RACKET,
+    handParts: THUMB_GRIP,
+    transform: 'translate(44 78) rotate(-44)',
+  },
+  tableTennis: {
+    equipment: PADDLE,
+    handParts: PADDLE_GRIP,
+    transform: 'translate(6 34) rotate(32) scale(1.16)',
+  },
+  baseball: {
+    equipment: BAT,
+    handParts: BAT_GRIP,
+    transform: 'translate(-6 90) rotate(28) scale(0.94)',
+  },
+  golf: {
+    equipment: CLUB,
+    handParts: CLUB_GRIP,
+    transform: 'translate(20 -34) rotate(188) scale(0.88)',
+  },
 };
 
 /** The selected player's hands around the phone, over the equipment that the phone replaces. */

@@ -15,8 +15,16 @@ export function GripTopic(): ReactNode {
   const [sportId, setSportId] = useState(useSelectedSport());
 
   return (
-    <TopicCard glyph={HandGrab} title={translate('help.grip.title')} description={translate('help.grip.safety')}>
-      <GripGuide sportId={sportId} onSelectSport={setSportId} minIllustrationHeight={ILLUSTRATION_HEIGHT} />
+    <TopicCard
+      glyph={HandGrab}
+      title={translate('help.grip.title')}
+      description={translate('help.grip.safety')}
+    >
+      <GripGuide
+        sportId={sportId}
+        onSelectSport={setSportId}
+        minIllustrationHeight={ILLUSTRATION_HEIGHT}
+      />
     </TopicCard>
   );
 }

@@ -13,11 +13,21 @@ export function NotCountedTopic(): ReactNode {
 
   return (
     <TopicCard glyph={CircleOff} title={translate('help.notCounted.title')}>
-      <HelpItem title={translate('help.notCounted.noMessage')} text={translate('help.remedies.noMessage')} />
+      <HelpItem
+        title={translate('help.notCounted.noMessage')}
+        text={translate('help.remedies.noMessage')}
+      />
       {REJECTION_REASONS.map((reason) => (
-        <HelpItem key={reason} title={translate(`measure.rejection.${reason}`)} text={translate(`help.remedies.${reason}`)} />
+        <HelpItem
+          key={reason}
+          title={translate(`measure.rejection.${reason}`)}
+          text={translate(`help.remedies.${reason}`)}
+        />
       ))}
-      <HelpItem title={translate('measure.interruption.title')} text={translate('help.remedies.interruption')} />
+      <HelpItem
+        title={translate('measure.interruption.title')}
+        text={translate('help.remedies.interruption')}
+      />
     </TopicCard>
   );
 }

@@ -25,7 +25,7 @@ export function IntroPanel({ panelIndex }: { panelIndex: number }): ReactNode {
 
   return (
     <ScreenScrollView contentContainerStyle={styles.content}>
-<IllustrationFrame minHeight={MIN_ILLUSTRATION_HEIGHT}>{illustration}</IllustrationFrame>
+      <IllustrationFrame minHeight={MIN_ILLUSTRATION_HEIGHT}>{illustration}</IllustrationFrame>
       <AppText variant="label" color="accentText" style={styles.step}>
         {translate('onboarding.step', { step: panelIndex + 1, total: INTRO_PANELS.length })}
       </AppText>

@@ -41,7 +41,11 @@ export function SportChoice(): ReactNode {
           </AppText>
           <AppText color="textSecondary">{translate('onboarding.sport.body')}</AppText>
         </View>
-        <GripGuide sportId={sportId} onSelectSport={selectSport} minIllustrationHeight={MIN_ILLUSTRATION_HEIGHT} />
+        <GripGuide
+          sportId={sportId}
+          onSelectSport={selectSport}
+          minIllustrationHeight={MIN_ILLUSTRATION_HEIGHT}
+        />
       </ScreenScrollView>
       <ScreenFooter>
         <Row isJustified>
@@ -54,7 +58,10 @@ export function SportChoice(): ReactNode {
             isInline
           />
         </Row>
-        <Button label={translate('onboarding.finish')} onPress={() => updateSettings({ onboardingDone: true })} />
+        <Button
+          label={translate('onboarding.finish')}
+          onPress={() => updateSettings({ onboardingDone: true })}
+        />
       </ScreenFooter>
     </>
   );

@@ -1,4 +1,3 @@
-import ChartLine from 'lucide-react-native/icons/chart-line';
 import { useMemo, type ReactNode } from 'react';
 
 import { useTodayIndex } from '@/hooks/useClock';
@@ -7,17 +6,18 @@ import { useSportSwings } from '@/hooks/useSportSwings';
 import type { SportId } from '@/logic/models/sport';
 import { computeProgress, type ProgressRange } from '@/logic/stats/progress';
 
-import { SpeedHistoryCard } from './SpeedHistoryCard';
-import { SwingCountCard } from './SwingCountCard';
-import { GoalSection } from '../goal/GoalSection';
-import { Banner } from '../ui/cards/Banner';
+import { ChartNotice } from './ChartNotice';
+import { SpeedHistorySection } from './SpeedHistorySection';
+import { SwingCountSection } from './SwingCountSection';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/cards/Card';
 
 interface ProgressChartsProps {
   sportId: SportId;
   range: ProgressRange;
 }
 
-/** The speed chart, the goal and the swing counts of one sport. */
+/** The speeds and the swing counts of one sport, over one time axis. */
 export function ProgressCharts({ sportId, range }: ProgressChartsProps): ReactNode {
   const { translate } = useLocalization();
   const swings = useSportSwings(sportId);
@@ -28,17 +28,15 @@ export function ProgressCharts({ sportId, range }: ProgressChartsProps): ReactNo
   );
 
   return (
-    <>
-      {progress.total.swingCount === 0 && (
-        <Banner
-          glyph={ChartLine}
-          title={translate('progress.empty')}
-          message={translate('progress.emptyHint')}
-        />
+    <Card>
+      <ChartNotice progress={progress} />
+      <SpeedHistorySection progress={progress} sportId={sportId} />
+      <SwingCountSection progress={progress} />
+      {progress.unchartedSwingCount > 0 && (
+        <AppText variant="caption" color="textSecondary">
+          {translate('progress.uncharted', { count: progress.unchartedSwingCount })}
+        </AppText>
       )}
-      <SpeedHistoryCard progress={progress} sportId={sportId} />
-      <GoalSection sportId={sportId} />
-      <SwingCountCard progress={progress} />
-    </>
+    </Card>
   );
 }

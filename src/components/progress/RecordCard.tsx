@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useDayFormatter } from '@/hooks/useDayFormatter';
 import { useLocalization } from '@/hooks/useLocalization';
@@ -9,7 +9,7 @@ import type { SportId } from '@/logic/models/sport';
 import { getLocalStartTime } from '@/logic/time/localTime';
 import { SPACING, TIGHT_SPACING } from '@/theme/metrics';
 
-import { openSwing } from '../shell/navigation';
+import { RecordLink } from './RecordLink';
 import { AppText } from '../ui/AppText';
 import { useSurfaceStyles } from '../ui/cards/useSurfaceStyles';
 import { Chevron } from '../ui/Chevron';
@@ -19,7 +19,6 @@ import { Row } from '../ui/Row';
 import { SPORT_GLYPHS } from '../ui/sportGlyphs';
 import { QuantityText } from '../ui/stats/QuantityText';
 import { TextColumn } from '../ui/TextColumn';
-import { Touchable } from '../ui/Touchable';
 
 /** Two cards fit in a row on any phone, and three on none. */
 const MIN_CARD_WIDTH = 140;
@@ -33,45 +32,28 @@ export function RecordCard({ sportId }: { sportId: SportId }): ReactNode {
   const speed = record && formatSpeed(record.maxSpeedKmh);
   const caption = record ? formatDay(getLocalStartTime(record)) : translate('common.noValue');
   const label = joinSpokenDetails(translate('common.record'), sportName, speed?.text, caption);
-  const cardStyle = [surface, styles.card];
-
-  const content = (
-    <>
-      <Row>
-        <Icon
-          glyph={SPORT_GLYPHS[sportId]}
-          size="md"
-          color={record ? 'accentText' : 'textSecondary'}
-        />
-        <AppText variant="captionStrong" color="textSecondary" style={layoutStyles.fill}>
-          {sportName}
-        </AppText>
-      </Row>
-      <QuantityText quantity={speed} color="accentText" />
-      <Row isJustified>
-        <AppText variant="caption" color="textSecondary">
-          {caption}
-        </AppText>
-        {record && <Chevron />}
-      </Row>
-    </>
-  );
 
   return (
     <TextColumn minWidth={MIN_CARD_WIDTH}>
-      {record ? (
-        <Touchable
-          accessibilityLabel={label}
-          onPress={() => openSwing(record.id)}
-          style={cardStyle}
-        >
-          {content}
-        </Touchable>
-      ) : (
-        <View accessible role="group" accessibilityLabel={label} style={cardStyle}>
-          {content}
-        </View>
-      )}
+      <RecordLink swingId={record?.id} accessibilityLabel={label} style={[surface, styles.card]}>
+        <Row>
+          <Icon
+            glyph={SPORT_GLYPHS[sportId]}
+            size="md"
+            color={record ? 'accentText' : 'textSecondary'}
+          />
+          <AppText variant="captionStrong" color="textSecondary" style={layoutStyles.fill}>
+            {sportName}
+          </AppText>
+        </Row>
+        <QuantityText quantity={speed} color="accentText" />
+        <Row isJustified>
+          <AppText variant="caption" color="textSecondary">
+            {caption}
+          </AppText>
+          {record && <Chevron />}
+        </Row>
+      </RecordLink>
     </TextColumn>
   );
 }

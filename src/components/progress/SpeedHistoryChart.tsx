@@ -6,13 +6,14 @@ import { useLocalization } from '@/hooks/useLocalization';
 import { convertFromKmh } from '@/logic/speedUnits';
 import type { Progress } from '@/logic/stats/progress';
 
-import { buildTimeAxis, formatPeriod, getPeriodCenter } from './timeAxis';
+import { getSwingCountDomain } from './swingCountAxis';
+import { formatPeriod, getPeriodCenter, getTimeDomain } from './timeAxis';
 import { Chart } from '../ui/charts/Chart';
 import { AreaCurve, LineCurve, PointMarker } from '../ui/charts/Curves';
 import { GoalLine } from '../ui/charts/GoalLine';
 import { projectPoints, type ChartPoint, type Domain, type Plot } from '../ui/charts/plot';
 
-const CHART_HEIGHT = 164;
+const CHART_HEIGHT = 150;
 const EMPTY_Y_DOMAIN: Domain = [0, 100];
 
 /** In the user's unit. Keeps the lines off the edges, and gives a single value a range. */
@@ -35,7 +36,7 @@ interface SpeedHistoryChartProps {
   goalKmh: number | undefined;
 }
 
-/** The best and the average speed of each period, and the goal. */
+/** The best and the average speed of each period, and the goal. The chart below has the dates. */
 export function SpeedHistoryChart({ progress, goalKmh }: SpeedHistoryChartProps): ReactNode {
   const localization = useLocalization();
   const { translate, formatSpeed, unit } = localization;
@@ -61,9 +62,11 @@ export function SpeedHistoryChart({ progress, goalKmh }: SpeedHistoryChartProps)
 
   return (
     <Chart
-      {...buildTimeAxis(progress, localization)}
       accessibilityLabel={summary}
       height={CHART_HEIGHT}
+      xDomain={getTimeDomain(progress)}
+      xTicks={[]}
+      siblingYDomain={getSwingCountDomain(progress)}
       yDomain={getYDomain([...bestPoints, ...averagePoints], goal)}
       yUnit={translate(`units.${unit}`)}
       points={bestPoints}

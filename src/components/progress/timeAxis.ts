@@ -13,21 +13,19 @@ export function getPeriodCenter({ firstDayIndex, lastDayIndex }: DayRange): numb
   return (firstDayIndex + lastDayIndex) / 2;
 }
 
-/** Returns a linear axis in days, labelled at its first, middle and last day. */
-export function buildTimeAxis(
-  { axis }: Progress,
-  { formatDate }: Localization,
-): { xDomain: Domain; xTicks: AxisTick[] } {
+export function getTimeDomain({ axis }: Progress): Domain {
+  return [axis.firstDayIndex - 0.5, axis.lastDayIndex + 0.5];
+}
+
+/** Labels the first, middle and last day of the axis. */
+export function buildTimeTicks({ axis }: Progress, { formatDate }: Localization): AxisTick[] {
   const { firstDayIndex, lastDayIndex } = axis;
   const style = lastDayIndex - firstDayIndex > MAX_YEARLESS_DAY_COUNT ? 'monthYear' : 'monthDay';
 
-  return {
-    xDomain: [firstDayIndex - 0.5, lastDayIndex + 0.5],
-    xTicks: [firstDayIndex, Math.round(getPeriodCenter(axis)), lastDayIndex].map((value) => ({
-      value,
-      label: formatDate(getDayStart(value), style),
-    })),
-  };
+  return [firstDayIndex, Math.round(getPeriodCenter(axis)), lastDayIndex].map((value) => ({
+    value,
+    label: formatDate(getDayStart(value), style),
+  }));
 }
 
 export function formatPeriod(

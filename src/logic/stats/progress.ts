@@ -1,26 +1,34 @@
-import { extent } from 'd3-array';
+import { max } from 'd3-array';
 
 import {
   getPeriod,
-  getSwingDayIndex,
   groupByPeriod,
   selectSwingsInRange,
   type DayRange,
   type PeriodUnit,
 } from './periods';
 import { computeSpeedStats, type SpeedStats } from './speedStats';
-import { computeTrend, type Trend } from './trend';
+import {
+  computeTrend,
+  MIN_TREND_DAY_COUNT,
+  omitRemoteDays,
+  type DailyBest,
+  type Trend,
+} from './trend';
 import type { SwingSummary } from '../models/swing';
 import { DAYS_PER_WEEK } from '../timeUnits';
 
 export const PROGRESS_RANGES = ['week', 'month', 'all'] as const;
 export type ProgressRange = (typeof PROGRESS_RANGES)[number];
 
-/** Counted back from today. `all` grows from its minimum to include every swing. */
-const RANGE_DAY_COUNTS: Record<ProgressRange, number> = { week: 7, month: 30, all: 7 };
+/** Counted back from today. `all` grows from its minimum to cover the history. */
+export const RANGE_DAY_COUNTS: Record<ProgressRange, number> = { week: 7, month: 30, all: 7 };
 
 /** More bars than this would be under 2 pt wide on a phone. */
 const MAX_PERIOD_COUNT = 120;
+
+/** A break of up to two years is plausible, so a day this close to today is always charted. */
+const MAX_PLAUSIBLE_BREAK_DAY_COUNT = 730;
 
 export type PeriodStats = DayRange & SpeedStats;
 
@@ -31,8 +39,28 @@ export interface Progress {
   /** Only the periods that have swings, oldest first. */
   periods: PeriodStats[];
   total: SpeedStats;
+  maxPeriodSwingCount: number;
   activeDayCount: number;
+  /** True if the range holds every swing of the sport, and all are from one day. */
+  isFirstDay: boolean;
   trend: Trend | null;
+  /** The further days with swings that `trend` needs. */
+  missingTrendDayCount: number;
+  /** The swings that the range `all` omits because of their date. */
+  unchartedSwingCount: number;
+}
+
+/** Omits a day far from both today and the others: a wrong clock would compress the whole axis. */
+function getChartedDayIndexes(swings: readonly SwingSummary[], todayIndex: number): number[] {
+  const days = getDailyBests(computePeriodStats(swings, 'day'));
+  const clusteredDays = new Set(omitRemoteDays(days));
+  return days
+    .filter(
+      (day) =>
+        clusteredDays.has(day) ||
+        Math.abs(day.dayIndex - todayIndex) <= MAX_PLAUSIBLE_BREAK_DAY_COUNT,
+    )
+    .map((day) => day.dayIndex);
 }
 
 function getDayRange(
@@ -43,10 +71,10 @@ function getDayRange(
   const firstDayIndex = todayIndex - RANGE_DAY_COUNTS[range] + 1;
   if (range !== 'all') return { firstDayIndex, lastDayIndex: todayIndex };
 
-  const [minDayIndex = firstDayIndex, maxDayIndex = todayIndex] = extent(swings, getSwingDayIndex);
+  const dayIndexes = getChartedDayIndexes(swings, todayIndex);
   return {
-    firstDayIndex: Math.min(firstDayIndex, minDayIndex),
-    lastDayIndex: Math.max(todayIndex, maxDayIndex),
+    firstDayIndex: Math.min(firstDayIndex, ...dayIndexes),
+    lastDayIndex: Math.max(todayIndex, ...dayIndexes),
   };
 }
 
@@ -63,6 +91,10 @@ function computePeriodStats(swings: readonly SwingSummary[], unit: PeriodUnit): 
   }));
 }
 
+function getDailyBests(days: readonly PeriodStats[]): DailyBest[] {
+  return days.map(({ firstDayIndex, bestKmh }) => ({ dayIndex: firstDayIndex, bestKmh }));
+}
+
 /** `sportSwings` are the swings of one sport, in ascending `startedAtMs`. */
 export function computeProgress(
   sportSwings: readonly SwingSummary[],
@@ -73,6 +105,9 @@ export function computeProgress(
   const swings = selectSwingsInRange(sportSwings, dayRange);
   const periodUnit = choosePeriodUnit(dayRange);
   const days = computePeriodStats(swings, 'day');
+  const periods = periodUnit === 'day' ? days : computePeriodStats(swings, periodUnit);
+  const dailyBests = getDailyBests(days);
+  const outOfRangeSwingCount = sportSwings.length - swings.length;
 
   return {
     axis: {
@@ -80,9 +115,13 @@ export function computeProgress(
       lastDayIndex: getPeriod(dayRange.lastDayIndex, periodUnit).lastDayIndex,
     },
     periodUnit,
-    periods: periodUnit === 'day' ? days : computePeriodStats(swings, periodUnit),
+    periods,
     total: computeSpeedStats(swings),
+    maxPeriodSwingCount: max(periods, (period) => period.swingCount) ?? 0,
     activeDayCount: days.length,
-    trend: computeTrend(days.map((day) => ({ dayIndex: day.firstDayIndex, bestKmh: day.bestKmh }))),
+    isFirstDay: days.length === 1 && outOfRangeSwingCount === 0,
+    trend: computeTrend(dailyBests),
+    missingTrendDayCount: Math.max(MIN_TREND_DAY_COUNT - omitRemoteDays(dailyBests).length, 0),
+    unchartedSwingCount: range === 'all' ? outOfRangeSwingCount : 0,
   };
 }

@@ -22,7 +22,9 @@ describe('the grip topic', () => {
 
     await selectOption('Baseball');
 
-    expect(screen.getByTestId('grip-illustration-baseball', { includeHiddenElements: true })).toBeOnTheScreen();
+    expect(
+      screen.getByTestId('grip-illustration-baseball', { includeHiddenElements: true }),
+    ).toBeOnTheScreen();
   });
 
   it('does not change the sport of Measure', async () => {

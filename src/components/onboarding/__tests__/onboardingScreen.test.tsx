@@ -45,7 +45,15 @@ describe('the introduction', () => {
     await pressButton('Skip');
 
     const optionNames = screen.getAllByRole('radio').map(({ props }) => props.accessibilityLabel);
-    expect(optionNames).toEqual(['Tennis', 'Badminton', 'Table tennis', 'Baseball', 'Golf', 'Left', 'Right']);
+    expect(optionNames).toEqual([
+      'Tennis',
+      'Badminton',
+      'Table tennis',
+      'Baseball',
+      'Golf',
+      'Left',
+      'Right',
+    ]);
   });
 
   it('returns from the sport choice to the last panel', async () => {
@@ -77,12 +85,15 @@ describe('the sport step', () => {
   it.each([
     { handName: 'Right', expectedScaleX: 1 },
     { handName: 'Left', expectedScaleX: -1 },
-  ])('scales the grip by $expectedScaleX along x for $handName', async ({ handName, expectedScaleX }) => {
-    await selectOption(handName);
+  ])(
+    'scales the grip by $expectedScaleX along x for $handName',
+    async ({ handName, expectedScaleX }) => {
+      await selectOption(handName);
 
-    const [scaleX] = getGripIllustration('tennis').props.matrix;
-    expect(scaleX).toBe(expectedScaleX);
-  });
+      const [scaleX] = getGripIllustration('tennis').props.matrix;
+      expect(scaleX).toBe(expectedScaleX);
+    },
+  );
 
   it.each(['Golf', 'Left'])('keeps %s selected across Back', async (optionName) => {
     await selectOption(optionName);

@@ -60,7 +60,9 @@ export function SportFilter<Value extends SportId | null>({
             onPress={() => onSelect(value)}
             style={[styles.target, isSelected && layoutStyles.shrink]}
           >
-            <View style={[surface, styles.pill, isNamed && styles.namedPill, isSelected && selected]}>
+            <View
+              style={[surface, styles.pill, isNamed && styles.namedPill, isSelected && selected]}
+            >
               {value !== null && (!isNamed || hasGlyphBesideName) && (
                 <Icon
                   glyph={SPORT_GLYPHS[value]}

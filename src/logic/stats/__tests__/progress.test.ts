@@ -52,7 +52,51 @@ describe('computeProgress', () => {
     expect(computeProgress([buildSwingDaysAgo(-3)], 'all', TODAY_INDEX).total.swingCount).toBe(1);
   });
 
+  it.each([
+    [[0], 4],
+    [[3, 2, 1, 0], 1],
+    [[5, 4, 3, 2, 1, 0], 0],
+  ])('with swings %j days ago, needs %i more days for a trend', (dayCounts, expectedDayCount) => {
+    const swings = dayCounts.map((dayCount) => buildSwingDaysAgo(dayCount));
+
+    expect(computeProgress(swings, 'week', TODAY_INDEX).missingTrendDayCount).toBe(
+      expectedDayCount,
+    );
+  });
+
+  it.each([
+    [[0, 0], true],
+    [[1, 0], false],
+    [[20, 0], false],
+  ])('with swings %j days ago, sets isFirstDay to %s', (dayCounts, isFirstDay) => {
+    const swings = dayCounts.map((dayCount) => buildSwingDaysAgo(dayCount));
+
+    expect(computeProgress(swings, 'week', TODAY_INDEX).isFirstDay).toBe(isFirstDay);
+  });
+
   it('has no periods without swings', () => {
     expect(computeProgress([], 'all', TODAY_INDEX).periods).toEqual([]);
+  });
+});
+
+describe('all time with 20 recent days', () => {
+  const recentSwings = Array.from({ length: 20 }, (_, dayIndex) =>
+    buildSwingDaysAgo(19 - dayIndex),
+  );
+
+  it.each([
+    ['27 years ago', [buildSwingDaysAgo(27 * 365), ...recentSwings]],
+    ['10 years ahead', [...recentSwings, buildSwingDaysAgo(-10 * 365)]],
+  ])('omits a swing dated %s', (_date, swings) => {
+    expect(computeProgress(swings, 'all', TODAY_INDEX)).toMatchObject({
+      axis: { firstDayIndex: TODAY_INDEX - 19, lastDayIndex: TODAY_INDEX },
+      unchartedSwingCount: 1,
+    });
+  });
+
+  it('keeps a swing from before a break of a year', () => {
+    const swings = [buildSwingDaysAgo(385), ...recentSwings];
+
+    expect(computeProgress(swings, 'all', TODAY_INDEX).total.swingCount).toBe(21);
   });
 });

@@ -1,40 +1,42 @@
-import { max } from 'd3-array';
 import type { ReactNode } from 'react';
 
 import { useLocalization } from '@/hooks/useLocalization';
 import type { PeriodUnit } from '@/logic/stats/periods';
 import type { Progress } from '@/logic/stats/progress';
 
-import { buildTimeAxis, formatPeriod, getPeriodCenter } from './timeAxis';
-import { Card } from '../ui/cards/Card';
+import { ChartHeading } from './ChartHeading';
+import { getSwingCountDomain } from './swingCountAxis';
+import { buildTimeTicks, formatPeriod, getPeriodCenter, getTimeDomain } from './timeAxis';
+import { AppText } from '../ui/AppText';
 import { Bars } from '../ui/charts/Bars';
 import { Chart } from '../ui/charts/Chart';
 
-const CHART_HEIGHT = 112;
-const MIN_AXIS_SWING_COUNT = 10;
+const CHART_HEIGHT = 84;
 const PERIOD_DAY_COUNTS: Record<PeriodUnit, number> = { day: 1, week: 7, month: 30 };
 
-export function SwingCountCard({ progress }: { progress: Progress }): ReactNode {
+export function SwingCountSection({ progress }: { progress: Progress }): ReactNode {
   const localization = useLocalization();
   const { translate } = localization;
-  const { periods, periodUnit } = progress;
+  const { periods, periodUnit, maxPeriodSwingCount } = progress;
   const totalCount = progress.total.swingCount;
-  const highestCount = max(periods, (period) => period.swingCount) ?? 0;
   const points = periods.map((period) => ({ x: getPeriodCenter(period), y: period.swingCount }));
 
   return (
-    <Card
-      title={translate(`progress.countTitle.${periodUnit}`)}
-      accessory={translate('progress.total', { total: totalCount })}
-    >
+    <>
+      <ChartHeading title={translate(`progress.countTitle.${periodUnit}`)}>
+        <AppText variant="caption" color="textSecondary">
+          {translate('progress.total', { total: totalCount })}
+        </AppText>
+      </ChartHeading>
       <Chart
-        {...buildTimeAxis(progress, localization)}
         accessibilityLabel={translate('progress.countSummary', {
           total: totalCount,
-          highest: highestCount,
+          highest: maxPeriodSwingCount,
         })}
         height={CHART_HEIGHT}
-        yDomain={[0, Math.max(highestCount, MIN_AXIS_SWING_COUNT)]}
+        xDomain={getTimeDomain(progress)}
+        xTicks={buildTimeTicks(progress, localization)}
+        yDomain={getSwingCountDomain(progress)}
         points={points}
         describePoint={(periodIndex) => ({
           value: translate('common.swingCount', { count: periods[periodIndex].swingCount }),
@@ -50,6 +52,6 @@ export function SwingCountCard({ progress }: { progress: Progress }): ReactNode 
           />
         )}
       />
-    </Card>
+    </>
   );
 }

@@ -1,0 +1,84 @@
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import Flag from 'lucide-react-native/icons/flag';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useLocalization } from '@/hooks/useLocalization';
+import { createStylesHook } from '@/hooks/useTheme';
+import type { Progress } from '@/logic/stats/progress';
+import { MIN_TREND_DAY_COUNT } from '@/logic/stats/trend';
+import { RADIUS, SPACING } from '@/theme/metrics';
+
+import { AppText } from '../ui/AppText';
+import { Icon, type Glyph } from '../ui/Icon';
+import { layoutStyles } from '../ui/layoutStyles';
+import { Row } from '../ui/Row';
+
+/** Says what a range with no swings, or with too few days for a trend, still needs. */
+export function ChartNotice({ progress }: { progress: Progress }): ReactNode {
+  const styles = useStyles();
+  const { translate } = useLocalization();
+  const { activeDayCount, missingTrendDayCount, isFirstDay } = progress;
+
+  if (missingTrendDayCount === 0) return null;
+  if (activeDayCount === 0) {
+    return (
+      <Notice
+        glyph={ChartLine}
+        title={translate('progress.empty')}
+        message={translate('progress.emptyHint')}
+      />
+    );
+  }
+
+  const trendDayCount = MIN_TREND_DAY_COUNT - missingTrendDayCount;
+  return (
+    <Notice
+      glyph={isFirstDay ? Flag : ChartLine}
+      title={translate(isFirstDay ? 'progress.firstDay' : 'progress.trendPending')}
+      message={translate('progress.trendHint', { count: missingTrendDayCount })}
+    >
+      <Row gap="xs" style={styles.days}>
+        {Array.from({ length: MIN_TREND_DAY_COUNT }, (_, dayIndex) => (
+          <View key={dayIndex} style={[styles.day, dayIndex < trendDayCount && styles.activeDay]} />
+        ))}
+      </Row>
+    </Notice>
+  );
+}
+
+interface NoticeProps {
+  glyph: Glyph;
+  title: string;
+  message: string;
+  children?: ReactNode;
+}
+
+function Notice({ glyph, title, message, children }: NoticeProps): ReactNode {
+  const styles = useStyles();
+
+  return (
+    <Row accessible gap="md" style={styles.notice}>
+      <Icon glyph={glyph} color="accentText" />
+      <View style={layoutStyles.fill}>
+        <AppText variant="bodyStrong">{title}</AppText>
+        <AppText variant="caption" color="textSecondary">
+          {message}
+        </AppText>
+        {children}
+      </View>
+    </Row>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  notice: {
+    marginBottom: SPACING.xs,
+    padding: SPACING.md,
+    backgroundColor: colors.surfaceRaised,
+    borderRadius: RADIUS.sm,
+  },
+  days: { marginTop: SPACING.sm },
+  day: { flex: 1, height: SPACING.xs, backgroundColor: colors.border, borderRadius: RADIUS.full },
+  activeDay: { backgroundColor: colors.accent },
+}));
