@@ -7,6 +7,7 @@ import { RecordCard } from '@/components/progress/RecordCard';
 import { useProgressSport } from '@/components/progress/useProgressSport';
 import { HistoryLoadGate } from '@/components/storage/HistoryLoadGate';
 import { StorageNotice } from '@/components/storage/StorageNotice';
+import { ToastSpacer } from '@/components/toasts/ToastSpacer';
 import { AppText } from '@/components/ui/AppText';
 import { SegmentedControl } from '@/components/ui/inputs/SegmentedControl';
 import { SportFilter } from '@/components/ui/inputs/SportFilter';
@@ -57,6 +58,7 @@ export default function ProgressScreen(): ReactNode {
               <RecordCard key={recordSportId} sportId={recordSportId} />
             ))}
           </TileGrid>
+          <ToastSpacer />
         </ScreenScrollView>
       </HistoryLoadGate>
     </Screen>

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { useGoalKmh } from '@/hooks/useGoalKmh';
 import { useLocalization } from '@/hooks/useLocalization';
@@ -10,24 +10,24 @@ import { GoalEditor } from './GoalEditor';
 import { GoalProgress } from './GoalProgress';
 import { StorageNotice } from '../storage/StorageNotice';
 import { Sheet } from '../ui/screen/Sheet';
+import { useSheet } from '../ui/screen/useSheet';
 
 /** The sport's goal, or the offer to set one, with the sheet that edits it. */
 export function GoalSection({ sportId }: { sportId: SportId }): ReactNode {
   const { translate } = useLocalization();
   const goalKmh = useGoalKmh(sportId);
   const recordKmh = useRecord(sportId)?.maxSpeedKmh;
-  const [isEditing, setIsEditing] = useState(false);
+  const { sheetProps, openSheet, closeSheet } = useSheet();
 
   return (
     <>
-      <GoalProgress goalKmh={goalKmh} bestKmh={recordKmh ?? 0} onEdit={() => setIsEditing(true)} />
+      <GoalProgress goalKmh={goalKmh} bestKmh={recordKmh ?? 0} onEdit={openSheet} />
       <Sheet
         title={joinDetails(translate('goal.title'), translate(`sports.${sportId}`))}
-        isVisible={isEditing}
-        onClose={() => setIsEditing(false)}
+        {...sheetProps}
       >
         <StorageNotice />
-        <GoalEditor sportId={sportId} recordKmh={recordKmh} onDone={() => setIsEditing(false)} />
+        <GoalEditor sportId={sportId} recordKmh={recordKmh} onDone={closeSheet} />
       </Sheet>
     </>
   );

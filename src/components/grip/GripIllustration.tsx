@@ -80,7 +80,7 @@ export function GripIllustration({ sportId }: { sportId: SportId }): ReactNode {
           />
           <Path d={equipment.details} stroke={colors.accentText} strokeOpacity={0.3} />
           <G stroke={colors.accent} strokeWidth={3}>
-            <Rect x={-30} y={-80} width={60} height={132} rx={11} fill={colors.surface} />
+            <Rect x={-30} y={-80} width={60} height={132} rx={11} fill={colors.onAccent} />
             <Path d="M-6 -72H6" />
           </G>
           <Hands parts={handParts} />

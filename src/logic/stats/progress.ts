@@ -2,19 +2,14 @@ import { max } from 'd3-array';
 
 import {
   getPeriod,
+  getSwingDayIndex,
   groupByPeriod,
   selectSwingsInRange,
   type DayRange,
   type PeriodUnit,
 } from './periods';
 import { computeSpeedStats, type SpeedStats } from './speedStats';
-import {
-  computeTrend,
-  MIN_TREND_DAY_COUNT,
-  omitRemoteDays,
-  type DailyBest,
-  type Trend,
-} from './trend';
+import { computeTrend, countMissingTrendDays, omitRemoteDays, type Trend } from './trend';
 import type { SwingSummary } from '../models/swing';
 import { DAYS_PER_WEEK } from '../timeUnits';
 
@@ -52,7 +47,7 @@ export interface Progress {
 
 /** Omits a day far from both today and the others: a wrong clock would compress the whole axis. */
 function getChartedDayIndexes(swings: readonly SwingSummary[], todayIndex: number): number[] {
-  const days = getDailyBests(computePeriodStats(swings, 'day'));
+  const days = Array.from(new Set(swings.map(getSwingDayIndex)), (dayIndex) => ({ dayIndex }));
   const clusteredDays = new Set(omitRemoteDays(days));
   return days
     .filter(
@@ -91,10 +86,6 @@ function computePeriodStats(swings: readonly SwingSummary[], unit: PeriodUnit): 
   }));
 }
 
-function getDailyBests(days: readonly PeriodStats[]): DailyBest[] {
-  return days.map(({ firstDayIndex, bestKmh }) => ({ dayIndex: firstDayIndex, bestKmh }));
-}
-
 /** `sportSwings` are the swings of one sport, in ascending `startedAtMs`. */
 export function computeProgress(
   sportSwings: readonly SwingSummary[],
@@ -106,7 +97,7 @@ export function computeProgress(
   const periodUnit = choosePeriodUnit(dayRange);
   const days = computePeriodStats(swings, 'day');
   const periods = periodUnit === 'day' ? days : computePeriodStats(swings, periodUnit);
-  const dailyBests = getDailyBests(days);
+  const dailyBests = days.map((day) => ({ dayIndex: day.firstDayIndex, bestKmh: day.bestKmh }));
   const outOfRangeSwingCount = sportSwings.length - swings.length;
 
   return {
@@ -121,7 +112,7 @@ export function computeProgress(
     activeDayCount: days.length,
     isFirstDay: days.length === 1 && outOfRangeSwingCount === 0,
     trend: computeTrend(dailyBests),
-    missingTrendDayCount: Math.max(MIN_TREND_DAY_COUNT - omitRemoteDays(dailyBests).length, 0),
+    missingTrendDayCount: countMissingTrendDays(dailyBests),
     unchartedSwingCount: range === 'all' ? outOfRangeSwingCount : 0,
   };
 }

@@ -21,7 +21,7 @@ export interface Trend {
 }
 
 /** A day far from all the others, such as one dated by a wrong clock, would decide the slope. */
-function omitRemoteDays(days: readonly DailyBest[]): DailyBest[] {
+export function omitRemoteDays<Day extends { dayIndex: number }>(days: readonly Day[]): Day[] {
   const lowerQuartile = quantile(days, 0.25, (day) => day.dayIndex) ?? 0;
   const upperQuartile = quantile(days, 0.75, (day) => day.dayIndex) ?? 0;
   const fenceDayCount = Math.max(
@@ -32,6 +32,11 @@ function omitRemoteDays(days: readonly DailyBest[]): DailyBest[] {
     ({ dayIndex }) =>
       dayIndex >= lowerQuartile - fenceDayCount && dayIndex <= upperQuartile + fenceDayCount,
   );
+}
+
+/** Returns how many more days `computeTrend` needs. */
+export function countMissingTrendDays(days: readonly DailyBest[]): number {
+  return Math.max(MIN_TREND_DAY_COUNT - omitRemoteDays(days).length, 0);
 }
 
 /** Fits a least-squares line to `allDays`, which must be ascending. Returns null for too few days. */

@@ -66,6 +66,7 @@ export function SportFilter<Value extends SportId | null>({
               {value !== null && (!isNamed || hasGlyphBesideName) && (
                 <Icon
                   glyph={SPORT_GLYPHS[value]}
+                  size={hasAllNames ? 'md' : 'lg'}
                   color={isSelected ? 'accentText' : 'textSecondary'}
                 />
               )}
