@@ -14,13 +14,12 @@ import { Icon, type Glyph } from '../ui/Icon';
 import { layoutStyles } from '../ui/layoutStyles';
 import { Row } from '../ui/Row';
 
-/** Says what a range with no swings, or with too few days for a trend, still needs. */
+/** Explains charts that are empty, or that hold only the player's first day. */
 export function ChartNotice({ progress }: { progress: Progress }): ReactNode {
   const styles = useStyles();
   const { translate } = useLocalization();
   const { activeDayCount, missingTrendDayCount, isFirstDay } = progress;
 
-  if (missingTrendDayCount === 0) return null;
   if (activeDayCount === 0) {
     return (
       <Notice
@@ -30,17 +29,20 @@ export function ChartNotice({ progress }: { progress: Progress }): ReactNode {
       />
     );
   }
+  if (!isFirstDay) return null;
 
-  const trendDayCount = MIN_TREND_DAY_COUNT - missingTrendDayCount;
   return (
     <Notice
-      glyph={isFirstDay ? Flag : ChartLine}
-      title={translate(isFirstDay ? 'progress.firstDay' : 'progress.trendPending')}
+      glyph={Flag}
+      title={translate('progress.firstDay')}
       message={translate('progress.trendHint', { count: missingTrendDayCount })}
     >
       <Row gap="xs" style={styles.days}>
         {Array.from({ length: MIN_TREND_DAY_COUNT }, (_, dayIndex) => (
-          <View key={dayIndex} style={[styles.day, dayIndex < trendDayCount && styles.activeDay]} />
+          <View
+            key={dayIndex}
+            style={[styles.day, dayIndex < activeDayCount && styles.activeDay]}
+          />
         ))}
       </Row>
     </Notice>

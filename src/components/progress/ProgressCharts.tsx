@@ -26,17 +26,28 @@ export function ProgressCharts({ sportId, range }: ProgressChartsProps): ReactNo
     () => computeProgress(swings, range, todayIndex),
     [swings, range, todayIndex],
   );
+  const { activeDayCount, isFirstDay, missingTrendDayCount, unchartedSwingCount } = progress;
+  const isTrendPending = activeDayCount > 0 && !isFirstDay && missingTrendDayCount > 0;
 
   return (
     <Card>
       <ChartNotice progress={progress} />
       <SpeedHistorySection progress={progress} sportId={sportId} />
       <SwingCountSection progress={progress} />
-      {progress.unchartedSwingCount > 0 && (
-        <AppText variant="caption" color="textSecondary">
-          {translate('progress.uncharted', { count: progress.unchartedSwingCount })}
-        </AppText>
+      {isTrendPending && (
+        <Footnote text={translate('progress.trendHint', { count: missingTrendDayCount })} />
+      )}
+      {unchartedSwingCount > 0 && (
+        <Footnote text={translate('progress.uncharted', { count: unchartedSwingCount })} />
       )}
     </Card>
+  );
+}
+
+function Footnote({ text }: { text: string }): ReactNode {
+  return (
+    <AppText variant="caption" color="textSecondary">
+      {text}
+    </AppText>
   );
 }

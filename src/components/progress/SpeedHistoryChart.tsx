@@ -11,7 +11,13 @@ import { formatPeriod, getPeriodCenter, getTimeDomain } from './timeAxis';
 import { Chart } from '../ui/charts/Chart';
 import { AreaCurve, LineCurve, PointMarker } from '../ui/charts/Curves';
 import { GoalLine } from '../ui/charts/GoalLine';
-import { projectPoints, type ChartPoint, type Domain, type Plot } from '../ui/charts/plot';
+import {
+  projectPoints,
+  type ChartPoint,
+  type Domain,
+  type Plot,
+  type PlotPoint,
+} from '../ui/charts/plot';
 
 const CHART_HEIGHT = 150;
 const EMPTY_Y_DOMAIN: Domain = [0, 100];
@@ -101,24 +107,33 @@ function SpeedSeries({ plot, bestPoints, averagePoints }: SpeedSeriesProps): Rea
   const best = projectPoints(plot, bestPoints);
   const average = projectPoints(plot, averagePoints);
   const lastIndex = best.length - 1;
-  const [firstX] = best[0];
 
   return (
     <>
-      {/* A single point has no line, so a vertical line connects it to the time axis. */}
-      {lastIndex === 0 && (
-        <LineCurve
-          points={[[firstX, plot.bottom], best[0]]}
-          interpolation={curveLinear}
-          color="accentMuted"
-        />
-      )}
+      {lastIndex === 0 && <SinglePointGuides plot={plot} point={best[0]} />}
       <AreaCurve points={best} baselineY={plot.bottom} interpolation={curveLinear} />
       <LineCurve points={average} interpolation={curveLinear} color="textSecondary" isSecondary />
       {best.length <= MAX_MARKED_POINT_COUNT &&
         best.map((point) => <PointMarker key={point[0]} point={point} radius={3.5} />)}
       <PointMarker point={average[lastIndex]} color="textSecondary" radius={3.5} />
       <PointMarker point={best[lastIndex]} />
+    </>
+  );
+}
+
+/** A single point has no line, so it gets a halo and a guide to each axis. */
+function SinglePointGuides({ plot, point }: { plot: Plot; point: PlotPoint }): ReactNode {
+  const [x, y] = point;
+
+  return (
+    <>
+      <LineCurve
+        points={[[plot.left, y], point, [x, plot.bottom]]}
+        interpolation={curveLinear}
+        color="accentMuted"
+        isSecondary
+      />
+      <PointMarker point={point} color="accentGlow" radius={15} />
     </>
   );
 }

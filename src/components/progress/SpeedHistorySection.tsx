@@ -37,7 +37,6 @@ export function SpeedHistorySection({
           />
         )}
       </ChartHeading>
-      <SpeedHistoryChart progress={progress} goalKmh={goalKmh} />
       <Legend>
         <LegendItem
           color="accentText"
@@ -59,6 +58,7 @@ export function SpeedHistorySection({
           <LegendItem color="success" symbol="dashes" label={translate('goal.name')} />
         )}
       </Legend>
+      <SpeedHistoryChart progress={progress} goalKmh={goalKmh} />
     </>
   );
 }

@@ -84,6 +84,12 @@ describe('the charts', () => {
     expect(screen.getByText(/trend appears after 4 more days/)).toBeOnTheScreen();
   });
 
+  it('count down the days to the trend after the first day', async () => {
+    await renderApp({ url, swings: [buildSwingDaysAgo(0), buildSwingDaysAgo(1)] });
+
+    expect(screen.getByText(/trend appears after 3 more days/)).toBeOnTheScreen();
+  });
+
   it('say that All time omits a swing dated by a wrong clock', async () => {
     const swings = [0, 1, 2, 3, 4, 27 * 365].map((dayCount) => buildSwingDaysAgo(dayCount));
     await renderApp({ url, swings });
@@ -208,7 +214,7 @@ describe('a goal', () => {
 
     await changeUnit('mph');
 
-    expect(getButton(/^Goal .*, 0\.1\smph to go$/)).toBeOnTheScreen();
+    expect(getButton(/^Goal .*, <0\.1\smph to go$/)).toBeOnTheScreen();
   });
 
   it('is drawn on the gauge', async () => {
