@@ -50,7 +50,7 @@ export function SpeedHistorySection({
           color="textSecondary"
           symbol="dashes"
           label={joinDetails(
-            translate('common.average'),
+            translate('common.averageSpeed'),
             hasSwings && formatSpeed(total.averageKmh).value,
           )}
         />

@@ -49,7 +49,7 @@ describe('the charts', () => {
   it('show the average beside the best', async () => {
     await renderApp({ url, swings: [buildSwingDaysAgo(0, 70), buildSwingDaysAgo(0, 90)] });
 
-    expect(screen.getByText('Average · 80.0')).toBeOnTheScreen();
+    expect(screen.getByText('Average speed · 80.0')).toBeOnTheScreen();
   });
 
   it('follow the sport filter', async () => {
