@@ -11,11 +11,11 @@ import { Screen } from '@/components/ui/screen/Screen';
 import { ScreenHeader } from '@/components/ui/screen/ScreenHeader';
 import { SPORT_GLYPHS } from '@/components/ui/sportGlyphs';
 import { useLocalization } from '@/hooks/useLocalization';
+import { useSessionExpansion, type SessionExpansion } from '@/hooks/useSessionExpansion';
 import { useSportOptions } from '@/hooks/useSportOptions';
 import { useSportSwings } from '@/hooks/useSportSwings';
 import type { SportId } from '@/logic/models/sport';
 import { SPACING } from '@/theme/metrics';
-import { useSessionExpansion, type SessionExpansion } from '@/hooks/useSessionExpansion';
 
 export default function HistoryScreen(): ReactNode {
   const { translate } = useLocalization();
@@ -63,7 +63,12 @@ function FilteredHistory({ expansion }: { expansion: SessionExpansion }): ReactN
           action={{ label: translate('history.showAll'), onPress: () => setSportId(null) }}
         />
       ) : (
-        <HistoryList key={sportId} swings={swings} hasAllSports={sportId === null} expansion={expansion} />
+        <HistoryList
+          key={sportId}
+          swings={swings}
+          hasAllSports={sportId === null}
+          expansion={expansion}
+        />
       )}
     </>
   );

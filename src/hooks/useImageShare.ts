@@ -8,24 +8,29 @@ import { useToastStore } from './useStores';
 
 interface ImageShare {
   isSharing: boolean;
-  /** Never rejects: it shows a toast if sharing is unavailable or fails. */
-  shareImage: (view: View, size: ImageSize) => Promise<void>;
+  /** Never rejects: it shows a toast and resolves to false if sharing is unavailable or fails. */
+  shareImage: (view: View, size: ImageSize) => Promise<boolean>;
 }
 
 export function useImageShare(): ImageShare {
-  const { share } = useServices();
+  const { share, reportError } = useServices();
   const showMessage = useToastStore((state) => state.showMessage);
   const [isSharing, setIsSharing] = useState(false);
 
-  async function shareImage(view: View, size: ImageSize): Promise<void> {
+  async function shareImage(view: View, size: ImageSize): Promise<boolean> {
     setIsSharing(true);
     try {
-      if (await share.isAvailable()) await share.shareViewImage(view, size);
+      const isAvailable = await share.isAvailable();
+      if (isAvailable) await share.shareViewImage(view, size);
       else showMessage({ messageKey: 'share.unavailable', tone: 'error' });
-    } catch {
+      return isAvailable;
+    } catch (error) {
+      reportError(error);
       showMessage({ messageKey: 'share.failed', tone: 'error' });
+      return false;
+    } finally {
+      setIsSharing(false);
     }
-    setIsSharing(false);
   }
 
   return { isSharing, shareImage };

@@ -2,6 +2,7 @@ import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { SessionExpansion } from '@/hooks/useSessionExpansion';
 import type { SwingSummary } from '@/logic/models/swing';
 import { buildHistoryItems, groupHistoryDays, type HistoryItem } from '@/logic/stats/historyItems';
 import { SPACING } from '@/theme/metrics';
@@ -9,8 +10,8 @@ import { SPACING } from '@/theme/metrics';
 import { DayHeader } from './DayHeader';
 import { DeletableSwingRow } from './DeletableSwingRow';
 import { SessionHeader } from './SessionHeader';
+import { ToastSpacer } from '../toasts/ToastSpacer';
 import { CardSegment } from '../ui/cards/CardSegment';
-import type { SessionExpansion } from '@/hooks/useSessionExpansion';
 
 interface HistoryListProps {
   swings: readonly SwingSummary[];
@@ -62,6 +63,7 @@ export function HistoryList({ swings, hasAllSports, expansion }: HistoryListProp
       getItemType={(item) => item.kind}
       // By default the list anchors its first visible row, which hides new swings above it.
       maintainVisibleContentPosition={{ disabled: true }}
+      ListFooterComponent={ToastSpacer}
       contentContainerStyle={styles.content}
     />
   );

@@ -14,6 +14,7 @@ import { SessionOverview } from './SessionOverview';
 import { SwingRow } from '../history/SwingRow';
 import { SessionShareCard } from '../share/SessionShareCard';
 import { ShareButton } from '../share/ShareButton';
+import { ToastSpacer } from '../toasts/ToastSpacer';
 import { CardSegment } from '../ui/cards/CardSegment';
 import { BackHeader } from '../ui/screen/ScreenHeader';
 
@@ -53,6 +54,7 @@ export function SessionSummary({ stats }: { stats: SessionStats }): ReactNode {
           </CardSegment>
         )}
         ListHeaderComponent={<SessionOverview stats={stats} />}
+        ListFooterComponent={ToastSpacer}
         contentContainerStyle={{
           paddingHorizontal: SPACING.lg,
           paddingBottom: SPACING.lg + insets.bottom,

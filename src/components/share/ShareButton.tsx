@@ -1,5 +1,5 @@
 import Share from 'lucide-react-native/icons/share';
-import { useRef, useState, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
@@ -16,6 +16,7 @@ import { useSurfaceStyles } from '../ui/cards/useSurfaceStyles';
 import { layoutStyles } from '../ui/layoutStyles';
 import { HeaderAction } from '../ui/screen/HeaderAction';
 import { Sheet } from '../ui/screen/Sheet';
+import { useSheet } from '../ui/screen/useSheet';
 
 const IMAGE_SIZE = { widthPx: 1080, heightPx: 1350 };
 
@@ -36,7 +37,7 @@ export function ShareButton({ label, children }: ShareButtonProps): ReactNode {
   const { surface } = useSurfaceStyles();
   const { translate } = useLocalization();
   const { isSharing, shareImage } = useImageShare();
-  const [isPreviewVisible, setIsPreviewVisible] = useState(false);
+  const { sheetProps, openSheet, closeSheet } = useSheet();
   const captureViewRef = useRef<View>(null);
 
   const availableWidth = useSafeAreaFrame().width - 2 * PREVIEW_SIDE_INSET;
@@ -48,24 +49,14 @@ export function ShareButton({ label, children }: ShareButtonProps): ReactNode {
   const previewSize = { width, height: Math.round(SHARE_CARD_SIZE.height * scale) };
 
   async function sharePreview(): Promise<void> {
-    if (captureViewRef.current !== null) await shareImage(captureViewRef.current, IMAGE_SIZE);
-    // Also after a failure, because the sheet would cover its toast.
-    setIsPreviewVisible(false);
+    if (captureViewRef.current === null) return;
+    if (await shareImage(captureViewRef.current, IMAGE_SIZE)) closeSheet();
   }
 
   return (
     <>
-      <HeaderAction
-        isPrimary
-        glyph={Share}
-        accessibilityLabel={label}
-        onPress={() => setIsPreviewVisible(true)}
-      />
-      <Sheet
-        title={translate('share.preview')}
-        isVisible={isPreviewVisible}
-        onClose={() => setIsPreviewVisible(false)}
-      >
+      <HeaderAction isPrimary glyph={Share} accessibilityLabel={label} onPress={openSheet} />
+      <Sheet title={translate('share.preview')} {...sheetProps}>
         <View style={[surface, styles.frame]}>
           <View
             ref={captureViewRef}

@@ -10,26 +10,22 @@ import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { HeaderAction } from '../ui/screen/HeaderAction';
 import { Sheet } from '../ui/screen/Sheet';
+import { useSheet } from '../ui/screen/useSheet';
 
 export function DeleteSwingButton({ swingId }: { swingId: string }): ReactNode {
   const { translate } = useLocalization();
   const deleteSwingWithUndo = useUndoStore((state) => state.deleteSwingWithUndo);
-  const [isConfirming, setIsConfirming] = useState(false);
+  const { sheetProps, openSheet, closeSheet } = useSheet();
   const [isDeleted, setIsDeleted] = useState(false);
 
-  // An effect runs once after a double tap, and not at all if the user has already left.
+  // A focus effect does not run if the user has left before the deletion finishes.
   useFocusEffect(
     useCallback(() => {
       if (isDeleted) closeScreen();
     }, [isDeleted]),
   );
 
-  function closeSheet(): void {
-    setIsConfirming(false);
-  }
-
   async function deleteSwing(): Promise<void> {
-    closeSheet();
     if (await deleteSwingWithUndo(swingId)) setIsDeleted(true);
   }
 
@@ -38,12 +34,20 @@ export function DeleteSwingButton({ swingId }: { swingId: string }): ReactNode {
       <HeaderAction
         glyph={Trash2}
         accessibilityLabel={translate('common.delete')}
-        onPress={() => setIsConfirming(true)}
+        onPress={openSheet}
       />
-      <Sheet title={translate('swing.deleteTitle')} isVisible={isConfirming} onClose={closeSheet}>
+      <Sheet title={translate('swing.deleteTitle')} {...sheetProps}>
         <AppText color="textSecondary">{translate('swing.deleteBody')}</AppText>
-        <Button variant="danger" label={translate('swing.deleteAction')} onPress={deleteSwing} />
-        <Button variant="secondary" label={translate('common.cancel')} onPress={closeSheet} />
+        <Button
+          variant="danger"
+          label={translate('swing.deleteAction')}
+          onPress={() => closeSheet(deleteSwing)}
+        />
+        <Button
+          variant="secondary"
+          label={translate('common.cancel')}
+          onPress={sheetProps.onClose}
+        />
       </Sheet>
     </>
   );

@@ -19,6 +19,7 @@ import { SessionLink } from '../session/SessionLink';
 import { ShareButton } from '../share/ShareButton';
 import { SwingShareCard } from '../share/SwingShareCard';
 import { StorageNotice } from '../storage/StorageNotice';
+import { ToastSpacer } from '../toasts/ToastSpacer';
 import { Banner } from '../ui/cards/Banner';
 import { layoutStyles } from '../ui/layoutStyles';
 import { ScreenScrollView } from '../ui/screen/Screen';
@@ -34,7 +35,7 @@ export function SwingDetail({ swing }: { swing: Swing }): ReactNode {
   const [isEditingNote, setIsEditingNote] = useState(false);
   const startTime = getLocalStartTime(summarizeSwing(swing));
 
-  // The keyboard shortens the scroll view, and the note is its last child.
+  // The keyboard shortens the scroll view, and the note is then its last child.
   function scrollToNote(): void {
     if (isEditingNote) scrollViewRef.current?.scrollToEnd();
   }
@@ -85,6 +86,7 @@ export function SwingDetail({ swing }: { swing: Swing }): ReactNode {
           {sessionStats && <SessionLink stats={sessionStats} />}
           {hasStrokeSides(swing.sportId) && <StrokeSideField swing={swing} />}
           <NoteField swing={swing} onFocusChange={setIsEditingNote} />
+          {!isEditingNote && <ToastSpacer />}
         </ScreenScrollView>
       </KeyboardAvoidingView>
     </>

@@ -164,14 +164,14 @@ describe('sharing', () => {
     expect(screen.getByText('Sharing isn’t available on this device')).toBeOnTheScreen();
   });
 
-  it('closes the preview to show a failure', async () => {
+  it('shows a failure in the preview, which stays open', async () => {
     const { services } = await renderApp({ url, swings });
     services.share.setFailing(true);
 
     await shareImage();
 
     expect(screen.getByText(/^Couldn’t share the image/)).toBeOnTheScreen();
-    expect(screen.queryByText('Share preview')).not.toBeOnTheScreen();
+    expect(screen.getByText('Share preview')).toBeOnTheScreen();
   });
 });
 
