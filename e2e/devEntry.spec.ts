@@ -62,7 +62,7 @@ test.describe('the dev panel', () => {
     await pressButton(page, 'Dev tools');
     await pressButton(page, 'Swing');
 
-    await expect(page.getByText('New record')).toBeVisible();
+    await expect(getButton(page, /New record/)).toBeVisible();
   });
 
   test('turns the sensors off', async ({ app, page }) => {
@@ -159,7 +159,7 @@ test.describe('in a wide window', () => {
   test('confines a sheet to a centred phone frame', async ({ app, page }) => {
     await app.openApp();
 
-    await pressButton(page, /Not paired/);
+    await selectOption(page, 'Watch: Not paired');
 
     expect(await page.getByRole('dialog').boundingBox()).toEqual({
       ...LARGE_PHONE_VIEWPORT,

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { openAppOffline } from './support/offline';
-import { getSwingRows, pressButton, selectTab } from './support/steps';
+import { getButton, getSwingRows, pressButton, selectTab } from './support/steps';
 import { expect, test } from './support/test';
 import { LARGE_PHONE_VIEWPORT, SMALL_PHONE_VIEWPORT } from './support/viewports';
 
@@ -67,6 +67,17 @@ for (const viewport of [SMALL_PHONE_VIEWPORT, LARGE_PHONE_VIEWPORT, { width: 430
       await pressButton(page, 'Stop');
 
       await expect(page.getByRole('button', { name: /^Session summary/ })).toBeVisible();
+      expect(await getScrollRange(page)).toBe(0);
+    });
+
+    test('fits without scrolling after an interruption', async ({ app, page }) => {
+      await app.openApp();
+      await pressButton(page, 'Start');
+      await app.playSwing({ speedKmh: 108 });
+
+      await app.interruptApp();
+
+      await expect(getButton(page, 'Summary')).toBeVisible();
       expect(await getScrollRange(page)).toBe(0);
     });
 

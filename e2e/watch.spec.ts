@@ -18,7 +18,7 @@ test.describe('beside the phone', () => {
   test.beforeEach(async ({ app, page }) => {
     await app.openApp({ devOptions: { isPanelVisible: true } });
     await getWatchFace(page).getByRole('button', { name: 'Pair' }).click();
-    await expect(getPhoneButton(page, 'Watch: Connected')).toBeVisible();
+    await expect(page.getByRole('radio', { name: 'Watch: Connected' })).toBeVisible();
   });
 
   test('both faces show a denied workout permission and stay connected', async ({ app, page }) => {
@@ -29,7 +29,7 @@ test.describe('beside the phone', () => {
     await expect(getWatchFace(page).getByText('Allow Workouts')).toBeVisible();
     await expect(page.getByText('Your watch needs the Workouts permission.')).toBeVisible();
     await expect(getWatchFace(page).getByLabel('Phone, Connected')).toBeVisible();
-    await expect(getPhoneButton(page, 'Watch: Connected')).toBeVisible();
+    await expect(page.getByRole('radio', { name: 'Watch: Connected' })).toBeVisible();
   });
 
   test('both faces show that another workout is running', async ({ app, page }) => {
@@ -73,7 +73,7 @@ test.describe('beside the phone', () => {
   test('both faces show Not connected after silence', async ({ app, page }) => {
     await app.setWatchTransportState('unreachable');
 
-    await expect(getPhoneButton(page, 'Watch: Not connected')).toBeVisible();
+    await expect(page.getByRole('radio', { name: 'Watch: Not connected' })).toBeVisible();
     await expect(getWatchFace(page).getByText('Not connected')).toBeVisible();
   });
 

@@ -3,14 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { ActivityPanel } from '@/components/measure/ActivityPanel';
 import { CalibrationBanner } from '@/components/measure/CalibrationBanner';
-import { GaugePanel } from '@/components/measure/GaugePanel';
+import { GaugePanel } from '@/components/measure/gauge/GaugePanel';
 import { MeasureControls } from '@/components/measure/MeasureControls';
 import { MeasureTiles } from '@/components/measure/MeasureTiles';
 import { SportChips } from '@/components/measure/SportChips';
 import { StorageNotice } from '@/components/storage/StorageNotice';
 import { FullBleed, Screen, ScreenScrollView } from '@/components/ui/screen/Screen';
 import { ScreenHeader } from '@/components/ui/screen/ScreenHeader';
-import { WatchBadge } from '@/components/watch/WatchBadge';
+import { SourceControl } from '@/components/watch/SourceControl';
 import { useCurrentSession } from '@/hooks/useCurrentSession';
 import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
 import { useLocalization } from '@/hooks/useLocalization';
@@ -27,15 +27,15 @@ export default function MeasureScreen(): ReactNode {
 
   return (
     <Screen>
-      <ScreenHeader title={translate('tabs.measure')} accessory={<WatchBadge />} />
+      <ScreenHeader title={translate('tabs.measure')} accessory={<SourceControl />} />
       <ScreenScrollView contentContainerStyle={styles.content}>
         <FullBleed>
           <SportChips />
         </FullBleed>
         <StorageNotice />
         <CalibrationBanner />
-        <GaugePanel />
-        <MeasureTiles sessionSwingCount={sessionStats?.swingCount ?? 0} />
+        <GaugePanel lastSwing={sessionStats?.swings.at(-1)} />
+        <MeasureTiles sessionStats={sessionStats} />
         <View style={styles.activity}>
           <ActivityPanel sessionStats={sessionStats} />
         </View>

@@ -1,13 +1,36 @@
+import arabic from '@/i18n/locales/ar.json';
+
 import { defineScene } from './defineScene';
 import { REGULAR_PLAYER } from './seeds';
 import { pressButton } from '../../e2e/support/steps';
+import { test } from '../../e2e/support/test';
 
 defineScene('measure-idle', ({ app }) => app.openApp({ settings: { defaultSport: 'golf' } }));
 
+defineScene('measure-returning', ({ app }) =>
+  app.openApp({ ...REGULAR_PLAYER, settings: { goalsKmh: { tennis: 120 } } }),
+);
+
 defineScene('measure-record', async ({ app, page }) => {
   await app.openApp({ ...REGULAR_PLAYER, settings: { goalsKmh: { tennis: 120 } } });
+  await page.getByRole('switch', { name: 'Say my speed' }).click();
   await pressButton(page, 'Start');
-  await app.playSwing({ speedKmh: 108.4 });
+  for (const speedKmh of [92, 97, 94, 108.4]) await app.playSwing({ speedKmh });
+});
+
+defineScene('measure-ready', async ({ app, page }) => {
+  await app.openApp(REGULAR_PLAYER);
+  await pressButton(page, 'Start');
+});
+
+test.describe('with Arabic-Indic digits', () => {
+  test.use({ locale: 'ar-EG' });
+
+  defineScene('measure-goal-arabic', async ({ app, page }) => {
+    await app.openApp({ ...REGULAR_PLAYER, settings: { goalsKmh: { tennis: 105 } } });
+    await pressButton(page, arabic.measure.start);
+    for (const speedKmh of [92, 108.4]) await app.playSwing({ speedKmh });
+  });
 });
 
 defineScene('measure-stopped-left-handed', async ({ app, page }) => {
@@ -26,6 +49,7 @@ defineScene('measure-rejection', async ({ app, page }) => {
 defineScene('measure-interrupted', async ({ app, page }) => {
   await app.openApp();
   await pressButton(page, 'Start');
+  await app.playSwing({ speedKmh: 56 });
   await app.interruptApp();
 });
 

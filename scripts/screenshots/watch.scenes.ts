@@ -34,18 +34,19 @@ async function startOnWatch(page: Page): Promise<void> {
 
 defineScene('watch-not-paired', async ({ app, page }) => {
   await app.openApp();
-  await pressButton(page, 'Watch: Not paired');
+  await selectOption(page, 'Watch: Not paired');
 });
 
 defineScene('watch-connected', async ({ app, page }) => {
   await pairWatch(app, page);
-  await pressButton(page, 'Watch: Connected');
+  await selectOption(page, 'Watch: Connected');
 });
 
 defineScene('watch-not-connected', async ({ app, page }) => {
   await pairWatch(app, page);
   await app.setWatchTransportState('unreachable');
-  await pressButton(page, 'Watch: Not connected');
+  await app.openRoute('/settings');
+  await pressButton(page, 'Watch, Not connected');
 });
 
 for (const [name, error] of WORKOUT_ERRORS) {
@@ -117,8 +118,8 @@ defineScene('watch-backlog', async ({ app, page }) => {
 
 defineScene('watch-no-answer', async ({ app, page }) => {
   await pairWatch(app, page);
+  await selectOption(page, 'Watch: Connected');
   await app.setWatchTransportState('unreachable');
-  await selectOption(page, 'Watch');
   await pressButton(page, 'Start');
   await page.getByText(/didn’t answer/).waitFor();
 });

@@ -26,3 +26,14 @@ export function getGaugeMaximum(
   const increment = RANGE_INCREMENTS[unit];
   return Math.ceil(convertFromKmh(rangeKmh, unit) / increment) * increment;
 }
+
+/** Moves two positions on the gauge away from their midpoint until they are `minDistance` apart. */
+export function separateMarkerRatios(
+  firstRatio: number,
+  secondRatio: number,
+  minDistance: number,
+): [number, number] {
+  const overlap = Math.max(minDistance - Math.abs(secondRatio - firstRatio), 0);
+  const offset = (firstRatio <= secondRatio ? overlap : -overlap) / 2;
+  return [firstRatio - offset, secondRatio + offset];
+}

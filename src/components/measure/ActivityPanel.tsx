@@ -4,12 +4,15 @@ import { StyleSheet } from 'react-native';
 
 import { useLocalization } from '@/hooks/useLocalization';
 import { useMeasurementStatus } from '@/hooks/useMeasurementStatus';
+import { useSelectedSport } from '@/hooks/useSelectedSport';
+import { useSportSwings } from '@/hooks/useSportSwings';
 import { useMeasurementStore, useWatchStore } from '@/hooks/useStores';
 import type { SessionStats } from '@/logic/stats/sessionStats';
 import { isWorkoutError } from '@/logic/watch/linkState';
 
-import { LiveSpeedCard } from './LiveSpeedCard';
+import { ActivityCard } from './ActivityCard';
 import { SessionLink } from '../session/SessionLink';
+import { openSession } from '../shell/navigation';
 import { Banner } from '../ui/cards/Banner';
 import { WatchErrorCard } from '../watch/WatchErrorCard';
 
@@ -17,12 +20,14 @@ interface ActivityPanelProps {
   sessionStats: SessionStats | null;
 }
 
-/** The live chart or, between sessions, the notices that replace it. */
+/** The charts or, between sessions, the notices that replace them. */
 export function ActivityPanel({ sessionStats }: ActivityPanelProps): ReactNode {
   const status = useMeasurementStatus();
+  const sportSwings = useSportSwings(useSelectedSport());
   const hasWatchError = useWatchStore(({ error }) => isWorkoutError(error));
   const hasNotice = hasWatchError || status !== 'idle' || sessionStats !== null;
-  if (status === 'measuring' || !hasNotice) return <LiveSpeedCard />;
+  if (status === 'measuring') return <ActivityCard swings={sessionStats?.swings ?? []} />;
+  if (!hasNotice) return <ActivityCard swings={sportSwings} />;
 
   // A watch error can outlast many phone sessions, so it does not replace their notices.
   return (
@@ -33,7 +38,7 @@ export function ActivityPanel({ sessionStats }: ActivityPanelProps): ReactNode {
   );
 }
 
-/** Says why measuring is unavailable or was interrupted, or links to the session's summary. */
+/** Says why measuring is unavailable or was interrupted, and links to the session's summary. */
 function SessionNotice({ sessionStats }: ActivityPanelProps): ReactNode {
   const { translate } = useLocalization();
   const status = useMeasurementStatus();
@@ -50,11 +55,16 @@ function SessionNotice({ sessionStats }: ActivityPanelProps): ReactNode {
     );
   }
   if (interruption !== null) {
+    const summaryAction = sessionStats && {
+      label: translate('measure.summary'),
+      onPress: () => openSession(sessionStats.sessionId),
+    };
     return (
       <Banner
         glyph={CirclePause}
         title={translate('measure.interruption.title')}
         message={translate(`measure.interruption.${interruption}`)}
+        action={summaryAction ?? undefined}
         style={styles.notice}
       />
     );

@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 
 import { useLocalization } from '@/hooks/useLocalization';
 import { useCalibrationStore, useMeasurementStore } from '@/hooks/useStores';
+import { CALIBRATION_DURATION_MS } from '@/logic/motion/calibration';
+import { MS_PER_S } from '@/logic/motion/physics';
 
 import { openCalibration } from '../shell/navigation';
 import { Banner } from '../ui/cards/Banner';
@@ -17,7 +19,9 @@ export function CalibrationBanner(): ReactNode {
   return (
     <Banner
       glyph={LocateFixed}
-      message={translate('measure.calibrationBanner')}
+      message={translate('measure.calibrationBanner', {
+        count: CALIBRATION_DURATION_MS / MS_PER_S,
+      })}
       action={{ label: translate('calibration.calibrate'), onPress: openCalibration }}
     />
   );

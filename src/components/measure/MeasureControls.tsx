@@ -11,9 +11,9 @@ import { useMeasurementStore } from '@/hooks/useStores';
 import { useColors } from '@/hooks/useTheme';
 import { ICON_SIZE, SPACING } from '@/theme/metrics';
 
+import { SpeechButton } from './SpeechButton';
 import { Button } from '../ui/Button';
 import type { GlyphProps } from '../ui/Icon';
-import { SourceToggle } from '../watch/SourceToggle';
 
 function StartGlyph({ color }: GlyphProps): ReactNode {
   return <Play size={ICON_SIZE.sm} color={color} fill={color} />;
@@ -24,7 +24,7 @@ function StopGlyph(): ReactNode {
   return <Square size={ICON_SIZE.sm} color={danger} fill={danger} />;
 }
 
-/** The source toggle and Start, with Start on the side of the playing hand. */
+/** The speech button and Start, with Start on the side of the playing hand. */
 export function MeasureControls(): ReactNode {
   const { translate, direction } = useLocalization();
   const isCompact = useIsCompactScreen();
@@ -43,7 +43,7 @@ export function MeasureControls(): ReactNode {
         { flexDirection, paddingVertical: isCompact ? SPACING.sm : SPACING.md },
       ]}
     >
-      <SourceToggle />
+      <SpeechButton />
       {status === 'measuring' ? (
         <Button
           variant="secondary"
@@ -54,8 +54,7 @@ export function MeasureControls(): ReactNode {
         />
       ) : (
         <Button
-          // With a glyph, the longest translations of Resume would wrap the row on a small phone.
-          glyph={isCompact && status === 'interrupted' ? undefined : StartGlyph}
+          glyph={StartGlyph}
           label={translate(status === 'interrupted' ? 'measure.resume' : 'measure.start')}
           isDisabled={status === 'unavailable'}
           onPress={startMeasuring}
@@ -67,6 +66,6 @@ export function MeasureControls(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  controls: { flexWrap: 'wrap', gap: SPACING.sm, paddingHorizontal: SPACING.lg },
-  button: { flexGrow: 1 },
+  controls: { alignItems: 'center', gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  button: { flex: 1 },
 });

@@ -1,20 +1,59 @@
 import type { ReactNode } from 'react';
 
+import { useTodayIndex } from '@/hooks/useClock';
 import { useLocalization } from '@/hooks/useLocalization';
+import { useMeasurementStatus } from '@/hooks/useMeasurementStatus';
 import { useRecord } from '@/hooks/useRecord';
 import { useSelectedSport } from '@/hooks/useSelectedSport';
+import { useSportSwings } from '@/hooks/useSportSwings';
 import { useSwingStore } from '@/hooks/useStores';
+import { getPeriod, selectSwingsInRange } from '@/logic/stats/periods';
+import type { SessionStats } from '@/logic/stats/sessionStats';
 
 import { StatTile } from '../ui/stats/StatTile';
 import { TileGrid } from '../ui/stats/TileGrid';
 
-export function MeasureTiles({ sessionSwingCount }: { sessionSwingCount: number }): ReactNode {
+interface MeasureTilesProps {
+  sessionStats: SessionStats | null;
+}
+
+/** The figures of a session that is running or can be resumed, or else those of the sport. */
+export function MeasureTiles({ sessionStats }: MeasureTilesProps): ReactNode {
+  const status = useMeasurementStatus();
+  const isInSession = status === 'measuring' || status === 'interrupted';
+  return isInSession ? <SessionTiles sessionStats={sessionStats} /> : <SportTiles />;
+}
+
+function SessionTiles({ sessionStats }: MeasureTilesProps): ReactNode {
   const { translate, formatSpeed, formatCount } = useLocalization();
-  const sportId = useSelectedSport();
-  const record = useRecord(sportId);
-  const lastSwing = useSwingStore((state) =>
-    state.summaries.findLast((swing) => swing.sportId === sportId),
+
+  return (
+    <TileGrid>
+      <StatTile
+        label={translate('measure.average')}
+        quantity={sessionStats ? formatSpeed(sessionStats.averageKmh) : undefined}
+      />
+      <RecordTile />
+      <StatTile
+        label={translate('measure.swings')}
+        quantity={formatCount(sessionStats?.swingCount ?? 0)}
+        color={sessionStats ? 'textPrimary' : 'textSecondary'}
+      />
+    </TileGrid>
   );
+}
+
+function SportTiles(): ReactNode {
+  const { translate, formatSpeed, formatNumber } = useLocalization();
+  const swings = useSportSwings(useSelectedSport());
+  const isLoading = useSwingStore((state) => state.loadStatus === 'loading');
+  const lastSwing = swings.at(-1);
+  const count = selectSwingsInRange(swings, getPeriod(useTodayIndex(), 'week')).length;
+  const weekQuantity = {
+    value: formatNumber(count),
+    unit: translate('measure.swingUnit', { count }),
+    text: translate('common.swingCount', { count }),
+  };
 
   return (
     <TileGrid>
@@ -22,16 +61,25 @@ export function MeasureTiles({ sessionSwingCount }: { sessionSwingCount: number 
         label={translate('measure.lastSwing')}
         quantity={lastSwing && formatSpeed(lastSwing.maxSpeedKmh)}
       />
+      <RecordTile />
       <StatTile
-        label={translate('common.record')}
-        quantity={record && formatSpeed(record.maxSpeedKmh)}
-        color="accentText"
-      />
-      <StatTile
-        label={translate('measure.swings')}
-        quantity={formatCount(sessionSwingCount)}
-        color={sessionSwingCount === 0 ? 'textSecondary' : 'textPrimary'}
+        label={translate('measure.thisWeek')}
+        quantity={isLoading ? undefined : weekQuantity}
+        color={count > 0 ? 'textPrimary' : 'textSecondary'}
       />
     </TileGrid>
+  );
+}
+
+function RecordTile(): ReactNode {
+  const { translate, formatSpeed } = useLocalization();
+  const record = useRecord(useSelectedSport());
+
+  return (
+    <StatTile
+      label={translate('common.record')}
+      quantity={record && formatSpeed(record.maxSpeedKmh)}
+      color="accentText"
+    />
   );
 }

@@ -49,10 +49,11 @@ export function SportChips(): ReactNode {
 const styles = StyleSheet.create({
   chips: { gap: SPACING.xs },
   chip: {
+    minWidth: 58,
     alignItems: 'center',
     gap: SPACING.xs,
     paddingHorizontal: SPACING.xs,
     paddingVertical: SPACING.sm,
   },
-  compactChip: { gap: 0, paddingVertical: SPACING.xs, borderRadius: RADIUS.sm },
+  compactChip: { minWidth: 48, gap: 0, paddingVertical: SPACING.xs, borderRadius: RADIUS.sm },
 });

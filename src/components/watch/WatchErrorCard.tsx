@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useLocalization } from '@/hooks/useLocalization';
@@ -7,12 +7,13 @@ import { isWorkoutError } from '@/logic/watch/linkState';
 
 import { WatchStatusSheet } from './WatchStatusSheet';
 import { Banner } from '../ui/cards/Banner';
+import { useSheet } from '../ui/screen/useSheet';
 
 /** Says why Start is blocked on the watch, and opens the steps that fix it. */
 export function WatchErrorCard(): ReactNode {
   const { translate } = useLocalization();
   const error = useWatchStore((state) => state.error);
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const { sheetProps, openSheet } = useSheet();
   if (!isWorkoutError(error)) return null;
 
   return (
@@ -21,10 +22,10 @@ export function WatchErrorCard(): ReactNode {
         tone="error"
         title={translate(`watch.errors.${error}.title`)}
         message={translate(`watch.errors.${error}.message`)}
-        action={{ label: translate('watch.howToFix'), onPress: () => setIsSheetVisible(true) }}
+        action={{ label: translate('watch.howToFix'), onPress: openSheet }}
         style={styles.banner}
       />
-      <WatchStatusSheet isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)} />
+      <WatchStatusSheet {...sheetProps} />
     </>
   );
 }

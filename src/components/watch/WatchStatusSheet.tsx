@@ -14,6 +14,7 @@ import { LINK_STATUS_COLORS } from './linkStatusColors';
 import { WatchFixSteps } from './WatchFixSteps';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
+import { LiveText } from '../ui/LiveText';
 import { Sheet, type SheetVisibilityProps } from '../ui/screen/Sheet';
 
 function LastContact(): ReactNode {
@@ -35,23 +36,18 @@ function LastContact(): ReactNode {
 }
 
 /** Explains the link status or, if Start is blocked on the watch, how to fix that. */
-export function WatchStatusSheet({ isVisible, onClose }: SheetVisibilityProps): ReactNode {
+export function WatchStatusSheet(sheetProps: SheetVisibilityProps): ReactNode {
   const { translate } = useLocalization();
   const status = useWatchStore((state) => state.status);
   const error = useWatchStore((state) => state.error);
 
   return (
-    <Sheet isVisible={isVisible} onClose={onClose} title={translate('watch.title')}>
+    <Sheet {...sheetProps} title={translate('watch.title')}>
       <View style={styles.status}>
         <LinkDiagram status={status} />
-        <AppText
-          aria-live="polite"
-          variant="button"
-          color={LINK_STATUS_COLORS[status]}
-          align="center"
-        >
+        <LiveText variant="button" color={LINK_STATUS_COLORS[status]} align="center">
           {translate(`watch.status.${status}`)}
-        </AppText>
+        </LiveText>
         {status === 'notConnected' && <LastContact />}
       </View>
       {isWorkoutError(error) ? (
@@ -62,7 +58,7 @@ export function WatchStatusSheet({ isVisible, onClose }: SheetVisibilityProps): 
       <Button
         variant="secondary"
         label={translate('common.done')}
-        onPress={onClose}
+        onPress={sheetProps.onClose}
         style={styles.button}
       />
     </Sheet>

@@ -5,8 +5,11 @@ export const LIVE_WINDOW_MS = 3000;
 /** Just under 30 Hz: faster rendering can stall the Android UI thread, which loses samples. */
 const PUBLISH_INTERVAL_MS = 34;
 
-/** Covers the delay from a stroke's end to its result, so the previous result does not flash. */
-const RESULT_DELAY_MS = 300;
+/** A weak stroke stays pending for up to 850 ms. One without a result by now was discarded. */
+const RESULT_TIMEOUT_MS = 1200;
+
+/** The arm's recovery can cross the trigger for this long, and must not hide the result. */
+const MIN_HOLD_DURATION_MS = 1500;
 
 export interface SpeedPoint {
   /** Can be on any monotonic clock. */
@@ -19,18 +22,23 @@ export interface SpeedPoint {
 export interface LiveSpeedState {
   /** The highest speed of each `PUBLISH_INTERVAL_MS` within `LIVE_WINDOW_MS`, oldest first. */
   points: readonly SpeedPoint[];
+  /** When the latest swing's result arrived, on the clock of `points`. */
+  resultTimeMs: number;
   pushSpeed: (point: SpeedPoint) => void;
+  markResult: () => void;
   clearSpeeds: () => void;
 }
 
 export type LiveSpeedStore = StoreApi<LiveSpeedState>;
 
-/** Returns the live speed from a stroke's start until its result is due, and null otherwise. */
-export function selectStrokeSpeedKmh({ points }: LiveSpeedState): number | null {
+/** Returns the live speed from a stroke's start until its result or the timeout, and null otherwise. */
+export function selectStrokeSpeedKmh({ points, resultTimeMs }: LiveSpeedState): number | null {
   const lastPoint = points.at(-1);
-  const lastStrokePoint = points.findLast((point) => point.isSwinging);
+  const lastStrokePoint = points.findLast(
+    ({ isSwinging, timeMs }) => isSwinging && timeMs - resultTimeMs > MIN_HOLD_DURATION_MS,
+  );
   if (lastPoint === undefined || lastStrokePoint === undefined) return null;
-  return lastPoint.timeMs - lastStrokePoint.timeMs <= RESULT_DELAY_MS ? lastPoint.speedKmh : null;
+  return lastPoint.timeMs - lastStrokePoint.timeMs <= RESULT_TIMEOUT_MS ? lastPoint.speedKmh : null;
 }
 
 function appendPoint(points: readonly SpeedPoint[], point: SpeedPoint): readonly SpeedPoint[] {
@@ -50,6 +58,7 @@ export function createLiveSpeedStore(): LiveSpeedStore {
 
   return createStore<LiveSpeedState>((set) => ({
     points: [],
+    resultTimeMs: -Infinity,
 
     pushSpeed: (point) => {
       bufferedPoints = appendPoint(bufferedPoints, point);
@@ -59,9 +68,11 @@ export function createLiveSpeedStore(): LiveSpeedStore {
       }, PUBLISH_INTERVAL_MS);
     },
 
+    markResult: () => set({ resultTimeMs: bufferedPoints.at(-1)?.timeMs ?? -Infinity }),
+
     clearSpeeds: () => {
       bufferedPoints = [];
-      set({ points: bufferedPoints });
+      set({ points: bufferedPoints, resultTimeMs: -Infinity });
     },
   }));
 }

@@ -43,7 +43,7 @@ it('shows the live speed', async () => {
   watch.getCapture().onLiveSpeed({ timeMs: 0, speedKmh: 42, isSwinging: true });
   await act(() => advanceTime());
 
-  expect(screen.getByText('42.0')).toBeOnTheScreen();
+  expect(screen.getByLabelText('42.0')).toBeOnTheScreen();
 });
 
 it("holds a swing's max speed in the phone's unit", async () => {
@@ -53,7 +53,7 @@ it("holds a swing's max speed in the phone's unit", async () => {
 
   await act(async () => watch.recordSwing({ maxSpeedKmh: 96.56 }));
 
-  expect(screen.getByText('60.0')).toBeOnTheScreen();
+  expect(screen.getByLabelText('60.0')).toBeOnTheScreen();
   expect(screen.getByText('mph')).toBeOnTheScreen();
 });
 

@@ -2,14 +2,18 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { SpeedDigits } from '@/components/measure/SpeedDigits';
 import { AppText } from '@/components/ui/AppText';
 import { useLocalization } from '@/hooks/useLocalization';
+import { useStrokeSpeedKmh } from '@/hooks/useStrokeSpeedKmh';
 import type { Translate } from '@/i18n/translator';
-import { selectStrokeSpeedKmh } from '@/store/liveSpeed/liveSpeedStore';
 import { SPACING } from '@/theme/metrics';
 
 import type { FaceState } from '../controllerContext';
 import type { ControllerProps } from '../watchController';
+
+/** Fits a three-digit speed and its fraction on the watch. */
+const READING_SCALE = 0.9;
 
 /** Returns the most urgent fact about the session, or null if there is none. */
 function getStatusText(state: FaceState, translate: Translate): string | null {
@@ -28,25 +32,22 @@ function getStatusText(state: FaceState, translate: Translate): string | null {
 /** The live speed of a stroke, or else the last swing's max speed, above the session's status. */
 export function SpeedReading({ controller }: ControllerProps): ReactNode {
   const { faceStore, liveSpeedStore } = controller;
-  const { translate, formatSpeed } = useLocalization();
-  const isMeasuring = useStore(faceStore, ({ session }) => session?.state === 'measuring');
+  const { translate, unit } = useLocalization();
   const statusText = useStore(faceStore, (state) => getStatusText(state, translate));
   const lastSpeedKmh = useStore(faceStore, (state) => state.lastSpeedKmh);
-  const strokeSpeedKmh = useStore(liveSpeedStore, selectStrokeSpeedKmh);
-  const speed = formatSpeed(strokeSpeedKmh ?? lastSpeedKmh ?? 0);
+  const strokeSpeedKmh = useStrokeSpeedKmh({ liveSpeedStore, lastSpeedKmh });
 
   return (
     <View accessible style={styles.reading}>
-      <AppText
-        variant="reading"
-        color={isMeasuring ? 'accentText' : 'textSecondary'}
-        align="center"
-        style={styles.speed}
-      >
-        {speed.value}
-      </AppText>
+      <View style={styles.speed}>
+        <SpeedDigits
+          speedKmh={strokeSpeedKmh ?? lastSpeedKmh}
+          color="accentText"
+          scale={READING_SCALE}
+        />
+      </View>
       <AppText variant="caption" color="textSecondary" align="center">
-        {speed.unit}
+        {translate(`units.${unit}`)}
       </AppText>
       <AppText variant="captionStrong" align="center" numberOfLines={1} adjustsFontSizeToFit>
         {statusText}

@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
+import { LiveText } from '@/components/ui/LiveText';
 import { Row } from '@/components/ui/Row';
 import { useLocalization } from '@/hooks/useLocalization';
 import { SPORT_IDS } from '@/logic/models/sport';
@@ -31,15 +31,9 @@ export function SportPicker({ controller }: ControllerProps): ReactNode {
         accessibilityLabel={translate('watch.face.previousSport')}
         onPress={() => selectAdjacentSport(-1)}
       />
-      <AppText
-        aria-live="polite"
-        variant="bodyStrong"
-        align="center"
-        numberOfLines={2}
-        style={styles.sportName}
-      >
+      <LiveText variant="bodyStrong" align="center" numberOfLines={2} style={styles.sportName}>
         {translate(`sports.${sportId}`)}
-      </AppText>
+      </LiveText>
       <IconButton
         glyph={isRightToLeft ? ChevronLeft : ChevronRight}
         accessibilityLabel={translate('watch.face.nextSport')}

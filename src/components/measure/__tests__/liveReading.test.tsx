@@ -1,12 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
 import { createWalking } from '@dev/simulator/periodicMotions';
+import { createSwing } from '@dev/simulator/swings';
 import { readStorage } from '@dev/testing/readStorage';
 import { advanceTime } from '@dev/testing/renderApp';
 import { renderMeasuringApp, TENNIS_SWING } from '@dev/testing/renderMeasuringApp';
 import {
   getHostElements,
   playMotion,
+  pressButton,
+  selectOption,
   selectTab,
   type ScreenElement,
 } from '@dev/testing/screenSteps';
@@ -16,7 +19,7 @@ const WALKING = createWalking(3000);
 const [PEAK_TIME_MS] = TENNIS_SWING.strokePeakTimesMs;
 
 function getGauge() {
-  return screen.getByRole('img', { name: /^Live speed, / });
+  return screen.getByRole('img', { name: /^(Live speed|Last swing), / });
 }
 
 function getLiveChart() {
@@ -27,6 +30,10 @@ function getReading() {
   return Number(getGauge().props.accessibilityLabel.match(/\d+/)[0]);
 }
 
+function isSvgElement({ type }: ScreenElement) {
+  return String(type).startsWith('RNSVG');
+}
+
 /** A view receives a new props object each time that its component renders. */
 async function findRenderedElements(durationMs: number, root?: ScreenElement) {
   const previousProps = new Set(getHostElements(root).map(({ props }) => props));
@@ -35,14 +42,15 @@ async function findRenderedElements(durationMs: number, root?: ScreenElement) {
 }
 
 describe('the large reading', () => {
-  /** Resolves to the max speed, at most 50 ms after the swing is saved. */
+  /** Resolves to the expected label of the held result, at most 50 ms after the swing is saved. */
   async function measureSwing() {
     const services = await renderMeasuringApp();
     await playMotion(services, TENNIS_SWING, PEAK_TIME_MS);
     while (services.motionSource.isPlaying() && services.haptics.playedFeedback.length === 0) {
       await advanceTime(50);
     }
-    return (await readStorage(services.storage)).swings[0].maxSpeedKmh;
+    const [{ maxSpeedKmh }] = (await readStorage(services.storage)).swings;
+    return { services, expectedLabel: `Last swing, ${maxSpeedKmh.toFixed(1)} km/h` };
   }
 
   it('follows the speed during a swing', async () => {
@@ -53,18 +61,55 @@ describe('the large reading', () => {
     expect(getReading()).toBeGreaterThan(45);
   });
 
-  it('still holds the max speed 2.9 s after a swing', async () => {
-    const maxSpeedKmh = await measureSwing();
+  it('shows the max speed as soon as the swing is saved', async () => {
+    const { expectedLabel } = await measureSwing();
 
-    await advanceTime(2900);
-
-    expect(getReading()).toBe(Math.round(maxSpeedKmh));
+    expect(getGauge()).toHaveAccessibleName(expectedLabel);
   });
 
-  it('is live again 3 s after a swing', async () => {
+  it('holds the result while the player walks', async () => {
+    const { services, expectedLabel } = await measureSwing();
+    await advanceTime(TENNIS_SWING.durationMs);
+
+    await playMotion(services, WALKING, 2000);
+
+    expect(getGauge()).toHaveAccessibleName(expectedLabel);
+  });
+
+  it('is live again during the next stroke', async () => {
+    const services = await renderMeasuringApp();
+    await playMotion(services, TENNIS_SWING);
+
+    await playMotion(services, TENNIS_SWING, PEAK_TIME_MS + 20);
+
+    expect(getGauge()).toHaveAccessibleName(/^Live speed/);
+  });
+
+  it('returns to the result after a discarded stroke', async () => {
+    const { services, expectedLabel } = await measureSwing();
+    const implausibleSwing = createSwing({ sportId: 'tennis', speedKmh: 340 });
+
+    await playMotion(
+      services,
+      implausibleSwing,
+      TENNIS_SWING.durationMs + implausibleSwing.durationMs,
+    );
+
+    expect(getGauge()).toHaveAccessibleName(expectedLabel);
+  });
+
+  it('holds the result after Stop', async () => {
+    const { expectedLabel } = await measureSwing();
+
+    await pressButton('Stop');
+
+    expect(getGauge()).toHaveAccessibleName(expectedLabel);
+  });
+
+  it('shows no result from another sport', async () => {
     await measureSwing();
 
-    await advanceTime(3000);
+    await selectOption('Golf');
 
     expect(getReading()).toBe(0);
   });
@@ -83,6 +128,16 @@ describe('rendering while measuring', () => {
     const otherElements = renderedElements.filter((element) => !liveElements.includes(element));
     expect(renderedElements.length).toBeGreaterThan(0);
     expect(otherElements.map(({ type }) => type)).toEqual([]);
+  });
+
+  it('redraws no SVG of the gauge during a stroke', async () => {
+    await playMotion(await renderMeasuringApp(), TENNIS_SWING, 0);
+    const gauge = getGauge();
+
+    const renderedElements = await findRenderedElements(PEAK_TIME_MS, gauge);
+
+    expect(getHostElements(gauge).some(isSvgElement)).toBe(true);
+    expect(renderedElements.some(isSvgElement)).toBe(false);
   });
 
   it('updates the live chart 20 to 30 times for the 100 samples of a second', async () => {

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { createFakeMotionSource } from '@dev/fakes/fakeMotionSource';
 import { createFakeStorage } from '@dev/fakes/fakeStorage';
@@ -41,6 +42,13 @@ describe('before Start', () => {
     expect(screen.getByLabelText('Record, None yet')).toBeOnTheScreen();
   });
 
+  it("names the gauge's markers", async () => {
+    await renderApp({ swings, settings: { goalsKmh: { tennis: 100 } } });
+
+    expect(screen.getByTestId('gauge-record-legend')).toHaveTextContent('Record');
+    expect(screen.getByTestId('gauge-goal-legend')).toHaveTextContent('Goal 100 km/h');
+  });
+
   it('disables Start without motion sensors, and says why', async () => {
     const motionSource = createFakeMotionSource();
     motionSource.setAvailable(false);
@@ -49,6 +57,24 @@ describe('before Start', () => {
 
     expect(screen.getByText('Motion sensors not available on this device')).toBeOnTheScreen();
     expect(getButton('Start')).toBeDisabled();
+  });
+});
+
+describe('the status line', () => {
+  const announceText = jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions);
+
+  it('announces only its changes on iOS', async () => {
+    announceText.mockClear();
+
+    await renderMeasuringApp();
+
+    expect(announceText.mock.calls).toEqual([['Ready — swing', { queue: true }]]);
+  });
+
+  it('is a live region for Android', async () => {
+    await renderMeasuringApp();
+
+    expect(screen.getByText('Ready — swing')).toHaveProp('accessibilityLiveRegion', 'polite');
   });
 });
 
@@ -83,7 +109,17 @@ describe('a firm swing', () => {
 
     await playMotion(services, TENNIS_SWING);
 
-    expect(getButton(/km\/h, New record$/)).toBeOnTheScreen();
+    expect(getButton(/km\/h, New record, \+\d+\.\d km\/h$/)).toBeOnTheScreen();
+  });
+
+  it("keeps a record's margin under the gauge", async () => {
+    const services = await renderMeasuringApp({ swings: [buildSwing({ maxSpeedKmh: 60 })] });
+
+    await playMotion(services, TENNIS_SWING);
+
+    const [, { maxSpeedKmh }] = (await readStorage(services.storage)).swings;
+    const expectedText = `New record+${(maxSpeedKmh - 60).toFixed(1)}`;
+    expect(screen.getByTestId('gauge-record-legend')).toHaveTextContent(expectedText);
   });
 
   it('opens from its toast', async () => {
@@ -158,6 +194,16 @@ describe('ending a session', () => {
     expect(screen.getByText('You left the app or a call came in.')).toBeOnTheScreen();
   });
 
+  it('offers the summary of an interrupted session', async () => {
+    const services = await renderMeasuringApp();
+    await playMotion(services, TENNIS_SWING);
+    await act(async () => services.appLifecycle.enterBackground());
+
+    await pressButton('Summary');
+
+    expect(getHeading('Tennis session')).toBeOnTheScreen();
+  });
+
   it('names stalled sensors as the reason for an interruption', async () => {
     const { motionSource } = await renderMeasuringApp();
 
@@ -217,6 +263,6 @@ describe('before the history has loaded', () => {
     finishLoading();
     await advanceTime(0);
 
-    expect(screen.getByText('New record')).toBeOnTheScreen();
+    expect(getButton(/New record/)).toBeOnTheScreen();
   });
 });

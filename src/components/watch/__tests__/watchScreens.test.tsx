@@ -31,10 +31,10 @@ async function renderPairedApp() {
 }
 
 describe('without a paired watch', () => {
-  it('explains from the badge that pairing is not available yet', async () => {
+  it('explains from Measure that pairing is not available yet', async () => {
     await renderApp();
 
-    await pressButton('Watch: Not paired');
+    await selectOption('Watch: Not paired');
 
     expect(screen.getByText(/Watch pairing is not available yet/)).toBeOnTheScreen();
   });
@@ -50,7 +50,7 @@ describe('without a paired watch', () => {
   it('keeps the phone as the source when Watch is chosen', async () => {
     await renderApp();
 
-    await selectOption('Watch');
+    await selectOption('Watch: Not paired');
     await pressButton('Done');
 
     expect(screen.getByRole('radio', { name: 'Phone' })).toBeChecked();
@@ -61,22 +61,23 @@ describe('with a paired watch', () => {
   it('shows Connected', async () => {
     await renderPairedApp();
 
-    expect(getButton('Watch: Connected')).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: 'Watch: Connected' })).toBeOnTheScreen();
   });
 
   it('shows Not connected and the last contact after 6 s of silence', async () => {
     const { fakeWatch } = await renderPairedApp();
+    await selectOption('Watch: Connected');
     fakeWatch.setTransportState('unreachable');
     await advanceTime(6000);
 
-    await pressButton('Watch: Not connected');
+    await selectOption('Watch: Not connected');
 
     expect(screen.getByText(/^Last contact: Today/)).toBeOnTheScreen();
   });
 
   it("starts the watch, and not the phone's sensors, when the source is Watch", async () => {
     const { services } = await renderPairedApp();
-    await selectOption('Watch');
+    await selectOption('Watch: Connected');
 
     await pressButton('Start');
     await advanceTime(EXCHANGE_DURATION_MS);
@@ -90,7 +91,7 @@ describe('with a paired watch', () => {
 
     await startOnWatch();
 
-    expect(screen.getByRole('radio', { name: 'Watch' })).toBeChecked();
+    expect(screen.getByRole('radio', { name: 'Watch: Connected' })).toBeChecked();
   });
 
   it('saves a 90 km/h swing sampled at 50 Hz during a 4 s outage, to within 10 %', async () => {
@@ -125,7 +126,7 @@ describe.each<[WorkoutError, RegExp, RegExp]>([
     await advanceTime(10_000);
 
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
-    expect(getButton('Watch: Connected')).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: 'Watch: Connected' })).toBeOnTheScreen();
   });
 
   it('opens the steps that fix it', async () => {

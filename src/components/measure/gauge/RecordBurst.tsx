@@ -15,7 +15,7 @@ import { useToastStore } from '@/hooks/useStores';
 import { createStylesHook } from '@/hooks/useTheme';
 import { RADIUS } from '@/theme/metrics';
 
-import { layoutStyles } from '../ui/layoutStyles';
+import { layoutStyles } from '../../ui/layoutStyles';
 
 const BURST_ANIMATION = { duration: 700, easing: Easing.out(Easing.cubic) };
 const PARTICLE_ANGLES_DEG = range(0, 360, 20);

@@ -1,16 +1,16 @@
 import { max } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { useLayoutSize } from '@/hooks/useLayoutSize';
-import { useLivePoints } from '@/hooks/useLiveSpeed';
 import { useLocalization } from '@/hooks/useLocalization';
-import { LIVE_WINDOW_MS } from '@/store/liveSpeed/liveSpeedStore';
-import { SPACING } from '@/theme/metrics';
+import { useLiveSpeedStore } from '@/hooks/useStores';
+import { MS_PER_S } from '@/logic/motion/physics';
+import { LIVE_WINDOW_MS, type SpeedPoint } from '@/store/liveSpeed/liveSpeedStore';
 
-import { Card } from '../ui/cards/Card';
 import { AreaCurve } from '../ui/charts/Curves';
 import type { PlotPoint } from '../ui/charts/plot';
 
@@ -18,31 +18,31 @@ import type { PlotPoint } from '../ui/charts/plot';
 const MIN_RANGE_KMH = 40;
 const STROKE_INSET = 2;
 
-export function LiveSpeedCard(): ReactNode {
+const NO_POINTS: readonly SpeedPoint[] = [];
+
+export const LIVE_WINDOW_S = LIVE_WINDOW_MS / MS_PER_S;
+
+/** Fills its parent with the speed of the last `LIVE_WINDOW_MS`. */
+export function LiveSpeedChart(): ReactNode {
   const { translate } = useLocalization();
   const { width, height, onLayout } = useLayoutSize();
 
   return (
-    <Card
-      title={translate('measure.liveSpeed')}
-      accessory={translate('measure.liveWindow')}
-      style={styles.card}
+    <View
+      accessible
+      role="img"
+      accessibilityLabel={translate('measure.liveChartSummary', { count: LIVE_WINDOW_S })}
+      onLayout={onLayout}
+      style={StyleSheet.absoluteFill}
     >
-      <View
-        accessible
-        role="img"
-        accessibilityLabel={translate('measure.liveChartSummary')}
-        onLayout={onLayout}
-        style={styles.plot}
-      >
-        {width > 0 && <LiveSpeedCurve width={width} height={height} />}
-      </View>
-    </Card>
+      {width > 0 && <LiveSpeedCurve width={width} height={height} />}
+    </View>
   );
 }
 
 function LiveSpeedCurve({ width, height }: { width: number; height: number }): ReactNode {
-  const points = useLivePoints();
+  const isFocused = useIsFocused();
+  const points = useLiveSpeedStore((state) => (isFocused ? state.points : NO_POINTS));
   const endTimeMs = points.at(-1)?.timeMs ?? 0;
   const peakKmh = max(points, (point) => point.speedKmh) ?? 0;
 
@@ -69,8 +69,3 @@ function LiveSpeedCurve({ width, height }: { width: number; height: number }): R
     </Svg>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { flexGrow: 1, gap: 0, paddingVertical: SPACING.sm },
-  plot: { flexGrow: 1, minHeight: SPACING.xl },
-});

@@ -1,0 +1,78 @@
+import { useIsFocused } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useGoalKmh } from '@/hooks/useGoalKmh';
+import { useLocalization } from '@/hooks/useLocalization';
+import { useRecord } from '@/hooks/useRecord';
+import { useSelectedSport } from '@/hooks/useSelectedSport';
+import { useStores } from '@/hooks/useStores';
+import { useStrokeSpeedKmh } from '@/hooks/useStrokeSpeedKmh';
+import { useColors } from '@/hooks/useTheme';
+import { joinSpokenDetails } from '@/i18n/joinDetails';
+import { getGaugeMaximum } from '@/logic/gaugeRange';
+import { convertFromKmh } from '@/logic/speedUnits';
+
+import { GaugeArc } from './GaugeArc';
+import { GaugeDial } from './GaugeDial';
+import { GAUGE_SIZE } from './gaugeGeometry';
+import { GaugeMarkers } from './GaugeMarkers';
+import { GaugeTexts } from './GaugeTexts';
+import { LEFT_TO_RIGHT_STYLE } from '../../ui/layoutStyles';
+
+interface SpeedGaugeProps {
+  /** The max speed of the session's last swing. */
+  lastSpeedKmh: number | null;
+  /** Relative to `GAUGE_SIZE`. */
+  scale: number;
+}
+
+/** Shows the live speed during a stroke, and `lastSpeedKmh` at any other time. */
+export function SpeedGauge({ lastSpeedKmh, scale }: SpeedGaugeProps): ReactNode {
+  const colors = useColors();
+  const { translate, formatSpeed, unit } = useLocalization();
+  const sportId = useSelectedSport();
+  const recordKmh = useRecord(sportId)?.maxSpeedKmh;
+  const goalKmh = useGoalKmh(sportId);
+  const strokeSpeedKmh = useStrokeSpeedKmh({
+    liveSpeedStore: useStores().liveSpeedStore,
+    lastSpeedKmh,
+    isPaused: !useIsFocused(),
+  });
+
+  const speedKmh = strokeSpeedKmh ?? lastSpeedKmh;
+  const isHeld = strokeSpeedKmh === null && lastSpeedKmh !== null;
+  const label = translate(isHeld ? 'measure.lastSwing' : 'measure.liveSpeed');
+  const maximum = getGaugeMaximum(sportId, unit, Math.max(recordKmh ?? 0, goalKmh ?? 0));
+
+  function getRatio(valueKmh: number): number {
+    return Math.min(convertFromKmh(valueKmh, unit) / maximum, 1);
+  }
+
+  return (
+    <View
+      accessible
+      role="img"
+      accessibilityLabel={joinSpokenDetails(label, formatSpeed(speedKmh ?? 0).text)}
+      style={[
+        LEFT_TO_RIGHT_STYLE,
+        { width: GAUGE_SIZE.width * scale, height: GAUGE_SIZE.height * scale },
+      ]}
+    >
+      <GaugeDial scale={scale} />
+      <GaugeArc
+        ratio={getRatio(speedKmh ?? 0)}
+        startColor={colors.accentDeep}
+        endColor={colors.accentBright}
+        glowColor={colors.accentGlow}
+        scale={scale}
+      />
+      <GaugeMarkers
+        recordRatio={recordKmh && getRatio(recordKmh)}
+        goalRatio={goalKmh && getRatio(goalKmh)}
+        scale={scale}
+      />
+      <GaugeTexts label={label} speedKmh={speedKmh} maximum={maximum} scale={scale} />
+    </View>
+  );
+}
