@@ -15,6 +15,8 @@ const UNTRANSPILED_PACKAGE_PREFIXES = [
   'make-plural',
   'd3-',
   'internmap',
+  'p-limit',
+  'yocto-queue',
 ];
 
 const transformIgnorePatterns = [

@@ -35,7 +35,7 @@ test('a backup restored into an empty install shows the same swing, session and 
   app,
   page,
 }) => {
-  await app.openApp({ swings, sessions: [session], settings: { goalsKmh: { tennis: 110 } } });
+  await app.openApp({ swings, sessions: [session], player: { goalsKmh: { tennis: 110 } } });
   const expectedScreens = await readScreens(page);
   await page.goto('/data');
   const downloadPromise = page.waitForEvent('download');

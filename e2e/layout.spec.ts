@@ -12,7 +12,8 @@ for (const language of LANGUAGE_TAGS) {
   test(`the main screens have no overflowing text in ${language}`, async ({ app, page }) => {
     await app.openApp({
       swings: MAIN_SCREEN_SWINGS,
-      settings: { language, goalsKmh: MAIN_SCREEN_GOALS_KMH },
+      settings: { language },
+      player: { goalsKmh: MAIN_SCREEN_GOALS_KMH },
     });
 
     for (const url of Object.values(MAIN_SCREEN_URLS)) {

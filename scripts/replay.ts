@@ -1,7 +1,7 @@
 // Runs CSV recordings through the app's motion pipeline and prints the swings of each file.
 import { parseArgs } from 'node:util';
 
-import { settingsSchema } from '@/logic/models/settings';
+import { HANDEDNESS_VALUES } from '@/logic/models/settings';
 import { SPORT_IDS } from '@/logic/models/sport';
 import { replaySamples, type ReplayOptions } from '@dev/simulator/replaySamples';
 
@@ -46,7 +46,7 @@ function runReplay(): void {
   if (values.help) return console.log(USAGE);
   if (files.length === 0) throw new Error(USAGE);
   const sportId = parseChoice('--sport', values.sport, SPORT_IDS);
-  const handedness = parseChoice('--handed', values.handed, settingsSchema.shape.handed.options);
+  const handedness = parseChoice('--handed', values.handed, HANDEDNESS_VALUES);
 
   for (const file of files) {
     try {

@@ -16,7 +16,7 @@ export interface AppProvidersProps {
 /** Separate from `App`, because Jest cannot load a module that calls `require.context`. */
 export function AppProviders({ services, children }: AppProvidersProps): ReactNode {
   const [stores] = useState(() => createStores(services));
-  const isReady = useLaunch(stores);
+  const isReady = useLaunch(stores, services);
   if (!isReady) return null;
 
   return (

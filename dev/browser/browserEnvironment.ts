@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { createAppLifecycle } from '@/services/appLifecycle';
+import { logError } from '@/services/errorLog';
 import { createLocaleService } from '@/services/localeService';
 import type { KeyValueStorage } from '@/services/types';
 import { createDemoHistory } from '@dev/demo/demoHistory';
@@ -22,7 +23,7 @@ function parseLaunchConfig(queryString: string): LaunchConfig {
 }
 
 async function applySeed(storage: KeyValueStorage, seed: LaunchSeed): Promise<void> {
-  await seedStorage(storage, seed);
+  await seedStorage(storage, seed, createLocaleService());
   if (seed.demoSwingCount) {
     await seedStorage(storage, createDemoHistory(seed.demoSwingCount, Date.now()));
   }
@@ -41,6 +42,7 @@ export async function createBrowserEnvironment(): Promise<DevEnvironment> {
   const browserServices = createFakeServices({
     storage,
     files,
+    reportError: logError,
     appLifecycle: createAppLifecycle(),
     locale: createLocaleService(),
     share: { ...createFakeShare(), shareFile: files.downloadFile },

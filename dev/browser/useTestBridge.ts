@@ -6,7 +6,7 @@ import type { DevEnvironment } from '@dev/environment/devEnvironment';
 
 /** Defines `window.testBridge`, through which Playwright drives the fakes. */
 export function useTestBridge(environment: DevEnvironment): void {
-  const { settingsStore } = useStores();
+  const { settingsStore, playerStore } = useStores();
 
   useEffect(() => {
     const { optionsStore, fakeMotionSource, motionPlayer, interruptApp, fakeWatch } = environment;
@@ -14,7 +14,8 @@ export function useTestBridge(environment: DevEnvironment): void {
       openRoute: (url) => router.navigate(url),
       setDevOptions: (patch) => optionsStore.setState(patch),
       playSwing(options) {
-        const { defaultSport, handed } = settingsStore.getState().settings;
+        const { defaultSport } = settingsStore.getState().settings;
+        const { handed } = playerStore.getState().selectedPlayer;
         motionPlayer.playSwing({ sportId: defaultSport, handedness: handed, ...options });
       },
       playShake: motionPlayer.playShake,
@@ -24,5 +25,5 @@ export function useTestBridge(environment: DevEnvironment): void {
       interruptApp,
       fakeWatch,
     };
-  }, [environment, settingsStore]);
+  }, [environment, settingsStore, playerStore]);
 }

@@ -59,6 +59,7 @@ function createSessionSwings(
       startedAt: new Date(startedAtMs + offsetMs).toISOString(),
       utcOffsetMinutes: getUtcOffsetMinutes(startedAtMs, null),
       playerId: FIRST_PLAYER_ID,
+      set: null,
       note: random.drawUniform(0, 1) < NOTE_PROBABILITY ? random.drawItem(NOTES) : null,
       ...getMeasurement(sportId, drawStrokeType(sportId, random), speedKmh),
     };
@@ -69,6 +70,7 @@ function createSession(scheduledSession: ScheduledSession, swings: readonly Swin
   const lastSwing = swings[swings.length - 1];
   return {
     id: lastSwing.sessionId,
+    playerId: lastSwing.playerId,
     sportId: scheduledSession.sportId,
     source: 'phone',
     startedAt: new Date(scheduledSession.startedAtMs).toISOString(),

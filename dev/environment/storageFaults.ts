@@ -29,6 +29,12 @@ export function addStorageFaults(
     }
   }
 
+  function applyWriteFaults(key: string): void {
+    if (optionsStore.getState().isWriteFailing) {
+      throw new Error(`Write of key ${key} rejected, because isWriteFailing is true`);
+    }
+  }
+
   return {
     async getAllKeys() {
       await applyHistoryReadFaults();
@@ -43,10 +49,12 @@ export function addStorageFaults(
       return storage.multiGet(keys);
     },
     async setItem(key, value) {
-      if (optionsStore.getState().isWriteFailing) {
-        throw new Error(`Write of key ${key} rejected, because isWriteFailing is true`);
-      }
+      applyWriteFaults(key);
       return storage.setItem(key, value);
+    },
+    async multiSet(entries) {
+      applyWriteFaults(entries[0][0]);
+      return storage.multiSet(entries);
     },
     removeItem: (key) => storage.removeItem(key),
     multiRemove: (keys) => storage.multiRemove(keys),

@@ -1,11 +1,12 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import { useMeasurementStore, useSettingsStore } from '@/hooks/useStores';
+import { useSelectedPlayer } from '@/hooks/useSelectedPlayer';
+import { useMeasurementStore } from '@/hooks/useStores';
 
 import type { DevEnvironment } from './devEnvironment';
 
-/** Longer than a simulated swing, and than the 3 s for which the reading holds its result. */
+/** Longer than a simulated swing, with time to read its result. */
 const SWING_INTERVAL_MS = 4500;
 
 /** Plays swings of the selected sport while the phone measures. Calibration gets a still phone. */
@@ -21,7 +22,7 @@ export function useAutoplay({
   const sportId = useMeasurementStore(({ session }) =>
     session?.state === 'measuring' ? session.sportId : null,
   );
-  const handedness = useSettingsStore(({ settings }) => settings.handed);
+  const handedness = useSelectedPlayer().handed;
 
   useEffect(() => {
     if (!isEnabled || sportId === null) return;

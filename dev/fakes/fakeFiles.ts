@@ -45,6 +45,7 @@ export function createFakeFiles({ chunkSizeBytes = DEFAULT_CHUNK_SIZE_BYTES } = 
     async createCacheFile(fileName) {
       const uri = CACHE_DIRECTORY_URI + fileName;
       const textParts: string[] = [];
+      textPartsByUri.clear();
       textPartsByUri.set(uri, textParts);
       return {
         ...openFile(),

@@ -12,6 +12,7 @@ import { Platform } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Row } from '@/components/ui/Row';
+import { useSelectedPlayer } from '@/hooks/useSelectedPlayer';
 import { useSettingsStore, useStores } from '@/hooks/useStores';
 import type { DevEnvironmentProps } from '@dev/environment/devEnvironment';
 import type { DevOptions } from '@dev/environment/devOptions';
@@ -32,7 +33,8 @@ export function DevControls({ environment, onAction }: DevControlsProps): ReactN
   const { optionsStore, motionPlayer, interruptApp } = environment;
   const options = useStore(optionsStore);
   const stores = useStores();
-  const { defaultSport, handed } = useSettingsStore((state) => state.settings);
+  const { handed } = useSelectedPlayer();
+  const { defaultSport } = useSettingsStore((state) => state.settings);
 
   function getButtonProps(runAction: () => void): { onPress: () => void } {
     return {

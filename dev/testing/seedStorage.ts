@@ -1,26 +1,63 @@
+import compact from 'lodash/compact';
+
 import type { Calibration } from '@/logic/models/calibration';
+import { FIRST_PLAYER_ID, type Player } from '@/logic/models/player';
+import { completeProfile } from '@/logic/models/profile';
 import type { Session } from '@/logic/models/session';
 import type { Settings } from '@/logic/models/settings';
 import type { Swing } from '@/logic/models/swing';
-import type { KeyValueStorage } from '@/services/types';
-import { createCalibrationRepository } from '@/storage/calibrationRepository';
-import { createSessionRepository } from '@/storage/sessionRepository';
-import { createSettingsRepository } from '@/storage/settingsRepository';
-import { createSwingRepository } from '@/storage/swingRepository';
+import type { KeyValueStorage, LocaleService } from '@/services/types';
+import { createRepositories, type Repositories } from '@/storage/repositories';
+import { createFakeLocale } from '@dev/fakes/fakeLocale';
 
+/** Omitted fields take their defaults. */
 export interface StorageSeed {
-  /** Omitted fields take their defaults at launch. */
   settings?: Partial<Settings>;
+  /** The first player. */
+  player?: Partial<Player>;
+  otherPlayers?: readonly Player[];
+  selectedPlayerId?: string;
   swings?: readonly Swing[];
   sessions?: readonly Session[];
   calibration?: Calibration | null;
 }
 
-/** Writes `seed` through the app's repositories. Call it before the stores load. */
-export async function seedStorage(storage: KeyValueStorage, seed: StorageSeed): Promise<void> {
-  const { settings, swings, sessions, calibration } = seed;
-  if (settings) await createSettingsRepository(storage).writeValue(settings);
-  if (calibration) await createCalibrationRepository(storage).writeValue(calibration);
-  if (sessions) await createSessionRepository(storage).writeSessions(sessions);
-  if (swings) await createSwingRepository(storage).importSwings(swings);
+function rethrowError(error: unknown): never {
+  throw error;
+}
+
+/** Opens `storage` outside the app. Any storage error rejects. */
+export function openRepositories(
+  storage: KeyValueStorage,
+  locale: LocaleService = createFakeLocale(),
+): Repositories {
+  return createRepositories({ storage, locale, reportError: rethrowError });
+}
+
+/** Writes `seed` through the app's repositories. Call it before the app launches. */
+export async function seedStorage(
+  storage: KeyValueStorage,
+  seed: StorageSeed,
+  locale?: LocaleService,
+): Promise<void> {
+  const {
+    settings,
+    player,
+    otherPlayers = [],
+    selectedPlayerId,
+    swings,
+    sessions,
+    calibration,
+  } = seed;
+  const repositories = openRepositories(storage, locale);
+  const players = compact([player && { ...player, id: FIRST_PLAYER_ID }, ...otherPlayers]);
+
+  if (settings || players.length > 0) {
+    await repositories.profileRepository.updateValue((profile) =>
+      completeProfile({ settings, players, selectedPlayerId }, profile),
+    );
+  }
+  if (calibration) await repositories.calibrationRepository.updateValue(() => calibration);
+  if (sessions) await repositories.sessionRepository.saveItems(sessions);
+  if (swings) await repositories.swingRepository.importSwings(swings);
 }

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { WatchError } from '@/logic/watch/linkState';
+import { logError } from '@/services/errorLog';
 import type { WatchLink } from '@/services/types';
 import { launchWatchController, type WatchController } from '@/watch/watchController';
 import type { WatchServices } from '@/watch/watchServices';
@@ -50,6 +51,7 @@ export function createFakeWatch(): FakeWatch {
     motionSource: sensors.motionSource,
     getWorkoutError: () => stateStore.getState().workoutError,
     getTimeMs: () => Date.now(),
+    reportError: logError,
   };
   let isLaunched = false;
 

@@ -1,5 +1,5 @@
+import type { WatchSettings } from '@/logic/watch/watchSettings';
 import type { MotionSource } from '@/services/types';
-import type { WatchSettings } from '@/storage/watchSettingsRepository';
 import { WATCH_SAMPLE_RATE_HZ } from '@/watch/watchServices';
 import { createMotionPlayer } from '@dev/environment/motionPlayer';
 import { createFakeMotionSource } from '@dev/fakes/fakeMotionSource';

@@ -3,8 +3,8 @@ import path from 'node:path';
 
 import { z } from 'zod';
 
-import { settingsSchema } from '@/logic/models/settings';
-import { sportIdSchema } from '@/logic/models/sport';
+import { HANDEDNESS_VALUES } from '@/logic/models/settings';
+import { SPORT_IDS } from '@/logic/models/sport';
 
 import { parseFile } from '../recordings/recordingFiles';
 
@@ -32,16 +32,16 @@ const recordingSchema = z.object({ file: z.string() });
 const entrySchema = z.discriminatedUnion('category', [
   recordingSchema.extend({
     category: z.literal('swing'),
-    sport: sportIdSchema,
+    sport: z.enum(SPORT_IDS),
     swingTimesMs: z.array(z.number()),
     ambiguousTimesMs: z.array(z.number()).default([]),
-    handed: settingsSchema.shape.handed.default('right'),
+    handed: z.enum(HANDEDNESS_VALUES).default('right'),
     positionFile: z.string().optional(),
     referenceSwings: z.array(referenceSwingSchema).optional(),
   }),
   recordingSchema.extend({
     category: z.literal('simulated'),
-    sport: sportIdSchema,
+    sport: z.enum(SPORT_IDS),
     expectedSwings: z.array(expectedSwingSchema),
   }),
   recordingSchema.extend({ category: z.literal('orientation'), referenceFile: z.string() }),

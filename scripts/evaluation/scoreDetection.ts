@@ -3,7 +3,7 @@ import path from 'node:path';
 import { mean, quantile, sum } from 'd3-array';
 
 import { SPORT_IDS } from '@/logic/models/sport';
-import { strokeSideSchema } from '@/logic/models/swing';
+import { STROKE_SIDES } from '@/logic/models/swing';
 import { replaySamples, type ReplayedSwing } from '@dev/simulator/replaySamples';
 
 import { matchSwings } from './matchSwings';
@@ -92,7 +92,7 @@ function scoreStrokeSide(results: readonly DetectionResult[]): Metric[] {
       })),
     );
   const groundstrokes = strokes.filter(({ fileName }) =>
-    strokeSideSchema.options.some((side) => fileName.includes(side)),
+    STROKE_SIDES.some((side) => fileName.includes(side)),
   );
   const labelled = groundstrokes.filter(({ strokeSide }) => strokeSide);
   const correct = labelled.filter(

@@ -18,7 +18,8 @@ for (const language of languages) {
       app.openApp({
         url,
         swings: MAIN_SCREEN_SWINGS,
-        settings: { language, goalsKmh: MAIN_SCREEN_GOALS_KMH },
+        settings: { language },
+        player: { goalsKmh: MAIN_SCREEN_GOALS_KMH },
       }),
     );
   }

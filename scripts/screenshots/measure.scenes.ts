@@ -8,11 +8,11 @@ import { test } from '../../e2e/support/test';
 defineScene('measure-idle', ({ app }) => app.openApp({ settings: { defaultSport: 'golf' } }));
 
 defineScene('measure-returning', ({ app }) =>
-  app.openApp({ ...REGULAR_PLAYER, settings: { goalsKmh: { tennis: 120 } } }),
+  app.openApp({ ...REGULAR_PLAYER, player: { goalsKmh: { tennis: 120 } } }),
 );
 
 defineScene('measure-record', async ({ app, page }) => {
-  await app.openApp({ ...REGULAR_PLAYER, settings: { goalsKmh: { tennis: 120 } } });
+  await app.openApp({ ...REGULAR_PLAYER, player: { goalsKmh: { tennis: 120 } } });
   await page.getByRole('switch', { name: 'Say my speed' }).click();
   await pressButton(page, 'Start');
   for (const speedKmh of [92, 97, 94, 108.4]) await app.playSwing({ speedKmh });
@@ -27,14 +27,14 @@ test.describe('with Arabic-Indic digits', () => {
   test.use({ locale: 'ar-EG' });
 
   defineScene('measure-goal-arabic', async ({ app, page }) => {
-    await app.openApp({ ...REGULAR_PLAYER, settings: { goalsKmh: { tennis: 105 } } });
+    await app.openApp({ ...REGULAR_PLAYER, player: { goalsKmh: { tennis: 105 } } });
     await pressButton(page, arabic.measure.start);
     for (const speedKmh of [92, 108.4]) await app.playSwing({ speedKmh });
   });
 });
 
 defineScene('measure-stopped-left-handed', async ({ app, page }) => {
-  await app.openApp({ ...REGULAR_PLAYER, settings: { handed: 'left', unit: 'mph' } });
+  await app.openApp({ ...REGULAR_PLAYER, settings: { unit: 'mph' }, player: { handed: 'left' } });
   await pressButton(page, 'Start');
   await app.playSwing({ speedKmh: 78 });
   await pressButton(page, 'Stop');

@@ -8,7 +8,7 @@ import { pressButton, scrollToEnd, selectOption } from '../../e2e/support/steps'
 const url = '/progress';
 
 defineScene('progress', async ({ app, page }) => {
-  await app.openApp({ ...REGULAR_PLAYER, url, settings: { goalsKmh: { tennis: 110 } } });
+  await app.openApp({ ...REGULAR_PLAYER, url, player: { goalsKmh: { tennis: 110 } } });
   await selectOption(page, '30 days');
 });
 
@@ -33,7 +33,7 @@ defineScene('progress-years', async ({ app, page }) => {
 });
 
 defineScene('progress-goal', async ({ app, page }) => {
-  await app.openApp({ ...REGULAR_PLAYER, url, settings: { goalsKmh: { tennis: 110 } } });
+  await app.openApp({ ...REGULAR_PLAYER, url, player: { goalsKmh: { tennis: 110 } } });
   await pressButton(page, /^Goal/);
 });
 
@@ -49,7 +49,7 @@ defineScene('progress-wrong-clock', async ({ app, page }) => {
   await app.openApp({
     url,
     swings: [buildSwing({ startedAt: '2000-01-01T12:00:00.000Z' }), ...recentSwings],
-    settings: { goalsKmh: { tennis: 90 } },
+    player: { goalsKmh: { tennis: 90 } },
   });
   await selectOption(page, 'All time');
 });

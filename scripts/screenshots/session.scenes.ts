@@ -9,7 +9,7 @@ import { pressButton, scrollToEnd } from '../../e2e/support/steps';
 const HISTORY_WITH_GOAL = {
   ...REGULAR_PLAYER,
   url: '/history',
-  settings: { goalsKmh: { tennis: 110 } },
+  player: { goalsKmh: { tennis: 110 } },
 };
 
 /** Opens a golf session whose speed drops by 10 km/h. */
@@ -52,7 +52,7 @@ defineScene('session-one-swing', async ({ app }) => {
   await app.openApp({
     swings: [swing],
     url: `/session/${swing.sessionId}`,
-    settings: { goalsKmh: { golf: 100 } },
+    player: { goalsKmh: { golf: 100 } },
   });
 });
 

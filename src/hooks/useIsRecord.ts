@@ -1,5 +1,5 @@
 import { useSwingStore } from './useStores';
 
 export function useIsRecord(swingId: string): boolean {
-  return useSwingStore((state) => Object.values(state.records).some(({ id }) => id === swingId));
+  return useSwingStore((state) => state.records.some(({ id }) => id === swingId));
 }

@@ -2,35 +2,32 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 
+import type { Services } from '@/services/types';
 import type { Stores } from '@/store/createStores';
+import { launchStores } from '@/store/launchStores';
 import { FONT_ASSETS } from '@/theme/fontAssets';
 
-/**
- * Loads what the first frame needs, then hides the splash screen and returns true. The history
- * loads after that, so its size never delays Start.
- */
-export function useLaunch(stores: Stores): boolean {
+/** Launches `stores`. Once the first frame can be drawn, hides the splash screen and returns true. */
+export function useLaunch(stores: Stores, services: Services): boolean {
   const [hasLoadedFonts, fontError] = useFonts(FONT_ASSETS);
-  const [hasLoadedSettings, setHasLoadedSettings] = useState(false);
+  const [hasLoadedPreferences, setHasLoadedPreferences] = useState(false);
 
   useEffect(() => {
-    void stores.measurementStore.getState().checkSensors();
-    void Promise.all([
-      stores.settingsStore.getState().loadSettings(),
-      stores.calibrationStore.getState().loadCalibration(),
-    ]).then(() => setHasLoadedSettings(true));
-  }, [stores]);
+    const { preferencesLoad, closeStores } = launchStores(stores, services);
+    void preferencesLoad.then(() => setHasLoadedPreferences(true));
+    return closeStores;
+  }, [stores, services]);
+
+  useEffect(() => {
+    if (fontError !== null) services.reportError(fontError);
+  }, [services, fontError]);
 
   // After a font error the app renders with the system font.
-  const isReady = hasLoadedSettings && (hasLoadedFonts || fontError !== null);
+  const isReady = hasLoadedPreferences && (hasLoadedFonts || fontError !== null);
 
   useEffect(() => {
-    if (!isReady) return;
-    SplashScreen.hide();
-    void stores.swingStore.getState().loadSwings();
-    void stores.sessionStore.getState().loadSessions();
-    return stores.watchStore.getState().openLink();
-  }, [stores, isReady]);
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
 
   return isReady;
 }

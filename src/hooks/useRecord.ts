@@ -7,6 +7,7 @@ import { useSwingStore } from './useStores';
 /** `playerId` defaults to the selected player. There is no record until the history has loaded. */
 export function useRecord(sportId: SportId, playerId?: string): SwingSummary | undefined {
   const ownerId = usePlayerId(playerId);
-  const record = useSwingStore((state) => state.records[sportId]);
-  return record?.playerId === ownerId ? record : undefined;
+  return useSwingStore(({ records }) =>
+    records.find((record) => record.playerId === ownerId && record.sportId === sportId),
+  );
 }

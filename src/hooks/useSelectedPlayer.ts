@@ -1,13 +1,12 @@
-import { createPlayer, FIRST_PLAYER_ID, type Player } from '@/logic/models/player';
+import type { Player } from '@/logic/models/player';
 
-import { useSettingsStore } from './useStores';
+import { usePlayerStore } from './useStores';
 
 export function useSelectedPlayer(): Player {
-  const { handed, goalsKmh } = useSettingsStore((state) => state.settings);
-  return { ...createPlayer(FIRST_PLAYER_ID), handed, goalsKmh };
+  return usePlayerStore((state) => state.selectedPlayer);
 }
 
 /** Returns `playerId`, or the id of the selected player if it is omitted. */
 export function usePlayerId(playerId?: string): string {
-  return playerId ?? FIRST_PLAYER_ID;
+  return usePlayerStore((state) => playerId ?? state.selectedPlayer.id);
 }

@@ -23,8 +23,10 @@ export const useCalibrationStore = createStoreHook((stores) => stores.calibratio
 export const useDataStore = createStoreHook((stores) => stores.dataStore);
 export const useLiveSpeedStore = createStoreHook((stores) => stores.liveSpeedStore);
 export const useMeasurementStore = createStoreHook((stores) => stores.measurementStore);
+export const usePlayerStore = createStoreHook((stores) => stores.playerStore);
 export const useSessionStore = createStoreHook((stores) => stores.sessionStore);
 export const useSettingsStore = createStoreHook((stores) => stores.settingsStore);
+export const useStorageStore = createStoreHook((stores) => stores.storageStore);
 export const useSwingStore = createStoreHook((stores) => stores.swingStore);
 export const useToastStore = createStoreHook((stores) => stores.toastStore);
 export const useUndoStore = createStoreHook((stores) => stores.undoStore);

@@ -12,8 +12,10 @@ function yieldToEventLoop(): Promise<void> {
 }
 
 async function createCacheFile(fileName: string): Promise<FileWriter> {
+  // Not right after sharing, because the receiving app may read the file late.
+  deleteCacheDirectory(CACHE_DIRECTORY_NAMES.exports);
   const file = new File(Paths.cache, CACHE_DIRECTORY_NAMES.exports, fileName);
-  file.create({ intermediates: true, overwrite: true });
+  file.create({ intermediates: true });
   const handle = file.open(FileMode.Append);
   const encoder = new TextEncoder();
   return {

@@ -1,7 +1,7 @@
 import * as Speech from 'expo-speech';
 import { Platform } from 'react-native';
 
-import { logRejection } from './errorLog';
+import { logError, logRejection } from './errorLog';
 import type { SpeechService, SpeechVoice } from './types';
 
 // A voice's tag has a region but no script, and on Android it can have a legacy language code.
@@ -31,7 +31,10 @@ function hasLanguage(voice: Speech.Voice, languageTag: string): boolean {
 
 async function findOfflineVoice(languageTag: string): Promise<SpeechVoice | null> {
   // Android rejects if the speech engine cannot list its voices.
-  const voices = await Speech.getAvailableVoicesAsync().catch(() => []);
+  const voices = await Speech.getAvailableVoicesAsync().catch((cause: unknown) => {
+    logError(new Error('getAvailableVoicesAsync failed', { cause }));
+    return [];
+  });
   const candidates = voices.filter(
     (voice) => isOfflineVoice(voice) && hasLanguage(voice, languageTag),
   );

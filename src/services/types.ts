@@ -21,6 +21,7 @@ export interface KeyValueStorage {
   setItem: (key: string, value: string) => Promise<void>;
   removeItem: (key: string) => Promise<void>;
   multiGet: (keys: readonly string[]) => Promise<readonly (readonly [string, string | null])[]>;
+  multiSet: (entries: [string, string][]) => Promise<void>;
   multiRemove: (keys: readonly string[]) => Promise<void>;
   getAllKeys: () => Promise<readonly string[]>;
 }
@@ -96,7 +97,7 @@ export interface PickedFile {
 }
 
 export interface FileService {
-  /** Creates or truncates `fileName` in the cache directory. */
+  /** Creates `fileName` in the cache directory, and deletes the files that it created earlier. */
   createCacheFile: (fileName: string) => Promise<FileWriter>;
   /** Opens the document picker. Resolves to null if the user cancels. */
   pickFile: () => Promise<PickedFile | null>;

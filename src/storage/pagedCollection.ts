@@ -1,159 +1,190 @@
-import { z } from 'zod';
+import { ascending, sum } from 'd3-array';
+import chunk from 'lodash/chunk';
+import partition from 'lodash/partition';
 
-import { splitIntoBatches } from '@/logic/splitIntoBatches';
-import type { KeyValueStorage } from '@/services/types';
-
-import { readValues } from './batchOperations';
+import type { Format } from './formats/format';
 import { getKeySuffixes } from './storageKeys';
-import { encodeValue } from './versionedValue';
+import { type ReadResult, type VersionedStorage } from './versionedStorage';
 
-// A full page of summaries or sessions is about 50 KB, and a save rewrites one page of each.
+// A full page of summaries or sessions is 30–60 KB, and a save rewrites one page of each.
 export const MAX_PAGE_ITEM_COUNT = 250;
 
 // Bounds the time that decoding blocks the JS thread, so that Start responds during a long load.
 const READ_BATCH_PAGE_COUNT = 20;
 
-interface Identified {
+export interface Identified {
   id: string;
 }
 
-interface Page<Item> {
-  key: string;
+interface PageContents<Item> {
   items: Item[];
+  /** The data of the invalid items, which is written back unchanged. */
+  invalidData: unknown[];
+}
+
+interface Page<Item> extends PageContents<Item> {
+  key: string;
+  /** Only a `valid` page is ever written. */
+  status: 'valid' | 'unread' | 'corrupt' | 'newerVersion';
+}
+
+const PAGE_STATUSES: Record<ReadResult<unknown>['status'], Page<unknown>['status']> = {
+  valid: 'valid',
+  missing: 'valid',
+  readFailed: 'unread',
+  dropped: 'unread',
+  corrupt: 'corrupt',
+  newerVersion: 'newerVersion',
+};
+
+export interface CollectionDefinition<Item> {
+  keyPrefix: string;
+  itemFormat: Format<Item>;
 }
 
 /** Items stored in numbered pages. Changes stay in memory until `writeDirtyPages`. */
 export interface PagedCollection<Item> {
-  storage: KeyValueStorage;
-  keyPrefix: string;
-  /** The readable pages, in ascending order. No other stored page is ever overwritten. */
-  pages: Page<Item>[];
-  /** The page that receives new items. It has the highest page number in storage. */
-  openPage: Page<Item> | null;
-  nextPageNumber: number;
-  pagesByItemId: Map<string, Page<Item>>;
-  dirtyPages: Set<Page<Item>>;
-  /** The ids of removed items that a stored page may still hold. */
-  unwrittenRemovalIds: Set<string>;
-  /** The keys of pages that are corrupt or failed to read. Newer versions are not included. */
-  damagedPageKeys: string[];
+  /** Reads the pages that have not been read successfully. */
+  readPages: () => Promise<void>;
+  hasUnreadPages: () => boolean;
+  /** Counts the invalid items, and each unreadable page as one. */
+  countUnreadable: () => number;
+  /** Empties the pages that are corrupt or unread. Those of a newer version stay. */
+  discardDamagedPages: () => void;
+  getItem: (id: string) => Item | undefined;
+  hasItem: (id: string) => boolean;
+  listItems: () => Item[];
+  /** Replaces the item with the same id in its page, or appends `item` to the last page. */
+  putItem: (item: Item) => void;
+  removeItem: (id: string) => void;
+  /** True if `id` was removed, and a stored page may still hold it. */
+  isRemovalUnwritten: (id: string) => boolean;
+  /** After a failure, the pages stay dirty for the next call. */
+  writeDirtyPages: () => Promise<void>;
 }
 
-interface PagedCollectionOptions<Item> {
-  storage: KeyValueStorage;
-  /** The result of `storage.getAllKeys`. */
-  storedKeys: readonly string[];
-  keyPrefix: string;
-  /** Only validates. Defaults and transforms are not applied. */
-  itemSchema: z.ZodType<Item>;
+function createPageFormat<Item>(itemFormat: Format<Item>): Format<PageContents<Item>> {
+  return {
+    decodeData(data, origin) {
+      if (!Array.isArray(data)) return undefined;
+      const contents: PageContents<Item> = { items: [], invalidData: [] };
+      for (const itemData of data) {
+        const item = itemFormat.decodeData(itemData, origin);
+        if (item === undefined) contents.invalidData.push(itemData);
+        else contents.items.push(item);
+      }
+      return contents;
+    },
+    encodeValue: ({ items, invalidData }) => items.map(itemFormat.encodeValue).concat(invalidData),
+  };
 }
 
-/** Validates a page in place, because parsing would copy every item. */
-function createPageSchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<Item[]> {
-  const compiledSchema = z.compile(z.array(itemSchema));
-  return z.custom<Item[]>((items) => z.validate(compiledSchema, items));
-}
-
-/** Skips unreadable pages. If two pages hold the same id, the later page's item is kept. */
-export async function readPagedCollection<Item extends Identified>({
-  storage,
-  storedKeys,
-  keyPrefix,
-  itemSchema,
-}: PagedCollectionOptions<Item>): Promise<PagedCollection<Item>> {
+/** `storedKeys` lists every key in `storage`. Call `readPages` before any other method. */
+export function createPagedCollection<Item extends Identified>(
+  storage: VersionedStorage,
+  storedKeys: readonly string[],
+  { keyPrefix, itemFormat }: CollectionDefinition<Item>,
+): PagedCollection<Item> {
+  const pageFormat = createPageFormat(itemFormat);
   const pageNumbers = getKeySuffixes(storedKeys, keyPrefix)
     .map(Number)
     .filter(Number.isInteger)
-    .sort((first, second) => first - second);
-  const pageKeys = pageNumbers.map((pageNumber) => keyPrefix + pageNumber);
-  const pageSchema = createPageSchema(itemSchema);
-  const collection: PagedCollection<Item> = {
-    storage,
-    keyPrefix,
-    pages: [],
-    openPage: null,
-    nextPageNumber: Math.max(-1, ...pageNumbers) + 1,
-    pagesByItemId: new Map(),
-    dirtyPages: new Set(),
-    unwrittenRemovalIds: new Set(),
-    damagedPageKeys: [],
+    .sort(ascending);
+  const pages = pageNumbers.map((pageNumber) => createPage(pageNumber, 'unread'));
+  const pagesByItemId = new Map<string, Page<Item>>();
+  const dirtyPages = new Set<Page<Item>>();
+  const unwrittenRemovalIds = new Set<string>();
+  let lastPageNumber = pageNumbers.at(-1) ?? -1;
+
+  function createPage(pageNumber: number, status: Page<Item>['status']): Page<Item> {
+    return { key: keyPrefix + pageNumber, status, items: [], invalidData: [] };
+  }
+
+  function listUnreadPages(): Page<Item>[] {
+    return pages.filter((page) => page.status === 'unread');
+  }
+
+  function applyReadResult(page: Page<Item>, result: ReadResult<PageContents<Item>>): void {
+    page.status = PAGE_STATUSES[result.status];
+    if (result.status !== 'valid') return;
+
+    for (const item of result.value.items) {
+      if (pagesByItemId.has(item.id)) continue;
+      pagesByItemId.set(item.id, page);
+      page.items.push(item);
+    }
+    page.invalidData = result.value.invalidData;
+    if (result.isUpgraded || page.items.length < result.value.items.length) dirtyPages.add(page);
+  }
+
+  function getPageWithCapacity(): Page<Item> {
+    const lastPage = pages.at(-1);
+    if (lastPage?.status === 'valid' && lastPage.items.length < MAX_PAGE_ITEM_COUNT)
+      return lastPage;
+
+    lastPageNumber += 1;
+    const page = createPage(lastPageNumber, 'valid');
+    pages.push(page);
+    return page;
+  }
+
+  return {
+    async readPages() {
+      // Last page first: if two pages hold the same id, the later one has the current item.
+      for (const batch of chunk(listUnreadPages().reverse(), READ_BATCH_PAGE_COUNT)) {
+        const results = await storage.readValues(
+          batch.map((page) => page.key),
+          pageFormat,
+        );
+        batch.forEach((page, index) => applyReadResult(page, results[index]));
+      }
+    },
+    hasUnreadPages: () => listUnreadPages().length > 0,
+    countUnreadable: () =>
+      sum(pages, (page) => (page.status === 'valid' ? page.invalidData.length : 1)),
+    discardDamagedPages() {
+      for (const page of pages) {
+        if (page.status !== 'unread' && page.status !== 'corrupt') continue;
+        page.status = 'valid';
+        dirtyPages.add(page);
+      }
+    },
+    getItem: (id) => pagesByItemId.get(id)?.items.find((item) => item.id === id),
+    hasItem: (id) => pagesByItemId.has(id),
+    listItems: () => ([] as Item[]).concat(...pages.map((page) => page.items)),
+    putItem(item) {
+      let page = pagesByItemId.get(item.id);
+      if (page) {
+        page.items = page.items.map((pageItem) => (pageItem.id === item.id ? item : pageItem));
+      } else {
+        page = getPageWithCapacity();
+        page.items.push(item);
+        pagesByItemId.set(item.id, page);
+      }
+      dirtyPages.add(page);
+    },
+    removeItem(id) {
+      const page = pagesByItemId.get(id);
+      if (!page) return;
+      page.items = page.items.filter((item) => item.id !== id);
+      pagesByItemId.delete(id);
+      unwrittenRemovalIds.add(id);
+      dirtyPages.add(page);
+    },
+    isRemovalUnwritten: (id) => unwrittenRemovalIds.has(id),
+    async writeDirtyPages() {
+      if (dirtyPages.size === 0) return;
+      const [emptyPages, filledPages] = partition(
+        [...dirtyPages],
+        (page) => page.items.length + page.invalidData.length === 0,
+      );
+      await storage.removeKeys(emptyPages.map((page) => page.key));
+      await storage.writeValues(
+        filledPages.map((page) => [page.key, page]),
+        pageFormat,
+      );
+      dirtyPages.clear();
+      unwrittenRemovalIds.clear();
+    },
   };
-
-  for (const batch of splitIntoBatches(pageKeys, READ_BATCH_PAGE_COUNT)) {
-    const results = await readValues(storage, batch, pageSchema);
-    results.forEach((result, index) => {
-      const key = batch[index];
-      collection.openPage = null;
-      if (result.status === 'valid') appendPage(collection, { key, items: result.value });
-      else if (result.status !== 'newerVersion') collection.damagedPageKeys.push(key);
-    });
-  }
-  return collection;
-}
-
-function appendPage<Item extends Identified>(
-  collection: PagedCollection<Item>,
-  page: Page<Item>,
-): void {
-  for (const { id } of page.items) {
-    removeItem(collection, id);
-    collection.pagesByItemId.set(id, page);
-  }
-  collection.pages.push(page);
-  collection.openPage = page;
-}
-
-function getPageWithCapacity<Item extends Identified>(
-  collection: PagedCollection<Item>,
-): Page<Item> {
-  const { openPage, keyPrefix, nextPageNumber } = collection;
-  if (openPage && openPage.items.length < MAX_PAGE_ITEM_COUNT) return openPage;
-
-  const page = { key: keyPrefix + nextPageNumber, items: [] };
-  collection.nextPageNumber += 1;
-  appendPage(collection, page);
-  return page;
-}
-
-export function listItems<Item>(collection: PagedCollection<Item>): Item[] {
-  return collection.pages.flatMap((page) => page.items);
-}
-
-/** Replaces the item with the same id in its page, or appends `item` to the last page. */
-export function putItem<Item extends Identified>(
-  collection: PagedCollection<Item>,
-  item: Item,
-): void {
-  let page = collection.pagesByItemId.get(item.id);
-  if (page) {
-    page.items = page.items.map((pageItem) => (pageItem.id === item.id ? item : pageItem));
-  } else {
-    page = getPageWithCapacity(collection);
-    page.items.push(item);
-    collection.pagesByItemId.set(item.id, page);
-  }
-  collection.dirtyPages.add(page);
-}
-
-export function removeItem<Item extends Identified>(
-  collection: PagedCollection<Item>,
-  id: string,
-): void {
-  const page = collection.pagesByItemId.get(id);
-  if (!page) return;
-  page.items = page.items.filter((item) => item.id !== id);
-  collection.pagesByItemId.delete(id);
-  collection.unwrittenRemovalIds.add(id);
-  collection.dirtyPages.add(page);
-}
-
-/** Rejects at the first failed write. The unwritten pages stay dirty for the next call. */
-export async function writeDirtyPages<Item>(collection: PagedCollection<Item>): Promise<void> {
-  const { storage, dirtyPages } = collection;
-  for (const page of [...dirtyPages]) {
-    if (page.items.length === 0) await storage.removeItem(page.key);
-    else await storage.setItem(page.key, encodeValue(page.items));
-    dirtyPages.delete(page);
-  }
-  collection.unwrittenRemovalIds.clear();
 }

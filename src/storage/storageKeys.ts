@@ -1,4 +1,4 @@
-export const SETTINGS_KEY = 'settings';
+export const PROFILE_KEY = 'settings';
 export const CALIBRATION_KEY = 'calibration';
 export const LINK_STATE_KEY = 'watchLink';
 export const DELIVERY_RECORD_KEY = 'watchDeliveries';
@@ -16,16 +16,24 @@ export const WATCH_SETTINGS_KEY = 'watchSettings';
 /** In the watch's storage, followed by the entry's id. */
 export const OUTBOX_KEY_PREFIX = 'outbox:';
 
+/** Written and removed at once, which makes iOS write its manifest. */
+export const MANIFEST_FLUSH_KEY = 'manifestFlush';
+
 export function getSwingKey(swingId: string): string {
   return SWING_KEY_PREFIX + swingId;
 }
 
+/** True for the keys that have a prefix, whose number is unbounded. */
+export function isCollectionKey(key: string): boolean {
+  return key.includes(':');
+}
+
+/** False for the optional values, whose absence is normal even after a read error. */
+export function isRequiredKey(key: string): boolean {
+  return key === PROFILE_KEY || isCollectionKey(key);
+}
+
 /** Returns what follows `prefix` in each of the `keys` that start with it. */
 export function getKeySuffixes(keys: readonly string[], prefix: string): string[] {
-  // Launch passes every stored key, and on Hermes a loop is faster than `filter` and `map`.
-  const suffixes: string[] = [];
-  for (const key of keys) {
-    if (key.startsWith(prefix)) suffixes.push(key.slice(prefix.length));
-  }
-  return suffixes;
+  return keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
 }

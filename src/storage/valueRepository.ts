@@ -1,48 +1,84 @@
-import type { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
 
-import type { KeyValueStorage } from '@/services/types';
+import type { Format } from './formats/format';
+import { type LoadStatus, type Repository, type StorageContext } from './repository';
+import { StorageReadError } from './storageErrors';
+import { isReadFailure } from './versionedStorage';
 
-import { createTaskQueue } from './taskQueue';
-import { decodeValue, encodeValue } from './versionedValue';
+/** Must be pure: an update made before the value has been read runs again on the stored value. */
+type Update<Value> = (value: Value) => Value;
 
-/** One versioned value under one key. Operations run in call order. */
-export interface ValueRepository<Value> {
-  /** Resolves to null if the value is missing or unreadable. Rejects on a read error. */
-  readValue: () => Promise<Value | null>;
-  /** Rejects if the write fails, or if the stored value has a newer format version. */
-  writeValue: (value: Value) => Promise<void>;
-  removeValue: () => Promise<void>;
+/** One value under one key. */
+export interface ValueRepository<Value> extends Repository<{ value: Value }> {
+  /** Applies `update` synchronously. Resolves to false if the first write fails. */
+  updateValue: (update: Update<Value>) => Promise<boolean>;
 }
 
-interface ValueRepositoryOptions<Value> {
-  storage: KeyValueStorage;
+interface ValueDefinition<Stored, Value> {
   key: string;
-  schema: z.ZodType<Value>;
+  format: Format<Stored>;
+  /** `stored` is null if the value is missing or corrupt. */
+  applyDefaults: (stored: Stored | null) => Value;
 }
 
-export function createValueRepository<Value>({
-  storage,
-  key,
-  schema,
-}: ValueRepositoryOptions<Value>): ValueRepository<Value> {
-  const enqueueTask = createTaskQueue();
-  let isKnownWritable = false;
+export function createValueRepository<Stored, Value extends Stored | null>(
+  { storage, writeQueue }: StorageContext,
+  { key, format, applyDefaults }: ValueDefinition<Stored, Value>,
+): ValueRepository<Value> {
+  const state = createStore(createInitialState);
+  let unwrittenUpdates: Update<Value>[] = [];
 
-  async function readValue(): Promise<Value | null> {
-    const decoded = decodeValue(await storage.getItem(key), schema);
-    isKnownWritable = decoded.status !== 'newerVersion';
-    return decoded.status === 'valid' ? decoded.value : null;
+  function createInitialState(): { loadStatus: LoadStatus; value: Value } {
+    return { loadStatus: 'loading', value: applyDefaults(null) };
   }
 
-  async function writeValue(value: Value): Promise<void> {
-    if (!isKnownWritable) await readValue();
-    if (!isKnownWritable) throw new Error(`The value of key ${key} has a newer format version`);
-    await storage.setItem(key, encodeValue(value));
+  function isLoaded(): boolean {
+    return state.getState().loadStatus === 'ready';
+  }
+
+  async function readValue(): Promise<void> {
+    if (isLoaded()) return;
+    const result = await storage.readValue(key, format);
+    if (isReadFailure(result) || result.status === 'newerVersion') {
+      state.setState({ loadStatus: 'failed' });
+      return;
+    }
+
+    let value = applyDefaults(result.value ?? null);
+    for (const update of unwrittenUpdates) value = update(value);
+    state.setState({ loadStatus: 'ready', value });
+    if (result.status === 'valid' && result.isUpgraded) writeQueue.deferRepair(writeValue);
+  }
+
+  async function writeValue(): Promise<void> {
+    const { value } = state.getState();
+    if (value !== null) await storage.writeValues([[key, value]], format);
+  }
+
+  async function writeUpdates(): Promise<void> {
+    if (unwrittenUpdates.length === 0) return;
+    await readValue();
+    if (!isLoaded()) {
+      throw new StorageReadError(
+        `Cannot overwrite ${key}, which is unreadable or has a newer version`,
+      );
+    }
+    const updateCount = unwrittenUpdates.length;
+    await writeValue();
+    unwrittenUpdates = unwrittenUpdates.slice(updateCount);
   }
 
   return {
-    readValue: () => enqueueTask(readValue),
-    writeValue: (value) => enqueueTask(() => writeValue(value)),
-    removeValue: () => enqueueTask(() => storage.removeItem(key)),
+    state,
+    loadData: () => writeQueue.enqueueTask(readValue),
+    updateValue(update) {
+      unwrittenUpdates.push(update);
+      state.setState(({ value }) => ({ value: update(value) }));
+      return writeQueue.enqueueWrite(writeUpdates);
+    },
+    resetState() {
+      unwrittenUpdates = [];
+      state.setState(createInitialState());
+    },
   };
 }

@@ -1,12 +1,16 @@
 import type { Services } from '@/services/types';
+import { createRepositories } from '@/storage/repositories';
 
 import { createCalibrationStore, type CalibrationStore } from './calibration/calibrationStore';
 import { createDataStore, type DataStore } from './data/dataStore';
 import { createLiveSpeedStore, type LiveSpeedStore } from './liveSpeed/liveSpeedStore';
 import { createMeasurementStore, type MeasurementStore } from './measurement/measurementStore';
+import { createPhoneSessionController } from './measurement/phoneSessions';
 import { createSwingAnnouncer } from './measurement/swingAnnouncer';
+import { createPlayerStore, type PlayerStore } from './players/playerStore';
 import { createSessionStore, type SessionStore } from './sessions/sessionStore';
 import { createSettingsStore, type SettingsStore } from './settings/settingsStore';
+import { createStorageStore, type StorageStore } from './storage/storageStore';
 import { createSwingStore, type SwingStore } from './swings/swingStore';
 import { createToastStore, type ToastStore } from './toasts/toastStore';
 import { createUndoStore, type UndoStore } from './undo/undoStore';
@@ -15,7 +19,9 @@ import { createWatchStore, type WatchStore } from './watch/watchStore';
 export interface Stores {
   toastStore: ToastStore;
   liveSpeedStore: LiveSpeedStore;
+  storageStore: StorageStore;
   settingsStore: SettingsStore;
+  playerStore: PlayerStore;
   calibrationStore: CalibrationStore;
   sessionStore: SessionStore;
   swingStore: SwingStore;
@@ -27,28 +33,33 @@ export interface Stores {
 
 /** Wires the stores to `services` and to each other. It reads nothing and starts no timer. */
 export function createStores(services: Services): Stores {
-  const { storage, locale, watchLink } = services;
-
+  const repositories = createRepositories(services);
   const toastStore = createToastStore();
   const baseStores = {
     toastStore,
     liveSpeedStore: createLiveSpeedStore(),
-    settingsStore: createSettingsStore({ storage, locale, toastStore }),
-    calibrationStore: createCalibrationStore({ storage, toastStore }),
-    sessionStore: createSessionStore({ storage }),
-    swingStore: createSwingStore({ storage, toastStore }),
+    storageStore: createStorageStore(repositories, toastStore),
+    settingsStore: createSettingsStore(repositories),
+    playerStore: createPlayerStore(repositories),
+    calibrationStore: createCalibrationStore(repositories),
+    sessionStore: createSessionStore(repositories),
+    swingStore: createSwingStore(repositories, toastStore, services.reportError),
+    undoStore: createUndoStore(repositories, toastStore, services.reportError),
   };
 
   const announceSwing = createSwingAnnouncer({ ...baseStores, services });
-  const undoStore = createUndoStore(baseStores);
-  const watchStore = createWatchStore({ ...baseStores, watchLink, storage, announceSwing });
-  const measurementStore = createMeasurementStore({
-    ...baseStores,
-    services,
-    watchStore,
-    announceSwing,
+  const dependencies = { ...baseStores, services, repositories, announceSwing };
+  const sessionController = createPhoneSessionController(dependencies);
+  const watchStore = createWatchStore({
+    ...dependencies,
+    selectSport: (sportId) => measurementStore.getState().selectSport(sportId),
   });
+  const measurementStore: MeasurementStore = createMeasurementStore({
+    ...dependencies,
+    sessionController,
+    watchStore,
+  });
+  const dataStore = createDataStore({ ...dependencies, watchStore, measurementStore });
 
-  const stores = { ...baseStores, undoStore, watchStore, measurementStore };
-  return { ...stores, dataStore: createDataStore({ ...stores, services }) };
+  return { ...baseStores, watchStore, measurementStore, dataStore };
 }

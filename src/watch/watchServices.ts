@@ -1,5 +1,5 @@
 import type { WatchError } from '@/logic/watch/linkState';
-import type { KeyValueStorage, MotionSource, WatchLink } from '@/services/types';
+import type { KeyValueStorage, MotionSource, ReportError, WatchLink } from '@/services/types';
 
 export const WATCH_SAMPLE_RATE_HZ = 50;
 
@@ -15,4 +15,5 @@ export interface WatchServices {
   getWorkoutError: () => WatchError;
   /** Returns the Unix time on the watch's clock, which can differ from the phone's. */
   getTimeMs: () => number;
+  reportError: ReportError;
 }

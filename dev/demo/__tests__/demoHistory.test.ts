@@ -1,8 +1,8 @@
 import { extent, mean } from 'd3-array';
 
-import { sessionSchema } from '@/logic/models/session';
 import { SPORT_IDS } from '@/logic/models/sport';
-import { swingSchema } from '@/logic/models/swing';
+import { SESSION_FORMAT, SWING_FORMAT } from '@/storage/formats/entityFormats';
+import { roundTripValue } from '@dev/testing/roundTrip';
 
 import { createDemoHistory } from '../demoHistory';
 
@@ -14,8 +14,8 @@ it('creates the requested number of distinct swings', () => {
 });
 
 it('creates values that satisfy the storage schemas', () => {
-  expect(swingSchema.array().parse(swings)).toEqual(swings);
-  expect(sessionSchema.array().parse(sessions)).toEqual(sessions);
+  expect(swings.map((swing) => roundTripValue(swing, SWING_FORMAT))).toEqual(swings);
+  expect(sessions.map((session) => roundTripValue(session, SESSION_FORMAT))).toEqual(sessions);
 });
 
 it('includes every sport', () => {

@@ -1,4 +1,4 @@
-import { getSwingKey, SETTINGS_KEY } from '@/storage/storageKeys';
+import { getSwingKey, PROFILE_KEY } from '@/storage/storageKeys';
 import { createFakeStorage } from '@dev/fakes/fakeStorage';
 
 import { createDevOptionsStore, type DevOptions } from '../devOptions';
@@ -9,7 +9,7 @@ const SWING_KEY = getSwingKey('1');
 function createStorage(options: Partial<DevOptions>) {
   const optionsStore = createDevOptionsStore(options);
   const fakeStorage = createFakeStorage([
-    [SETTINGS_KEY, 'stored settings'],
+    [PROFILE_KEY, 'stored settings'],
     [SWING_KEY, 'stored swing'],
   ]);
   return { optionsStore, storage: addStorageFaults(fakeStorage, optionsStore) };
@@ -30,7 +30,7 @@ it('rejects a swing read while history reads fail', async () => {
 it('reads the settings before a paused swing', async () => {
   const { storage } = createStorage({ isHistoryReadPaused: true });
 
-  const value = await Promise.race([storage.getItem(SWING_KEY), storage.getItem(SETTINGS_KEY)]);
+  const value = await Promise.race([storage.getItem(SWING_KEY), storage.getItem(PROFILE_KEY)]);
 
   expect(value).toBe('stored settings');
 });

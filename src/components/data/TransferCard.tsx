@@ -2,8 +2,10 @@ import { useState, type ReactNode } from 'react';
 
 import { useLocalization } from '@/hooks/useLocalization';
 import { useDataStore, useSwingStore } from '@/hooks/useStores';
+import type { TransferKind } from '@/logic/backup/transferResults';
 
-import { TransferResultBanner, type TransferResult } from './TransferResultBanner';
+import { IdentityQuestion } from './IdentityQuestion';
+import { TransferResultBanner } from './TransferResultBanner';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { TopicCard } from '../ui/cards/TopicCard';
@@ -11,9 +13,9 @@ import type { Glyph } from '../ui/Icon';
 import { ProgressBar } from '../ui/stats/ProgressBar';
 
 interface TransferCardProps {
-  kind: 'backup' | 'restore' | 'csv';
+  kind: TransferKind;
   glyph: Glyph;
-  startTransfer: () => Promise<TransferResult>;
+  startTransfer: () => Promise<unknown>;
 }
 
 /** Explains an export or the restore, runs it, and shows its progress and result. */
@@ -23,13 +25,25 @@ export function TransferCard({ kind, glyph, startTransfer }: TransferCardProps):
   const isHistoryEmpty = useSwingStore(
     (state) => state.loadStatus === 'ready' && state.summaries.length === 0,
   );
-  const [result, setResult] = useState<TransferResult | 'pending' | null>(null);
+  const identityQuestion = useDataStore((state) => state.identityQuestion);
+  const lastTransfer = useDataStore((state) => state.lastTransfer);
+  // Also covers the file picker and the share sheet, during which there is no `transfer`.
+  const [isRunning, setIsRunning] = useState(false);
   const hasNothingToExport = isHistoryEmpty && kind !== 'restore';
   const primaryKind = isHistoryEmpty ? 'restore' : 'backup';
 
   async function runTransfer(): Promise<void> {
-    setResult('pending');
-    setResult(await startTransfer());
+    setIsRunning(true);
+    await startTransfer();
+    setIsRunning(false);
+  }
+
+  if (identityQuestion && transfer?.kind === kind) {
+    return (
+      <TopicCard glyph={glyph} title={translate(`data.${kind}.title`)}>
+        <IdentityQuestion question={identityQuestion} />
+      </TopicCard>
+    );
   }
 
   return (
@@ -47,11 +61,11 @@ export function TransferCard({ kind, glyph, startTransfer }: TransferCardProps):
           ratio={transfer.progressRatio}
         />
       )}
-      {result !== null && result !== 'pending' && <TransferResultBanner result={result} />}
+      {lastTransfer?.kind === kind && <TransferResultBanner result={lastTransfer.result} />}
       <Button
         variant={kind === primaryKind ? 'primary' : 'secondary'}
         label={translate(transfer?.kind === kind ? 'data.working' : `data.${kind}.action`)}
-        isDisabled={hasNothingToExport || result === 'pending' || transfer !== null}
+        isDisabled={hasNothingToExport || isRunning || transfer !== null}
         onPress={runTransfer}
       />
     </TopicCard>

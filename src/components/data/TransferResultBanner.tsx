@@ -3,11 +3,9 @@ import type { ReactNode } from 'react';
 
 import { useLocalization } from '@/hooks/useLocalization';
 import { joinDetails } from '@/i18n/joinDetails';
-import type { ExportResult, RestoreResult } from '@/logic/backup/transferResults';
+import { MAX_BACKUP_SIZE_GB, type TransferResult } from '@/logic/backup/transferResults';
 
 import { Banner } from '../ui/cards/Banner';
-
-export type TransferResult = ExportResult | RestoreResult;
 
 const COMPLETE_BANNER_PROPS = { tone: 'success', glyph: CircleCheck } as const;
 
@@ -44,6 +42,11 @@ export function TransferResultBanner({ result }: { result: TransferResult }): Re
     case 'sharingUnavailable':
       return <Banner tone="error" message={translate('share.unavailable')} />;
     default:
-      return <Banner tone="error" message={translate(`data.errors.${result.outcome}`)} />;
+      return (
+        <Banner
+          tone="error"
+          message={translate(`data.errors.${result.outcome}`, { size: MAX_BACKUP_SIZE_GB })}
+        />
+      );
   }
 }

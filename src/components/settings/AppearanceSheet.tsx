@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 
 import { useLocalization } from '@/hooks/useLocalization';
 import { useSettingsStore } from '@/hooks/useStores';
-import { FOLLOW_DEVICE, settingsSchema } from '@/logic/models/settings';
+import { APPEARANCE_VALUES, FOLLOW_DEVICE } from '@/logic/models/settings';
 
 import { StorageNotice } from '../storage/StorageNotice';
 import { CardList } from '../ui/cards/CardList';
@@ -30,7 +30,7 @@ export function AppearanceSheet(sheetProps: SheetVisibilityProps): ReactNode {
     <Sheet title={translate('settings.appearance')} {...sheetProps}>
       <StorageNotice />
       <CardList>
-        {settingsSchema.shape.appearance.options.map((appearance) => {
+        {APPEARANCE_VALUES.map((appearance) => {
           const { glyph, labelKey } = APPEARANCES[appearance];
           const isSelected = appearance === selectedAppearance;
           return (

@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { PropsWithChildren, ReactNode } from 'react';
 
 import { useLocalization } from '@/hooks/useLocalization';
-import { useSwingStore } from '@/hooks/useStores';
+import { useStorageStore, useSwingStore } from '@/hooks/useStores';
 
 import { EmptyState } from '../ui/screen/EmptyState';
 import { LoadingState } from '../ui/screen/LoadingState';
@@ -11,16 +11,16 @@ import { LoadingState } from '../ui/screen/LoadingState';
 export function HistoryLoadGate({ children }: PropsWithChildren): ReactNode {
   const { translate } = useLocalization();
   const loadStatus = useSwingStore((state) => state.loadStatus);
-  const loadSwings = useSwingStore((state) => state.loadSwings);
+  const retryStorage = useStorageStore((state) => state.retryStorage);
 
-  if (loadStatus === 'ready') return children;
+  if (loadStatus === 'ready' || loadStatus === 'partial') return children;
   if (loadStatus === 'loading') return <LoadingState />;
   return (
     <EmptyState
       glyph={CircleAlert}
       title={translate('history.loadFailed')}
       message={translate('history.loadFailedHint')}
-      action={{ label: translate('common.retry'), onPress: loadSwings }}
+      action={{ label: translate('common.retry'), onPress: retryStorage }}
     />
   );
 }

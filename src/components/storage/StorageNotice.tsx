@@ -1,22 +1,23 @@
 import type { ReactNode } from 'react';
 
 import { useLocalization } from '@/hooks/useLocalization';
-import { useSwingStore } from '@/hooks/useStores';
+import { useStorageStore } from '@/hooks/useStores';
 
 import { Banner, type BannerProps } from '../ui/cards/Banner';
 
-/** Offers Retry for as long as any swing exists only in memory. */
+/** Offers Retry for as long as a change is unsaved or stored data is not loaded. */
 export function StorageNotice({ style }: Pick<BannerProps, 'style'>): ReactNode {
   const { translate } = useLocalization();
-  const unsavedCount = useSwingStore((state) => state.unsavedSwingIds.size);
-  const retryUnsavedSwings = useSwingStore((state) => state.retryUnsavedSwings);
-  if (unsavedCount === 0) return null;
+  const hasUnsavedChanges = useStorageStore((state) => state.hasUnsavedChanges);
+  const hasUnloadedData = useStorageStore((state) => state.hasUnloadedData);
+  const retryStorage = useStorageStore((state) => state.retryStorage);
+  if (!hasUnsavedChanges && !hasUnloadedData) return null;
 
   return (
     <Banner
       tone="error"
-      message={translate('history.unsavedCount', { count: unsavedCount })}
-      action={{ label: translate('common.retry'), onPress: retryUnsavedSwings }}
+      message={translate(hasUnloadedData ? 'storage.unloadedData' : 'storage.unsavedChanges')}
+      action={{ label: translate('common.retry'), onPress: retryStorage }}
       style={style}
     />
   );

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import { useLocalization } from '@/hooks/useLocalization';
 import { useSwingStore } from '@/hooks/useStores';
-import { strokeSideSchema, type StrokeSide, type Swing } from '@/logic/models/swing';
+import { STROKE_SIDES, type StrokeSide, type Swing } from '@/logic/models/swing';
 
 import { LabelledField } from './LabelledField';
 import { SegmentedControl } from '../ui/inputs/SegmentedControl';
@@ -14,7 +14,7 @@ export function StrokeSideField({ swing }: { swing: Swing }): ReactNode {
   const [savedEdit, setSavedEdit] = useState<{ swing: Swing; strokeSide: StrokeSide | null }>();
   // An edit applies until the next read, which yields a new `swing`.
   const selectedSide = savedEdit?.swing === swing ? savedEdit.strokeSide : swing.strokeSide;
-  const options = [...strokeSideSchema.options, null].map((value) => ({
+  const options = [...STROKE_SIDES, null].map((value) => ({
     value,
     label: translate(`strokeSides.${value ?? 'unlabelled'}`),
   }));

@@ -2,7 +2,6 @@ import Papa from 'papaparse';
 
 import type { Swing } from '../models/swing';
 import { roundToDisplayedSpeed } from '../speedUnits';
-import type { RecordsBySport } from '../stats/records';
 import { convertToLocalTime, formatIsoDateTime } from '../time/localTime';
 
 // Without it, Excel reads UTF-8 in the system's legacy encoding.
@@ -41,7 +40,7 @@ const COLUMN_NAMES = [
 type CsvField = string | number | boolean | null;
 type CsvRow = Record<(typeof COLUMN_NAMES)[number], CsvField>;
 
-function buildRow(swing: Swing, records: RecordsBySport): CsvRow {
+function buildRow(swing: Swing, recordIds: ReadonlySet<string>): CsvRow {
   const { date, time } = formatIsoDateTime(
     convertToLocalTime(Date.parse(swing.startedAt), swing.utcOffsetMinutes),
   );
@@ -59,7 +58,7 @@ function buildRow(swing: Swing, records: RecordsBySport): CsvRow {
     preparation_ms: swing.phases.prepMs,
     acceleration_ms: swing.phases.accelMs,
     follow_through_ms: swing.phases.followMs,
-    is_record: records[swing.sportId]?.id === swing.id,
+    is_record: recordIds.has(swing.id),
     sensor_limit_reached: swing.isSaturated,
     source: swing.source,
     note: swing.note,
@@ -81,6 +80,6 @@ function formatRow(row: CsvRow): string {
 export const CSV_HEADER = BYTE_ORDER_MARK + COLUMN_NAMES.join(',') + LINE_BREAK;
 
 /** Returns one line for each swing, in the column order of `CSV_HEADER`. */
-export function formatCsvRows(swings: readonly Swing[], records: RecordsBySport): string {
-  return swings.map((swing) => formatRow(buildRow(swing, records))).join('');
+export function formatCsvRows(swings: readonly Swing[], recordIds: ReadonlySet<string>): string {
+  return swings.map((swing) => formatRow(buildRow(swing, recordIds))).join('');
 }

@@ -1,18 +1,21 @@
-import { z } from 'zod';
+import type { SensorSource } from './fields';
 
-import { sensorSourceSchema, timestampSchema } from './fields';
-
-const axisValuesSchema = z.object({ x: z.number(), y: z.number(), z: z.number() });
-
-export const calibrationSchema = z.object({
-  /** In rad/s. */
-  gyroBias: axisValuesSchema,
-  /** In m/s². */
-  accelBias: axisValuesSchema,
-  createdAt: timestampSchema,
-  source: sensorSourceSchema,
-});
-export type Calibration = z.infer<typeof calibrationSchema>;
+interface AxisValues {
+  x: number;
+  y: number;
+  z: number;
+}
 
 /** The values that the motion pipeline subtracts from each sample. */
-export type SensorOffsets = Pick<Calibration, 'gyroBias' | 'accelBias'>;
+export interface SensorOffsets {
+  /** In rad/s. */
+  gyroBias: AxisValues;
+  /** In m/s². */
+  accelBias: AxisValues;
+}
+
+export interface Calibration extends SensorOffsets {
+  /** ISO 8601, in UTC. */
+  createdAt: string;
+  source: SensorSource;
+}

@@ -1,3 +1,5 @@
+import defaults from 'lodash/defaults';
+
 import type { Handedness } from './settings';
 import type { SportId } from './sport';
 
@@ -27,6 +29,17 @@ export interface Player {
   goalsKmh: Partial<Record<SportId, number>>;
 }
 
+export type PartialPlayer = Pick<Player, 'id'> & Partial<Player>;
+
 export function createPlayer(id: string): Player {
   return { id, name: null, color: 'gold', handed: 'right', goalsKmh: {} };
+}
+
+export function completePlayer(player: PartialPlayer): Player {
+  return defaults({}, player, createPlayer(player.id));
+}
+
+/** Returns a player without a name if `players` lacks `playerId`. */
+export function getPlayer(players: readonly Player[], playerId: string): Player {
+  return players.find(({ id }) => id === playerId) ?? createPlayer(playerId);
 }

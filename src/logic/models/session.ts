@@ -1,24 +1,25 @@
-import { z } from 'zod';
+import type { SensorSource } from './fields';
+import type { SportId } from './sport';
 
-import { idSchema, sensorSourceSchema, timestampSchema } from './fields';
-import { sportIdSchema } from './sport';
-
-export const sessionSchema = z.object({
-  id: idSchema,
-  sportId: sportIdSchema,
-  source: sensorSourceSchema,
-  startedAt: timestampSchema,
-  endedAt: timestampSchema.nullable(),
+export interface Session {
+  id: string;
+  playerId: string;
+  sportId: SportId;
+  source: SensorSource;
+  /** ISO 8601, in UTC. */
+  startedAt: string;
+  endedAt: string | null;
   /** The number of swings detected. Deleting a swing does not change it. */
-  swingCount: z.int().nonnegative(),
-  state: z.enum(['idle', 'measuring', 'stopped', 'interrupted']),
-});
-export type Session = z.infer<typeof sessionSchema>;
-
-export type SessionEndState = Extract<Session['state'], 'stopped' | 'interrupted'>;
+  swingCount: number;
+  state: 'idle' | 'measuring' | 'stopped' | 'interrupted';
+}
 
 export function createSession(
-  fields: Pick<Session, 'id' | 'sportId' | 'source' | 'startedAt'>,
+  fields: Pick<Session, 'id' | 'playerId' | 'sportId' | 'source' | 'startedAt'>,
 ): Session {
   return { ...fields, endedAt: null, swingCount: 0, state: 'idle' };
+}
+
+export function interruptIfMeasuring(session: Session): Session {
+  return session.state === 'measuring' ? { ...session, state: 'interrupted' } : session;
 }

@@ -1,42 +1,37 @@
-import { z } from 'zod';
-
-import { sportIdSchema } from './sport';
+import type { SportId } from './sport';
 
 /** The `language` or `appearance` value that follows the device. */
 export const FOLLOW_DEVICE = 'system';
 
 export const SPEED_UNITS = ['kmh', 'mph'] as const;
+export type SpeedUnit = (typeof SPEED_UNITS)[number];
+
 export const HANDEDNESS_VALUES = ['left', 'right'] as const;
+export type Handedness = (typeof HANDEDNESS_VALUES)[number];
 
-export const settingsSchema = z.object({
-  unit: z.enum(['kmh', 'mph']),
+export const APPEARANCE_VALUES = ['dark', 'light', FOLLOW_DEVICE] as const;
+
+/** The preferences that all players share. */
+export interface Settings {
+  unit: SpeedUnit;
   /** A language tag, or `FOLLOW_DEVICE`. */
-  language: z.string(),
-  handed: z.enum(['left', 'right']),
+  language: string;
   /** The sport selected on Measure, which is also the one selected at launch. */
-  defaultSport: sportIdSchema,
-  onboardingDone: z.boolean(),
-  appearance: z.enum(['dark', 'light', FOLLOW_DEVICE]),
-  isHapticsEnabled: z.boolean(),
-  isSpeechEnabled: z.boolean(),
-  /** Unrounded, so that a goal entered in mph converts back exactly. */
-  goalsKmh: z.partialRecord(sportIdSchema, z.number().positive()),
-});
-export type Settings = z.infer<typeof settingsSchema>;
-
-export type SpeedUnit = Settings['unit'];
-export type Handedness = Settings['handed'];
+  defaultSport: SportId;
+  onboardingDone: boolean;
+  appearance: (typeof APPEARANCE_VALUES)[number];
+  isHapticsEnabled: boolean;
+  isSpeechEnabled: boolean;
+}
 
 export function createDefaultSettings(unit: SpeedUnit): Settings {
   return {
     unit,
     language: FOLLOW_DEVICE,
-    handed: 'right',
     defaultSport: 'tennis',
     onboardingDone: false,
     appearance: 'dark',
     isHapticsEnabled: true,
     isSpeechEnabled: false,
-    goalsKmh: {},
   };
 }

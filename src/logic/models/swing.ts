@@ -1,88 +1,110 @@
-import { z } from 'zod';
-
-import { idSchema, sensorSourceSchema, timestampSchema } from './fields';
-import { FIRST_PLAYER_ID } from './player';
-import { sportIdSchema } from './sport';
+import type { SensorSource } from './fields';
+import type { SportId } from './sport';
 
 export const MAX_NOTE_LENGTH = 200;
 export const MAX_SWING_SAMPLE_COUNT = 400;
 
-const durationMsSchema = z.int().nonnegative();
-const magnitudeSchema = z.number().nonnegative();
-
-export const strokeSideSchema = z.enum(['forehand', 'backhand']);
-export type StrokeSide = z.infer<typeof strokeSideSchema>;
+export const STROKE_SIDES = ['forehand', 'backhand'] as const;
+export type StrokeSide = (typeof STROKE_SIDES)[number];
 
 /** The three durations add up to the swing's `durationMs`. */
-const swingPhasesSchema = z.object({
-  prepMs: durationMsSchema,
-  accelMs: durationMsSchema,
-  followMs: durationMsSchema,
-});
-export type SwingPhases = z.infer<typeof swingPhasesSchema>;
+export interface SwingPhases {
+  prepMs: number;
+  accelMs: number;
+  followMs: number;
+}
 
 /** One point of a swing's curves. `tMs` counts from the swing start. */
-const swingSampleSchema = z.object({
-  tMs: durationMsSchema,
-  accelMs2: magnitudeSchema,
-  speedKmh: magnitudeSchema,
-});
-export type SwingSample = z.infer<typeof swingSampleSchema>;
+export interface SwingSample {
+  tMs: number;
+  accelMs2: number;
+  speedKmh: number;
+}
 
-const swingPathSchema = z.object({
-  points: z.array(z.object({ tMs: z.int(), xM: z.number(), yM: z.number(), zM: z.number() })),
-  planeTiltDeg: magnitudeSchema,
-  lengthM: magnitudeSchema,
-  maxHandSpeedKmh: magnitudeSchema,
-});
-export type SwingPath = z.infer<typeof swingPathSchema>;
-export type PathPoint = SwingPath['points'][number];
+/** A position of the hand. z is up, and x is the horizontal direction at peak speed. */
+export interface PathPoint {
+  /** Counts from the swing start, and is negative before it. */
+  tMs: number;
+  xM: number;
+  yM: number;
+  zM: number;
+}
 
-const pathOmissionReasonSchema = z.enum(['shortLeadIn', 'sensorLimit', 'poorFit']);
-export type PathOmissionReason = z.infer<typeof pathOmissionReasonSchema>;
+export interface SwingPath {
+  points: PathPoint[];
+  planeTiltDeg: number;
+  lengthM: number;
+  maxHandSpeedKmh: number;
+}
 
-const swingTempoSchema = z.object({ backswingMs: durationMsSchema, downswingMs: durationMsSchema });
-export type SwingTempo = z.infer<typeof swingTempoSchema>;
+export type PathOmissionReason = 'shortLeadIn' | 'sensorLimit' | 'poorFit';
+
+export interface SwingTempo {
+  backswingMs: number;
+  downswingMs: number;
+}
 
 /** The fields of a swing that the motion pipeline computes. */
-const swingMeasurementSchema = z.object({
-  durationMs: durationMsSchema,
-  maxSpeedKmh: magnitudeSchema,
-  avgSpeedKmh: magnitudeSchema,
-  peakAccelMs2: magnitudeSchema,
+export interface SwingMeasurement {
+  durationMs: number;
+  maxSpeedKmh: number;
+  avgSpeedKmh: number;
+  peakAccelMs2: number;
   /** The arm term of `maxSpeedKmh`. The remainder is the wrist term. */
-  handSpeedAtPeakKmh: magnitudeSchema,
+  handSpeedAtPeakKmh: number;
   /** True if a sensor axis reached the limit of its range during the swing. */
-  isSaturated: z.boolean(),
-  /** Null outside tennis, and for overhead or ambiguous strokes. */
-  strokeSide: strokeSideSchema.nullable(),
-  phases: swingPhasesSchema,
-  path: swingPathSchema.nullable().default(null),
-  pathOmissionReason: pathOmissionReasonSchema.nullable().default(null),
-  tempo: swingTempoSchema.nullable().default(null),
-  samples: z.array(swingSampleSchema).max(MAX_SWING_SAMPLE_COUNT),
-});
-export type SwingMeasurement = z.infer<typeof swingMeasurementSchema>;
+  isSaturated: boolean;
+  /** Detected in tennis groundstrokes. The user can set it in every racket sport. */
+  strokeSide: StrokeSide | null;
+  phases: SwingPhases;
+  samples: SwingSample[];
+  path: SwingPath | null;
+  /** Null if the swing has a path, or was stored in a format without paths. */
+  pathOmissionReason: PathOmissionReason | null;
+  /** Null outside golf, and if the takeaway is unclear. */
+  tempo: SwingTempo | null;
+}
 
-export const swingSchema = z.object({
-  id: idSchema,
-  sessionId: idSchema,
-  sportId: sportIdSchema,
-  source: sensorSourceSchema,
-  startedAt: timestampSchema,
-  utcOffsetMinutes: z.int().default(0),
-  playerId: z.string().default(FIRST_PLAYER_ID),
-  note: z.string().max(MAX_NOTE_LENGTH).nullable(),
-  ...swingMeasurementSchema.shape,
-});
-export type Swing = z.infer<typeof swingSchema>;
+export type SetKind = 'regular' | 'warmUp' | 'nonDominant';
 
-/** The fields that the user can change after a swing is saved. */
+/** The set of a workout, or the round of a contest, that a swing belongs to. */
+export interface SwingSet {
+  index: number;
+  kind: SetKind;
+}
+
+export interface Swing extends SwingMeasurement {
+  id: string;
+  sessionId: string;
+  playerId: string;
+  sportId: SportId;
+  source: SensorSource;
+  /** ISO 8601, in UTC. */
+  startedAt: string;
+  /** East of UTC, at the place where the swing was made. */
+  utcOffsetMinutes: number;
+  /** Null for a free swing. */
+  set: SwingSet | null;
+  note: string | null;
+}
+
+/** The fields that can change after a swing is saved. */
 export type SwingEdit = Partial<Pick<Swing, 'note' | 'strokeSide'>>;
 
 /** Throws if `edit` is invalid, because storing it would make the whole swing unreadable. */
 export function applySwingEdit(swing: Swing, edit: SwingEdit): Swing {
-  return swingSchema.parse({ ...swing, ...edit });
+  if (edit.note && edit.note.length > MAX_NOTE_LENGTH) {
+    throw new RangeError(
+      `note.length must be at most ${MAX_NOTE_LENGTH}, received ${edit.note.length}`,
+    );
+  }
+  return { ...swing, ...edit };
+}
+
+/** Returns the side that the same motion has for a player of the other handedness. */
+export function mirrorStrokeSide(strokeSide: StrokeSide | null): StrokeSide | null {
+  if (strokeSide === null) return null;
+  return strokeSide === 'forehand' ? 'backhand' : 'forehand';
 }
 
 /** The fields that lists, charts and records need. Every summary is held in memory. */
@@ -91,15 +113,19 @@ export interface SwingSummary extends Pick<
   | 'id'
   | 'sessionId'
   | 'playerId'
-  | 'utcOffsetMinutes'
   | 'sportId'
+  | 'utcOffsetMinutes'
   | 'durationMs'
   | 'maxSpeedKmh'
   | 'strokeSide'
+  | 'tempo'
+  | 'set'
 > {
   /** `startedAt` as Unix time. */
   startedAtMs: number;
   hasNote: boolean;
+  /** True if the latest read of the swing failed. */
+  hasReadFailed: boolean;
 }
 
 export function summarizeSwing(swing: Swing): SwingSummary {
@@ -108,11 +134,14 @@ export function summarizeSwing(swing: Swing): SwingSummary {
     sessionId: swing.sessionId,
     playerId: swing.playerId,
     sportId: swing.sportId,
-    utcOffsetMinutes: swing.utcOffsetMinutes,
     startedAtMs: Date.parse(swing.startedAt),
+    utcOffsetMinutes: swing.utcOffsetMinutes,
     durationMs: swing.durationMs,
     maxSpeedKmh: swing.maxSpeedKmh,
     strokeSide: swing.strokeSide,
+    tempo: swing.tempo,
+    set: swing.set,
     hasNote: swing.note !== null,
+    hasReadFailed: false,
   };
 }

@@ -1,6 +1,7 @@
+import chunk from 'lodash/chunk';
+
 import { summarizeSession, type SessionStats } from './sessionStats';
 import type { SwingSummary } from '../models/swing';
-import { splitIntoBatches } from '../splitIntoBatches';
 
 /** Consecutive swings of a session. Both indexes count from the session's first swing. */
 export interface SpeedBucket extends Pick<
@@ -21,7 +22,7 @@ export function computeSpeedBuckets(
 ): SpeedBucket[] {
   const bucketSize = Math.ceil(swings.length / maxBucketCount);
 
-  return splitIntoBatches(swings, bucketSize).map((bucketSwings, bucketIndex) => {
+  return chunk(swings, bucketSize).map((bucketSwings, bucketIndex) => {
     const stats = summarizeSession(bucketSwings);
     const firstIndex = bucketIndex * bucketSize;
     return {

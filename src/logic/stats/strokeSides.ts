@@ -1,6 +1,6 @@
 import { computeSpeedStats, type SpeedStats } from './speedStats';
 import type { SportId } from '../models/sport';
-import { strokeSideSchema, type StrokeSide, type SwingSummary } from '../models/swing';
+import { STROKE_SIDES, type StrokeSide, type SwingSummary } from '../models/swing';
 
 const RACKET_SPORT_IDS: readonly SportId[] = ['tennis', 'badminton', 'tableTennis'];
 
@@ -15,10 +15,8 @@ export function hasStrokeSides(sportId: SportId): boolean {
 
 /** Omits a side without swings. */
 export function computeStrokeSideStats(swings: readonly SwingSummary[]): StrokeSideStats[] {
-  return strokeSideSchema.options
-    .map((strokeSide) => ({
-      strokeSide,
-      ...computeSpeedStats(swings.filter((swing) => swing.strokeSide === strokeSide)),
-    }))
-    .filter(({ swingCount }) => swingCount > 0);
+  return STROKE_SIDES.map((strokeSide) => ({
+    strokeSide,
+    ...computeSpeedStats(swings.filter((swing) => swing.strokeSide === strokeSide)),
+  })).filter(({ swingCount }) => swingCount > 0);
 }

@@ -1,14 +1,11 @@
-import { z } from 'zod';
-
-import { type SportId, sportIdSchema } from '../models/sport';
+import type { SportId } from '../models/sport';
 
 /** A last-writer-wins register that the phone and the watch repeat to each other. */
-export const sportSelectionSchema = z.object({
-  sportId: sportIdSchema,
+export interface SportSelection {
+  sportId: SportId;
   /** On the phone's clock. 0 if the user has not selected a sport since launch. */
-  selectedAtMs: z.number(),
-});
-export type SportSelection = z.infer<typeof sportSelectionSchema>;
+  selectedAtMs: number;
+}
 
 /** Returns a selection that supersedes `previous` even if `nowMs` is behind its timestamp. */
 export function createNextSelection(

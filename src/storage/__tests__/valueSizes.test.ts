@@ -3,12 +3,10 @@ import { max, range, sum } from 'd3-array';
 import { MAX_NOTE_LENGTH, MAX_SWING_SAMPLE_COUNT } from '@/logic/models/swing';
 import { createFakeStorage } from '@dev/fakes/fakeStorage';
 import { buildSession, buildSwing } from '@dev/fixtures/builders';
-import { seedStorage } from '@dev/testing/seedStorage';
+import { openRepositories, seedStorage } from '@dev/testing/seedStorage';
 
 import { MAX_PAGE_ITEM_COUNT } from '../pagedCollection';
-import { createSessionRepository } from '../sessionRepository';
 import { getSwingKey } from '../storageKeys';
-import { createSwingRepository } from '../swingRepository';
 
 /** One more swing and session fill the last page of each, which makes the largest save. */
 async function createLargeStorage() {
@@ -24,19 +22,22 @@ async function createLargeStorage() {
 describe('stored value sizes', () => {
   it('writes at most 200 KB to save the largest swing and its session', async () => {
     const storage = await createLargeStorage();
-    const swingRepository = createSwingRepository(storage);
-    await swingRepository.loadSummaries();
+    const { swingRepository, sessionRepository, loadUserData } = openRepositories(storage);
+    await loadUserData();
     const sample = { tMs: 1000, accelMs2: 100 / 3, speedKmh: 100 / 3 };
     const swing = buildSwing({
       note: '速'.repeat(MAX_NOTE_LENGTH),
       samples: Array(MAX_SWING_SAMPLE_COUNT).fill(sample),
     });
-    const setItem = jest.spyOn(storage, 'setItem');
+    const multiSet = jest.spyOn(storage, 'multiSet');
 
-    await swingRepository.writeSwing(swing);
-    await createSessionRepository(storage).writeSessions([buildSession()]);
+    await swingRepository.saveSwings([swing]);
+    await sessionRepository.saveItems([buildSession()]);
 
-    const writtenBytes = sum(setItem.mock.calls, ([, value]) => Buffer.byteLength(value));
+    const writtenBytes = sum(
+      multiSet.mock.calls.flatMap(([entries]) => entries),
+      ([, value]) => Buffer.byteLength(value),
+    );
     expect(writtenBytes).toBeLessThanOrEqual(200_000);
   });
 
@@ -52,7 +53,7 @@ describe('stored value sizes', () => {
     const storage = createFakeStorage();
     const swing = buildSwing({ samples: [] });
 
-    await createSwingRepository(storage).writeSwing(swing);
+    await seedStorage(storage, { swings: [swing] });
 
     expect(storage.values.get(getSwingKey(swing.id))?.length).toBeGreaterThan(1024);
   });

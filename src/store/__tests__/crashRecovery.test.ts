@@ -3,8 +3,7 @@ import { difference, intersection, range } from 'd3-array';
 import { SPORT_IDS } from '@/logic/models/sport';
 import type { Swing } from '@/logic/models/swing';
 import { MAX_PAGE_ITEM_COUNT } from '@/storage/pagedCollection';
-import { createFakeFiles } from '@dev/fakes/fakeFiles';
-import { createFakeStorage, type FakeStorage } from '@dev/fakes/fakeStorage';
+import { type FakeStorage } from '@dev/fakes/fakeStorage';
 import { buildCalibration, buildSession, buildSwing } from '@dev/fixtures/builders';
 import { createRandom, type Random } from '@dev/simulator/random';
 
@@ -22,9 +21,6 @@ import {
   restoreBackup,
   type TestApp,
 } from './testApp';
-
-// About three swings, so that a restore has several batches.
-const CHUNK_SIZE_BYTES = 2000;
 
 interface Scenario {
   /** Completes before the operation starts. */
@@ -83,14 +79,19 @@ const SCENARIOS: Record<string, CreateScenario> = {
   },
   async restoreBackup(swings, random) {
     const newSwings = drawSwings(random, 8);
+    const annotatedSwing = { ...random.drawItem(swings), note: 'Only in the backup' };
     const backupText = await createBackupText({
-      swings: [...newSwings, { ...random.drawItem(swings), note: 'Only in the backup' }],
+      swings: [...newSwings, annotatedSwing],
       sessions: [buildSession()],
     });
     return {
       runOperation: (app) => restoreBackup(app, backupText),
       swingsBefore: swings,
-      swingsAfter: [...swings, ...newSwings],
+      swingsAfter: [
+        ...swings.filter(({ id }) => id !== annotatedSwing.id),
+        annotatedSwing,
+        ...newSwings,
+      ],
     };
   },
   async deleteAllData(swings) {
@@ -107,10 +108,7 @@ async function relaunchAfterEachWrite(seededStorage: FakeStorage, scenario: Scen
   const relaunchedApps: TestApp[] = [];
   let isCompleted = false;
   while (!isCompleted) {
-    const app = await launchApp({
-      storage: createFakeStorage(seededStorage.values),
-      files: createFakeFiles({ chunkSizeBytes: CHUNK_SIZE_BYTES }),
-    });
+    const app = await launchApp({ storage: seededStorage.reopenStorage() });
     await scenario.prepareApp?.(app);
     app.storage.haltAfterWrites(relaunchedApps.length);
     void scenario.runOperation(app).then(() => (isCompleted = true));

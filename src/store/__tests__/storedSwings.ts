@@ -1,12 +1,13 @@
 import { sort } from 'd3-array';
 
-import { summarizeSwing, type Swing, type SwingSummary } from '@/logic/models/swing';
+import { summarizeSwing, type SwingSummary } from '@/logic/models/swing';
+import { unpackSummary, unpackSwing } from '@/storage/formats/packing';
 import { SWING_INDEX_KEY_PREFIX, SWING_KEY_PREFIX } from '@/storage/storageKeys';
 
 import type { TestApp } from './testApp';
 
 /** Parses the stored values without the app's repositories. */
-function parseStoredValues<Value>({ storage }: TestApp, keyPrefix: string): Value[] {
+function parseStoredData({ storage }: TestApp, keyPrefix: string) {
   return [...storage.values]
     .filter(([key]) => key.startsWith(keyPrefix))
     .map(([, text]) => JSON.parse(text).data);
@@ -17,7 +18,7 @@ function sortById(summaries: readonly SwingSummary[]) {
 }
 
 export function parseStoredSwings(app: TestApp) {
-  return parseStoredValues<Swing>(app, SWING_KEY_PREFIX);
+  return parseStoredData(app, SWING_KEY_PREFIX).map(unpackSwing);
 }
 
 function summarizeStoredSwings(app: TestApp) {
@@ -29,7 +30,7 @@ export function expectListToMatchStorage(app: TestApp) {
 }
 
 export function expectIndexToMatchStorage(app: TestApp) {
-  const storedIndex = parseStoredValues<SwingSummary[]>(app, SWING_INDEX_KEY_PREFIX).flat();
+  const storedIndex = parseStoredData(app, SWING_INDEX_KEY_PREFIX).flat().map(unpackSummary);
 
   expect(sortById(storedIndex)).toEqual(summarizeStoredSwings(app));
 }

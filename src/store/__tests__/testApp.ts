@@ -1,17 +1,20 @@
 import type { Swing } from '@/logic/models/swing';
+import { RETRY_DELAY_MS } from '@/storage/writeQueue';
 import { createFakeServices, type FakeServices } from '@dev/fakes/fakeServices';
 import { createFakeStorage, type FakeStorage } from '@dev/fakes/fakeStorage';
 import { seedStorage, type StorageSeed } from '@dev/testing/seedStorage';
 
 import { createStores } from '../createStores';
-import { SAVE_RETRY_DELAY_MS } from '../swings/swingSaver';
+import type { IdentityAnswer } from '../data/restoreFile';
+import { launchStores } from '../launchStores';
 
-export type TestApp = ReturnType<typeof createTestApp>;
+export type TestApp = ReturnType<typeof startApp>;
 
-/** Wires the real stores to fake services, without loading anything. */
-export function createTestApp(overrides: Partial<FakeServices> = {}) {
+/** Runs the real launch sequence on fake services, without waiting for it. Needs fake timers. */
+export function startApp(overrides: Partial<FakeServices> = {}) {
   const services = { ...createFakeServices(), ...overrides };
-  return { ...services, ...createStores(services) };
+  const stores = createStores(services);
+  return { ...services, ...stores, ...launchStores(stores, services) };
 }
 
 export async function createSeededStorage(seed: StorageSeed) {
@@ -21,13 +24,8 @@ export async function createSeededStorage(seed: StorageSeed) {
 }
 
 export async function launchApp(overrides: Partial<FakeServices> = {}) {
-  const app = createTestApp(overrides);
-  await Promise.all([
-    app.settingsStore.getState().loadSettings(),
-    app.calibrationStore.getState().loadCalibration(),
-    app.sessionStore.getState().loadSessions(),
-    app.swingStore.getState().loadSwings(),
-  ]);
+  const app = startApp(overrides);
+  await app.historyLoad;
   return app;
 }
 
@@ -35,13 +33,21 @@ export async function launchSeededApp(seed: StorageSeed) {
   return launchApp({ storage: await createSeededStorage(seed) });
 }
 
-/** Launches new stores on a fault-free copy of `storage`. */
+/** Launches a new process on what `storage` has on disk. */
 export function relaunchApp({ storage }: { storage: FakeStorage }) {
-  return launchApp({ storage: createFakeStorage(storage.values) });
+  return launchApp({ storage: storage.reopenStorage() });
 }
 
 export function getListedIds({ swingStore }: TestApp) {
   return swingStore.getState().summaries.map((summary) => summary.id);
+}
+
+export function getRecordIds({ swingStore }: TestApp) {
+  return swingStore.getState().records.map((record) => record.id);
+}
+
+export function getSelectedPlayer({ playerStore }: TestApp) {
+  return playerStore.getState().selectedPlayer;
 }
 
 export async function readListedSwings(app: TestApp) {
@@ -70,16 +76,24 @@ export async function createBackupText(seed: StorageSeed) {
   return readSharedFile(app);
 }
 
-export function restoreBackup({ files, dataStore }: TestApp, contents: string | Uint8Array) {
+/** Gives `answer` if the restore asks whose backup it is. */
+export function restoreBackup(
+  { files, dataStore }: TestApp,
+  contents: string | Uint8Array,
+  answer: IdentityAnswer = 'samePerson',
+) {
   files.setPickedFile(contents);
-  return dataStore.getState().restoreBackup();
+  const unsubscribe = dataStore.subscribe(({ identityQuestion }) =>
+    identityQuestion?.submitAnswer(answer),
+  );
+  return dataStore.getState().restoreBackup().finally(unsubscribe);
 }
 
 /** Saves `swing` while every write fails, and waits for its retry to fail. Needs fake timers. */
 export async function saveSwingOnFullDisk({ storage, swingStore }: TestApp, swing: Swing) {
   storage.failWrites();
   await swingStore.getState().saveSwing(swing);
-  await jest.advanceTimersByTimeAsync(SAVE_RETRY_DELAY_MS);
+  await jest.advanceTimersByTimeAsync(RETRY_DELAY_MS);
 }
 
 export function getSessions({ sessionStore }: TestApp) {

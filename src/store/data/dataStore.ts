@@ -1,90 +1,178 @@
+import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { ExportResult, RestoreResult } from '@/logic/backup/transferResults';
+import {
+  BackupFileError,
+  type TransferFailure,
+  type TransferKind,
+  type TransferResult,
+} from '@/logic/backup/transferResults';
+import { formatIsoDateTime } from '@/logic/time/localTime';
+import { getTimeInZone } from '@/logic/time/timeZones';
 import type { Services } from '@/services/types';
-import { createTaskQueue } from '@/storage/taskQueue';
+import type { Repositories } from '@/storage/repositories';
+import { StorageReadError, StorageWriteError } from '@/storage/storageErrors';
 
-import { deleteAllData, type DeletionDependencies } from './deleteAllData';
-import { exportFile } from './exportFile';
 import { BACKUP_FORMAT, CSV_FORMAT, type ExportFormat } from './exportFormats';
-import { restoreFile } from './restoreFile';
-import type { TransferContext } from './transferContext';
+import { restoreFile, type IdentityAnswer } from './restoreFile';
+import { assertDataLoaded, type TransferContext } from './transferContext';
+import type { MeasurementStore } from '../measurement/measurementStore';
+import type { SessionStore } from '../sessions/sessionStore';
+import type { ToastStore } from '../toasts/toastStore';
+import type { UndoStore } from '../undo/undoStore';
+import type { WatchStore } from '../watch/watchStore';
 
-type TransferKind = 'csv' | 'backup' | 'restore';
+/** Whether the first player of a backup is this phone's first player. */
+export interface IdentityQuestion {
+  backupPlayerName: string | null;
+  submitAnswer: (answer: IdentityAnswer) => void;
+}
 
 export interface DataState {
   /** The running export or restore. `progressRatio` runs from 0 to 1. */
   transfer: { kind: TransferKind; progressRatio: number } | null;
-  exportCsv: () => Promise<ExportResult>;
-  exportBackup: () => Promise<ExportResult>;
-  restoreBackup: () => Promise<RestoreResult>;
+  /** The latest finished export or restore. It outlasts the screen that started it. */
+  lastTransfer: { kind: TransferKind; result: TransferResult } | null;
+  /** A restore waits until this is answered. */
+  identityQuestion: IdentityQuestion | null;
+  exportCsv: () => Promise<TransferResult>;
+  exportBackup: () => Promise<TransferResult>;
+  restoreBackup: () => Promise<TransferResult>;
   /** Resolves to false if some data remains. Calling it again deletes the remainder. */
   deleteAllData: () => Promise<boolean>;
 }
 
 export type DataStore = StoreApi<DataState>;
 
-interface DataStoreDependencies extends DeletionDependencies {
-  services: Pick<Services, 'files' | 'share'>;
+interface DataStoreDependencies {
+  services: Pick<Services, 'files' | 'share' | 'keepAwake' | 'locale' | 'reportError'>;
+  repositories: Repositories;
+  sessionStore: SessionStore;
+  undoStore: UndoStore;
+  measurementStore: MeasurementStore;
+  watchStore: WatchStore;
+  toastStore: ToastStore;
 }
 
-export function createDataStore(dependencies: DataStoreDependencies): DataStore {
-  const { settingsStore, sessionStore, swingStore } = dependencies;
-  const { files, share } = dependencies.services;
+function classifyError(error: unknown, kind: TransferKind): TransferFailure {
+  if (error instanceof BackupFileError) return error.outcome;
+  if (error instanceof StorageReadError) return 'storageReadFailed';
+  if (error instanceof StorageWriteError) return 'writeFailed';
+  return kind === 'restore' ? 'readFailed' : 'exportFailed';
+}
+
+export function createDataStore({
+  services: { files, share, keepAwake, locale, reportError },
+  repositories,
+  sessionStore,
+  undoStore,
+  measurementStore,
+  watchStore,
+  toastStore,
+}: DataStoreDependencies): DataStore {
   // One operation at a time, so that a restore cannot write swings after a deletion, and a deletion
   // cannot remove the file of an open share sheet.
-  const enqueueTask = createTaskQueue();
+  const runExclusively = pLimit(1);
 
-  async function runTransfer<Result>(
-    kind: TransferKind,
-    task: (context: TransferContext) => Promise<Result>,
-  ): Promise<Result> {
-    function reportProgress(progressRatio: number): void {
-      store.setState({ transfer: { kind, progressRatio } });
+  return createStore<DataState>((set) => {
+    async function recordResult(
+      kind: TransferKind,
+      runTransfer: () => Promise<TransferResult>,
+    ): Promise<TransferResult> {
+      set({ lastTransfer: null });
+      const result = await runTransfer().catch((error: unknown): TransferResult => {
+        reportError(error);
+        return { outcome: classifyError(error, kind) };
+      });
+      set({ lastTransfer: { kind, result } });
+      return result;
     }
 
-    reportProgress(0);
-    try {
-      return await task({ settingsStore, sessionStore, swingStore, reportProgress });
-    } finally {
-      store.setState({ transfer: null });
-    }
-  }
+    async function runWithProgress<Result>(
+      kind: TransferKind,
+      task: (context: TransferContext) => Promise<Result>,
+    ): Promise<Result> {
+      function reportProgress(progressRatio: number): void {
+        set({ transfer: { kind, progressRatio } });
+      }
 
-  async function shareExport(format: ExportFormat): Promise<ExportResult> {
-    try {
+      const releaseWakeLock = keepAwake.acquireWakeLock();
+      reportProgress(0);
+      try {
+        await assertDataLoaded(repositories);
+        return await task({ repositories, reportProgress });
+      } finally {
+        releaseWakeLock();
+        set({ transfer: null });
+      }
+    }
+
+    async function shareExport(format: ExportFormat): Promise<TransferResult> {
       if (!(await share.isAvailable())) return { outcome: 'sharingUnavailable' };
-      const { uri, counts } = await runTransfer(format.kind, (context) =>
-        exportFile(format, files, context),
-      );
-      await share.shareFile(uri, format.mimeType);
+      const { date } = formatIsoDateTime(getTimeInZone(Date.now(), locale.getTimeZone()));
+      const writer = await files.createCacheFile(format.getFileName(date));
+      const counts = await runWithProgress(format.kind, (context) =>
+        format.writeContents(writer, context),
+      ).finally(writer.closeFile);
+      await share.shareFile(writer.uri, format.mimeType);
       return { outcome: 'shared', ...counts };
-    } catch {
-      return { outcome: 'exportFailed' };
     }
-  }
 
-  async function restoreBackup(): Promise<RestoreResult> {
-    try {
+    function exportFile(format: ExportFormat): Promise<TransferResult> {
+      return recordResult(format.kind, () => runExclusively(() => shareExport(format)));
+    }
+
+    async function askIdentity(backupPlayerName: string | null): Promise<IdentityAnswer> {
+      const answer = await new Promise<IdentityAnswer>((submitAnswer) =>
+        set({ identityQuestion: { backupPlayerName, submitAnswer } }),
+      );
+      set({ identityQuestion: null });
+      return answer;
+    }
+
+    async function restorePickedFile(): Promise<TransferResult> {
       const file = await files.pickFile();
       if (!file) return { outcome: 'cancelled' };
-      const result = await enqueueTask(() =>
-        runTransfer('restore', (context) => restoreFile(file, context)),
-      );
-      // The restore is complete, so a failure to close the file does not change its result.
-      await file.closeFile().catch(() => undefined);
-      return result;
-    } catch {
-      return { outcome: 'readFailed' };
+      // The backup can change the sport, the player and the handedness of a running session.
+      measurementStore.getState().stopMeasuring();
+      try {
+        return await runExclusively(() =>
+          runWithProgress('restore', (context) =>
+            restoreFile(file, { ...context, sessionStore, askIdentity }),
+          ),
+        );
+      } finally {
+        await file.closeFile().catch(reportError);
+      }
     }
-  }
 
-  const store = createStore<DataState>(() => ({
-    transfer: null,
-    exportCsv: () => enqueueTask(() => shareExport(CSV_FORMAT)),
-    exportBackup: () => enqueueTask(() => shareExport(BACKUP_FORMAT)),
-    restoreBackup,
-    deleteAllData: () => enqueueTask(() => deleteAllData(dependencies)),
-  }));
-  return store;
+    async function deleteAllData(): Promise<boolean> {
+      // Stopping can save one last swing, so it precedes the deletion.
+      const unblockMeasuring = measurementStore.getState().resetMeasurement();
+      try {
+        await watchStore.getState().discardEarlierSwings();
+        await files.deleteCachedFiles();
+        await repositories.deleteUserData();
+        return true;
+      } catch (error) {
+        reportError(error);
+        return false;
+      } finally {
+        unblockMeasuring();
+        undoStore.getState().cancelUndo();
+        toastStore.getState().dismissAllToasts();
+        set({ lastTransfer: null });
+      }
+    }
+
+    return {
+      transfer: null,
+      lastTransfer: null,
+      identityQuestion: null,
+      exportCsv: () => exportFile(CSV_FORMAT),
+      exportBackup: () => exportFile(BACKUP_FORMAT),
+      restoreBackup: () => recordResult('restore', restorePickedFile),
+      deleteAllData: () => runExclusively(deleteAllData),
+    };
+  });
 }

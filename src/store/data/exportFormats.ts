@@ -1,11 +1,13 @@
-import { BACKUP_VERSION, formatBackupLines } from '@/logic/backup/backupFormat';
+import chunk from 'lodash/chunk';
+
 import { CSV_HEADER, formatCsvRows } from '@/logic/backup/swingCsv';
 import type { ExportCounts } from '@/logic/backup/transferResults';
 import type { Swing } from '@/logic/models/swing';
-import { splitIntoBatches } from '@/logic/splitIntoBatches';
 import type { FileWriter } from '@/services/types';
+import { BACKUP_HEADER_LINE, formatBackupLines } from '@/storage/formats/backupLines';
+import type { Repositories } from '@/storage/repositories';
 
-import { loadGoalsAndSessions, type TransferContext } from './transferContext';
+import type { TransferContext } from './transferContext';
 
 // Bounds the samples held in memory and the time that the JS thread is blocked.
 const EXPORT_BATCH_ITEM_COUNT = 100;
@@ -14,22 +16,21 @@ export interface ExportFormat {
   kind: 'csv' | 'backup';
   mimeType: string;
   getFileName: (date: string) => string;
-  /** Rejects on a file error, or if the history cannot be loaded. */
+  /** The repositories must be loaded. Rejects on a file error. */
   writeContents: (writer: FileWriter, context: TransferContext) => Promise<ExportCounts>;
 }
 
 /** Appends the readable swings of `swingIds`, in order. Unsaved swings are included. */
 async function appendSwings(
   writer: FileWriter,
-  { swingStore, reportProgress }: TransferContext,
+  { repositories, reportProgress }: TransferContext,
   swingIds: readonly string[],
   formatSwings: (swings: readonly Swing[]) => string,
 ): Promise<ExportCounts> {
-  const { readSwings } = swingStore.getState();
-  const batches = splitIntoBatches(swingIds, EXPORT_BATCH_ITEM_COUNT);
+  const batches = chunk(swingIds, EXPORT_BATCH_ITEM_COUNT);
   const counts = { swingCount: 0, unreadableCount: 0 };
   for (const [batchIndex, ids] of batches.entries()) {
-    const { swings, unreadableCount } = await readSwings(ids);
+    const { swings, unreadableCount } = await repositories.swingRepository.readSwings(ids);
     await writer.appendText(formatSwings(swings));
     counts.swingCount += swings.length;
     counts.unreadableCount += unreadableCount;
@@ -39,29 +40,35 @@ async function appendSwings(
 }
 
 async function writeCsv(writer: FileWriter, context: TransferContext): Promise<ExportCounts> {
-  const swingIds = await context.swingStore.getState().listSwingIds();
+  const { swingRepository } = context.repositories;
+  const swingIds = await swingRepository.listSwingIds();
   // Read once, because a record that is set during the export is not in the file.
-  const { records } = context.swingStore.getState();
+  const recordIds = new Set(swingRepository.state.getState().records.map(({ id }) => id));
 
   await writer.appendText(CSV_HEADER);
-  return appendSwings(writer, context, swingIds, (swings) => formatCsvRows(swings, records));
+  return appendSwings(writer, context, swingIds, (swings) => formatCsvRows(swings, recordIds));
+}
+
+/** The size of an unreadable page is unknown, but the swings name the sessions that it held. */
+function countUnreadableSessions({ sessionRepository, swingRepository }: Repositories): number {
+  const minCount = sessionRepository.countUnreadable();
+  if (minCount === 0) return 0;
+  const { itemsById } = sessionRepository.state.getState();
+  const sessionIds = new Set(
+    swingRepository.state.getState().summaries.map((swing) => swing.sessionId),
+  );
+  return Math.max(minCount, [...sessionIds].filter((id) => !itemsById.has(id)).length);
 }
 
 async function writeBackup(writer: FileWriter, context: TransferContext): Promise<ExportCounts> {
-  const { settingsStore, sessionStore, swingStore } = context;
-  await loadGoalsAndSessions(context);
+  const { profileRepository, sessionRepository, swingRepository } = context.repositories;
   // Listed before the sessions are read, so that a swing saved meanwhile has its session.
-  const swingIds = await swingStore.getState().listSwingIds();
-  const { goalsKmh } = settingsStore.getState().settings;
-  const sessions = [...sessionStore.getState().sessionsById.values()];
+  const swingIds = await swingRepository.listSwingIds();
+  const profile = profileRepository.state.getState().value;
+  const sessions = [...sessionRepository.state.getState().itemsById.values()];
 
-  await writer.appendText(
-    formatBackupLines([
-      { type: 'velarcBackup', version: BACKUP_VERSION },
-      { type: 'goals', goalsKmh },
-    ]),
-  );
-  for (const batch of splitIntoBatches(sessions, EXPORT_BATCH_ITEM_COUNT)) {
+  await writer.appendText(BACKUP_HEADER_LINE + formatBackupLines([{ type: 'profile', profile }]));
+  for (const batch of chunk(sessions, EXPORT_BATCH_ITEM_COUNT)) {
     await writer.appendText(
       formatBackupLines(batch.map((session) => ({ type: 'session', session }))),
     );
@@ -69,6 +76,7 @@ async function writeBackup(writer: FileWriter, context: TransferContext): Promis
   const counts = await appendSwings(writer, context, swingIds, (swings) =>
     formatBackupLines(swings.map((swing) => ({ type: 'swing', swing }))),
   );
+  counts.unreadableCount += countUnreadableSessions(context.repositories);
   await writer.appendText(
     formatBackupLines([{ type: 'counts', sessionCount: sessions.length, ...counts }]),
   );

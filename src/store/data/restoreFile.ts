@@ -1,99 +1,102 @@
-import { MAX_BACKUP_SIZE_BYTES } from '@/logic/backup/backupFormat';
+import uniq from 'lodash/uniq';
+
 import {
-  checkBackupHeader,
-  parseBackupEntries,
-  type BackupBatch,
-} from '@/logic/backup/backupParser';
-import { createLineDecoder } from '@/logic/backup/lineDecoder';
-import type { RestoreResult } from '@/logic/backup/transferResults';
+  mapPlayerId,
+  matchFirstPlayer,
+  mergeProfile,
+  type MergePlan,
+} from '@/logic/backup/profileMerge';
+import type { RestoreCounts, TransferResult } from '@/logic/backup/transferResults';
+import { FIRST_PLAYER_ID } from '@/logic/models/player';
+import { completeProfile, type PartialProfile } from '@/logic/models/profile';
+import { interruptIfMeasuring } from '@/logic/models/session';
 import type { PickedFile } from '@/services/types';
+import { assertWritten } from '@/storage/repository';
+import { PROFILE_KEY, SESSIONS_KEY_PREFIX } from '@/storage/storageKeys';
 
-import { loadGoalsAndSessions, type TransferContext } from './transferContext';
-import type { SwingImport } from '../swings/writeActions';
+import { openBackup, type BackupBatch } from './backupReader';
+import type { TransferContext } from './transferContext';
+import type { SessionStore } from '../sessions/sessionStore';
 
-/** Resolves to the next lines, to an empty array at the end of the file, or to null on an error. */
-type ReadLines = () => Promise<string[] | null>;
+export type IdentityAnswer = 'samePerson' | 'otherPerson' | 'cancel';
 
-function createLineReader(file: PickedFile, { reportProgress }: TransferContext): ReadLines {
-  const decodeLines = createLineDecoder();
-  let readByteCount = 0;
-
-  async function readLines(): Promise<string[]> {
-    for (let chunk = await file.readChunk(); chunk; chunk = await file.readChunk()) {
-      readByteCount += chunk.length;
-      reportProgress(Math.min(1, readByteCount / file.sizeBytes));
-      const lines = decodeLines(chunk);
-      if (lines.length > 0) return lines;
-    }
-    return decodeLines(null);
-  }
-
-  return () => readLines().catch(() => null);
+interface RestoreContext extends TransferContext {
+  sessionStore: SessionStore;
+  /** Asks whether the backup's first player, named `backupPlayerName`, is this phone's. */
+  askIdentity: (backupPlayerName: string | null) => Promise<IdentityAnswer>;
 }
 
-/** What is on the phone wins. Rejects if a write fails. */
-async function mergeGoalsAndSessions(
-  { goalsKmh, sessions }: BackupBatch,
-  { settingsStore, sessionStore }: TransferContext,
-): Promise<void> {
-  if (goalsKmh) {
-    const { settings, updateSettings } = settingsStore.getState();
-    const isSaved = await updateSettings({ goalsKmh: { ...goalsKmh, ...settings.goalsKmh } });
-    if (!isSaved) throw new Error('Writing the restored goalsKmh failed');
-  }
-  if (sessions.length > 0) await sessionStore.getState().importSessions(sessions);
+/** Resolves to null if the user cancels. */
+async function planMerge(
+  backup: PartialProfile,
+  { repositories, askIdentity }: RestoreContext,
+): Promise<MergePlan | null> {
+  const profile = repositories.profileRepository.state.getState().value;
+  const activePlayerIds = uniq(
+    repositories.swingRepository.state.getState().summaries.map((swing) => swing.playerId),
+  );
+  const matchedId = matchFirstPlayer(profile, backup, activePlayerIds);
+  if (matchedId !== null) return { firstPlayerId: matchedId, activePlayerIds };
+
+  const { players, firstPlayerAliases } = completeProfile(backup, profile);
+  const answer = await askIdentity(players[0].name);
+  if (answer === 'cancel') return null;
+  return {
+    firstPlayerId: answer === 'samePerson' ? FIRST_PLAYER_ID : firstPlayerAliases[0],
+    activePlayerIds,
+  };
 }
 
-/** Merges `firstLines` and the rest of the file. Rejects if a write fails. */
-async function mergeEntries(
-  firstLines: string[],
-  readLines: ReadLines,
-  swingImport: SwingImport,
-  context: TransferContext,
-): Promise<RestoreResult> {
-  const counts = { addedCount: 0, existingCount: 0, unreadableCount: 0 };
+/** Resolves to the number of swings added. */
+async function mergeBatch(
+  { profile: backupProfile, sessions, swings }: BackupBatch,
+  plan: MergePlan,
+  { repositories: { profileRepository, swingRepository }, sessionStore }: RestoreContext,
+): Promise<number> {
+  function assignPlayer<Item extends { playerId: string }>(item: Item): Item {
+    return {
+      ...item,
+      playerId: mapPlayerId(item.playerId, profileRepository.state.getState().value, plan),
+    };
+  }
+
+  if (backupProfile) {
+    await assertWritten(
+      profileRepository.updateValue((profile) => mergeProfile(profile, backupProfile, plan)),
+      PROFILE_KEY,
+    );
+  }
+  if (sessions.length > 0) {
+    // A session that was running during the backup cannot continue after a restore.
+    const endedSessions = sessions.map(assignPlayer).map(interruptIfMeasuring);
+    await assertWritten(sessionStore.getState().importSessions(endedSessions), SESSIONS_KEY_PREFIX);
+  }
+  return swingRepository.importSwings(swings.map(assignPlayer));
+}
+
+/** The repositories must be loaded. After a rejection, what has been merged stays. */
+export async function restoreFile(
+  file: PickedFile,
+  context: RestoreContext,
+): Promise<TransferResult> {
+  const { initialTimeZone } = context.repositories.profileRepository.state.getState().value;
+  const readBatch = await openBackup(file, initialTimeZone, context.reportProgress);
+  const firstBatch = await readBatch();
+  const plan = await planMerge(firstBatch?.profile ?? {}, context);
+  if (!plan) return { outcome: 'cancelled' };
+
+  const counts: RestoreCounts = { addedCount: 0, existingCount: 0, unreadableCount: 0 };
   let foundItemCount = 0;
   let declaredItemCount: number | null = null;
-  let lines: string[] | null = firstLines;
-  do {
-    const batch = parseBackupEntries(lines);
-    await mergeGoalsAndSessions(batch, context);
-    const addedCount = await swingImport.importBatch(batch.swings);
+  for (let batch = firstBatch; batch; batch = await readBatch()) {
+    const addedCount = await mergeBatch(batch, plan, context);
     counts.addedCount += addedCount;
     counts.existingCount += batch.swings.length - addedCount;
     counts.unreadableCount += batch.unreadableCount;
     foundItemCount += batch.sessions.length + batch.swings.length + batch.unreadableCount;
     declaredItemCount ??= batch.declaredItemCount;
-
-    lines = await readLines();
-    if (!lines) return { outcome: 'readFailed' };
-  } while (lines.length > 0);
+  }
 
   const isTruncated = declaredItemCount === null || foundItemCount < declaredItemCount;
   return { outcome: 'restored', ...counts, isTruncated };
-}
-
-/** Writes nothing unless the header is valid. What was merged before a failure stays. */
-export async function restoreFile(
-  file: PickedFile,
-  context: TransferContext,
-): Promise<RestoreResult> {
-  if (file.sizeBytes > MAX_BACKUP_SIZE_BYTES) return { outcome: 'fileTooLarge' };
-
-  const readLines = createLineReader(file, context);
-  const lines = await readLines();
-  if (!lines) return { outcome: 'readFailed' };
-  const [headerLine = '', ...entryLines] = lines;
-  const headerStatus = checkBackupHeader(headerLine);
-  if (headerStatus !== 'valid') return { outcome: headerStatus };
-
-  const swingImport = context.swingStore.getState().beginImport();
-  try {
-    await loadGoalsAndSessions(context);
-    return await mergeEntries(entryLines, readLines, swingImport, context);
-  } catch {
-    return { outcome: 'writeFailed' };
-  } finally {
-    swingImport.finishImport();
-  }
 }

@@ -4,13 +4,13 @@ import type { SensorSource } from '@/logic/models/fields';
 import type { Session } from '@/logic/models/session';
 import type { Handedness } from '@/logic/models/settings';
 import type { SportId } from '@/logic/models/sport';
+import type { Services } from '@/services/types';
+import type { Repositories } from '@/storage/repositories';
 
-import {
-  startPhoneSession,
-  type Interruption,
-  type PhoneSession,
-  type PhoneSessionDependencies,
-} from './phoneSession';
+import { isInterruption, type Interruption, type SessionController } from './sessionController';
+import type { CalibrationStore } from '../calibration/calibrationStore';
+import type { PlayerStore } from '../players/playerStore';
+import type { SettingsStore } from '../settings/settingsStore';
 import type { WatchStore } from '../watch/watchStore';
 
 export interface MeasurementState {
@@ -20,101 +20,134 @@ export interface MeasurementState {
   session: Session | null;
   /** The reason that `session` was interrupted. */
   interruption: Interruption | null;
+  /** True if the idle timeout stopped `session`. */
+  hasTimedOut: boolean;
   checkSensors: () => Promise<void>;
-  /** Starts a session of the selected sport on `source`. */
+  /** Starts a session of the selected sport and player on `source`, or continues an interrupted one. */
   startMeasuring: () => void;
   stopMeasuring: () => void;
-  /** Stops measuring, and ignores `startMeasuring` until the returned function is called. */
-  blockMeasuring: () => () => void;
+  /** Like `selectPlayer` and `selectHandedness`, it replaces a running session with a new one. */
   selectSport: (sportId: SportId) => void;
+  selectPlayer: (playerId: string) => void;
   /** Sets the selected player's handedness. */
   selectHandedness: (handed: Handedness) => void;
   /** Stops a session that is running on the other source. */
   selectSource: (source: SensorSource) => void;
+  /** Returns to the state at launch, and ignores `startMeasuring` until the result is called. */
+  resetMeasurement: () => () => void;
   /** True if the phone is measuring and was swinging at or after the Unix time `timeMs`. */
   hasSwungSince: (timeMs: number) => boolean;
 }
 
 export type MeasurementStore = StoreApi<MeasurementState>;
 
-interface MeasurementStoreDependencies extends PhoneSessionDependencies {
+interface MeasurementStoreDependencies {
+  services: Pick<Services, 'motionSource'>;
+  repositories: Repositories;
+  sessionController: SessionController;
+  settingsStore: SettingsStore;
+  playerStore: PlayerStore;
+  calibrationStore: CalibrationStore;
   watchStore: WatchStore;
 }
 
-export function createMeasurementStore(
-  dependencies: MeasurementStoreDependencies,
-): MeasurementStore {
-  const { services, settingsStore, watchStore } = dependencies;
-  let phoneSession: PhoneSession | null = null;
+export function createMeasurementStore({
+  services,
+  repositories: { profileRepository },
+  sessionController,
+  settingsStore,
+  playerStore,
+  calibrationStore,
+  watchStore,
+}: MeasurementStoreDependencies): MeasurementStore {
   let isBlocked = false;
 
-  function startSession(): void {
-    if (phoneSession !== null || store.getState().sensorAvailability === 'unavailable') return;
-    phoneSession = startPhoneSession(dependencies, {
-      onSessionChange: (session) => store.setState({ session, interruption: null }),
-      onInterruption: endSession,
-    });
-  }
-
-  function endSession(interruption: Interruption | null): void {
-    const endingSession = phoneSession;
-    phoneSession = null;
-    endingSession?.endSession(interruption === null ? 'stopped' : 'interrupted');
-    store.setState({ interruption });
-  }
-
-  const store = createStore<MeasurementState>((set, get) => ({
-    source: 'phone',
-    sensorAvailability: 'checking',
-    session: null,
-    interruption: null,
-    async checkSensors() {
-      const isAvailable = await services.motionSource.isAvailable();
-      set({ sensorAvailability: isAvailable ? 'available' : 'unavailable' });
-    },
-    startMeasuring() {
-      if (isBlocked) return;
-      if (get().source === 'phone') startSession();
-      else watchStore.getState().requestStart();
-    },
-    stopMeasuring() {
-      if (get().source === 'phone') endSession(null);
-      else watchStore.getState().requestStop();
-    },
-    blockMeasuring() {
-      isBlocked = true;
-      get().stopMeasuring();
-      return () => {
-        isBlocked = false;
-      };
-    },
-    selectSport: (defaultSport) => void settingsStore.getState().updateSettings({ defaultSport }),
-    selectHandedness: (handed) => void settingsStore.getState().updateSettings({ handed }),
-    selectSource(source) {
-      if (source === get().source) return;
-      get().stopMeasuring();
-      set({ source });
-    },
-    hasSwungSince: (timeMs) => phoneSession?.hasSwungSince(timeMs) ?? false,
-  }));
-
-  settingsStore.subscribe(({ settings }, { settings: previousSettings }) => {
-    const isSessionOutdated =
-      settings.defaultSport !== previousSettings.defaultSport ||
-      settings.handed !== previousSettings.handed;
-    const isDataDeleted = previousSettings.onboardingDone && !settings.onboardingDone;
-    if (isDataDeleted) {
-      store.setState({ source: 'phone', session: null, interruption: null });
-    } else if (phoneSession !== null && isSessionOutdated) {
-      endSession(null);
-      startSession();
+  return createStore<MeasurementState>((set, get) => {
+    function startSession(continuedSession?: Session): void {
+      const { id: playerId, handed: handedness } = playerStore.getState().selectedPlayer;
+      sessionController.startSession({
+        sportId: settingsStore.getState().settings.defaultSport,
+        playerId,
+        handedness,
+        offsets: calibrationStore.getState().calibration ?? undefined,
+        session: continuedSession,
+      });
     }
-  });
 
-  watchStore.subscribe(({ session }, { session: previousSession }) => {
-    const hasWatchStarted = session?.state === 'measuring' && session.id !== previousSession?.id;
-    if (hasWatchStarted) store.getState().selectSource('watch');
-  });
+    function startOnPhone(): void {
+      const { session, sensorAvailability } = get();
+      if (session?.state === 'measuring' || sensorAvailability === 'unavailable') return;
+      startSession(session?.state === 'interrupted' ? session : undefined);
+    }
 
-  return store;
+    function applySelection(): void {
+      if (get().session?.state === 'measuring') startSession();
+      else sessionController.endSession('stop');
+      watchStore.getState().sendSelection();
+    }
+
+    sessionController.state.subscribe(({ session, endReason }) => {
+      set({
+        session,
+        interruption: isInterruption(endReason) ? endReason : null,
+        hasTimedOut: endReason === 'idleTimeout',
+      });
+    });
+
+    watchStore.subscribe(({ session }, { session: previousSession }) => {
+      const hasWatchStarted = session?.state === 'measuring' && session.id !== previousSession?.id;
+      if (hasWatchStarted) get().selectSource('watch');
+    });
+
+    return {
+      source: 'phone',
+      sensorAvailability: 'checking',
+      session: null,
+      interruption: null,
+      hasTimedOut: false,
+      hasSwungSince: sessionController.hasSwungSince,
+      async checkSensors() {
+        const isAvailable = await services.motionSource.isAvailable();
+        set({ sensorAvailability: isAvailable ? 'available' : 'unavailable' });
+      },
+      startMeasuring() {
+        if (isBlocked) return;
+        if (get().source === 'phone') startOnPhone();
+        else watchStore.getState().requestStart();
+      },
+      stopMeasuring() {
+        if (get().source === 'phone') sessionController.endSession('stop');
+        else watchStore.getState().requestStop();
+      },
+      selectSport(sportId) {
+        if (sportId === settingsStore.getState().settings.defaultSport) return;
+        void settingsStore.getState().updateSettings({ defaultSport: sportId });
+        applySelection();
+      },
+      selectPlayer(selectedPlayerId) {
+        if (selectedPlayerId === playerStore.getState().selectedPlayer.id) return;
+        void profileRepository.updateValue((profile) => ({ ...profile, selectedPlayerId }));
+        applySelection();
+      },
+      selectHandedness(handed) {
+        const { selectedPlayer, updatePlayer } = playerStore.getState();
+        if (handed === selectedPlayer.handed) return;
+        void updatePlayer(selectedPlayer.id, () => ({ handed }));
+        applySelection();
+      },
+      selectSource(source) {
+        if (source === get().source) return;
+        get().stopMeasuring();
+        set({ source, hasTimedOut: false });
+      },
+      resetMeasurement() {
+        isBlocked = true;
+        get().selectSource('phone');
+        sessionController.clearSession();
+        return () => {
+          isBlocked = false;
+        };
+      },
+    };
+  });
 }

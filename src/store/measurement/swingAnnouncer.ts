@@ -35,9 +35,9 @@ export function createSwingAnnouncer({
     speech.speakText(isRecord ? translate('speech.newRecord', { speed }) : speed, voice);
   }
 
-  return ({ id, sportId, maxSpeedKmh }) => {
+  return ({ id, maxSpeedKmh }) => {
     const { isHapticsEnabled, isSpeechEnabled } = settingsStore.getState().settings;
-    const isRecord = swingStore.getState().records[sportId]?.id === id;
+    const isRecord = swingStore.getState().records.some((record) => record.id === id);
     const playFeedback = isRecord ? haptics.playRecordFeedback : haptics.playSwingFeedback;
 
     toastStore.getState().showSwing(id, maxSpeedKmh);

@@ -1,10 +1,5 @@
-import { FIRST_PLAYER_ID } from '@/logic/models/player';
-import type { Session } from '@/logic/models/session';
-import type { Swing } from '@/logic/models/swing';
 import { createMotionPipeline } from '@/logic/motion/motionPipeline';
-import type { MotionPipelineOptions } from '@/logic/motion/types';
-import { getUtcOffsetMinutes } from '@/logic/time/timeZones';
-import { createId } from '@/services/createId';
+import type { DetectedSwing, MotionPipelineOptions, SwingRejection } from '@/logic/motion/types';
 import type { MotionSource } from '@/services/types';
 
 import { startSampleWatchdog } from './sampleWatchdog';
@@ -14,11 +9,12 @@ export type SensorFault = 'sensorsStalled' | 'lowSampleRate';
 
 interface SwingCaptureOptions extends Pick<
   MotionPipelineOptions,
-  'handedness' | 'offsets' | 'onRejection'
+  'sportId' | 'handedness' | 'offsets'
 > {
   motionSource: MotionSource;
-  session: Session;
-  onSwing: (swing: Swing) => void;
+  /** Here and in `onRejection`, `startMs` is Unix time. */
+  onSwing: (swing: DetectedSwing) => void;
+  onRejection: (rejection: SwingRejection) => void;
   /** Called for every sample. `timeMs` is on the sensor clock. */
   onLiveSpeed: (point: SpeedPoint) => void;
   onFault: (fault: SensorFault) => void;
@@ -27,15 +23,17 @@ interface SwingCaptureOptions extends Pick<
 export interface SwingCapture {
   /** True if a swing was in progress at or after the Unix time `timeMs`. */
   hasSwungSince: (timeMs: number) => boolean;
+  /** Returns the time of the latest sample, on the clock of `startMs`. */
+  getLatestSampleMs: () => number;
   /** Emits a stroke that has already finished, and discards one in progress. */
   stopCapture: () => void;
 }
 
-/** Runs the samples of `motionSource` through the motion pipeline and emits the swings of `session`. */
+/** Runs the samples of `motionSource` through the motion pipeline. */
 export function startSwingCapture({
   motionSource,
-  session,
   onSwing,
+  onRejection,
   onLiveSpeed,
   onFault,
   ...pipelineOptions
@@ -43,30 +41,22 @@ export function startSwingCapture({
   /** Unix time minus sensor time, fixed at the first sample with a valid timestamp. */
   let clockOffsetMs = NaN;
   let lastSwingMotionMs = -Infinity;
+  let latestSampleMs = -Infinity;
   let isStopped = false;
 
   const pipeline = createMotionPipeline({
     ...pipelineOptions,
-    sportId: session.sportId,
     onLowSampleRate: () => onFault('lowSampleRate'),
-    onSwing: ({ startMs, ...measurement }) =>
-      onSwing({
-        ...measurement,
-        id: createId(),
-        sessionId: session.id,
-        sportId: session.sportId,
-        source: session.source,
-        startedAt: new Date(startMs + clockOffsetMs).toISOString(),
-        utcOffsetMinutes: getUtcOffsetMinutes(Date.now(), null),
-        playerId: FIRST_PLAYER_ID,
-        note: null,
-      }),
+    onSwing: (swing) => onSwing({ ...swing, startMs: swing.startMs + clockOffsetMs }),
+    onRejection: (rejection) =>
+      onRejection({ ...rejection, startMs: rejection.startMs + clockOffsetMs }),
   });
 
   const watchdog = startSampleWatchdog(() => onFault('sensorsStalled'));
 
   const unsubscribe = motionSource.onSample((sample) => {
     if (!Number.isFinite(clockOffsetMs)) clockOffsetMs = Date.now() - sample.t;
+    if (Number.isFinite(sample.t)) latestSampleMs = sample.t + clockOffsetMs;
     watchdog.recordSample();
     pipeline.pushSample(sample);
     // A pipeline callback can stop the capture.
@@ -78,6 +68,7 @@ export function startSwingCapture({
 
   return {
     hasSwungSince: (timeMs) => pipeline.isSwingInProgress() || lastSwingMotionMs >= timeMs,
+    getLatestSampleMs: () => latestSampleMs,
     stopCapture: () => {
       isStopped = true;
       unsubscribe();

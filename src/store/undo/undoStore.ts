@@ -1,48 +1,45 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Swing } from '@/logic/models/swing';
-import { createTaskQueue } from '@/storage/taskQueue';
+import type { ReportError } from '@/services/types';
+import type { Repositories } from '@/storage/repositories';
 
-import type { SwingStore } from '../swings/swingStore';
 import type { ToastStore } from '../toasts/toastStore';
 
 const UNDO_TIMEOUT_MS = 5000;
 
 export interface UndoState {
-  /** The swings that Undo restores. Each deletion adds one and restarts the timeout. */
+  /** The swings that Undo restores. Each deletion adds to them and restarts the timeout. */
   deletedSwings: readonly Swing[];
   /** Shows a toast and resolves to false if the swing cannot be deleted. */
   deleteSwingWithUndo: (id: string) => Promise<boolean>;
   undoDeletions: () => Promise<void>;
-  /** Makes every deletion final, including one that is still in progress. */
-  cancelUndo: () => Promise<void>;
+  /** Makes every deletion final. */
+  cancelUndo: () => void;
 }
 
 export type UndoStore = StoreApi<UndoState>;
 
-interface UndoStoreDependencies {
-  swingStore: SwingStore;
-  toastStore: ToastStore;
-}
-
-export function createUndoStore({ swingStore, toastStore }: UndoStoreDependencies): UndoStore {
-  const { readSwing, deleteSwing, saveSwing } = swingStore.getState();
+export function createUndoStore(
+  { swingRepository }: Repositories,
+  toastStore: ToastStore,
+  reportError: ReportError,
+): UndoStore {
   const { showMessage, dismissToast } = toastStore.getState();
-  const enqueueTask = createTaskQueue();
   let undoTimer: ReturnType<typeof setTimeout> | undefined;
 
   return createStore<UndoState>((set, get) => {
-    function clearUndo(): void {
+    function cancelUndo(): void {
       clearTimeout(undoTimer);
       dismissToast('storage.swingsDeleted');
       set({ deletedSwings: [] });
     }
 
-    function offerUndo(swing: Swing): void {
-      const deletedSwings = [...get().deletedSwings.filter(({ id }) => id !== swing.id), swing];
+    function offerUndo(swings: readonly Swing[]): void {
+      const deletedSwings = get().deletedSwings.concat(swings);
       set({ deletedSwings });
       clearTimeout(undoTimer);
-      undoTimer = setTimeout(clearUndo, UNDO_TIMEOUT_MS);
+      undoTimer = setTimeout(cancelUndo, UNDO_TIMEOUT_MS);
       showMessage({
         messageKey: 'storage.swingsDeleted',
         count: deletedSwings.length,
@@ -51,26 +48,25 @@ export function createUndoStore({ swingStore, toastStore }: UndoStoreDependencie
       });
     }
 
-    async function deleteSwingWithUndo(id: string): Promise<boolean> {
-      // After a read error there is no copy for Undo, so the swing is kept.
-      const swing = await readSwing(id).catch(() => 'readFailed' as const);
-      if (swing === 'readFailed' || !(await deleteSwing(id))) {
-        showMessage({ messageKey: 'storage.deleteFailed', tone: 'error' });
-        return false;
-      }
-      if (swing) offerUndo(swing);
-      return true;
-    }
-
     return {
       deletedSwings: [],
-      deleteSwingWithUndo: (id) => enqueueTask(() => deleteSwingWithUndo(id)),
+      cancelUndo,
+      async deleteSwingWithUndo(id) {
+        try {
+          const swings = await swingRepository.deleteSwings([id]);
+          if (swings.length > 0) offerUndo(swings);
+          return true;
+        } catch (error) {
+          reportError(error);
+          showMessage({ messageKey: 'storage.deleteFailed', tone: 'error' });
+          return false;
+        }
+      },
       async undoDeletions() {
         const { deletedSwings } = get();
-        clearUndo();
-        await Promise.all(deletedSwings.map(saveSwing));
+        cancelUndo();
+        await swingRepository.saveSwings(deletedSwings);
       },
-      cancelUndo: () => enqueueTask(async () => clearUndo()),
     };
   });
 }

@@ -1,9 +1,9 @@
 import type { z } from 'zod';
 
 import { LINK_TIMEOUT_MS } from '@/logic/watch/linkState';
-import { createMessageCodec } from '@/logic/watch/messageCodec';
 import { createId } from '@/services/createId';
 import type { Unsubscribe, WatchLink } from '@/services/types';
+import { createMessageCodec } from '@/storage/formats/watchMessageCodec';
 
 interface LinkListeners<Incoming> {
   onMessage: (message: Incoming) => void;

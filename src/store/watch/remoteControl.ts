@@ -1,53 +1,50 @@
+import type { SportId } from '@/logic/models/sport';
 import { LINK_TIMEOUT_MS } from '@/logic/watch/linkState';
-import type { PingMessage, ReplyMessage, WatchCommand } from '@/logic/watch/messages';
 import {
   createNextSelection,
   mergeSelections,
   type SportSelection,
 } from '@/logic/watch/sportSelection';
+import type { WatchPreferences } from '@/logic/watch/watchSettings';
 import { createId } from '@/services/createId';
-import type { Unsubscribe } from '@/services/types';
-
-import type { SettingsState, SettingsStore } from '../settings/settingsStore';
+import type { PingMessage, ReplyMessage, WatchCommand } from '@/storage/formats/watchMessages';
 
 interface RemoteControlDependencies {
-  settingsStore: SettingsStore;
+  getPreferences: () => WatchPreferences;
+  getSportId: () => SportId;
+  selectSport: (sportId: SportId) => void;
   sendMessage: (reply: ReplyMessage) => void;
   onCommandTimeout: (action: WatchCommand['action']) => void;
 }
 
 /** Repeats the settings, the sport and the unconfirmed command in the reply to every ping. */
 export interface RemoteControl {
-  observeSettings: () => Unsubscribe;
+  /** Takes the current sport as one that the user has not selected since launch. */
+  resetSelection: () => void;
+  /** Sends the sport and the preferences without waiting for the next ping. */
+  sendSelection: () => void;
   replyToPing: (ping: PingMessage) => void;
   /** Replaces the unconfirmed command, if any. */
   sendCommand: (action: WatchCommand['action']) => void;
   cancelCommand: () => void;
 }
 
-function getLaunchSelection(settingsStore: SettingsStore): SportSelection {
-  return { sportId: settingsStore.getState().settings.defaultSport, selectedAtMs: 0 };
-}
-
 export function createRemoteControl(dependencies: RemoteControlDependencies): RemoteControl {
-  const { settingsStore, sendMessage, onCommandTimeout } = dependencies;
+  const { getPreferences, getSportId, selectSport, sendMessage, onCommandTimeout } = dependencies;
   let pingTimes: Pick<ReplyMessage, 'pingSentAtMs' | 'pingReceivedAtMs'> | null = null;
-  let sport = getLaunchSelection(settingsStore);
+  let sport: SportSelection = { sportId: getSportId(), selectedAtMs: 0 };
   let command: WatchCommand | null = null;
   let commandTimer: ReturnType<typeof setTimeout> | undefined;
 
   function sendReply(): void {
     if (pingTimes === null) return;
-    const { unit, language, handed } = settingsStore.getState().settings;
-    const preferences = { unit, language, handed };
+    const preferences = getPreferences();
     sendMessage({ type: 'reply', ...pingTimes, preferences, sport, command });
   }
 
-  function handleSettingsChange({ settings }: SettingsState): void {
-    if (settings.defaultSport !== sport.sportId) {
-      sport = createNextSelection(sport, settings.defaultSport, Date.now());
-    }
-    sendReply();
+  function updateSelection(): void {
+    if (getSportId() !== sport.sportId)
+      sport = createNextSelection(sport, getSportId(), Date.now());
   }
 
   function cancelCommand(): void {
@@ -56,18 +53,19 @@ export function createRemoteControl(dependencies: RemoteControlDependencies): Re
   }
 
   return {
-    observeSettings() {
-      sport = getLaunchSelection(settingsStore);
-      return settingsStore.subscribe(handleSettingsChange);
+    resetSelection() {
+      sport = { sportId: getSportId(), selectedAtMs: 0 };
+    },
+    sendSelection() {
+      updateSelection();
+      sendReply();
     },
     replyToPing(ping) {
-      const { settings, updateSettings } = settingsStore.getState();
       pingTimes = { pingSentAtMs: ping.sentAtMs, pingReceivedAtMs: Date.now() };
       if (ping.executedCommandId === command?.id) cancelCommand();
+      updateSelection();
       sport = mergeSelections({ phone: sport, watch: ping.sport });
-      if (sport.sportId !== settings.defaultSport) {
-        void updateSettings({ defaultSport: sport.sportId });
-      }
+      selectSport(sport.sportId);
       sendReply();
     },
     sendCommand(action) {

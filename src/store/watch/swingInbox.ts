@@ -1,63 +1,64 @@
-import type { Session } from '@/logic/models/session';
-import type { Swing } from '@/logic/models/swing';
-import type { BatchMessage, OutboxEntry } from '@/logic/watch/messages';
-import type { KeyValueStorage, Unsubscribe } from '@/services/types';
-import { createTaskQueue } from '@/storage/taskQueue';
+import compact from 'lodash/compact';
+import pLimit from 'p-limit';
+
+import {
+  isDiscarded,
+  markDelivered,
+  markPending,
+  type DeliveryRecord,
+  type OutboxEntry,
+} from '@/logic/watch/delivery';
+import type { Services, Unsubscribe } from '@/services/types';
+import { unpackOutboxEntry } from '@/storage/formats/packing';
+import type { BatchMessage } from '@/storage/formats/watchMessages';
+import type { Repositories } from '@/storage/repositories';
+import { assertLoaded, assertWritten } from '@/storage/repository';
+import { DELIVERY_RECORD_KEY, SESSIONS_KEY_PREFIX } from '@/storage/storageKeys';
 
 import { createArrivalNotifier, type ArrivalNotifierDependencies } from './arrivalNotifier';
-import { createDeliveryLog } from './deliveryLog';
 import type { SessionStore } from '../sessions/sessionStore';
-import type { SwingStore } from '../swings/swingStore';
 
 export interface SwingInboxDependencies extends ArrivalNotifierDependencies {
-  storage: KeyValueStorage;
+  services: Pick<Services, 'reportError'>;
+  repositories: Repositories;
   sessionStore: SessionStore;
-  swingStore: SwingStore;
 }
 
 /** Saves each of the watch's outbox entries exactly once. */
 export interface SwingInbox {
-  /** Starts to repair the delivery log after a stop or a failed write during a batch. */
+  /** Starts to repair the delivery record after a stop or a failed write during a batch. */
   openInbox: () => Unsubscribe;
   /** Resolves to true if the watch can remove the batch's entries from its outbox. */
   receiveBatch: (batch: BatchMessage) => Promise<boolean>;
-  /** Waits for the batches in progress. Rejects on a read error, but not on a full disk. */
+  /** Waits for the batches in progress. */
   discardEntriesBefore: (timeMs: number) => Promise<void>;
 }
 
-function getSwings(entries: readonly OutboxEntry[]): Swing[] {
-  return entries.map((entry) => entry.swing).filter((swing) => swing !== null);
-}
-
-async function saveLatestSessions(
-  sessionStore: SessionStore,
-  entries: readonly OutboxEntry[],
-): Promise<void> {
-  const sessionsById = new Map<string, Session>(
-    entries.map(({ session }) => [session.id, session]),
-  );
-  for (const session of sessionsById.values()) {
-    const isSaved = await sessionStore.getState().saveSession(session);
-    if (!isSaved) throw new Error(`Writing session ${session.id} failed`);
-  }
-}
-
 export function createSwingInbox(dependencies: SwingInboxDependencies): SwingInbox {
-  const { storage, sessionStore, swingStore } = dependencies;
-  const log = createDeliveryLog(storage);
+  const { services, sessionStore } = dependencies;
+  const { deliveryRepository, sessionRepository, swingRepository } = dependencies.repositories;
   const notifier = createArrivalNotifier(dependencies);
-  const enqueueTask = createTaskQueue();
+  // A batch takes several writes, and its retransmission must see the result of all of them.
+  const runExclusively = pLimit(1);
+
+  function getRecord(): DeliveryRecord {
+    return deliveryRepository.state.getState().value;
+  }
 
   // A swing is listed before it can be deleted, so this confirms it before it can be redelivered.
-  // A failed write is retried at the next change of the list.
-  async function reconcileLog(): Promise<void> {
-    log.confirmPendingSwings(swingStore.getState().summaries);
-    await log.writeLog().catch(() => undefined);
+  function confirmListedSwings(): void {
+    const { summaries } = swingRepository.state.getState();
+    const listedIds = getRecord().pendingSwingIds.filter((id) =>
+      summaries.findLast((swing) => swing.id === id),
+    );
+    if (listedIds.length > 0)
+      void deliveryRepository.updateValue((record) => markDelivered(record, listedIds));
   }
 
-  function selectNewEntries({ entries }: BatchMessage): OutboxEntry[] {
+  function selectNewEntries(entries: readonly OutboxEntry[]): OutboxEntry[] {
     const { sessionsById } = sessionStore.getState();
-    const keptEntries = entries.filter((entry) => !log.isDiscarded(entry));
+    const record = getRecord();
+    const keptEntries = entries.filter((entry) => !isDiscarded(entry, record, Date.now()));
 
     // A session can continue past the deletion of all data, and its later swings store it again.
     function isEndOfKeptSession({ swing, session: { id } }: OutboxEntry): boolean {
@@ -66,46 +67,58 @@ export function createSwingInbox(dependencies: SwingInboxDependencies): SwingInb
     }
 
     return entries
-      .filter((entry) => !log.isDelivered(entry))
+      .filter((entry) => !record.deliveredIds.includes(entry.id))
       .filter((entry) => keptEntries.includes(entry) || isEndOfKeptSession(entry));
   }
 
   async function saveBatch(batch: BatchMessage): Promise<void> {
-    await log.loadLog();
-    const entries = selectNewEntries(batch);
+    await assertLoaded(deliveryRepository, DELIVERY_RECORD_KEY);
+    await assertLoaded(sessionRepository, SESSIONS_KEY_PREFIX);
+    const entries = selectNewEntries(batch.entries.map(unpackOutboxEntry));
     if (entries.length === 0) return;
-    const swings = getSwings(entries);
+    const sessions = entries.map((entry) => entry.session);
+    const swings = compact(entries.map((entry) => entry.swing));
+    const swingIds = swings.map((swing) => swing.id);
 
     // First, because a selected session could be deleted while an earlier write is awaited.
-    await saveLatestSessions(sessionStore, entries);
+    await assertWritten(
+      sessionStore.getState().saveMeasuredSessions(sessions),
+      SESSIONS_KEY_PREFIX,
+    );
     // Written ahead, so that the ids are known if the app stops right after the swings' write.
-    log.markPending(swings.map((swing) => swing.id));
-    await log.writeLog();
-    await swingStore.getState().importSwings(swings);
-    log.markDelivered(entries.map((entry) => entry.id));
-    await reconcileLog();
+    await assertWritten(
+      deliveryRepository.updateValue((record) => markPending(record, swingIds)),
+      DELIVERY_RECORD_KEY,
+    );
+    await swingRepository.importSwings(swings);
+    await deliveryRepository.updateValue((record) =>
+      markDelivered(
+        record,
+        entries.map((entry) => entry.id),
+      ),
+    );
     notifier.reportSavedSwings(swings, batch.hasMoreEntries);
   }
 
   return {
     openInbox() {
-      enqueueTask(log.loadLog).then(reconcileLog, () => undefined);
-      return swingStore.subscribe(reconcileLog);
+      void deliveryRepository.loadData().then(confirmListedSwings);
+      return swingRepository.state.subscribe(confirmListedSwings);
     },
     async receiveBatch(batch) {
       try {
-        await enqueueTask(() => saveBatch(batch));
+        await runExclusively(() => saveBatch(batch));
         return true;
-      } catch {
+      } catch (error) {
+        services.reportError(error);
         notifier.reportFailure();
         return false;
       }
     },
-    discardEntriesBefore: (timeMs) =>
-      enqueueTask(async () => {
-        await log.loadLog();
-        log.discardEntriesBefore(timeMs);
-        await reconcileLog();
-      }),
+    async discardEntriesBefore(discardBeforeMs) {
+      await runExclusively(() =>
+        deliveryRepository.updateValue((record) => ({ ...record, discardBeforeMs })),
+      );
+    },
   };
 }

@@ -1,103 +1,220 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 
-import { PING_INTERVAL_MS } from '@/logic/watch/linkState';
-import { watchMessageSchema, type WatchCommand } from '@/logic/watch/messages';
-import type { Unsubscribe } from '@/services/types';
-import { createLinkStateRepository } from '@/storage/linkStateRepository';
+import { interruptIfMeasuring, type Session } from '@/logic/models/session';
+import type { SportId } from '@/logic/models/sport';
+import { getUtcOffsetMinutes } from '@/logic/time/timeZones';
+import { PING_INTERVAL_MS, type LinkState, type LinkStatus } from '@/logic/watch/linkState';
+import type { WatchPreferences } from '@/logic/watch/watchSettings';
+import type { Services, Unsubscribe, WatchLink } from '@/services/types';
+import {
+  watchMessageSchema,
+  type BatchMessage,
+  type PhoneMessage,
+  type PingMessage,
+  type WatchCommand,
+  type WatchMessage,
+} from '@/storage/formats/watchMessages';
 
 import { createLinkEndpoint } from './linkEndpoint';
-import {
-  getDisconnectedStatus,
-  interruptSession,
-  markDisconnected,
-  restoreLinkState,
-} from './linkStateActions';
-import { handleMessage } from './messageHandler';
 import { createRemoteControl } from './remoteControl';
-import { createSwingInbox } from './swingInbox';
-import type { WatchContext, WatchSnapshot, WatchStoreDependencies } from './watchContext';
+import { createSwingInbox, type SwingInboxDependencies } from './swingInbox';
+import type { LiveSpeedStore } from '../liveSpeed/liveSpeedStore';
+import type { PlayerStore } from '../players/playerStore';
+import type { SettingsStore } from '../settings/settingsStore';
 
-export interface WatchState extends WatchSnapshot {
+/** What the phone knows about the watch, and its commands to it. */
+export interface WatchState extends LinkState {
+  /** The watch's running or latest session. It stays `measuring` while the link is down. */
+  session: Session | null;
   /** Call at launch, after the settings have loaded. */
   openLink: () => Unsubscribe;
   /** `session` changes when the watch confirms. A toast reports a command that times out. */
   requestStart: () => void;
   requestStop: () => void;
-  /**
-   * Drops every swing that started before now and arrives later. Await it before deleting the
-   * stored swings. Rejects on a storage error.
-   */
+  /** Sends the selected sport and player without waiting for the next ping. */
+  sendSelection: () => void;
+  /** Drops every swing that started before now and arrives later. Await it before deleting all data. */
   discardEarlierSwings: () => Promise<void>;
 }
 
 export type WatchStore = StoreApi<WatchState>;
 
-function openLink(context: WatchContext): Unsubscribe {
-  void restoreLinkState(context);
-  const closeInbox = context.inbox.openInbox();
-  const stopObservingSettings = context.remoteControl.observeSettings();
-  const stopListening = context.endpoint.startListening({
-    onMessage: (message) => handleMessage(context, message),
-    onTimeout: () => markDisconnected(context),
-  });
-  // `WatchLink` has no event for pairing and unpairing.
-  const pairingTimer = setInterval(() => {
-    if (context.getSnapshot().status !== 'connected') markDisconnected(context);
-  }, PING_INTERVAL_MS);
-
-  return () => {
-    clearInterval(pairingTimer);
-    stopListening();
-    stopObservingSettings();
-    closeInbox();
-    context.remoteControl.cancelCommand();
-  };
+interface WatchStoreDependencies extends SwingInboxDependencies {
+  services: Pick<Services, 'watchLink' | 'locale' | 'reportError'>;
+  settingsStore: SettingsStore;
+  playerStore: PlayerStore;
+  liveSpeedStore: LiveSpeedStore;
+  selectSport: (sportId: SportId) => void;
 }
 
-function handleCommandTimeout(context: WatchContext, action: WatchCommand['action']): void {
-  if (action === 'stop' && context.getSnapshot().session?.state !== 'measuring') return;
-  context.toastStore.getState().showMessage({ messageKey: 'watch.noAnswer', tone: 'error' });
-  interruptSession(context);
+/** Returns the status of a link without recent messages. Its reachability flag is ignored. */
+function getDisconnectedStatus(watchLink: WatchLink): LinkStatus {
+  return watchLink.getStatus() === 'notPaired' ? 'notPaired' : 'notConnected';
 }
 
-async function discardEarlierSwings(context: WatchContext): Promise<void> {
-  // Without a watch nothing can arrive, so no record of the deletion needs to stay in storage.
-  if (context.getSnapshot().status !== 'notPaired') {
-    await context.inbox.discardEntriesBefore(Date.now());
-  }
-  context.updateSnapshot({ lastMessageAt: null, error: null });
-  await context.linkStateRepository.removeValue();
+function getRunningSessionId(session: Session | null): string | null {
+  return session?.state === 'measuring' ? session.id : null;
 }
 
 export function createWatchStore(dependencies: WatchStoreDependencies): WatchStore {
-  const { watchLink, storage, settingsStore } = dependencies;
+  const { settingsStore, playerStore, sessionStore, liveSpeedStore, toastStore } = dependencies;
+  const { watchLink, locale } = dependencies.services;
+  const { linkStateRepository } = dependencies.repositories;
+  const endpoint = createLinkEndpoint<PhoneMessage, WatchMessage>(watchLink, watchMessageSchema);
+  const inbox = createSwingInbox(dependencies);
+
+  function getPreferences(): WatchPreferences {
+    const { unit, language } = settingsStore.getState().settings;
+    const { id: playerId, handed } = playerStore.getState().selectedPlayer;
+    const utcOffsetMinutes = getUtcOffsetMinutes(Date.now(), locale.getTimeZone());
+    return { unit, language, playerId, handed, utcOffsetMinutes };
+  }
+
+  /** A watch app that was killed or reinstalled never sends the end of its session. */
+  function interruptOrphanedSessions(currentSession: Session | null): void {
+    const { sessionsById, saveMeasuredSessions } = sessionStore.getState();
+    const orphanedSessions = [...sessionsById.values()].filter(
+      ({ id, source, state }) =>
+        source === 'watch' && state === 'measuring' && id !== currentSession?.id,
+    );
+    if (orphanedSessions.length > 0)
+      void saveMeasuredSessions(orphanedSessions.map(interruptIfMeasuring));
+  }
 
   return createStore<WatchState>((set, get) => {
-    const endpoint: WatchContext['endpoint'] = createLinkEndpoint(watchLink, watchMessageSchema);
     const remoteControl = createRemoteControl({
-      settingsStore,
+      getPreferences,
+      getSportId: () => settingsStore.getState().settings.defaultSport,
+      selectSport: dependencies.selectSport,
       sendMessage: endpoint.sendMessage,
-      onCommandTimeout: (action) => handleCommandTimeout(context, action),
+      onCommandTimeout: handleCommandTimeout,
     });
-    const context: WatchContext = {
-      ...dependencies,
-      endpoint,
-      remoteControl,
-      inbox: createSwingInbox(dependencies),
-      linkStateRepository: createLinkStateRepository(storage),
-      getSnapshot: get,
-      updateSnapshot: set,
-    };
+
+    /** Applies `patch`, and stores the link state if its status or error changed. */
+    function updateLinkState(patch: Partial<LinkState>): void {
+      const previous = get();
+      set(patch);
+      const { status, lastMessageAt, error } = get();
+      if (status === previous.status && error === previous.error) return;
+      void linkStateRepository.updateValue(() => ({ status, lastMessageAt, error }));
+    }
+
+    /** The stored status and error can be stale, so they await a message. */
+    async function restoreLastMessageTime(): Promise<void> {
+      await linkStateRepository.loadData();
+      const stored = linkStateRepository.state.getState().value;
+      if (stored === null || get().status === 'notPaired' || get().lastMessageAt !== null) return;
+      set({ lastMessageAt: stored.lastMessageAt });
+    }
+
+    /** Ends the session on the phone only. The watch is stopped when it reports the session again. */
+    function interruptSession(): void {
+      set(({ session }) => ({ session: session && interruptIfMeasuring(session) }));
+    }
+
+    function markDisconnected(): void {
+      const status = getDisconnectedStatus(watchLink);
+      if (status === get().status) return;
+
+      if (get().session?.state === 'measuring') liveSpeedStore.getState().clearSpeeds();
+      if (status === 'notPaired') {
+        updateLinkState({ status, lastMessageAt: null, error: null });
+        interruptSession();
+      } else {
+        updateLinkState({ status });
+      }
+    }
+
+    function handleCommandTimeout(action: WatchCommand['action']): void {
+      if (action === 'stop' && get().session?.state !== 'measuring') return;
+      toastStore.getState().showMessage({ messageKey: 'watch.noAnswer', tone: 'error' });
+      interruptSession();
+    }
+
+    function applySession(session: Session | null): void {
+      const knownSession = get().session;
+      const runningSessionId = getRunningSessionId(session);
+      if (runningSessionId === knownSession?.id && knownSession.state !== 'measuring') {
+        // The phone ended this session while the link was down.
+        remoteControl.sendCommand('stop');
+        return;
+      }
+      if (runningSessionId !== getRunningSessionId(knownSession))
+        liveSpeedStore.getState().clearSpeeds();
+      if (!shallow(session, knownSession)) set({ session });
+    }
+
+    function handlePing(ping: PingMessage): void {
+      applySession(ping.session);
+      updateLinkState({ error: ping.error });
+      interruptOrphanedSessions(ping.session);
+      remoteControl.replyToPing(ping);
+    }
+
+    /** An unsaved batch gets no acknowledgement, so the watch retransmits it. */
+    async function handleBatch(batch: BatchMessage): Promise<void> {
+      if (!(await inbox.receiveBatch(batch))) return;
+      endpoint.sendMessage({
+        type: 'acknowledgement',
+        entryIds: batch.entries.map(({ id }) => id),
+      });
+    }
+
+    function handleMessage(message: WatchMessage): void {
+      updateLinkState({ status: 'connected', lastMessageAt: new Date().toISOString() });
+      switch (message.type) {
+        case 'ping':
+          handlePing(message);
+          break;
+        case 'speed':
+          if (get().session?.state !== 'measuring') break;
+          for (const point of message.points) liveSpeedStore.getState().pushSpeed(point);
+          break;
+        case 'rejection':
+          toastStore.getState().showMessage({ messageKey: `measure.rejection.${message.reason}` });
+          break;
+        case 'batch':
+          void handleBatch(message);
+          break;
+      }
+    }
+
+    function openLink(): Unsubscribe {
+      void restoreLastMessageTime();
+      remoteControl.resetSelection();
+      const closeInbox = inbox.openInbox();
+      const stopListening = endpoint.startListening({
+        onMessage: handleMessage,
+        onTimeout: markDisconnected,
+      });
+      // `WatchLink` has no event for pairing and unpairing.
+      const pairingTimer = setInterval(() => {
+        if (get().status !== 'connected') markDisconnected();
+      }, PING_INTERVAL_MS);
+
+      return () => {
+        clearInterval(pairingTimer);
+        stopListening();
+        closeInbox();
+        remoteControl.cancelCommand();
+      };
+    }
 
     return {
       status: getDisconnectedStatus(watchLink),
       lastMessageAt: null,
       error: null,
       session: null,
-      openLink: () => openLink(context),
+      openLink,
       requestStart: () => remoteControl.sendCommand('start'),
       requestStop: () => remoteControl.sendCommand('stop'),
-      discardEarlierSwings: () => discardEarlierSwings(context),
+      sendSelection: remoteControl.sendSelection,
+      async discardEarlierSwings() {
+        // Without a watch nothing can arrive, so no record of the deletion needs to stay in storage.
+        if (get().status !== 'notPaired') await inbox.discardEntriesBefore(Date.now());
+        set({ lastMessageAt: null, error: null });
+      },
     };
   });
 }

@@ -2,9 +2,8 @@ import fc from 'fast-check';
 
 import { SPORT_IDS } from '@/logic/models/sport';
 import type { Swing } from '@/logic/models/swing';
-import { SWING_KEY_PREFIX } from '@/storage/storageKeys';
-import { createOutboxRepository } from '@/storage/watchOutboxRepository';
-import { createFakeStorage } from '@dev/fakes/fakeStorage';
+import { getKeySuffixes, OUTBOX_KEY_PREFIX, SWING_KEY_PREFIX } from '@/storage/storageKeys';
+import { createFakeStorage, type FakeStorage } from '@dev/fakes/fakeStorage';
 import { DEFAULT_LATENCY_MS } from '@dev/fakes/fakeWatchTransport';
 
 import { advanceTime, connectDevices, type TestDevices } from './testDevices';
@@ -18,7 +17,7 @@ const MAX_DELAY_MS = 7000;
 interface Run {
   devices: TestDevices;
   recordedSwings: Swing[];
-  /** One id for each successful write of a swing on the phone. */
+  /** One id for each swing of each successful write on the phone. */
   writtenIds: string[];
   deletedIds: Set<string>;
   /** Swings that were in neither device's storage when the watch was killed with a full disk. */
@@ -28,19 +27,44 @@ interface Run {
 }
 
 async function restartWatch(run: Run) {
-  const records = await createOutboxRepository(run.devices.watch.storage).readRecords();
-  const storedIds = [...records.map(({ entry }) => entry.id), ...run.writtenIds];
+  const storedIds = [
+    ...getKeySuffixes(
+      await run.devices.watch.storage.reopenStorage().getAllKeys(),
+      OUTBOX_KEY_PREFIX,
+    ),
+    ...run.writtenIds,
+  ];
   for (const { id } of run.swingsSinceWatchFault ?? []) {
     if (!storedIds.includes(id)) run.unpersistedIds.add(id);
   }
   await run.devices.restartWatch();
+  if (run.swingsSinceWatchFault) run.devices.watch.storage.failWrites();
+}
+
+function logWrites(storage: FakeStorage, writtenIds: string[]): FakeStorage {
+  return {
+    ...storage,
+    async multiSet(entries) {
+      await storage.multiSet(entries);
+      writtenIds.push(
+        ...getKeySuffixes(
+          entries.map(([key]) => key),
+          SWING_KEY_PREFIX,
+        ),
+      );
+    },
+  };
+}
+
+function restartPhone({ devices, writtenIds }: Run) {
+  return devices.restartPhone(logWrites(devices.phone.storage.reopenStorage(), writtenIds));
 }
 
 async function deleteLatestSwing({ devices: { phone }, deletedIds }: Run) {
   const swingId = phone.getSwingIds().at(-1);
   if (swingId === undefined) return;
   phone.storage.clearFaults();
-  if (await phone.swingStore.getState().deleteSwing(swingId)) deletedIds.add(swingId);
+  if (await phone.undoStore.getState().deleteSwingWithUndo(swingId)) deletedIds.add(swingId);
 }
 
 /** `variant` is a small integer that selects among the forms of an action. */
@@ -57,7 +81,7 @@ const ACTIONS = {
     devices.transport.setState(variant === 0 ? 'staleUnreachable' : 'reachable'),
   failPhoneWrites: ({ devices }, variant) =>
     devices.phone.storage.failWrites(
-      [/^/, /^swing:.*[02468]$/, /^swingIndex/, /^sessions/, /^watch/][variant],
+      [/^/, /^swing:/, /^swingIndex/, /^sessions/, /^watch/][variant],
     ),
   repairPhoneStorage: ({ devices }) => devices.phone.storage.clearFaults(),
   failWatchWrites(run) {
@@ -70,12 +94,12 @@ const ACTIONS = {
     await advanceTime(2000);
     run.swingsSinceWatchFault = null;
   },
-  restartPhone: ({ devices }) => devices.restartPhone(),
+  restartPhone,
   async killPhoneDuringBatch(run, variant): Promise<void> {
-    run.devices.phone.storage.haltAfterWrites(variant);
+    run.devices.phone.storage.haltAfterWrites(2 * variant);
     ACTIONS.recordSwing(run);
     await advanceTime(2000);
-    await run.devices.restartPhone();
+    await restartPhone(run);
   },
   restartWatch,
   deleteLatestSwing,
@@ -103,21 +127,12 @@ const scheduleArbitrary = fc.record({
 
 type Schedule = typeof scheduleArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
 
-function createLoggingStorage(writtenIds: string[]) {
-  const storage = createFakeStorage();
-  return {
-    ...storage,
-    async setItem(key: string, value: string) {
-      await storage.setItem(key, value);
-      if (key.startsWith(SWING_KEY_PREFIX)) writtenIds.push(key.slice(SWING_KEY_PREFIX.length));
-    },
-  };
-}
-
 /** Runs the steps on a faulty link, then removes every fault and waits for the delayed messages. */
 async function runSchedule({ steps, deliveries }: Schedule) {
   const writtenIds: string[] = [];
-  const devices = await connectDevices({ phoneStorage: createLoggingStorage(writtenIds) });
+  const devices = await connectDevices({
+    phoneStorage: logWrites(createFakeStorage(), writtenIds),
+  });
   const run: Run = {
     devices,
     writtenIds,

@@ -28,7 +28,7 @@ describe('a sport change', () => {
     watch.recordSwing();
     await advanceTime();
 
-    await phone.settingsStore.getState().updateSettings({ defaultSport: 'badminton' });
+    phone.measurementStore.getState().selectSport('badminton');
     await advanceTime();
 
     expect(phone.getSessions()).toMatchObject([{ sportId: 'tennis', state: 'stopped' }]);
@@ -44,7 +44,7 @@ describe('a sport change', () => {
     devices.watch.selectSport('golf');
     await advanceTime();
 
-    await devices.phone.settingsStore.getState().updateSettings({ defaultSport: 'baseball' });
+    devices.phone.measurementStore.getState().selectSport('baseball');
     await advanceTime(1000);
 
     expect(getSportIds(devices)).toEqual({ phone: 'baseball', watch: 'baseball' });
@@ -53,7 +53,7 @@ describe('a sport change', () => {
   it('on both ends during an outage resolves to the later one', async () => {
     const devices = await connectDevices();
     devices.transport.setState('unreachable');
-    await devices.phone.settingsStore.getState().updateSettings({ defaultSport: 'baseball' });
+    devices.phone.measurementStore.getState().selectSport('baseball');
     await advanceTime();
     devices.watch.selectSport('golf');
 
@@ -65,7 +65,7 @@ describe('a sport change', () => {
   it('during an outage does not end a session that the watch started afterwards', async () => {
     const devices = await connectDevices();
     devices.transport.setState('unreachable');
-    await devices.phone.settingsStore.getState().updateSettings({ defaultSport: 'baseball' });
+    devices.phone.measurementStore.getState().selectSport('baseball');
     await advanceTime();
     devices.watch.startMeasuring();
 
@@ -78,7 +78,8 @@ describe('a sport change', () => {
 it("keeps the phone's unit, language and handedness on a watch that restarts out of range", async () => {
   const devices = await connectDevices();
   const preferences = { unit: 'mph', language: 'de', handed: 'left' } as const;
-  await devices.phone.settingsStore.getState().updateSettings(preferences);
+  await devices.phone.settingsStore.getState().updateSettings({ unit: 'mph', language: 'de' });
+  devices.phone.measurementStore.getState().selectHandedness('left');
   await advanceTime();
   devices.transport.setState('unreachable');
 
@@ -90,7 +91,7 @@ it("keeps the phone's unit, language and handedness on a watch that restarts out
 it("applies a change of handedness to the watch's next stroke", async () => {
   const { phone, watch } = await startSession();
 
-  await phone.settingsStore.getState().updateSettings({ handed: 'left' });
+  phone.measurementStore.getState().selectHandedness('left');
   await advanceTime();
 
   expect(watch.getCapture().handedness).toBe('left');

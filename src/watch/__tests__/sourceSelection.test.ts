@@ -27,7 +27,7 @@ describe('the source', () => {
     await phone.settingsStore.getState().updateSettings({ onboardingDone: true });
     transport.setState('unreachable');
     phone.measurementStore.getState().selectSource('phone');
-    await phone.settingsStore.getState().updateSettings({ defaultSport: 'golf' });
+    phone.measurementStore.getState().selectSport('golf');
     await advanceTime(10_000);
     phone.measurementStore.getState().startMeasuring();
 

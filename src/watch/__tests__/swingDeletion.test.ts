@@ -19,7 +19,7 @@ describe('a deleted swing', () => {
     const swing = devices.watch.recordSwing();
     await advanceTime();
 
-    await devices.phone.swingStore.getState().deleteSwing(swing.id);
+    await devices.phone.undoStore.getState().deleteSwingWithUndo(swing.id);
     await advanceTime(10_000);
 
     expect(devices.phone.getSwingIds()).toEqual([]);
@@ -31,14 +31,14 @@ describe('a deleted swing', () => {
     const swing = devices.watch.recordSwing();
     await advanceTime();
 
-    await devices.phone.swingStore.getState().deleteSwing(swing.id);
+    await devices.phone.undoStore.getState().deleteSwingWithUndo(swing.id);
     await devices.restartPhone();
     await advanceTime(10_000);
 
     expect(devices.phone.getSwingIds()).toEqual([]);
   });
 
-  it.each(range(7))(
+  it.each(range(14))(
     'does not return, and an unsaved one arrives, after a kill at write %d of their batch',
     async (writeCount) => {
       const devices = await connectDevices();
@@ -50,7 +50,7 @@ describe('a deleted swing', () => {
       await devices.restartPhone();
 
       const savedIds = devices.phone.getSwingIds();
-      await Promise.all(savedIds.map(devices.phone.swingStore.getState().deleteSwing));
+      await Promise.all(savedIds.map(devices.phone.undoStore.getState().deleteSwingWithUndo));
       await devices.reconnectLink();
 
       expect(devices.phone.getSwingIds()).toEqual(swingIds.filter((id) => !savedIds.includes(id)));

@@ -1,14 +1,15 @@
 import type { Swing } from '@/logic/models/swing';
 import { PING_INTERVAL_MS, type WatchError } from '@/logic/watch/linkState';
-import type { KeyValueStorage, WatchLink } from '@/services/types';
+import type { WatchLink } from '@/services/types';
 import { createStores } from '@/store/createStores';
-import type { startSwingCapture } from '@/store/measurement/swingCapture';
+import { launchStores } from '@/store/launchStores';
+import { createFakeCapture } from '@/store/measurement/__tests__/fakeCapture';
 import type { Toast } from '@/store/toasts/toastStore';
+import { createFakeReportError } from '@dev/fakes/fakeErrorLog';
 import { createFakeMotionSource } from '@dev/fakes/fakeMotionSource';
 import { createFakeServices } from '@dev/fakes/fakeServices';
 import { createFakeStorage, type FakeStorage } from '@dev/fakes/fakeStorage';
 import { createFakeWatchTransport, DEFAULT_LATENCY_MS } from '@dev/fakes/fakeWatchTransport';
-import { buildSwing } from '@dev/fixtures/builders';
 
 import { launchWatchController } from '../watchController';
 
@@ -20,10 +21,8 @@ export function advanceTime(durationMs = EXCHANGE_DURATION_MS) {
 }
 
 /** One launch of an app. After `killProcess` it neither sends nor writes. */
-function createProcess(link: WatchLink, storage: KeyValueStorage) {
+function createProcess(link: WatchLink, storage: FakeStorage) {
   let isKilled = false;
-  const runWrite = (write: () => Promise<void>) =>
-    isKilled ? new Promise<void>(() => {}) : write();
 
   return {
     link: {
@@ -32,33 +31,24 @@ function createProcess(link: WatchLink, storage: KeyValueStorage) {
         if (!isKilled) link.sendMessage(message);
       },
     } satisfies WatchLink,
-    storage: {
-      ...storage,
-      setItem: (key, value) => runWrite(() => storage.setItem(key, value)),
-      removeItem: (key) => runWrite(() => storage.removeItem(key)),
-    } satisfies KeyValueStorage,
     killProcess() {
       isKilled = true;
+      storage.haltAfterWrites(0);
     },
   };
 }
 
 async function launchPhone(link: WatchLink, storage: FakeStorage) {
   const appProcess = createProcess(link, storage);
-  const services = createFakeServices({ watchLink: appProcess.link, storage: appProcess.storage });
+  const services = createFakeServices({ watchLink: appProcess.link, storage });
   const stores = createStores(services);
   const shownToasts: Toast[] = [];
   stores.toastStore.subscribe(({ toasts }, previous) => {
     shownToasts.push(...toasts.filter((toast) => !previous.toasts.includes(toast)));
   });
 
-  await stores.settingsStore.getState().loadSettings();
-  const loads = [
-    stores.swingStore.getState().loadSwings(),
-    stores.sessionStore.getState().loadSessions(),
-  ];
-  const closeLink = stores.watchStore.getState().openLink();
-  await Promise.all(loads);
+  const { historyLoad, closeStores } = launchStores(stores, services);
+  await historyLoad;
 
   return {
     ...stores,
@@ -70,7 +60,7 @@ async function launchPhone(link: WatchLink, storage: FakeStorage) {
     getSessions: () => [...stores.sessionStore.getState().sessionsById.values()],
     killApp() {
       appProcess.killProcess();
-      closeLink();
+      closeStores();
     },
   };
 }
@@ -79,27 +69,25 @@ async function launchPhone(link: WatchLink, storage: FakeStorage) {
 async function launchWatch(link: WatchLink, storage: FakeStorage, clockSkewMs: number) {
   const appProcess = createProcess(link, storage);
   let workoutError: WatchError = 'none';
-  let capture: Parameters<typeof startSwingCapture>[0];
+  const capture = createFakeCapture();
 
   const controller = await launchWatchController(
     {
       link: appProcess.link,
-      storage: appProcess.storage,
+      storage,
       motionSource: createFakeMotionSource(),
       getWorkoutError: () => workoutError,
       getTimeMs: () => Date.now() + clockSkewMs,
+      reportError: createFakeReportError(),
     },
-    (captureOptions) => {
-      capture = captureOptions;
-      return { hasSwungSince: () => false, stopCapture: () => {} };
-    },
+    capture.startCapture,
   );
 
   return {
     ...controller,
     storage,
     getFaceState: controller.faceStore.getState,
-    getCapture: () => capture,
+    getCapture: capture.getOptions,
     setWorkoutError(error: WatchError) {
       workoutError = error;
     },
@@ -108,11 +96,8 @@ async function launchWatch(link: WatchLink, storage: FakeStorage, clockSkewMs: n
       if (controller.faceStore.getState().session?.state !== 'measuring') {
         controller.startMeasuring();
       }
-      const { id: sessionId, sportId, source } = capture.session;
-      const startedAt = new Date().toISOString();
-      const swing = buildSwing({ sessionId, sportId, source, startedAt, ...overrides });
-      capture.onSwing(swing);
-      return swing;
+      capture.emitSwing(overrides);
+      return controller.faceStore.getState().lastSwing!;
     },
     killApp() {
       appProcess.killProcess();
@@ -142,14 +127,16 @@ export async function connectDevices({
     /** New `storage` simulates a reinstall. */
     async restartPhone(storage?: FakeStorage): Promise<void> {
       devices.phone.killApp();
-      devices.phone.storage.clearFaults();
-      devices.phone = await launchPhone(transport.phoneLink, storage ?? devices.phone.storage);
+      devices.phone = await launchPhone(
+        transport.phoneLink,
+        storage ?? devices.phone.storage.reopenStorage(),
+      );
     },
     async restartWatch(storage?: FakeStorage): Promise<void> {
       devices.watch.killApp();
       devices.watch = await launchWatch(
         transport.watchLink,
-        storage ?? devices.watch.storage,
+        storage ?? devices.watch.storage.reopenStorage(),
         watchClockSkewMs,
       );
     },

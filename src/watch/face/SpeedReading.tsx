@@ -9,7 +9,7 @@ import { useStrokeSpeedKmh } from '@/hooks/useStrokeSpeedKmh';
 import type { Translate } from '@/i18n/translator';
 import { SPACING } from '@/theme/metrics';
 
-import type { FaceState } from '../controllerContext';
+import type { FaceState } from '../faceStore';
 import type { ControllerProps } from '../watchController';
 
 /** Fits a three-digit speed and its fraction on the watch. */
@@ -34,7 +34,7 @@ export function SpeedReading({ controller }: ControllerProps): ReactNode {
   const { faceStore, liveSpeedStore } = controller;
   const { translate, unit } = useLocalization();
   const statusText = useStore(faceStore, (state) => getStatusText(state, translate));
-  const lastSpeedKmh = useStore(faceStore, (state) => state.lastSpeedKmh);
+  const lastSpeedKmh = useStore(faceStore, (state) => state.lastSwing?.maxSpeedKmh ?? null);
   const strokeSpeedKmh = useStrokeSpeedKmh({ liveSpeedStore, lastSpeedKmh });
 
   return (

@@ -43,7 +43,7 @@ describe('before Start', () => {
   });
 
   it("names the gauge's markers", async () => {
-    await renderApp({ swings, settings: { goalsKmh: { tennis: 100 } } });
+    await renderApp({ swings, player: { goalsKmh: { tennis: 100 } } });
 
     expect(screen.getByTestId('gauge-record-legend')).toHaveTextContent('Record');
     expect(screen.getByTestId('gauge-goal-legend')).toHaveTextContent('Goal 100 km/h');
@@ -131,7 +131,7 @@ describe('a firm swing', () => {
   });
 
   it('is marked when it reaches the goal', async () => {
-    const services = await renderMeasuringApp({ settings: { goalsKmh: { tennis: 80 } } });
+    const services = await renderMeasuringApp({ player: { goalsKmh: { tennis: 80 } } });
 
     await playMotion(services, TENNIS_SWING);
 

@@ -194,23 +194,23 @@ describe('a goal', () => {
   ])(
     'is stored as $expectedGoalsKmh after $buttonNames',
     async ({ buttonNames, expectedGoalsKmh }) => {
-      const { services } = await renderApp({ url, settings: { goalsKmh } });
+      const { services } = await renderApp({ url, player: { goalsKmh } });
       await pressButton(/^Goal/);
 
       for (const buttonName of buttonNames) await pressButton(buttonName);
 
-      expect((await readStorage(services.storage)).settings.goalsKmh).toEqual(expectedGoalsKmh);
+      expect((await readStorage(services.storage)).player.goalsKmh).toEqual(expectedGoalsKmh);
     },
   );
 
   it('is marked when the record reaches it', async () => {
-    await renderApp({ url, settings: { goalsKmh }, swings: [buildSwingDaysAgo(0, 100)] });
+    await renderApp({ url, player: { goalsKmh }, swings: [buildSwingDaysAgo(0, 100)] });
 
     expect(getButton('Goal · 100 km/h, Goal reached')).toBeOnTheScreen();
   });
 
   it('of 100 km/h is not reached by 99.9 km/h in mph', async () => {
-    await renderApp({ url, settings: { goalsKmh }, swings: [buildSwingDaysAgo(0, 99.9)] });
+    await renderApp({ url, player: { goalsKmh }, swings: [buildSwingDaysAgo(0, 99.9)] });
 
     await changeUnit('mph');
 
@@ -218,7 +218,7 @@ describe('a goal', () => {
   });
 
   it('is drawn on the gauge', async () => {
-    await renderApp({ settings: { goalsKmh } });
+    await renderApp({ player: { goalsKmh } });
 
     emitLayoutEvents();
 
@@ -231,7 +231,7 @@ describe('a goal', () => {
   ])(
     'in $unitName does not drift when it is saved again in $otherUnitName',
     async ({ unitName, otherUnitName, goalKmh, expectedName }) => {
-      await renderApp({ url, settings: { goalsKmh: { tennis: goalKmh } } });
+      await renderApp({ url, player: { goalsKmh: { tennis: goalKmh } } });
       await changeUnit(otherUnitName);
 
       await pressButton(/^Goal/);

@@ -72,7 +72,7 @@ describe('the summary', () => {
     [100, 'To your goal, 10.0 km/h'],
     [90, 'Goal reached, 90 km/h'],
   ])('with a goal of %i km/h, says "%s"', async (goalKmh, expectedText) => {
-    await renderApp({ ...SESSION, settings: { goalsKmh: { tennis: goalKmh } } });
+    await renderApp({ ...SESSION, player: { goalsKmh: { tennis: goalKmh } } });
 
     expect(screen.getByLabelText(expectedText)).toBeOnTheScreen();
   });

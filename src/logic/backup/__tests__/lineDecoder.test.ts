@@ -1,10 +1,10 @@
 import fc from 'fast-check';
+import splitIntoChunks from 'lodash/chunk';
 
-import { splitIntoBatches } from '../../splitIntoBatches';
 import { createLineDecoder, MAX_LINE_LENGTH } from '../lineDecoder';
 
 function decodeInChunks(text: string, chunkSizeBytes: number) {
-  const chunks = splitIntoBatches([...new TextEncoder().encode(text)], chunkSizeBytes);
+  const chunks = splitIntoChunks([...new TextEncoder().encode(text)], chunkSizeBytes);
   return [...chunks.map((bytes) => Uint8Array.from(bytes)), null].flatMap(createLineDecoder());
 }
 

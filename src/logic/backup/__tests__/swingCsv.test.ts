@@ -7,7 +7,8 @@ import { findRecords } from '../../stats/records';
 import { CSV_HEADER, formatCsvRows } from '../swingCsv';
 
 function exportAndParse(...swings: Swing[]) {
-  const text = CSV_HEADER + formatCsvRows(swings, findRecords(swings.map(summarizeSwing)));
+  const records = Object.values(findRecords(swings.map(summarizeSwing)));
+  const text = CSV_HEADER + formatCsvRows(swings, new Set(records.map(({ id }) => id)));
   return Papa.parse<Record<string, string>>(text, { header: true, skipEmptyLines: true }).data;
 }
 
@@ -21,9 +22,9 @@ describe('swing CSV', () => {
   it('gives the same text in batches as in one call', () => {
     const [first, second] = [buildSwing(), buildSwing()];
 
-    const batchTexts = [[first], [], [second]].map((batch) => formatCsvRows(batch, {}));
+    const batchTexts = [[first], [], [second]].map((batch) => formatCsvRows(batch, new Set()));
 
-    expect(batchTexts.join('')).toBe(formatCsvRows([first, second], {}));
+    expect(batchTexts.join('')).toBe(formatCsvRows([first, second], new Set()));
   });
 
   it('gives each speed in both units', () => {

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { swingSchema } from '@/storage/formats/version1';
 import { replaySamples } from '@dev/simulator/replaySamples';
 import { createGripOrientation, type SensorModel } from '@dev/simulator/sensorModel';
 import { SPORT_TECHNIQUES } from '@dev/simulator/sportTechniques';
@@ -7,7 +8,6 @@ import { createSwing, type SwingOptions } from '@dev/simulator/swings';
 
 import { computeRelativeError, replayMotion, replayPulses, surroundWithRest } from './scenarios';
 import { SPORT_IDS } from '../../models/sport';
-import { swingSchema } from '../../models/swing';
 import { createMotionPipeline } from '../motionPipeline';
 import { SPORT_PROFILES } from '../sportProfiles';
 

@@ -42,16 +42,16 @@ describe('calibration', () => {
     app.storage.failWrites();
 
     expect(await app.calibrationStore.getState().saveCalibration(OFFSETS)).toBe(false);
-    expect(getToastKeys(app)).toEqual(['storage.saveFailed']);
+    expect(getToastKeys(app)).toEqual(['storage.saveRetrying']);
   });
 
-  it('keeps the previous offsets after a failed write', async () => {
+  it('applies the new offsets after a failed write', async () => {
     const app = await launchSeededApp({ calibration });
     app.storage.failWrites();
 
     await app.calibrationStore.getState().saveCalibration(OFFSETS);
 
-    expect(getCalibration(app)).toEqual(calibration);
+    expect(getCalibration(app)).toMatchObject(OFFSETS);
   });
 
   it('returns at the next launch after a read error', async () => {

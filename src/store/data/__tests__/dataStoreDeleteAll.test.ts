@@ -1,18 +1,17 @@
 import { getSwingKey } from '@/storage/storageKeys';
+import { RETRY_DELAY_MS } from '@/storage/writeQueue';
 import { buildCalibration, buildId, buildSession, buildSwing } from '@dev/fixtures/builders';
 
 import {
   createBackupText,
   getListedIds,
   getStoredKeys,
-  getToastKeys,
   launchSeededApp,
   relaunchApp,
   restoreBackup,
   saveSwingOnFullDisk,
   type TestApp,
 } from '../../__tests__/testApp';
-import { SAVE_RETRY_DELAY_MS } from '../../swings/swingSaver';
 
 const swing = buildSwing();
 
@@ -21,7 +20,8 @@ function launchWithData() {
     swings: [swing, buildSwing()],
     sessions: [buildSession()],
     calibration: buildCalibration(),
-    settings: { onboardingDone: true, goalsKmh: { tennis: 100 } },
+    settings: { onboardingDone: true },
+    player: { goalsKmh: { tennis: 100 } },
   });
 }
 
@@ -124,19 +124,19 @@ describe('deleteAllData', () => {
     app.storage.clearFaults();
 
     await deleteAllData(app);
-    await jest.advanceTimersByTimeAsync(SAVE_RETRY_DELAY_MS);
+    await jest.advanceTimersByTimeAsync(RETRY_DELAY_MS);
 
     expect(getStoredKeys(app)).toEqual([]);
   });
 
-  it('discards an unsaved swing and its Retry toast', async () => {
+  it('discards an unsaved swing and its notice', async () => {
     const app = await launchWithData();
     await saveSwingOnFullDisk(app, buildSwing());
 
     await deleteAllData(app);
 
     expect(app.swingStore.getState().unsavedSwingIds.size).toBe(0);
-    expect(getToastKeys(app)).toEqual([]);
+    expect(app.storageStore.getState().hasUnsavedChanges).toBe(false);
   });
 
   it('deletes the swings of a restore that is in progress', async () => {

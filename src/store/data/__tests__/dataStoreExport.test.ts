@@ -2,12 +2,13 @@ import { range } from 'd3-array';
 import Papa from 'papaparse';
 
 import { getSwingKey } from '@/storage/storageKeys';
+import type { FakeStorage } from '@dev/fakes/fakeStorage';
 import { buildId, buildSession, buildSwing } from '@dev/fixtures/builders';
 
 import {
   createBackupText,
   createSeededStorage,
-  createTestApp,
+  startApp,
   launchApp,
   launchSeededApp,
   readSharedFile,
@@ -34,7 +35,9 @@ describe.each([
   it('reports progress after each batch and clears it at the end', async () => {
     const { dataStore } = await launchSeededApp({ swings: range(200).map(() => buildSwing()) });
     const transfers: unknown[] = [];
-    dataStore.subscribe(({ transfer }) => transfers.push(transfer));
+    dataStore.subscribe(
+      ({ transfer }, previous) => transfer !== previous.transfer && transfers.push(transfer),
+    );
 
     await dataStore.getState()[action]();
 
@@ -54,7 +57,7 @@ describe.each([
   });
 
   it('includes the whole history when it starts before the load', async () => {
-    const app = createTestApp({ storage: await createSeededStorage({ swings: [swing] }) });
+    const app = startApp({ storage: await createSeededStorage({ swings: [swing] }) });
 
     await app.dataStore.getState()[action]();
 
@@ -62,8 +65,9 @@ describe.each([
   });
 
   it('counts a read error and a corrupt swing outside the index as unreadable', async () => {
-    const { dataStore, storage } = await launchSeededApp({ swings: [swing, laterSwing] });
+    const storage = await createSeededStorage({ swings: [swing, laterSwing] });
     storage.values.set(getSwingKey(buildId('corrupt')), '{');
+    const { dataStore } = await launchApp({ storage });
     storage.failReads(new RegExp(swing.id));
 
     expect(await dataStore.getState()[action]()).toEqual({
@@ -110,7 +114,7 @@ describe.each([
     storage.failKeyListing();
     const { dataStore } = await launchApp({ storage });
 
-    expect(await dataStore.getState()[action]()).toEqual({ outcome: 'exportFailed' });
+    expect(await dataStore.getState()[action]()).toEqual({ outcome: 'storageReadFailed' });
   });
 });
 
@@ -130,23 +134,50 @@ it('writes a backup as a header, one entry for each line, and the counts', async
   const text = await createBackupText({
     swings: [swing],
     sessions: [session],
-    settings: { goalsKmh },
+    player: { goalsKmh },
   });
 
   const lines = text.trimEnd().split('\n');
-  expect(lines.map((line) => JSON.parse(line))).toEqual([
-    { type: 'velarcBackup', version: 1 },
-    { type: 'goals', goalsKmh },
+  expect(lines.map((line) => JSON.parse(line))).toMatchObject([
+    { type: 'velarcBackup', version: 2 },
+    { type: 'profile', profile: { players: [{ goalsKmh }] } },
     { type: 'session', session },
-    { type: 'swing', swing },
+    { type: 'swing', swing: { id: swing.id } },
     { type: 'counts', sessionCount: 1, swingCount: 1, unreadableCount: 0 },
   ]);
 });
 
 it('fails a backup whose goals cannot be read', async () => {
-  const storage = await createSeededStorage({ settings: { goalsKmh: { tennis: 100 } } });
+  const storage = await createSeededStorage({ player: { goalsKmh: { tennis: 100 } } });
   storage.failReads(/settings/);
   const { dataStore } = await launchApp({ storage });
 
-  expect(await dataStore.getState().exportBackup()).toEqual({ outcome: 'exportFailed' });
+  expect(await dataStore.getState().exportBackup()).toEqual({ outcome: 'storageReadFailed' });
+});
+
+describe('a backup with unreadable sessions', () => {
+  const sessions = range(252).map(() => buildSession());
+  const swings = sessions.slice(-2).map(({ id }) => buildSwing({ sessionId: id }));
+
+  async function exportCounts(damageStorage: (storage: FakeStorage) => unknown) {
+    const storage = await createSeededStorage({ sessions, swings });
+    damageStorage(storage);
+    const app = await launchApp({ storage });
+    await app.dataStore.getState().exportBackup();
+    return JSON.parse(readSharedFile(app).trimEnd().split('\n').at(-1)!);
+  }
+
+  it('has the other sessions of a page with an invalid one, and counts it', async () => {
+    const counts = await exportCounts(({ values }) =>
+      values.set('sessions:0', values.get('sessions:0')!.replace('"tennis"', '"chess"')),
+    );
+
+    expect(counts).toMatchObject({ sessionCount: 251, unreadableCount: 1 });
+  });
+
+  it('has the other pages, and counts the sessions of an unreadable one', async () => {
+    const counts = await exportCounts((storage) => storage.failReads(/sessions:1/));
+
+    expect(counts).toMatchObject({ sessionCount: 250, unreadableCount: 2 });
+  });
 });

@@ -91,15 +91,15 @@ describe('an export during measuring', () => {
       swings: [swing],
       sessions: [buildSession({ id: swing.sessionId })],
     });
-    const resumeKeyListing = app.storage.pauseKeyListing();
-    const backup = app.dataStore.getState().exportBackup();
-    await jest.advanceTimersByTimeAsync(0);
     const newSession = buildSession();
+    const unsubscribe = app.dataStore.subscribe(({ transfer }) => {
+      if (!transfer) return;
+      unsubscribe();
+      void app.swingStore.getState().saveSwing(buildSwing({ sessionId: newSession.id }));
+      void app.sessionStore.getState().saveMeasuredSessions([newSession]);
+    });
 
-    await app.sessionStore.getState().saveSession(newSession);
-    await app.swingStore.getState().saveSwing(buildSwing({ sessionId: newSession.id }));
-    resumeKeyListing();
-    await backup;
+    await app.dataStore.getState().exportBackup();
 
     const restoredApp = await launchApp();
     await restoreBackup(restoredApp, readSharedFile(app));
@@ -112,7 +112,7 @@ describe('an export during measuring', () => {
     const app = await launchWithSwing();
     const { multiGet } = app.storage;
     jest.spyOn(app.storage, 'multiGet').mockImplementationOnce(async (keys) => {
-      await app.swingStore.getState().saveSwing(buildSwing({ maxSpeedKmh: 95 }));
+      void app.swingStore.getState().saveSwing(buildSwing({ maxSpeedKmh: 95 }));
       return multiGet(keys);
     });
 

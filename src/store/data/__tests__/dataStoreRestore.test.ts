@@ -1,10 +1,13 @@
 import { getSwingKey } from '@/storage/storageKeys';
 import { createFakeFiles } from '@dev/fakes/fakeFiles';
+import { createFakeStorage } from '@dev/fakes/fakeStorage';
 import { buildCalibration, buildSession, buildSwing } from '@dev/fixtures/builders';
 import { CORRUPT_VALUE, NEWER_VALUE } from '@dev/fixtures/unreadableValues';
 
 import {
   createBackupText,
+  getRecordIds,
+  getSelectedPlayer,
   getSessions,
   launchApp,
   launchSeededApp,
@@ -40,7 +43,8 @@ beforeAll(async () => {
   backupText = await createBackupText({
     swings,
     sessions: [session],
-    settings: { goalsKmh },
+    settings: { unit: 'mph', language: 'de', appearance: 'light' },
+    player: { goalsKmh, handed: 'left' },
     calibration: buildCalibration(),
   });
 });
@@ -63,13 +67,22 @@ describe('a backup restored byte by byte into an empty install', () => {
   });
 
   it('reproduces the goals', () => {
-    expect(app.settingsStore.getState().settings.goalsKmh).toEqual(goalsKmh);
+    expect(getSelectedPlayer(app).goalsKmh).toEqual(goalsKmh);
   });
 
   it('reproduces the records', () => {
-    expect(app.swingStore.getState().records).toMatchObject({
-      tennis: { id: swings[1].id },
-      golf: { id: swings[2].id },
+    expect(getRecordIds(app)).toEqual([swings[1].id, swings[2].id]);
+  });
+
+  it('reproduces the handedness', () => {
+    expect(getSelectedPlayer(app).handed).toBe('left');
+  });
+
+  it('reproduces the preferences', () => {
+    expect(app.settingsStore.getState().settings).toMatchObject({
+      unit: 'mph',
+      language: 'de',
+      appearance: 'light',
     });
   });
 
@@ -108,11 +121,19 @@ describe('merging', () => {
   });
 
   it("keeps the phone's goal for a sport", async () => {
-    const app = await launchSeededApp({ settings: { goalsKmh: { tennis: 120 } } });
+    const app = await launchSeededApp({ player: { goalsKmh: { tennis: 120 } } });
 
     await restoreBackup(app, backupText);
 
-    expect(app.settingsStore.getState().settings.goalsKmh).toEqual({ tennis: 120, golf: 150 });
+    expect(getSelectedPlayer(app).goalsKmh).toEqual({ tennis: 120, golf: 150 });
+  });
+
+  it('keeps the preferences of a phone that has swings', async () => {
+    const app = await launchSeededApp({ swings: [swings[0]] });
+
+    await restoreBackup(app, backupText);
+
+    expect(app.settingsStore.getState().settings.unit).toBe('kmh');
   });
 
   it('repairs a swing that is corrupt on the phone', async () => {
@@ -125,8 +146,9 @@ describe('merging', () => {
   });
 
   it('leaves a swing of a newer format version intact', async () => {
-    const app = await launchApp();
-    app.storage.values.set(getSwingKey(swings[0].id), NEWER_VALUE);
+    const app = await launchApp({
+      storage: createFakeStorage([[getSwingKey(swings[0].id), NEWER_VALUE]]),
+    });
 
     await restoreBackup(app, backupText);
 
@@ -161,6 +183,30 @@ describe('file variations', () => {
     expect(result).toEqual({ ...COMPLETE_RESULT, addedCount: 2, unreadableCount: 1 });
   });
 
+  it.each([
+    ['10,000 km/h', '"maxSpeedKmh":95', '"maxSpeedKmh":10000'],
+    ['phases that do not add up', '"prepMs":120', '"prepMs":121'],
+    ['the year 9999', '2026-03-14T10:01', '9999-03-14T10:01'],
+  ])('counts a swing with %s as unreadable', async (_, validText, implausibleText) => {
+    const result = await restoreBackup(
+      await launchApp(),
+      backupText.replace(validText, implausibleText),
+    );
+
+    expect(result).toEqual({ ...COMPLETE_RESULT, addedCount: 2, unreadableCount: 1 });
+  });
+
+  it('reports a file that ends inside a character as truncated', async () => {
+    const bytes = Buffer.from(backupText);
+
+    const result = await restoreBackup(
+      await launchApp(),
+      bytes.subarray(0, bytes.indexOf('新') + 1),
+    );
+
+    expect(result).toMatchObject({ outcome: 'restored', isTruncated: true });
+  });
+
   it('restores the complete lines of a truncated file', async () => {
     const truncatedText = backupText.slice(0, backupText.indexOf(swings[2].id));
 
@@ -178,9 +224,21 @@ describe('file variations', () => {
   it.each<[string, string, () => string | Uint8Array]>([
     ['an empty file', 'wrongFile', () => ''],
     ['a CSV file', 'wrongFile', () => 'date,time\r\n2026-03-14,10:00:00\r\n'],
-    ['an image', 'wrongFile', () => Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0xff)],
+    ['UTF-16 text', 'wrongEncoding', () => Buffer.from(`\uFEFF${backupText}`, 'utf16le')],
+    [
+      'Windows-1252 text',
+      'wrongEncoding',
+      () => Buffer.from(backupText.replace(/"note":"[^"]*"/, '"note":"Très bien"'), 'latin1'),
+    ],
+    ['two joined backups', 'joinedFiles', () => backupText + backupText],
+    [
+      'a backup joined to a truncated one',
+      'joinedFiles',
+      () => backupText.slice(0, -200) + backupText,
+    ],
+    ['an image', 'wrongEncoding', () => Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0xff)],
     ['a backup without its header', 'wrongFile', () => backupText.replace(/.*\n/, '')],
-    ['a version 2 backup', 'newerVersion', () => backupText.replace('"version":1', '"version":2')],
+    ['a version 3 backup', 'newerVersion', () => backupText.replace('"version":2', '"version":3')],
   ])('rejects %s as %s and writes nothing', async (_, outcome, getContents) => {
     const app = await launchApp();
 

@@ -5,6 +5,7 @@ import {
   createBackupText,
   getListedIds,
   launchApp,
+  launchSeededApp,
   relaunchApp,
   restoreBackup,
 } from '../../__tests__/testApp';
@@ -30,7 +31,7 @@ beforeAll(async () => {
   backupText = await createBackupText({
     swings,
     sessions: [buildSession()],
-    settings: { goalsKmh: { golf: 150 } },
+    player: { goalsKmh: { golf: 150 } },
   });
 });
 
@@ -75,6 +76,13 @@ describe('restoreBackup', () => {
     },
   );
 
+  it('reports a failed read of the stored swings as such', async () => {
+    const app = await launchSeededApp({ swings });
+    app.storage.failReadsTransiently();
+
+    expect(await restoreBackup(app, backupText)).toEqual({ outcome: 'storageReadFailed' });
+  });
+
   it('completes when it is repeated after a failed write', async () => {
     const app = await launchApp();
     app.storage.failWrites(new RegExp(swings[1].id));
@@ -90,7 +98,9 @@ describe('restoreBackup', () => {
     const app = await launchApp();
     app.storage.failWrites();
     const transfers: unknown[] = [];
-    app.dataStore.subscribe(({ transfer }) => transfers.push(transfer));
+    app.dataStore.subscribe(
+      ({ transfer }, previous) => transfer !== previous.transfer && transfers.push(transfer),
+    );
 
     await restoreBackup(app, backupText);
 

@@ -2,7 +2,7 @@ import { createRest } from '@dev/simulator/motion';
 import { recordMotion } from '@dev/simulator/sensorModel';
 
 import { launchMeasuringApp, playMotion, TENNIS_SWING } from './measuringApp';
-import { getListedIds } from '../../__tests__/testApp';
+import { getListedIds, getSessions } from '../../__tests__/testApp';
 
 describe('an interruption', () => {
   beforeEach(() => jest.useFakeTimers());
@@ -46,15 +46,49 @@ describe('an interruption', () => {
     expect(getListedIds(app)).toEqual([]);
   });
 
-  it('is cleared by a new session', async () => {
+  it('is cleared by Resume', async () => {
     const app = await launchMeasuringApp();
     app.appLifecycle.enterBackground();
-    const interruptedId = app.measurementStore.getState().session?.id;
 
     app.measurementStore.getState().startMeasuring();
 
-    const { session, interruption } = app.measurementStore.getState();
-    expect(interruption).toBeNull();
-    expect(session?.id).not.toBe(interruptedId);
+    expect(app.measurementStore.getState().interruption).toBeNull();
+  });
+
+  it('leaves one session when Resume follows', async () => {
+    const app = await launchMeasuringApp();
+    await playMotion(app, TENNIS_SWING);
+    app.appLifecycle.enterBackground();
+    app.appLifecycle.enterForeground();
+
+    app.measurementStore.getState().startMeasuring();
+    await playMotion(app, TENNIS_SWING);
+
+    expect(getSessions(app)).toMatchObject([{ state: 'measuring', endedAt: null, swingCount: 2 }]);
+  });
+
+  it('is cleared by a change of sport', async () => {
+    const app = await launchMeasuringApp();
+    app.appLifecycle.enterBackground();
+
+    app.measurementStore.getState().selectSport('golf');
+
+    expect(app.measurementStore.getState()).toMatchObject({
+      interruption: null,
+      session: { state: 'stopped' },
+    });
+  });
+
+  it('stops the session if it lasts ten minutes', async () => {
+    const app = await launchMeasuringApp();
+    app.appLifecycle.enterBackground();
+
+    jest.setSystemTime(Date.now() + 600_000);
+    app.appLifecycle.enterForeground();
+
+    expect(app.measurementStore.getState()).toMatchObject({
+      interruption: null,
+      hasTimedOut: true,
+    });
   });
 });

@@ -1,5 +1,5 @@
 import { SPORT_IDS } from '@/logic/models/sport';
-import { buildCalibration } from '@dev/fixtures/builders';
+import { buildCalibration, buildPlayer } from '@dev/fixtures/builders';
 import { createRest } from '@dev/simulator/motion';
 import { recordMotion } from '@dev/simulator/sensorModel';
 import { createSwing } from '@dev/simulator/swings';
@@ -85,18 +85,72 @@ describe('a phone session', () => {
 
   it('is replaced by a new one when the sport changes', async () => {
     const app = await launchMeasuringApp();
+    await playMotion(app, TENNIS_SWING);
 
-    await app.settingsStore.getState().updateSettings({ defaultSport: 'badminton' });
+    app.measurementStore.getState().selectSport('badminton');
 
-    expect(getSessions(app)).toMatchObject([
+    expect([...getSessions(app), app.measurementStore.getState().session]).toMatchObject([
       { sportId: 'tennis', state: 'stopped' },
       { sportId: 'badminton', state: 'measuring' },
     ]);
   });
 
+  it('is not stored without a swing', async () => {
+    const app = await launchMeasuringApp();
+
+    SPORT_IDS.forEach(app.measurementStore.getState().selectSport);
+    app.measurementStore.getState().stopMeasuring();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(getSessions(await relaunchApp(app))).toEqual([]);
+  });
+
+  it('gives the swings after a change of player to that player', async () => {
+    const guest = buildPlayer();
+    const app = await launchMeasuringApp({ otherPlayers: [guest] });
+    await playMotion(app, TENNIS_SWING);
+
+    app.measurementStore.getState().selectPlayer(guest.id);
+    await playMotion(app, TENNIS_SWING);
+
+    expect(await readListedSwings(app)).toMatchObject([
+      { playerId: 'first' },
+      { playerId: guest.id },
+    ]);
+  });
+
+  it("dates a swing with the UTC offset of the device's time zone", async () => {
+    const app = await launchMeasuringApp();
+    app.locale.setTimeZone('Asia/Kolkata');
+
+    await playMotion(app, TENNIS_SWING);
+
+    expect(await readListedSwings(app)).toMatchObject([{ utcOffsetMinutes: 330 }]);
+  });
+
+  it('stores a swing whose write failed together with the next ones', async () => {
+    const app = await launchMeasuringApp();
+    app.storage.failWrites();
+    await playMotion(app, TENNIS_SWING, TENNIS_SWING.durationMs + 2000);
+    app.storage.clearFaults();
+
+    await playMotion(app, TENNIS_SWING);
+    await playMotion(app, TENNIS_SWING);
+
+    expect(getListedIds(await relaunchApp(app))).toHaveLength(3);
+  });
+
+  it('lets the screen sleep after ten minutes without a swing', async () => {
+    const app = await launchMeasuringApp();
+
+    jest.advanceTimersByTime(600_000);
+
+    expect(app.keepAwake.getWakeLockCount()).toBe(0);
+  });
+
   it('applies a change of handedness to the next stroke', async () => {
     const app = await launchMeasuringApp();
-    await app.settingsStore.getState().updateSettings({ handed: 'left' });
+    app.measurementStore.getState().selectHandedness('left');
     await jest.advanceTimersByTimeAsync(500);
 
     await playMotion(
@@ -111,7 +165,7 @@ describe('a phone session', () => {
     const app = await launchMeasuringApp();
     app.measurementStore.getState().stopMeasuring();
 
-    await app.settingsStore.getState().updateSettings({ defaultSport: 'badminton' });
+    app.measurementStore.getState().selectSport('badminton');
 
     expect(app.measurementStore.getState().session?.state).toBe('stopped');
   });
@@ -136,13 +190,14 @@ describe('a phone session', () => {
     const app = await launchMeasuringApp();
     const { startMeasuring, stopMeasuring } = app.measurementStore.getState();
 
-    for (const defaultSport of [...SPORT_IDS, ...SPORT_IDS]) {
+    for (const sportId of [...SPORT_IDS, ...SPORT_IDS]) {
       startMeasuring();
       startMeasuring();
-      void app.settingsStore.getState().updateSettings({ defaultSport });
+      app.measurementStore.getState().selectSport(sportId);
       stopMeasuring();
     }
     await jest.advanceTimersByTimeAsync(100);
+    app.closeStores();
 
     expect({
       listenerCount: app.motionSource.getListenerCount(),

@@ -1,7 +1,7 @@
 import type { Settings } from '@/logic/models/settings';
 import { buildSwing } from '@dev/fixtures/builders';
 
-import { createTestApp, launchSeededApp, type TestApp } from '../../__tests__/testApp';
+import { startApp, launchSeededApp, type TestApp } from '../../__tests__/testApp';
 import { createSwingAnnouncer } from '../swingAnnouncer';
 
 function launchAppWithRecord(settings: Partial<Settings> = {}) {
@@ -31,7 +31,8 @@ describe('announceSwing', () => {
   });
 
   it('claims no record before the history has loaded', async () => {
-    const app = createTestApp();
+    const app = startApp();
+    app.storage.pauseKeyListing();
 
     await announceSpeed(app, 110);
 

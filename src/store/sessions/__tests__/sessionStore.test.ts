@@ -2,7 +2,7 @@ import { buildSession } from '@dev/fixtures/builders';
 
 import {
   createSeededStorage,
-  createTestApp,
+  startApp,
   getSessions,
   getStoredKeys,
   launchApp,
@@ -13,12 +13,14 @@ import {
 const stoppedSession = buildSession();
 const runningSession = buildSession({ state: 'measuring', endedAt: null });
 
+beforeEach(() => jest.useFakeTimers());
+
 describe('sessions', () => {
   it('keeps the latest version of a session after a relaunch', async () => {
     const app = await launchSeededApp({ sessions: [stoppedSession] });
     const updatedSession = { ...stoppedSession, swingCount: 12 };
 
-    await app.sessionStore.getState().saveSession(updatedSession);
+    await app.sessionStore.getState().saveMeasuredSessions([updatedSession]);
 
     expect(getSessions(await relaunchApp(app))).toEqual([updatedSession]);
   });
@@ -36,10 +38,10 @@ describe('sessions', () => {
   });
 
   it('does not interrupt a session that starts before the load', async () => {
-    const app = createTestApp();
-    await app.sessionStore.getState().saveSession(runningSession);
+    const app = startApp();
+    await app.sessionStore.getState().saveMeasuredSessions([runningSession]);
 
-    await app.sessionStore.getState().loadSessions();
+    await app.historyLoad;
 
     expect(getSessions(app)).toEqual([runningSession]);
   });
@@ -48,25 +50,24 @@ describe('sessions', () => {
     const app = await launchApp();
     app.storage.failWrites();
 
-    expect(await app.sessionStore.getState().saveSession(stoppedSession)).toBe(false);
+    expect(await app.sessionStore.getState().saveMeasuredSessions([stoppedSession])).toBe(false);
   });
 
   it('keeps a session in memory after a failed write', async () => {
     const app = await launchApp();
     app.storage.failWrites();
 
-    await app.sessionStore.getState().saveSession(stoppedSession);
+    await app.sessionStore.getState().saveMeasuredSessions([stoppedSession]);
 
     expect(getSessions(app)).toEqual([stoppedSession]);
   });
 
   it('does not write an interrupted session back after a deletion during the load', async () => {
-    const app = createTestApp({
+    const app = startApp({
       storage: await createSeededStorage({ sessions: [runningSession] }),
     });
-    const { loadSessions, deleteAllSessions } = app.sessionStore.getState();
 
-    await Promise.all([loadSessions(), deleteAllSessions()]);
+    await Promise.all([app.historyLoad, app.dataStore.getState().deleteAllData()]);
 
     expect(getStoredKeys(app)).toEqual([]);
   });
@@ -75,18 +76,18 @@ describe('sessions', () => {
     const app = await launchSeededApp({ sessions: [stoppedSession] });
     app.storage.failRemovals();
 
-    await expect(app.sessionStore.getState().deleteAllSessions()).rejects.toThrow();
+    await app.dataStore.getState().deleteAllData();
 
     expect(getSessions(app)).toEqual([stoppedSession]);
   });
 
   it('reads a page again at the next load after a read error', async () => {
     const storage = await createSeededStorage({ sessions: [stoppedSession] });
-    storage.failReads();
+    storage.failReadsTransiently();
     const app = await launchApp({ storage });
     storage.clearFaults();
 
-    await app.sessionStore.getState().loadSessions();
+    await app.storageStore.getState().retryStorage();
 
     expect(getSessions(app)).toEqual([stoppedSession]);
   });
@@ -98,7 +99,7 @@ describe('sessions', () => {
     storage.clearFaults();
     const newSession = buildSession();
 
-    await app.sessionStore.getState().saveSession(newSession);
+    await app.sessionStore.getState().saveMeasuredSessions([newSession]);
 
     expect(getSessions(await relaunchApp(app))).toEqual([stoppedSession, newSession]);
   });

@@ -1,10 +1,10 @@
-import { SETTINGS_KEY } from '@/storage/storageKeys';
-import { encodeValue } from '@/storage/versionedValue';
+import { PROFILE_KEY } from '@/storage/storageKeys';
 import { createFakeLocale } from '@dev/fakes/fakeLocale';
 import { createFakeStorage } from '@dev/fakes/fakeStorage';
 
 import {
   createSeededStorage,
+  getSelectedPlayer,
   getToastKeys,
   launchApp,
   relaunchApp,
@@ -16,7 +16,7 @@ function getSettings({ settingsStore }: TestApp) {
 }
 
 function launchWithStoredText(storedText: string) {
-  return launchApp({ storage: createFakeStorage([[SETTINGS_KEY, storedText]]) });
+  return launchApp({ storage: createFakeStorage([[PROFILE_KEY, storedText]]) });
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -31,95 +31,101 @@ describe('settings', () => {
   it('applies a change before its write completes', async () => {
     const app = await launchApp();
 
-    void app.settingsStore.getState().updateSettings({ handed: 'left' });
+    void app.settingsStore.getState().updateSettings({ language: 'de' });
 
-    expect(getSettings(app).handed).toBe('left');
+    expect(getSettings(app).language).toBe('de');
   });
 
   it('keeps overlapping changes after a relaunch', async () => {
     const app = await launchApp();
     const { updateSettings } = app.settingsStore.getState();
 
-    await Promise.all([updateSettings({ handed: 'left' }), updateSettings({ unit: 'mph' })]);
+    await Promise.all([updateSettings({ language: 'de' }), updateSettings({ unit: 'mph' })]);
 
-    expect(getSettings(await relaunchApp(app))).toMatchObject({ handed: 'left', unit: 'mph' });
+    expect(getSettings(await relaunchApp(app))).toMatchObject({ language: 'de', unit: 'mph' });
   });
 
   it('does not write the deleted settings back with an overlapping change', async () => {
     const app = await launchApp();
-    const { updateSettings, deleteSettings } = app.settingsStore.getState();
-    await updateSettings({ goalsKmh: { golf: 150 } });
+    const { updateSettings } = app.settingsStore.getState();
+    await updateSettings({ unit: 'mph' });
 
-    await Promise.all([deleteSettings(), updateSettings({ defaultSport: 'golf' })]);
+    await Promise.all([
+      app.dataStore.getState().deleteAllData(),
+      updateSettings({ defaultSport: 'golf' }),
+    ]);
 
-    expect(getSettings(await relaunchApp(app)).goalsKmh).toEqual({});
+    expect(getSettings(await relaunchApp(app)).unit).toBe('kmh');
   });
 
   it('shows a toast when a change cannot be written', async () => {
     const app = await launchApp();
     app.storage.failWrites();
 
-    await app.settingsStore.getState().updateSettings({ handed: 'left' });
+    await app.settingsStore.getState().updateSettings({ language: 'de' });
 
-    expect(getToastKeys(app)).toEqual(['storage.saveFailed']);
+    expect(getToastKeys(app)).toEqual(['storage.saveRetrying']);
   });
 
   it('resets only an invalid field', async () => {
-    const app = await launchWithStoredText(encodeValue({ unit: 'knots', handed: 'left' }));
+    const app = await launchWithStoredText(
+      '{"version":2,"data":{"settings":{"unit":"knots","language":"de"}}}',
+    );
 
-    expect(getSettings(app)).toMatchObject({ unit: 'kmh', handed: 'left' });
+    expect(getSettings(app)).toMatchObject({ unit: 'kmh', language: 'de' });
   });
 
   it('loads the defaults when the stored value is corrupt', async () => {
     const { settingsStore } = await launchWithStoredText('{"version":1,"da');
 
-    expect(settingsStore.getState()).toMatchObject({ isLoaded: true, settings: { unit: 'kmh' } });
+    expect(settingsStore.getState().settings.unit).toBe('kmh');
   });
 
   it('leaves settings of a newer format version intact', async () => {
-    const newerText = '{"version":2,"data":{"unit":"mph"}}';
+    const newerText = '{"version":3,"data":{"unit":"mph"}}';
     const { settingsStore, storage } = await launchWithStoredText(newerText);
 
-    await settingsStore.getState().updateSettings({ handed: 'left' });
+    await settingsStore.getState().updateSettings({ language: 'de' });
 
-    expect(storage.values.get(SETTINGS_KEY)).toBe(newerText);
+    expect(storage.values.get(PROFILE_KEY)).toBe(newerText);
   });
 });
 
 describe('after a read error at launch', () => {
   async function launchWithReadError() {
     const storage = await createSeededStorage({
-      settings: { unit: 'mph', goalsKmh: { golf: 150 } },
+      settings: { unit: 'mph' },
+      player: { goalsKmh: { golf: 150 } },
     });
     storage.failReads();
     return launchApp({ storage });
   }
 
-  it('finishes loading', async () => {
-    const { settingsStore } = await launchWithReadError();
+  it('raises the notice', async () => {
+    const { storageStore } = await launchWithReadError();
 
-    expect(settingsStore.getState().isLoaded).toBe(true);
+    expect(storageStore.getState().hasUnloadedData).toBe(true);
   });
 
   it('does not overwrite the stored settings while reads fail', async () => {
     const app = await launchWithReadError();
 
-    await app.settingsStore.getState().updateSettings({ handed: 'left' });
+    await app.settingsStore.getState().updateSettings({ language: 'de' });
 
     expect(getSettings(await relaunchApp(app)).unit).toBe('mph');
   });
 
   it('merges every change into the stored settings once a read succeeds', async () => {
     const app = await launchWithReadError();
-    await app.settingsStore.getState().updateSettings({ handed: 'left' });
+    await app.settingsStore.getState().updateSettings({ language: 'de' });
     app.storage.clearFaults();
 
-    await app.settingsStore.getState().updateSettings({ goalsKmh: { tennis: 100 } });
+    await app.playerStore
+      .getState()
+      .updatePlayer('first', ({ goalsKmh }) => ({ goalsKmh: { ...goalsKmh, tennis: 100 } }));
 
-    expect(getSettings(await relaunchApp(app))).toMatchObject({
-      unit: 'mph',
-      handed: 'left',
-      goalsKmh: { golf: 150, tennis: 100 },
-    });
+    const relaunchedApp = await relaunchApp(app);
+    expect(getSettings(relaunchedApp)).toMatchObject({ unit: 'mph', language: 'de' });
+    expect(getSelectedPlayer(relaunchedApp).goalsKmh).toEqual({ golf: 150, tennis: 100 });
   });
 });

@@ -7,6 +7,7 @@ import {
   launchSeededApp,
   readListedSwings,
   relaunchApp,
+  type TestApp,
 } from '../../__tests__/testApp';
 
 const swing = buildSwing();
@@ -40,80 +41,79 @@ describe('an edit that is still being written', () => {
 describe('a deleted swing', () => {
   it('shows no error when its note is autosaved', async () => {
     const app = await launchSeededApp({ swings: [swing] });
-    await app.swingStore.getState().deleteSwing(swing.id);
+    await app.undoStore.getState().deleteSwingWithUndo(swing.id);
 
     await app.swingStore.getState().editSwing(swing.id, { note: 'Wind' });
 
-    expect(getToastKeys(app)).toEqual([]);
+    expect(getToastKeys(app)).toEqual(['storage.swingsDeleted']);
   });
 
-  it('shows no error when its earlier write fails', async () => {
+  it('leaves no error once the failed write of its save is retried', async () => {
     const app = await launchApp();
-    const { saveSwing, deleteSwing } = app.swingStore.getState();
-    app.storage.failWrites();
+    app.storage.failWrites(/^swing:/);
 
-    await Promise.all([saveSwing(swing), deleteSwing(swing.id)]);
+    await Promise.all([
+      app.swingStore.getState().saveSwing(swing),
+      app.undoStore.getState().deleteSwingWithUndo(swing.id),
+    ]);
 
-    expect(getToastKeys(app)).toEqual([]);
+    expect(getToastKeys(app)).toEqual(['storage.swingsDeleted']);
   });
 
-  it('stays listed when Undo completes during a read that found it missing', async () => {
+  it('stays listed when Undo follows a read that is in progress', async () => {
     const app = await launchSeededApp({ swings: [swing] });
     await app.undoStore.getState().deleteSwingWithUndo(swing.id);
-    const { multiGet } = app.storage;
-    jest.spyOn(app.storage, 'multiGet').mockImplementationOnce(async (keys) => {
-      const entries = await multiGet(keys);
-      await app.undoStore.getState().undoDeletions();
-      return entries;
-    });
 
-    await app.swingStore.getState().readSwing(swing.id);
+    await Promise.all([
+      app.swingStore.getState().readSwing(swing.id),
+      app.undoStore.getState().undoDeletions(),
+    ]);
 
     expect(getListedIds(app)).toEqual([swing.id]);
   });
 });
 
-describe('finishing an import', () => {
-  async function startImport() {
+describe('an import that is still being written', () => {
+  async function runDuringImport(runOperation: (app: TestApp) => Promise<unknown>) {
     const app = await launchApp();
-    const { importBatch, finishImport } = app.swingStore.getState().beginImport();
-    await importBatch([swing]);
-    return { app, finishImport };
+    const { multiSet } = app.storage;
+    let operation: Promise<unknown> | undefined;
+    jest.spyOn(app.storage, 'multiSet').mockImplementationOnce((entries) => {
+      operation = runOperation(app);
+      return multiSet(entries);
+    });
+    await app.swingStore.getState().importSwings([swing]);
+    await operation;
+    return app;
   }
 
-  it('does not list a swing that was deleted after its batch', async () => {
-    const { app, finishImport } = await startImport();
-    await app.swingStore.getState().deleteSwing(swing.id);
-
-    finishImport();
-
-    expect(getListedIds(app)).toEqual([]);
-  });
-
-  it('lists nothing after every swing was deleted', async () => {
-    const { app, finishImport } = await startImport();
-    await app.swingStore.getState().deleteAllSwings();
-
-    finishImport();
+  it('does not list a swing that is deleted meanwhile', async () => {
+    const app = await runDuringImport(({ undoStore }) =>
+      undoStore.getState().deleteSwingWithUndo(swing.id),
+    );
 
     expect(getListedIds(app)).toEqual([]);
   });
 
-  it('keeps the summary of a swing that was edited after its batch', async () => {
-    const { app, finishImport } = await startImport();
-    await app.swingStore.getState().editSwing(swing.id, { note: 'Wind' });
+  it('lists nothing if all data is deleted meanwhile', async () => {
+    const app = await runDuringImport(({ dataStore }) => dataStore.getState().deleteAllData());
 
-    finishImport();
+    expect(getListedIds(app)).toEqual([]);
+  });
+
+  it('keeps an edit that is made meanwhile', async () => {
+    const app = await runDuringImport(({ swingStore }) =>
+      swingStore.getState().editSwing(swing.id, { note: 'Wind' }),
+    );
 
     expect(app.swingStore.getState().summaries).toMatchObject([{ hasNote: true }]);
   });
 
-  it('keeps the summary of a swing that Undo saved after its batch', async () => {
-    const { app, finishImport } = await startImport();
-    await app.swingStore.getState().saveSwing(editedSwing);
+  it('keeps the version that Undo saves meanwhile', async () => {
+    const app = await runDuringImport(({ swingStore }) =>
+      swingStore.getState().saveSwing(editedSwing),
+    );
 
-    finishImport();
-
-    expect(app.swingStore.getState().summaries).toMatchObject([{ hasNote: true }]);
+    expect(await readListedSwings(await relaunchApp(app))).toEqual([editedSwing]);
   });
 });

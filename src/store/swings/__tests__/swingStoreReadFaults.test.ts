@@ -5,6 +5,7 @@ import { CORRUPT_VALUE, NEWER_VALUE } from '@dev/fixtures/unreadableValues';
 import {
   createSeededStorage,
   getListedIds,
+  getRecordIds,
   launchApp,
   launchSeededApp,
   relaunchApp,
@@ -33,7 +34,7 @@ describe('a failed load', () => {
 
     await swingStore.getState().saveSwing(swing);
 
-    expect(swingStore.getState().records).toEqual({});
+    expect(swingStore.getState().records).toEqual([]);
   });
 
   it('does not prevent saving', async () => {
@@ -45,12 +46,12 @@ describe('a failed load', () => {
   });
 
   it('can be retried', async () => {
-    const { storage, swingStore } = await launchWithFailedLoad();
+    const { storage, storageStore, swingStore } = await launchWithFailedLoad();
     storage.clearFaults();
 
-    await swingStore.getState().loadSwings();
+    await storageStore.getState().retryStorage();
 
-    expect(swingStore.getState().records.tennis?.id).toBe(recordSwing.id);
+    expect(swingStore.getState().records[0].id).toBe(recordSwing.id);
   });
 });
 
@@ -67,25 +68,35 @@ describe.each([
   it('does not hold the record after launch', async () => {
     const { swingStore } = await launchWithUnreadableSwing(recordSwing.id);
 
-    expect(swingStore.getState().records.tennis?.id).toBe(swing.id);
+    expect(swingStore.getState().records[0].id).toBe(swing.id);
   });
 
   it('does not inherit a deleted record', async () => {
-    const { swingStore } = await launchWithUnreadableSwing(swing.id);
+    const { swingStore, undoStore } = await launchWithUnreadableSwing(swing.id);
 
-    await swingStore.getState().deleteSwing(recordSwing.id);
+    await undoStore.getState().deleteSwingWithUndo(recordSwing.id);
 
-    expect(swingStore.getState().records).toEqual({});
+    expect(swingStore.getState().records).toEqual([]);
   });
 
-  it('leaves the list and the stored index when it is read', async () => {
+  it('leaves the list when it is read, and the stored index with the next write', async () => {
     const app = await launchWithUnreadableSwing(swing.id);
 
     await app.swingStore.getState().readSwing(swing.id);
-    await jest.advanceTimersByTimeAsync(0);
+    await app.settingsStore.getState().updateSettings({ unit: 'mph' });
 
     expect(getListedIds(app)).toEqual([recordSwing.id]);
     expect(getListedIds(await relaunchApp(app))).toEqual([recordSwing.id]);
+  });
+
+  it('causes no write when it is read', async () => {
+    const { storage, swingStore } = await launchWithUnreadableSwing(swing.id);
+    const writtenLength = storage.getWrittenLength();
+
+    await swingStore.getState().readSwing(swing.id);
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect(storage.getWrittenLength()).toBe(writtenLength);
   });
 
   it('stays intact when it is read and edited', async () => {
@@ -105,4 +116,95 @@ it('rejects and keeps the swing listed after a read error', async () => {
   await expect(app.swingStore.getState().readSwing(swing.id)).rejects.toThrow(swing.id);
 
   expect(getListedIds(app)).toEqual([swing.id]);
+});
+
+describe('a swing whose key iOS has dropped after one failed read', () => {
+  async function launchWithDroppedRecord() {
+    const app = await launchSeededApp({ swings: [swing, recordSwing] });
+    app.storage.failReads(new RegExp(recordSwing.id));
+    await app.swingStore.getState().readSwings([recordSwing.id]);
+    app.storage.clearFaults();
+    return app;
+  }
+
+  it('fails to read instead of being missing', async () => {
+    const { swingStore } = await launchWithDroppedRecord();
+
+    await expect(swingStore.getState().readSwing(recordSwing.id)).rejects.toThrow(recordSwing.id);
+  });
+
+  it('keeps its record after a manifest write and a relaunch', async () => {
+    const app = await launchWithDroppedRecord();
+
+    await app.settingsStore.getState().updateSettings({ unit: 'mph' });
+
+    expect(getRecordIds(await relaunchApp(app))).toEqual([recordSwing.id]);
+  });
+
+  it('is readable after a relaunch without a manifest write', async () => {
+    const { swingStore } = await relaunchApp(await launchWithDroppedRecord());
+
+    expect(await swingStore.getState().readSwing(recordSwing.id)).toEqual(recordSwing);
+  });
+
+  it('counts as unreadable in a backup', async () => {
+    const { dataStore } = await launchWithDroppedRecord();
+
+    expect(await dataStore.getState().exportBackup()).toMatchObject({
+      swingCount: 1,
+      unreadableCount: 1,
+    });
+  });
+
+  it('is repaired by an import', async () => {
+    const { swingStore } = await launchWithDroppedRecord();
+
+    await swingStore.getState().importSwings([recordSwing]);
+
+    expect(await swingStore.getState().readSwing(recordSwing.id)).toEqual(recordSwing);
+  });
+
+  it('can be deleted', async () => {
+    const app = await launchWithDroppedRecord();
+
+    await app.undoStore.getState().deleteSwingWithUndo(recordSwing.id);
+
+    expect(getListedIds(await relaunchApp(app))).toEqual([swing.id]);
+  });
+});
+
+describe('an index page whose swings also fail to read at launch', () => {
+  async function launchWithPartialHistory() {
+    const storage = await createSeededStorage({ swings: [swing, recordSwing] });
+    storage.failReadsTransiently(new RegExp(`swingIndex|${recordSwing.id}`));
+    return launchApp({ storage });
+  }
+
+  it('raises the notice', async () => {
+    const { storageStore } = await launchWithPartialHistory();
+
+    expect(storageStore.getState().hasUnloadedData).toBe(true);
+  });
+
+  it('gives no lower record', async () => {
+    expect(getRecordIds(await launchWithPartialHistory())).toEqual([]);
+  });
+
+  it('is loaded by Retry', async () => {
+    const app = await launchWithPartialHistory();
+    app.storage.clearFaults();
+
+    await app.storageStore.getState().retryStorage();
+
+    expect(getRecordIds(app)).toEqual([recordSwing.id]);
+  });
+
+  it('is loaded by a restart on iOS', async () => {
+    const storage = await createSeededStorage({ swings: [swing, recordSwing] });
+    storage.failReads(new RegExp(`swingIndex|${recordSwing.id}`));
+
+    const app = await relaunchApp(await launchApp({ storage }));
+
+    expect(getListedIds(app)).toEqual([swing.id, recordSwing.id]);
+  });
 });

@@ -40,10 +40,10 @@ describe('toastStore', () => {
 
   it('keeps an error beside the next swing', () => {
     const { showMessage, showSwing, getKeys } = createToasts();
-    showMessage({ messageKey: 'storage.saveFailed', tone: 'error' });
+    showMessage({ messageKey: 'storage.editFailed', tone: 'error' });
 
     showSwing('swingId', 80);
 
-    expect(getKeys()).toEqual(['storage.saveFailed', 'swing']);
+    expect(getKeys()).toEqual(['storage.editFailed', 'swing']);
   });
 });

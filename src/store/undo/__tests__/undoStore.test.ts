@@ -74,15 +74,23 @@ describe('deleteSwingWithUndo', () => {
     expect(toastStore.getState().toasts).toMatchObject([{ count: 1 }]);
   });
 
-  it.each(['failReads', 'failRemovals'] as const)(
-    'keeps the swing and reports it after %s',
-    async (fault) => {
-      const app = await launchSeededApp({ swings: [firstSwing] });
-      app.storage[fault]();
+  it('keeps the swing and reports it after a read error', async () => {
+    const app = await launchSeededApp({ swings: [firstSwing] });
+    app.storage.failReadsTransiently();
 
-      expect(await app.undoStore.getState().deleteSwingWithUndo(firstSwing.id)).toBe(false);
-      expect(getListedIds(app)).toEqual([firstSwing.id]);
-      expect(getToastKeys(app)).toEqual(['storage.deleteFailed']);
-    },
-  );
+    expect(await app.undoStore.getState().deleteSwingWithUndo(firstSwing.id)).toBe(false);
+    expect(getListedIds(app)).toEqual([firstSwing.id]);
+    expect(getToastKeys(app)).toEqual(['storage.deleteFailed']);
+  });
+
+  it('retries a failed removal', async () => {
+    const app = await launchSeededApp({ swings: [firstSwing] });
+    app.storage.failRemovals();
+    await app.undoStore.getState().deleteSwingWithUndo(firstSwing.id);
+    app.storage.clearFaults();
+
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(getListedIds(await relaunchApp(app))).toEqual([]);
+  });
 });

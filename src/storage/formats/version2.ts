@@ -1,0 +1,100 @@
+// The current format. A value that is not listed here has its version 1 shape.
+import compact from 'lodash/compact';
+import { z } from 'zod';
+
+import * as version1 from './version1';
+
+const { countSchema, durationMsSchema, idSchema, ignoreInvalid, magnitudeSchema } = version1;
+
+const playerIdSchema = z.union([z.literal('first'), idSchema]);
+const utcOffsetMinutesSchema = z.int().min(-1080).max(1080);
+const tempoSchema = z.object({ backswingMs: durationMsSchema, downswingMs: durationMsSchema });
+const setKindSchema = z.enum(['regular', 'warmUp', 'nonDominant']);
+const swingSetSchema = z.object({ index: countSchema, kind: setKindSchema });
+
+const pathSchema = z.object({
+  /** Each is `tMs`, then x, y and z in mm. */
+  points: z
+    .array(z.tuple([z.int(), z.int(), z.int(), z.int()]))
+    .min(2)
+    .max(64),
+  planeTiltDeg: magnitudeSchema,
+  lengthM: magnitudeSchema,
+  maxHandSpeedKmh: magnitudeSchema,
+});
+export type Path = z.infer<typeof pathSchema>;
+
+export const swingSchema = version1.swingSchema.extend({
+  playerId: playerIdSchema,
+  utcOffsetMinutes: utcOffsetMinutesSchema,
+  /** Each is `tMs`, `accelMs2` and `speedKmh`. */
+  samples: z.array(z.tuple([durationMsSchema, magnitudeSchema, magnitudeSchema])).max(400),
+  path: pathSchema.nullable(),
+  pathOmissionReason: z.enum(['shortLeadIn', 'sensorLimit', 'poorFit']).nullable(),
+  tempo: tempoSchema.nullable(),
+  set: swingSetSchema.nullable(),
+});
+export type Swing = z.infer<typeof swingSchema>;
+
+/** Launch parses every summary, so it is a tuple, and its ids skip their pattern. */
+export const summarySchema = z.tuple([
+  z.string(), // id
+  z.string(), // sessionId
+  z.string(), // playerId
+  version1.sportIdSchema,
+  z.number(), // startedAtMs
+  z.number(), // utcOffsetMinutes
+  z.number(), // durationMs
+  z.number(), // maxSpeedKmh
+  version1.strokeSideSchema,
+  tempoSchema.nullable(),
+  swingSetSchema.nullable(),
+  z.boolean(), // hasNote
+  z.boolean(), // hasReadFailed
+]);
+export type Summary = z.infer<typeof summarySchema>;
+
+export const sessionSchema = version1.sessionSchema.extend({ playerId: playerIdSchema });
+export type Session = z.infer<typeof sessionSchema>;
+
+const playerSchema = z.object({
+  id: playerIdSchema,
+  name: ignoreInvalid(z.string().nullable()),
+  color: ignoreInvalid(
+    z.enum(['gold', 'blue', 'green', 'orange', 'violet', 'teal', 'pink', 'lime']),
+  ),
+  handed: ignoreInvalid(version1.handednessSchema),
+  goalsKmh: ignoreInvalid(version1.goalsSchema),
+});
+
+export const profileSchema = z.object({
+  settings: ignoreInvalid(version1.settingsSchema.omit({ handed: true, goalsKmh: true })),
+  players: ignoreInvalid(z.array(ignoreInvalid(playerSchema)).transform(compact)),
+  selectedPlayerId: ignoreInvalid(playerIdSchema),
+  firstPlayerAliases: ignoreInvalid(z.array(idSchema).min(1)),
+  initialTimeZone: ignoreInvalid(z.string().nullable()),
+});
+export type Profile = z.infer<typeof profileSchema>;
+
+export const watchSettingsSchema = version1.watchSettingsSchema.extend({
+  playerId: playerIdSchema,
+  utcOffsetMinutes: utcOffsetMinutesSchema,
+});
+
+export const outboxEntrySchema = z.object({
+  id: idSchema,
+  session: sessionSchema,
+  swing: swingSchema.nullable(),
+});
+export type OutboxEntry = z.infer<typeof outboxEntrySchema>;
+
+export const outboxRecordSchema = z.object({ index: z.int(), entry: outboxEntrySchema });
+export type OutboxRecord = z.infer<typeof outboxRecordSchema>;
+
+export const backupEntrySchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('profile'), profile: profileSchema }),
+  z.object({ type: z.literal('session'), session: sessionSchema }),
+  z.object({ type: z.literal('swing'), swing: swingSchema }),
+  version1.backupCountsSchema,
+]);
+export type BackupEntry = z.infer<typeof backupEntrySchema>;

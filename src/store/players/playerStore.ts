@@ -1,0 +1,64 @@
+import difference from 'lodash/difference';
+import uniq from 'lodash/uniq';
+import type { StoreApi } from 'zustand/vanilla';
+
+import { createPlayer, getPlayer, type Player } from '@/logic/models/player';
+import { upsertPlayers } from '@/logic/models/profile';
+import type { Repositories } from '@/storage/repositories';
+
+import { createMirrorStore } from '../mirrorStore';
+
+interface Roster {
+  /** The first player comes first. */
+  players: readonly Player[];
+  selectedPlayer: Player;
+}
+
+interface PlayerActions {
+  /** `getPatch` must be pure. Resolves to false if the first write fails. */
+  updatePlayer: (
+    playerId: string,
+    getPatch: (player: Player) => Partial<Player>,
+  ) => Promise<boolean>;
+}
+
+export type PlayerState = Roster & PlayerActions;
+export type PlayerStore = StoreApi<PlayerState>;
+
+export function createPlayerStore({
+  profileRepository,
+  swingRepository,
+}: Repositories): PlayerStore {
+  /** Includes the owner of every swing, so that a damaged or unsaved profile hides no history. */
+  function getRoster(): Roster {
+    const profile = profileRepository.state.getState().value;
+    const ownerIds = uniq(swingRepository.state.getState().records.map(({ playerId }) => playerId));
+    const unlistedIds = difference(
+      ownerIds,
+      profile.players.map(({ id }) => id),
+    );
+    const players =
+      unlistedIds.length === 0
+        ? profile.players
+        : profile.players.concat(unlistedIds.map(createPlayer));
+    return {
+      players,
+      selectedPlayer: players.find(({ id }) => id === profile.selectedPlayerId) ?? players[0],
+    };
+  }
+
+  return createMirrorStore<Roster, PlayerActions>(
+    [profileRepository.state, swingRepository.state],
+    getRoster,
+    {
+      updatePlayer: (playerId, getPatch) =>
+        profileRepository.updateValue((profile) => {
+          const player = getPlayer(profile.players, playerId);
+          return {
+            ...profile,
+            players: upsertPlayers(profile.players, [{ ...player, ...getPatch(player) }]),
+          };
+        }),
+    },
+  );
+}
