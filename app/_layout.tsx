@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useContext, useEffect, type ReactNode } from 'react';
 
 import { GripGuard } from '@/components/shell/GripGuard';
+import { OffscreenMessages } from '@/components/shell/OffscreenMessages';
 import { ToastHost } from '@/components/toasts/ToastHost';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useMeasurementStore, useSettingsStore } from '@/hooks/useStores';
@@ -55,6 +56,7 @@ export default function RootLayout(): ReactNode {
             </Stack.Protected>
           </Stack>
           <ToastHost />
+          <OffscreenMessages />
         </GripGuard>
       </LocaleProvider>
     </ThemeProvider>
