@@ -24,6 +24,8 @@ export interface JointMovement {
   startMs: number;
   durationMs: number;
   sweep: JointAngles;
+  /** Travel of the hand along the normal of the arc's plane. Defaults to 0. */
+  liftM?: number;
   ease: Easing;
 }
 
@@ -43,11 +45,15 @@ export function createGentleMovement(
   return { startMs, durationMs, sweep, ease: easeGently };
 }
 
-export function computeArmPose({ radiusM, planeOrientation }: Arm, angles: JointAngles): Pose {
+export function computeArmPose(
+  { radiusM, planeOrientation }: Arm,
+  angles: JointAngles,
+  liftM = 0,
+): Pose {
   const positionM: vec3 = [
     radiusM * (Math.cos(angles.armRad) - 1),
     radiusM * Math.sin(angles.armRad),
-    0,
+    liftM,
   ];
   vec3.transformQuat(positionM, positionM, planeOrientation);
 
@@ -58,21 +64,23 @@ export function computeArmPose({ radiusM, planeOrientation }: Arm, angles: Joint
   return { positionM, orientation };
 }
 
-function sumJointAngles(movements: readonly JointMovement[], timeMs: number): JointAngles {
+function superimposeMovements(arm: Arm, movements: readonly JointMovement[], timeMs: number): Pose {
   const angles = { armRad: 0, wristRad: 0, rollRad: 0 };
-  for (const { startMs, durationMs, sweep, ease } of movements) {
+  let totalLiftM = 0;
+  for (const { startMs, durationMs, sweep, liftM = 0, ease } of movements) {
     const fraction = ease(getProgress(timeMs - startMs, durationMs));
     angles.armRad += sweep.armRad * fraction;
     angles.wristRad += sweep.wristRad * fraction;
     angles.rollRad += sweep.rollRad * fraction;
+    totalLiftM += liftM * fraction;
   }
-  return angles;
+  return computeArmPose(arm, angles, totalLiftM);
 }
 
 /** Superimposes `movements`, which can overlap in time. */
 export function createArmTrajectory(arm: Arm, movements: readonly JointMovement[]): Trajectory {
   return {
     durationMs: Math.max(...movements.map(({ startMs, durationMs }) => startMs + durationMs)),
-    getPose: (timeMs) => computeArmPose(arm, sumJointAngles(movements, timeMs)),
+    getPose: (timeMs) => superimposeMovements(arm, movements, timeMs),
   };
 }

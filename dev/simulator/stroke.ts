@@ -5,7 +5,14 @@ import type { SportId } from '@/logic/models/sport';
 import type { StrokeSide } from '@/logic/models/swing';
 import { SPORT_PROFILES } from '@/logic/motion/sportProfiles';
 
-import { createArmTrajectory, type Arm, type JointAngles, type JointMovement } from './armModel';
+import {
+  createArmTrajectory,
+  createGentleMovement,
+  scaleAngles,
+  type Arm,
+  type JointAngles,
+  type JointMovement,
+} from './armModel';
 import { easeSharply } from './easing';
 import { computeStrokeTruth } from './groundTruth';
 import { createRandom } from './random';
@@ -14,6 +21,9 @@ import { SPORT_TECHNIQUES } from './sportTechniques';
 /** The wrist is released late: it moves for half of the stroke and peaks just after the arm. */
 const WRIST_START_FRACTION = 0.28;
 const WRIST_DURATION_FRACTION = 0.5;
+
+/** The hand drops from the backswing into the plane of the stroke over this time before impact. */
+const LOOP_DROP_MS = 500;
 
 const OVERHEAD_DECLINATION_DEG = -90;
 
@@ -39,14 +49,21 @@ export interface StrokeOptions {
 export interface Stroke {
   arm: Arm;
   sweep: JointAngles;
+  /** The hand starts this far above the plane of the arc. */
+  loopHeightM: number;
   durationMs: number;
 }
 
 export function createStrokeMovements(
-  { sweep, durationMs }: Stroke,
+  { sweep, loopHeightM, durationMs }: Stroke,
   startMs: number,
 ): JointMovement[] {
+  const dropStartMs = startMs + durationMs / 2 - LOOP_DROP_MS;
   return [
+    {
+      ...createGentleMovement(scaleAngles(sweep, 0), dropStartMs, LOOP_DROP_MS),
+      liftM: -loopHeightM,
+    },
     { startMs, durationMs, sweep: { ...sweep, wristRad: 0, rollRad: 0 }, ease: easeSharply },
     {
       startMs: startMs + WRIST_START_FRACTION * durationMs,
@@ -67,7 +84,7 @@ function fitStrokeToSpeed(initialStroke: Stroke, sportId: SportId, speedKmh: num
   return stroke;
 }
 
-export function createStroke(options: StrokeOptions): Stroke {
+export function createStroke(options: StrokeOptions, loopHeightM = 0): Stroke {
   const { sportId, strokeType = 'forehand', handedness = 'right', seed = 0 } = options;
   const technique = SPORT_TECHNIQUES[sportId];
   const random = createRandom(seed);
@@ -78,7 +95,7 @@ export function createStroke(options: StrokeOptions): Stroke {
   const direction = (strokeType === 'backhand' ? -1 : 1) * (handedness === 'left' ? -1 : 1);
   const declinationDeg =
     strokeType === 'overhead' ? OVERHEAD_DECLINATION_DEG : technique.armDeclinationDeg;
-  const pathInclinationDeg = direction * random.drawUniform(0, 15);
+  const pathInclinationDeg = direction * (technique.pathInclinationDeg + random.drawUniform(-5, 5));
   const arm = {
     radiusM: technique.armRadiusM * random.drawUniform(0.9, 1.1),
     planeOrientation: quat.fromEuler(
@@ -97,5 +114,9 @@ export function createStroke(options: StrokeOptions): Stroke {
     rollRad: technique.sweep.rollRad * sweepScale * random.drawUniform(0.85, 1.15),
   };
 
-  return fitStrokeToSpeed({ arm, sweep, durationMs: INITIAL_DURATION_MS }, sportId, speedKmh);
+  return fitStrokeToSpeed(
+    { arm, sweep, loopHeightM, durationMs: INITIAL_DURATION_MS },
+    sportId,
+    speedKmh,
+  );
 }

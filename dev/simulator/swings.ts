@@ -13,7 +13,7 @@ const GENTLE_PEAK_ACCEL_MS2 = 7;
 const FINISH_HOLD_MS = 300;
 
 export interface SwingOptions extends StrokeOptions {
-  /** Defaults to a value that no sport's trigger responds to. */
+  /** Pulls the hand straight back this hard. The default is a loop that reaches no trigger. */
   backswingPeakAccelMs2?: number;
 }
 
@@ -34,15 +34,19 @@ function solveHalfSweepDurationMs(
 
 /** A backswing, one stroke, a hold and a gentle return. Lasts 2–4 s at the sport's usual speeds. */
 export function createSwing(options: SwingOptions): Motion {
-  const { backswingPeakAccelMs2 = GENTLE_PEAK_ACCEL_MS2 } = options;
-  const stroke = createStroke(options);
+  const { sportId, backswingPeakAccelMs2 } = options;
+  const loopHeightM = backswingPeakAccelMs2 ? 0 : SPORT_TECHNIQUES[sportId].loopHeightM;
+  const stroke = createStroke(options, loopHeightM);
   const reverseHalfSweep = scaleAngles(stroke.sweep, -0.5);
-  const backswingDurationMs = solveHalfSweepDurationMs(stroke, backswingPeakAccelMs2);
+  const backswingDurationMs = solveHalfSweepDurationMs(
+    stroke,
+    backswingPeakAccelMs2 ?? GENTLE_PEAK_ACCEL_MS2,
+  );
   const returnDurationMs = solveHalfSweepDurationMs(stroke, GENTLE_PEAK_ACCEL_MS2);
   const returnStartMs = backswingDurationMs + stroke.durationMs + FINISH_HOLD_MS;
 
   const trajectory = createArmTrajectory(stroke.arm, [
-    createGentleMovement(reverseHalfSweep, 0, backswingDurationMs),
+    { ...createGentleMovement(reverseHalfSweep, 0, backswingDurationMs), liftM: loopHeightM },
     ...createStrokeMovements(stroke, backswingDurationMs),
     createGentleMovement(reverseHalfSweep, returnStartMs, returnDurationMs),
   ]);

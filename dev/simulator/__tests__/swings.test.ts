@@ -124,6 +124,17 @@ it('rotates an overhead stroke about a nearly horizontal axis', () => {
   expect(Math.abs(computeYawFraction(swing))).toBeLessThan(0.4);
 });
 
+it('takes the hand back above the path of the forward stroke', () => {
+  const swing = createSwing({ sportId: 'tennis' });
+  const positionsM = range(0, swing.strokePeakTimesMs[0], 2).map(
+    (timeMs) => swing.getPose(timeMs).positionM,
+  );
+
+  const heightsM = positionsM.filter(([, yM]) => yM < -0.5).map(([, , zM]) => zM);
+
+  expect(heightsM[0] - heightsM[heightsM.length - 1]).toBeGreaterThan(0.05);
+});
+
 it('repeats a swing for the same seed', () => {
   const options = { sportId: 'golf', seed: 7 } as const;
 
