@@ -1,3 +1,8 @@
+import Papa from 'papaparse';
+
+import { recordMotion } from '@dev/simulator/sensorModel';
+import { createSwing } from '@dev/simulator/swings';
+
 import { createWorkspace, runScript, SWING_CSV } from './scriptWorkspace';
 
 const HEADER = 't,ax,ay,az,gx,gy,gz';
@@ -5,13 +10,18 @@ const HEADER = 't,ax,ay,az,gx,gy,gz';
 const { writeFile } = createWorkspace();
 const swingFile = writeFile('swing.csv', SWING_CSV);
 const restFile = writeFile('rest.csv', `${HEADER}\n0,0,0,9.81,0,0,0`);
+const armSwingFile = writeFile(
+  'armSwing.csv',
+  Papa.unparse(recordMotion(createSwing({ sportId: 'tennis' }))),
+);
 const malformedFile = writeFile('malformed.csv', `${HEADER}\n0,0,0,up,0,0,0`);
 const wrongUnitFile = writeFile('wrongUnit.csv', `${HEADER}\n0,0,0,1,0,0,0`);
 
 // Starting a process is slow, so the tests of each group share one run.
 
 describe('valid files with --json', () => {
-  const { status, stdout } = runScript('replay', ['--sport=tennis', '--json', swingFile, restFile]);
+  const files = [swingFile, restFile, armSwingFile];
+  const { status, stdout } = runScript('replay', ['--sport=tennis', '--json', ...files]);
   const reports = stdout
     .trim()
     .split('\n')
@@ -22,11 +32,24 @@ describe('valid files with --json', () => {
   });
 
   it('prints one line for each file, in order', () => {
-    expect(reports.map(({ file }) => file)).toEqual([swingFile, restFile]);
+    expect(reports.map(({ file }) => file)).toEqual(files);
   });
 
   it("reports a swing on the file's clock", () => {
     expect(reports[0].swings).toMatchObject([{ startMs: expect.closeTo(2043, 0) }]);
+  });
+
+  it("reports a swing's path", () => {
+    expect(Object.keys(reports[2].swings[0].path)).toEqual([
+      'points',
+      'planeTiltDeg',
+      'lengthM',
+      'maxHandSpeedKmh',
+    ]);
+  });
+
+  it('reports a null tempo outside golf', () => {
+    expect(reports[2].swings[0].tempo).toBeNull();
   });
 
   it('reports empty lists for a file without motion', () => {

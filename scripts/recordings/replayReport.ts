@@ -11,6 +11,8 @@ const TABLE_HEADER = [
   'phases ms',
   'side',
   'saturated',
+  'path m',
+  'tempo ms',
 ];
 
 function roundTimeMs(timeMs: number): number {
@@ -28,6 +30,8 @@ function formatSwingRow(swing: ReplayedSwing): string[] {
     `${prepMs}/${accelMs}/${followMs}`,
     swing.strokeSide ?? '-',
     swing.isSaturated ? 'yes' : 'no',
+    swing.path?.lengthM.toFixed(2) ?? swing.pathOmissionReason ?? '-',
+    swing.tempo ? `${swing.tempo.backswingMs}:${swing.tempo.downswingMs}` : '-',
   ];
 }
 

@@ -68,7 +68,7 @@ export function measureSwing(
     isSaturated: sliceFrames(frames, span.startMs, span.endMs).some((frame) => frame.isSaturated),
     strokeSide: profile.id === 'tennis' ? classifyStrokeSide(frames, peakTimeMs, handedness) : null,
     phases: computePhases(curve, { accelPeak, speedPeak }, durationMs),
-    ...measureHandPath(frames, { ...span, peakSpeedMs, takeawayMs: backswing?.startMs }),
+    ...measureHandPath(frames, span, backswing?.startMs),
     tempo: backswing && computeTempo(backswing, peakSpeedMs),
     samples: selectSamples(curve, [accelPeak, speedPeak, lastPoint]),
   };

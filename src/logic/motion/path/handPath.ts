@@ -1,3 +1,5 @@
+import { pairs, sum } from 'd3-array';
+
 import type { PathOmissionReason, SwingMeasurement } from '../../models/swing';
 import { sliceFrames, type MotionFrame, type TimeSpan } from '../motionFrames';
 import { reconstructTrajectory } from './handTrajectory';
@@ -9,14 +11,11 @@ const DEFAULT_BACKSWING_MS = 300;
 const FIT_LEAD_IN_MS = 3000;
 /** The hand slows after the swing, which reveals the drift that the swing itself added. */
 const FIT_LEAD_OUT_MS = 300;
-/** Residuals of twice the expected size mean that the motion was not that of an arm. */
-const MAX_RESIDUAL_RATIO = 2;
 
-export interface SwingTiming extends TimeSpan {
-  peakSpeedMs: number;
-  /** Golf only. */
-  takeawayMs?: number;
-}
+// Beyond each of these limits, the mean error against motion capture is above 20 cm.
+const MIN_LEAD_IN_MS = 700;
+const MAX_SATURATED_MS = 250;
+const MAX_RESIDUAL_RATIO = 2;
 
 type PathResult = Pick<SwingMeasurement, 'path' | 'pathOmissionReason'>;
 
@@ -24,15 +23,35 @@ function omitPath(pathOmissionReason: PathOmissionReason): PathResult {
   return { path: null, pathOmissionReason };
 }
 
-/** Returns the hand's path through a swing, or the reason why it cannot be trusted. */
-export function measureHandPath(history: readonly MotionFrame[], swing: SwingTiming): PathResult {
-  const { startMs: swingStartMs, endMs, peakSpeedMs, takeawayMs = Infinity } = swing;
-  const frames = sliceFrames(history, swingStartMs - FIT_LEAD_IN_MS, endMs + FIT_LEAD_OUT_MS);
-  if (swingStartMs - frames[0].timeMs < DEFAULT_BACKSWING_MS) return omitPath('shortLeadIn');
+function computeSaturatedMs(frames: readonly MotionFrame[], { startMs, endMs }: TimeSpan): number {
+  return sum(
+    pairs(sliceFrames(frames, startMs, endMs), (previous, frame) =>
+      frame.isSaturated ? frame.timeMs - previous.timeMs : 0,
+    ),
+  );
+}
 
-  const span = { startMs: Math.min(takeawayMs, swingStartMs - DEFAULT_BACKSWING_MS), endMs };
+/** Returns the hand's path through `swing`, or the reason why it cannot be trusted. */
+export function measureHandPath(
+  history: readonly MotionFrame[],
+  swing: TimeSpan,
+  takeawayMs = Infinity,
+): PathResult {
+  const frames = sliceFrames(
+    history,
+    swing.startMs - FIT_LEAD_IN_MS,
+    swing.endMs + FIT_LEAD_OUT_MS,
+  );
+  const span = {
+    startMs: Math.min(takeawayMs, swing.startMs - DEFAULT_BACKSWING_MS),
+    endMs: swing.endMs,
+  };
+  if (swing.startMs - frames[0].timeMs < MIN_LEAD_IN_MS) return omitPath('shortLeadIn');
+  if (computeSaturatedMs(frames, span) > MAX_SATURATED_MS) return omitPath('sensorLimit');
+
   const { states, residualRatio } = reconstructTrajectory(frames, span);
   if (residualRatio > MAX_RESIDUAL_RATIO) return omitPath('poorFit');
-  const path = buildSwingPath(states, { ...span, swingStartMs, peakSpeedMs });
+
+  const path = buildSwingPath(states, { ...span, swingStartMs: swing.startMs });
   return { path, pathOmissionReason: null };
 }

@@ -9,10 +9,9 @@ import { splitIntoIntervals } from './motionIntervals';
 
 /** The hand at one frame, in the world frame and in SI units. */
 export interface HandState {
-  timeMs: number;
+  frame: MotionFrame;
   position: ReadonlyVec3;
   velocity: ReadonlyVec3;
-  linearAccel: ReadonlyVec3;
 }
 
 export interface HandTrajectory {
@@ -23,7 +22,7 @@ export interface HandTrajectory {
 
 function advancePosition(previous: HandState, velocity: ReadonlyVec3, timeMs: number): vec3 {
   const velocitySum = vec3.add(createVector(), previous.velocity, velocity);
-  const halfIntervalS = (timeMs - previous.timeMs) / MS_PER_S / 2;
+  const halfIntervalS = (timeMs - previous.frame.timeMs) / MS_PER_S / 2;
   return vec3.scaleAndAdd(createVector(), previous.position, velocitySum, halfIntervalS);
 }
 
@@ -44,14 +43,15 @@ export function reconstructTrajectory(
   const lastIndex = Math.min(findFrameIndex(frames, endMs), frames.length - 1);
   const states: HandState[] = [];
   for (let index = firstIndex; index <= lastIndex; index++) {
-    const { timeMs, linearAccel } = frames[index];
+    const frame = frames[index];
+    const { timeMs } = frame;
     const drift: vec3 = [getDriftX(timeMs), getDriftY(timeMs), getDriftZ(timeMs)];
     const velocity = vec3.subtract(createVector(), rawVelocities[index], drift);
     const position =
       index === firstIndex
         ? createVector()
         : advancePosition(states[states.length - 1], velocity, timeMs);
-    states.push({ timeMs, position, velocity, linearAccel });
+    states.push({ frame, position, velocity });
   }
   return { states, residualRatio };
 }

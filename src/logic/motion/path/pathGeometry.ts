@@ -1,4 +1,4 @@
-import { cumsum, max, minIndex, pairs, range } from 'd3-array';
+import { cumsum, max, maxIndex, pairs, range } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
 import { vec3 } from 'gl-matrix';
 import sortedUniq from 'lodash/sortedUniq';
@@ -15,10 +15,9 @@ const MAX_POINT_COUNT = 64;
 /** Points are spaced by distance, and to this extent by time, so that a replay shows a pause. */
 const TIME_SPACING_WEIGHT = 0.25;
 
-/** The extent of a path and the two moments of its swing, on the sensor clock. */
+/** The extent of a path and the start of its swing, on the sensor clock. */
 export interface PathTiming extends TimeSpan {
   swingStartMs: number;
-  peakSpeedMs: number;
 }
 
 function roundToDecimals(value: number, decimalCount: number): number {
@@ -39,7 +38,7 @@ function selectPointTimesMs(
   { startMs, endMs, swingStartMs }: PathTiming,
 ): number[] {
   const lengthM = distancesM[distancesM.length - 1];
-  const timesMs = states.map(({ timeMs }) => Math.min(Math.max(timeMs, startMs), endMs));
+  const timesMs = states.map(({ frame }) => Math.min(Math.max(frame.timeMs, startMs), endMs));
   const fractions = timesMs.map(
     (timeMs, index) =>
       (TIME_SPACING_WEIGHT * (timeMs - startMs)) / (endMs - startMs) +
@@ -53,13 +52,16 @@ function selectPointTimesMs(
   );
 }
 
-/** The device has no heading, so the hand is put at the origin at peak speed, moving toward +x. */
+/**
+ * The device has no heading, so the hand is put at the origin, moving toward +x, at its peak
+ * horizontal speed. At the peak of its total speed it can move almost vertically, as in golf.
+ */
 function computeAlignedPoints(
   states: readonly HandState[],
   pointTimesMs: readonly number[],
-  { swingStartMs, peakSpeedMs }: PathTiming,
+  swingStartMs: number,
 ): PathPoint[] {
-  const timesMs = states.map((state) => state.timeMs);
+  const timesMs = states.map((state) => state.frame.timeMs);
   const [getX, getY, getZ] = [0, 1, 2].map((axis) =>
     createCubicSpline(
       timesMs,
@@ -67,12 +69,11 @@ function computeAlignedPoints(
     ),
   );
   const getPosition = (timeMs: number): vec3 => [getX(timeMs), getY(timeMs), getZ(timeMs)];
-  const peakPosition = getPosition(peakSpeedMs);
-  const { velocity } = states[minIndex(timesMs, (timeMs) => Math.abs(timeMs - peakSpeedMs))];
-  const headingRad = Math.atan2(velocity[1], velocity[0]);
+  const peak = states[maxIndex(states, ({ velocity }) => Math.hypot(velocity[0], velocity[1]))];
+  const headingRad = Math.atan2(peak.velocity[1], peak.velocity[0]);
 
   return pointTimesMs.map((tMs) => {
-    const offset = vec3.subtract(createVector(), getPosition(swingStartMs + tMs), peakPosition);
+    const offset = vec3.subtract(createVector(), getPosition(swingStartMs + tMs), peak.position);
     const [x, y, z] = vec3.rotateZ(offset, offset, createVector(), -headingRad);
     return { tMs, xM: roundToDecimals(x, 3), yM: roundToDecimals(y, 3), zM: roundToDecimals(z, 3) };
   });
@@ -84,8 +85,8 @@ function computeAlignedPoints(
  */
 function computePlaneTiltDeg(states: readonly HandState[]): number {
   const normal = createVector();
-  for (const { velocity, linearAccel } of states) {
-    vec3.add(normal, normal, vec3.cross(createVector(), velocity, linearAccel));
+  for (const { velocity, frame } of states) {
+    vec3.add(normal, normal, vec3.cross(createVector(), velocity, frame.linearAccel));
   }
   return Math.atan2(Math.hypot(normal[0], normal[1]), Math.abs(normal[2])) / RAD_PER_DEG;
 }
@@ -93,9 +94,10 @@ function computePlaneTiltDeg(states: readonly HandState[]): number {
 /** Reduces the hand's states to the aligned points and the figures that a swing stores. */
 export function buildSwingPath(states: readonly HandState[], timing: PathTiming): SwingPath {
   const distancesM = computeDistancesM(states);
+  const pointTimesMs = selectPointTimesMs(states, distancesM, timing);
   const maxSpeedMps = max(states, (state) => vec3.length(state.velocity)) ?? 0;
   return {
-    points: computeAlignedPoints(states, selectPointTimesMs(states, distancesM, timing), timing),
+    points: computeAlignedPoints(states, pointTimesMs, timing.swingStartMs),
     planeTiltDeg: roundToDecimals(computePlaneTiltDeg(states), 1),
     lengthM: roundToDecimals(distancesM[distancesM.length - 1], 2),
     maxHandSpeedKmh: roundToDecimals(maxSpeedMps * KMH_PER_MS, 2),

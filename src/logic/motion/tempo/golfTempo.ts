@@ -16,6 +16,9 @@ const AXIS_WINDOW_MS = 200;
 const TAKEAWAY_RATE_FRACTION = 0.1;
 /** The arms and the wrists reverse within this time of each other. */
 const REVERSAL_MARGIN_MS = 50;
+/** Above a gyroscope's bias and a hand's tremor, which would otherwise locate the top in a pause. */
+const PAUSE_TOLERANCE_RAD_S = 0.2;
+const SEARCH_STEP_MS = 2;
 /** A smaller rotation is a waggle. */
 const MIN_BACKSWING_ANGLE_RAD = 45 * RAD_PER_DEG;
 
@@ -29,15 +32,30 @@ function computeBackwardRates(frames: readonly MotionFrame[], peakMs: number): n
   return frames.map((frame) => -vec3.dot(frame.angularVelocity, axis));
 }
 
-/** Returns the time of the slowest rotation near `reversalMs`, located between the frames. */
+/** Returns the middle of the pause around the slowest rotation near `reversalMs`. */
 function findTopMs(frames: readonly MotionFrame[], reversalMs: number): number {
   // Angular speed has a corner at a reversal, and its square is smooth.
   const getSquaredSpeed = createCubicSpline(
     frames.map((frame) => frame.timeMs),
     frames.map((frame) => frame.angularSpeedRadS ** 2),
   );
-  const endMs = Math.min(reversalMs + REVERSAL_MARGIN_MS, frames[frames.length - 1].timeMs);
-  return least(range(reversalMs - REVERSAL_MARGIN_MS, endMs), getSquaredSpeed) ?? reversalMs;
+  const isWithinFrames = (timeMs: number): boolean =>
+    timeMs >= frames[0].timeMs && timeMs <= frames[frames.length - 1].timeMs;
+  const timesMs = range(
+    reversalMs - REVERSAL_MARGIN_MS,
+    reversalMs + REVERSAL_MARGIN_MS,
+    SEARCH_STEP_MS,
+  );
+  const slowestMs = least(timesMs.filter(isWithinFrames), getSquaredSpeed) ?? reversalMs;
+
+  const maxSquaredSpeed = getSquaredSpeed(slowestMs) + PAUSE_TOLERANCE_RAD_S ** 2;
+  const isPaused = (timeMs: number): boolean =>
+    isWithinFrames(timeMs) && getSquaredSpeed(timeMs) < maxSquaredSpeed;
+  let pauseStartMs = slowestMs;
+  let pauseEndMs = slowestMs;
+  while (isPaused(pauseStartMs - SEARCH_STEP_MS)) pauseStartMs -= SEARCH_STEP_MS;
+  while (isPaused(pauseEndMs + SEARCH_STEP_MS)) pauseEndMs += SEARCH_STEP_MS;
+  return (pauseStartMs + pauseEndMs) / 2;
 }
 
 /**
