@@ -14,6 +14,7 @@ import { SourceControl } from '@/components/watch/SourceControl';
 import { useCurrentSession } from '@/hooks/useCurrentSession';
 import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
 import { useLocalization } from '@/hooks/useLocalization';
+import { useSelectedPlayer } from '@/hooks/useSelectedPlayer';
 import { useSelectedSport } from '@/hooks/useSelectedSport';
 import { useSessionStats } from '@/hooks/useSessionStats';
 import { SPACING } from '@/theme/metrics';
@@ -22,8 +23,10 @@ export default function MeasureScreen(): ReactNode {
   const { translate } = useLocalization();
   const styles = useIsCompactScreen() ? compactStyles : regularStyles;
   const sportId = useSelectedSport();
+  const playerId = useSelectedPlayer().id;
   const session = useCurrentSession();
-  const sessionStats = useSessionStats(session?.sportId === sportId ? session.id : null);
+  const isSelectedSession = session?.sportId === sportId && session.playerId === playerId;
+  const sessionStats = useSessionStats(isSelectedSession ? session.id : null);
 
   return (
     <Screen>

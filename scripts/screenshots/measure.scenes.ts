@@ -1,4 +1,5 @@
 import arabic from '@/i18n/locales/ar.json';
+import { IDLE_TIMEOUT_MS } from '@/store/measurement/sessionController';
 
 import { defineScene } from './defineScene';
 import { REGULAR_PLAYER } from './seeds';
@@ -50,6 +51,15 @@ defineScene('measure-interrupted', async ({ app, page }) => {
   await app.openApp();
   await pressButton(page, 'Start');
   await app.playSwing({ speedKmh: 56 });
+  await app.interruptApp();
+});
+
+defineScene('measure-timed-out', async ({ app, page }) => {
+  await app.openApp(REGULAR_PLAYER);
+  await pressButton(page, 'Start');
+  await app.playSwing({ speedKmh: 88 });
+  await app.interruptApp();
+  await page.clock.setSystemTime(Date.now() + IDLE_TIMEOUT_MS);
   await app.interruptApp();
 });
 

@@ -37,9 +37,15 @@ defineScene('watch-not-paired', async ({ app, page }) => {
   await selectOption(page, 'Watch: Not paired');
 });
 
-defineScene('watch-connected', async ({ app, page }) => {
+defineScene('watch-selected', async ({ app, page }) => {
   await pairWatch(app, page);
   await selectOption(page, 'Watch: Connected');
+});
+
+defineScene('watch-connected', async ({ app, page }) => {
+  await pairWatch(app, page);
+  await app.openRoute('/settings');
+  await pressButton(page, 'Watch, Connected');
 });
 
 defineScene('watch-not-connected', async ({ app, page }) => {

@@ -1,4 +1,5 @@
 import CirclePause from 'lucide-react-native/icons/circle-pause';
+import TimerOff from 'lucide-react-native/icons/timer-off';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -9,6 +10,7 @@ import { useSportSwings } from '@/hooks/useSportSwings';
 import { useMeasurementStore, useWatchStore } from '@/hooks/useStores';
 import type { SessionStats } from '@/logic/stats/sessionStats';
 import { isWorkoutError } from '@/logic/watch/linkState';
+import { IDLE_TIMEOUT_MINUTES } from '@/store/measurement/sessionController';
 
 import { ActivityCard } from './ActivityCard';
 import { SessionLink } from '../session/SessionLink';
@@ -25,7 +27,8 @@ export function ActivityPanel({ sessionStats }: ActivityPanelProps): ReactNode {
   const status = useMeasurementStatus();
   const sportSwings = useSportSwings(useSelectedSport());
   const hasWatchError = useWatchStore(({ error }) => isWorkoutError(error));
-  const hasNotice = hasWatchError || status !== 'idle' || sessionStats !== null;
+  const hasTimedOut = useMeasurementStore((state) => state.hasTimedOut);
+  const hasNotice = hasWatchError || hasTimedOut || status !== 'idle' || sessionStats !== null;
   if (status === 'measuring') return <ActivityCard swings={sessionStats?.swings ?? []} />;
   if (!hasNotice) return <ActivityCard swings={sportSwings} />;
 
@@ -38,11 +41,15 @@ export function ActivityPanel({ sessionStats }: ActivityPanelProps): ReactNode {
   );
 }
 
-/** Says why measuring is unavailable or was interrupted, and links to the session's summary. */
+/** Says why measuring is unavailable or ended without Stop, and links to the session's summary. */
 function SessionNotice({ sessionStats }: ActivityPanelProps): ReactNode {
   const { translate } = useLocalization();
   const status = useMeasurementStatus();
   const interruption = useMeasurementStore((state) => state.interruption);
+  const hasTimedOut = useMeasurementStore((state) => state.hasTimedOut);
+  const summaryAction = sessionStats
+    ? { label: translate('measure.summary'), onPress: () => openSession(sessionStats.sessionId) }
+    : undefined;
 
   if (status === 'unavailable') {
     return (
@@ -55,16 +62,22 @@ function SessionNotice({ sessionStats }: ActivityPanelProps): ReactNode {
     );
   }
   if (interruption !== null) {
-    const summaryAction = sessionStats && {
-      label: translate('measure.summary'),
-      onPress: () => openSession(sessionStats.sessionId),
-    };
     return (
       <Banner
         glyph={CirclePause}
         title={translate('measure.interruption.title')}
         message={translate(`measure.interruption.${interruption}`)}
-        action={summaryAction ?? undefined}
+        action={summaryAction}
+        style={styles.notice}
+      />
+    );
+  }
+  if (hasTimedOut) {
+    return (
+      <Banner
+        glyph={TimerOff}
+        message={translate('measure.idleTimeout', { count: IDLE_TIMEOUT_MINUTES })}
+        action={summaryAction}
         style={styles.notice}
       />
     );

@@ -4,7 +4,7 @@ import { StyleSheet, View, type TextStyle } from 'react-native';
 import { useLocalization } from '@/hooks/useLocalization';
 import { SPEED_FRACTION_DIGIT_COUNT } from '@/logic/speedUnits';
 import type { ColorName } from '@/theme/colors';
-import { TEXT_VARIANTS } from '@/theme/typography';
+import { getTextStyle, TEXT_VARIANTS } from '@/theme/typography';
 
 import { AppText } from '../ui/AppText';
 import { LEFT_TO_RIGHT_STYLE } from '../ui/layoutStyles';
@@ -21,14 +21,19 @@ interface SpeedDigitsProps {
   scale: number;
 }
 
-function getSizeStyle(scale: number): TextStyle {
-  const { fontSize, lineHeight } = TEXT_VARIANTS.reading;
-  return { fontSize: fontSize * scale, lineHeight: lineHeight * scale };
-}
-
 /** The digits of the large reading, with a smaller fraction. */
 export function SpeedDigits({ speedKmh, color, scale }: SpeedDigitsProps): ReactNode {
-  const { formatNumber, formatSpeed } = useLocalization();
+  const { formatNumber, formatSpeed, writingSystem } = useLocalization();
+
+  function getSizeStyle(textScale: number): TextStyle {
+    const { fontSize, lineHeight } = TEXT_VARIANTS.reading;
+    const { letterSpacing = 0 } = getTextStyle('reading', writingSystem);
+    return {
+      fontSize: fontSize * textScale,
+      lineHeight: lineHeight * textScale,
+      letterSpacing: letterSpacing * textScale,
+    };
+  }
 
   if (speedKmh === null) {
     return (

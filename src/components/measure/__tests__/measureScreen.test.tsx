@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { createFakeMotionSource } from '@dev/fakes/fakeMotionSource';
+import type { FakeServices } from '@dev/fakes/fakeServices';
 import { createFakeStorage } from '@dev/fakes/fakeStorage';
 import { buildSwing } from '@dev/fixtures/builders';
 import { createSwing } from '@dev/simulator/swings';
@@ -229,6 +230,32 @@ describe('ending a session', () => {
 
     const { sessions } = await readStorage(storage);
     expect(sessions).toMatchObject([{ state: 'interrupted' }, { state: 'measuring' }]);
+  });
+});
+
+describe('after ten minutes without a swing', () => {
+  async function reachIdleTimeout({ appLifecycle }: FakeServices) {
+    await act(async () => appLifecycle.enterBackground());
+    jest.setSystemTime(Date.now() + 600_000);
+    await act(async () => appLifecycle.enterForeground());
+  }
+
+  it('shows a notice that outlasts a toast', async () => {
+    await reachIdleTimeout(await renderMeasuringApp());
+
+    await advanceTime(10_000);
+
+    expect(screen.getByText(/stopped after 10 minutes without a swing/)).toBeOnTheScreen();
+  });
+
+  it('offers the summary', async () => {
+    const services = await renderMeasuringApp();
+    await playMotion(services, TENNIS_SWING);
+    await reachIdleTimeout(services);
+
+    await pressButton('Summary');
+
+    expect(getHeading('Tennis session')).toBeOnTheScreen();
   });
 });
 
