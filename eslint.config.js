@@ -113,6 +113,11 @@ module.exports = defineConfig([
           allowTypeImports: true,
           message: 'Import from lucide-react-native/icons/<name>; the index bundles every icon.',
         },
+        {
+          name: 'd3-array',
+          importNames: ['median', 'quantile'],
+          message: 'Use quantileSorted; on Hermes, Float64Array.from ignores their generator.',
+        },
       ],
       'i18next/no-literal-string': [
         'error',

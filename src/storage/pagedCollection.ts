@@ -2,9 +2,10 @@ import { ascending, sum } from 'd3-array';
 import chunk from 'lodash/chunk';
 import partition from 'lodash/partition';
 
-import type { Format } from './formats/format';
+import type { Format, ItemFormat } from './formats/format';
 import { getKeySuffixes } from './storageKeys';
 import { type ReadResult, type VersionedStorage } from './versionedStorage';
+import compact from 'lodash/compact';
 
 // A full page of summaries or sessions is 30–60 KB, and a save rewrites one page of each.
 export const MAX_PAGE_ITEM_COUNT = 250;
@@ -39,7 +40,7 @@ const PAGE_STATUSES: Record<ReadResult<unknown>['status'], Page<unknown>['status
 
 export interface CollectionDefinition<Item> {
   keyPrefix: string;
-  itemFormat: Format<Item>;
+  itemFormat: ItemFormat<Item>;
 }
 
 /** Items stored in numbered pages. Changes stay in memory until `writeDirtyPages`. */
@@ -57,23 +58,23 @@ export interface PagedCollection<Item> {
   /** Replaces the item with the same id in its page, or appends `item` to the last page. */
   putItem: (item: Item) => void;
   removeItem: (id: string) => void;
+  /** Puts the items in ascending order across the pages. Costs one pass if they already are. */
+  sortItems: (getSortKey: (item: Item) => number) => void;
   /** True if `id` was removed, and a stored page may still hold it. */
   isRemovalUnwritten: (id: string) => boolean;
   /** After a failure, the pages stay dirty for the next call. */
   writeDirtyPages: () => Promise<void>;
 }
 
-function createPageFormat<Item>(itemFormat: Format<Item>): Format<PageContents<Item>> {
+function createPageFormat<Item>(itemFormat: ItemFormat<Item>): Format<PageContents<Item>> {
   return {
     decodeData(data, origin) {
       if (!Array.isArray(data)) return undefined;
-      const contents: PageContents<Item> = { items: [], invalidData: [] };
-      for (const itemData of data) {
-        const item = itemFormat.decodeData(itemData, origin);
-        if (item === undefined) contents.invalidData.push(itemData);
-        else contents.items.push(item);
-      }
-      return contents;
+      const decodedItems = itemFormat.decodeList(data, origin);
+      return {
+        items: compact(decodedItems),
+        invalidData: data.filter((_, index) => decodedItems[index] === undefined),
+      };
     },
     encodeValue: ({ items, invalidData }) => items.map(itemFormat.encodeValue).concat(invalidData),
   };
@@ -98,6 +99,10 @@ export function createPagedCollection<Item extends Identified>(
 
   function createPage(pageNumber: number, status: Page<Item>['status']): Page<Item> {
     return { key: keyPrefix + pageNumber, status, items: [], invalidData: [] };
+  }
+
+  function listItems(): Item[] {
+    return ([] as Item[]).concat(...pages.map((page) => page.items));
   }
 
   function listUnreadPages(): Page<Item>[] {
@@ -151,7 +156,7 @@ export function createPagedCollection<Item extends Identified>(
     },
     getItem: (id) => pagesByItemId.get(id)?.items.find((item) => item.id === id),
     hasItem: (id) => pagesByItemId.has(id),
-    listItems: () => ([] as Item[]).concat(...pages.map((page) => page.items)),
+    listItems,
     putItem(item) {
       let page = pagesByItemId.get(item.id);
       if (page) {
@@ -170,6 +175,18 @@ export function createPagedCollection<Item extends Identified>(
       pagesByItemId.delete(id);
       unwrittenRemovalIds.add(id);
       dirtyPages.add(page);
+    },
+    sortItems(getSortKey) {
+      const items = listItems();
+      if (items.every((item, index) => index === 0 || getSortKey(items[index - 1]) <= getSortKey(item))) return;
+
+      items.sort((first, second) => getSortKey(first) - getSortKey(second));
+      for (const page of pages) {
+        const pageItems = items.splice(0, page.items.length);
+        if (pageItems.some((item, index) => item !== page.items[index])) dirtyPages.add(page);
+        page.items = pageItems;
+        for (const { id } of pageItems) pagesByItemId.set(id, page);
+      }
     },
     isRemovalUnwritten: (id) => unwrittenRemovalIds.has(id),
     async writeDirtyPages() {

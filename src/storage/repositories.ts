@@ -18,7 +18,7 @@ import {
   PROFILE_FORMAT,
   SESSION_FORMAT,
 } from './formats/entityFormats';
-import type { Format } from './formats/format';
+import type { ItemFormat } from './formats/format';
 import { createStorageContext, type Repository } from './repository';
 import {
   CALIBRATION_KEY,
@@ -50,12 +50,12 @@ export interface Repositories {
 }
 
 /** A stored phone session cannot be running. A watch keeps measuring without the phone app. */
-const STORED_SESSION_FORMAT: Format<Session> = {
+const STORED_SESSION_FORMAT: ItemFormat<Session> = {
   ...SESSION_FORMAT,
-  decodeData(data, origin) {
-    const session = SESSION_FORMAT.decodeData(data, origin);
-    return session?.source === 'phone' ? interruptIfMeasuring(session) : session;
-  },
+  decodeList: (dataList, origin) =>
+    SESSION_FORMAT.decodeList(dataList, origin).map((session) =>
+      session?.source === 'phone' ? interruptIfMeasuring(session) : session,
+    ),
 };
 
 function createDefaultProfile(locale: LocaleService): Profile {

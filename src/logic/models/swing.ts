@@ -118,14 +118,14 @@ export interface SwingSummary extends Pick<
   | 'durationMs'
   | 'maxSpeedKmh'
   | 'strokeSide'
-  | 'tempo'
-  | 'set'
 > {
   /** `startedAt` as Unix time. */
   startedAtMs: number;
   hasNote: boolean;
+  tempo?: SwingTempo;
+  set?: SwingSet;
   /** True if the latest read of the swing failed. */
-  hasReadFailed: boolean;
+  hasReadFailed?: boolean;
 }
 
 export function summarizeSwing(swing: Swing): SwingSummary {
@@ -139,9 +139,8 @@ export function summarizeSwing(swing: Swing): SwingSummary {
     durationMs: swing.durationMs,
     maxSpeedKmh: swing.maxSpeedKmh,
     strokeSide: swing.strokeSide,
-    tempo: swing.tempo,
-    set: swing.set,
+    tempo: swing.tempo ?? undefined,
+    set: swing.set ?? undefined,
     hasNote: swing.note !== null,
-    hasReadFailed: false,
   };
 }

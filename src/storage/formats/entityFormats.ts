@@ -13,16 +13,10 @@ import {
   migrateSummary,
   migrateSwing,
 } from './migrations';
-import {
-  packOutboxEntry,
-  packSummary,
-  packSwing,
-  unpackOutboxEntry,
-  unpackSummary,
-  unpackSwing,
-} from './packing';
+import { packOutboxEntry, packSwing, unpackOutboxEntry, unpackSwing } from './packing';
 import * as version1 from './version1';
 import * as version2 from './version2';
+import type { SwingSummary } from '@/logic/models/swing';
 
 export const SWING_FORMAT = createFormat({
   version1Schema: version1.swingSchema,
@@ -36,8 +30,8 @@ export const SUMMARY_FORMAT = createFormat({
   version1Schema: version1.summarySchema,
   migrateData: migrateSummary,
   schema: version2.summarySchema,
-  unpackData: unpackSummary,
-  packValue: packSummary,
+  unpackData: (summary): SwingSummary => summary,
+  packValue: (summary) => summary,
 });
 
 export const SESSION_FORMAT = createFormat({

@@ -20,21 +20,11 @@ export function migrateSwing(swing: version1.Swing, timeZone: TimeZone): version
 }
 
 export function migrateSummary(summary: version1.Summary, timeZone: TimeZone): version2.Summary {
-  return [
-    summary.id,
-    summary.sessionId,
-    FIRST_PLAYER_ID,
-    summary.sportId,
-    summary.startedAtMs,
-    getUtcOffsetMinutes(summary.startedAtMs, timeZone),
-    summary.durationMs,
-    summary.maxSpeedKmh,
-    summary.strokeSide,
-    null, // tempo
-    null, // set
-    summary.hasNote,
-    false, // hasReadFailed
-  ];
+  return {
+    ...summary,
+    playerId: FIRST_PLAYER_ID,
+    utcOffsetMinutes: getUtcOffsetMinutes(summary.startedAtMs, timeZone),
+  };
 }
 
 export function migrateSession(session: version1.Session): version2.Session {

@@ -1,5 +1,5 @@
 // Converts between the domain types and the compact shapes of the current format.
-import type { Swing, SwingPath, SwingSummary } from '@/logic/models/swing';
+import type { Swing, SwingPath } from '@/logic/models/swing';
 import type { OutboxEntry } from '@/logic/watch/delivery';
 
 import type * as stored from './version2';
@@ -47,42 +47,6 @@ export function unpackSwing(swing: stored.Swing): Swing {
     ...swing,
     samples: swing.samples.map(([tMs, accelMs2, speedKmh]) => ({ tMs, accelMs2, speedKmh })),
     path: swing.path && unpackPath(swing.path),
-  };
-}
-
-export function packSummary(summary: SwingSummary): stored.Summary {
-  return [
-    summary.id,
-    summary.sessionId,
-    summary.playerId,
-    summary.sportId,
-    summary.startedAtMs,
-    summary.utcOffsetMinutes,
-    summary.durationMs,
-    summary.maxSpeedKmh,
-    summary.strokeSide,
-    summary.tempo,
-    summary.set,
-    summary.hasNote,
-    summary.hasReadFailed,
-  ];
-}
-
-export function unpackSummary(summary: stored.Summary): SwingSummary {
-  return {
-    id: summary[0],
-    sessionId: summary[1],
-    playerId: summary[2],
-    sportId: summary[3],
-    startedAtMs: summary[4],
-    utcOffsetMinutes: summary[5],
-    durationMs: summary[6],
-    maxSpeedKmh: summary[7],
-    strokeSide: summary[8],
-    tempo: summary[9],
-    set: summary[10],
-    hasNote: summary[11],
-    hasReadFailed: summary[12],
   };
 }
 

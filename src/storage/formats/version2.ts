@@ -36,22 +36,14 @@ export const swingSchema = version1.swingSchema.extend({
 });
 export type Swing = z.infer<typeof swingSchema>;
 
-/** Launch parses every summary, so it is a tuple, and its ids skip their pattern. */
-export const summarySchema = z.tuple([
-  z.string(), // id
-  z.string(), // sessionId
-  z.string(), // playerId
-  version1.sportIdSchema,
-  z.number(), // startedAtMs
-  z.number(), // utcOffsetMinutes
-  z.number(), // durationMs
-  z.number(), // maxSpeedKmh
-  version1.strokeSideSchema,
-  tempoSchema.nullable(),
-  swingSetSchema.nullable(),
-  z.boolean(), // hasNote
-  z.boolean(), // hasReadFailed
-]);
+/** Launch parses every summary, so a field without a value is left out. */
+export const summarySchema = version1.summarySchema.extend({
+  playerId: z.string(),
+  utcOffsetMinutes: z.number(),
+  tempo: tempoSchema.optional(),
+  set: swingSetSchema.optional(),
+  hasReadFailed: z.boolean().optional(),
+});
 export type Summary = z.infer<typeof summarySchema>;
 
 export const sessionSchema = version1.sessionSchema.extend({ playerId: playerIdSchema });

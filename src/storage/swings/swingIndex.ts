@@ -16,6 +16,7 @@ import { isReadFailure, type ReadResult, type VersionedStorage } from '../versio
  * summary, so wherever the app stops, each key has a matching summary or none.
  */
 export interface SwingIndex {
+  /** In ascending `startedAtMs`. The pages take that order, so the next launch needs no sort. */
   listSummaries: () => SwingSummary[];
   /** The stored swings without a summary, and those whose last read failed before this launch. */
   unverifiedIds: ReadonlySet<string>;
@@ -105,7 +106,10 @@ export async function openSwingIndex(
   }
 
   return {
-    listSummaries: pages.listItems,
+    listSummaries() {
+      pages.sortItems((summary) => summary.startedAtMs);
+      return pages.listItems();
+    },
     unverifiedIds,
     invalidIds,
     async readSwings(ids) {

@@ -30,11 +30,11 @@ function findPlayerRecords(
   return Object.values(swingsByPlayerId).flatMap((swings) => Object.values(findRecords(swings)));
 }
 
-/** Sorts `summaries` in place. */
+/** `summaries` must be in ascending `startedAtMs`. */
 export function createSwingList(summaries: SwingSummary[], loadStatus: LoadStatus): SwingList {
   return {
     loadStatus,
-    summaries: sortByStartTime(summaries),
+    summaries,
     records: findPlayerRecords(summaries, loadStatus),
   };
 }

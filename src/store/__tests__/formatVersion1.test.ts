@@ -27,9 +27,6 @@ const { handed, goalsKmh, ...expectedSettings } = expected.settings;
 const ADDED_FIELDS = {
   playerId: 'first',
   utcOffsetMinutes: -420,
-  tempo: null,
-  set: null,
-  hasReadFailed: false,
 };
 const EXPECTED_SUMMARIES = [
   {

@@ -2,7 +2,7 @@ import { range } from 'd3-array';
 import sortBy from 'lodash/sortBy';
 
 import { summarizeSwing, type Swing } from '@/logic/models/swing';
-import { launchApp } from '@/store/__tests__/testApp';
+import { getListedIds, launchApp, relaunchApp, startApp } from '@/store/__tests__/testApp';
 import { createFakeStorage, type FakeStorage } from '@dev/fakes/fakeStorage';
 import { buildSwing } from '@dev/fixtures/builders';
 import { CORRUPT_VALUE, NEWER_VALUE } from '@dev/fixtures/unreadableValues';
@@ -49,6 +49,19 @@ describe('loading the swing index', () => {
     await loadSummaries(storage);
 
     expect(multiSet).not.toHaveBeenCalled();
+  });
+
+  it.each(range(4))('lists every swing in order after a kill at write %i of sorting the pages', async (writeCount) => {
+    const storage = createFakeStorage();
+    const swings = range(2 * MAX_PAGE_ITEM_COUNT + 1).map((index) => buildSwing({ startedAt: new Date(index).toISOString() }));
+    await seedStorage(storage, { swings: [...swings].reverse() });
+    storage.haltAfterWrites(writeCount);
+    startApp({ storage });
+    await jest.advanceTimersByTimeAsync(0);
+
+    const app = await relaunchApp({ storage });
+
+    expect(getListedIds(app)).toEqual(swings.map(({ id }) => id));
   });
 
   it('adds a swing that has a key and no summary', async () => {

@@ -5,6 +5,7 @@ import { findRecords } from '@/logic/stats/records';
 import { buildSwingSummary } from '@dev/fixtures/builders';
 
 import { createSwingList, upsertSummaries } from '../swingList';
+import sortBy from 'lodash/sortBy';
 
 const summariesArbitrary = fc.array(
   fc
@@ -17,10 +18,10 @@ const summariesArbitrary = fc.array(
 );
 
 describe('swing list', () => {
-  it('stays in ascending start time whatever the order of loading and adding', () => {
+  it('stays in ascending start time whatever the order of adding', () => {
     fc.assert(
       fc.property(summariesArbitrary, summariesArbitrary, (loaded, added) => {
-        const { summaries } = upsertSummaries(createSwingList([...loaded], 'ready'), added);
+        const { summaries } = upsertSummaries(createSwingList(sortBy(loaded, 'startedAtMs'), 'ready'), added);
 
         expect(summaries).toEqual(
           [...loaded, ...added].sort((first, second) => first.startedAtMs - second.startedAtMs),
@@ -34,7 +35,7 @@ describe('swing list', () => {
     fc.assert(
       fc.property(summariesArbitrary, summariesArbitrary, (loaded, added) => {
         const { summaries, records } = upsertSummaries(
-          createSwingList([...loaded], 'ready'),
+          createSwingList(sortBy(loaded, 'startedAtMs'), 'ready'),
           added,
         );
 
