@@ -1,3 +1,6 @@
+import { BACKUP_HEADER_LINE, formatBackupLines } from '@/storage/formats/backupLines';
+import { buildId } from '@dev/fixtures/builders';
+
 import { defineScene } from './defineScene';
 import { REGULAR_PLAYER } from './seeds';
 import { pressButton } from '../../e2e/support/steps';
@@ -26,4 +29,17 @@ defineScene('data-wrong-file', async ({ app, page }) => {
   page.once('filechooser', (chooser) => chooser.setFiles(__filename));
   await pressButton(page, 'Choose backup file');
   await page.getByRole('alert').waitFor();
+});
+
+defineScene('data-identity-question', async ({ app, page }) => {
+  await app.openApp({ ...REGULAR_PLAYER, url });
+  const profile = { firstPlayerAliases: [buildId('otherPhone')] };
+  const buffer = Buffer.from(
+    BACKUP_HEADER_LINE + formatBackupLines([{ type: 'profile', profile }]),
+  );
+  page.once('filechooser', (chooser) =>
+    chooser.setFiles({ name: 'backup.jsonl', mimeType: 'text/plain', buffer }),
+  );
+  await pressButton(page, 'Choose backup file');
+  await page.getByText('Cancel').scrollIntoViewIfNeeded();
 });

@@ -1,11 +1,11 @@
 import { ascending, sum } from 'd3-array';
 import chunk from 'lodash/chunk';
+import compact from 'lodash/compact';
 import partition from 'lodash/partition';
 
 import type { Format, ItemFormat } from './formats/format';
 import { getKeySuffixes } from './storageKeys';
 import { type ReadResult, type VersionedStorage } from './versionedStorage';
-import compact from 'lodash/compact';
 
 // A full page of summaries or sessions is 30–60 KB, and a save rewrites one page of each.
 export const MAX_PAGE_ITEM_COUNT = 250;
@@ -124,8 +124,9 @@ export function createPagedCollection<Item extends Identified>(
 
   function getPageWithCapacity(): Page<Item> {
     const lastPage = pages.at(-1);
-    if (lastPage?.status === 'valid' && lastPage.items.length < MAX_PAGE_ITEM_COUNT)
+    if (lastPage?.status === 'valid' && lastPage.items.length < MAX_PAGE_ITEM_COUNT) {
       return lastPage;
+    }
 
     lastPageNumber += 1;
     const page = createPage(lastPageNumber, 'valid');
@@ -178,7 +179,12 @@ export function createPagedCollection<Item extends Identified>(
     },
     sortItems(getSortKey) {
       const items = listItems();
-      if (items.every((item, index) => index === 0 || getSortKey(items[index - 1]) <= getSortKey(item))) return;
+      if (
+        items.every(
+          (item, index) => index === 0 || getSortKey(items[index - 1]) <= getSortKey(item),
+        )
+      )
+        return;
 
       items.sort((first, second) => getSortKey(first) - getSortKey(second));
       for (const page of pages) {

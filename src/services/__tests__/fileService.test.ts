@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 
 import { createFileService } from '../fileService';
 import type { PickedFile } from '../types';
@@ -52,6 +52,14 @@ describe('createCacheFile', () => {
     const file = await writeExport('new');
 
     expect(file.textSync()).toBe('new');
+  });
+
+  it('leaves one file in the cache after 52 backups', async () => {
+    for (let week = 1; week <= 52; week += 1) {
+      await (await files.createCacheFile(`backup-${week}.jsonl`)).closeFile();
+    }
+
+    expect(new Directory(Paths.cache, 'Exports').list()).toHaveLength(1);
   });
 
   it('rejects, and does not throw, when a native write fails', async () => {

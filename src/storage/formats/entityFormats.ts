@@ -1,6 +1,7 @@
 import type { Calibration } from '@/logic/models/calibration';
 import type { PartialProfile } from '@/logic/models/profile';
 import type { Session } from '@/logic/models/session';
+import type { SwingSummary } from '@/logic/models/swing';
 import type { DeliveryRecord, OutboxRecord } from '@/logic/watch/delivery';
 import type { LinkState } from '@/logic/watch/linkState';
 import type { WatchSettings } from '@/logic/watch/watchSettings';
@@ -16,7 +17,6 @@ import {
 import { packOutboxEntry, packSwing, unpackOutboxEntry, unpackSwing } from './packing';
 import * as version1 from './version1';
 import * as version2 from './version2';
-import type { SwingSummary } from '@/logic/models/swing';
 
 export const SWING_FORMAT = createFormat({
   version1Schema: version1.swingSchema,

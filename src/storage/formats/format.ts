@@ -60,8 +60,11 @@ export function createFormat<Version1, Stored, Value>({
     decodeData,
     decodeList(dataList, origin) {
       // Parsing a valid list in one call takes a third less time, which shortens the launch.
-      const validList = origin.version === FORMAT_VERSION && getListSchema().safeParse(dataList).data;
-      return validList ? validList.map(unpackData) : dataList.map((data) => decodeData(data, origin));
+      const validList =
+        origin.version === FORMAT_VERSION && getListSchema().safeParse(dataList).data;
+      return validList
+        ? validList.map(unpackData)
+        : dataList.map((data) => decodeData(data, origin));
     },
     encodeValue: packValue,
   };

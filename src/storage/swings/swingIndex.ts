@@ -78,8 +78,9 @@ export async function openSwingIndex(
   /** Returns `result`, or `dropped` for a key that iOS dropped before this launch. */
   function applyReadResult(id: string, result: ReadResult<Swing>): ReadResult<Swing> {
     const summary = pages.getItem(id);
-    if (result.status === 'missing' && summary?.hasReadFailed)
+    if (result.status === 'missing' && summary?.hasReadFailed) {
       return applyReadResult(id, { status: 'dropped' });
+    }
 
     if (result.status === 'valid') {
       if (!summary || summary.hasReadFailed) indexSwing(result.value);

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { getSwingKey } from '@/storage/storageKeys';
+import { createFakeStorage } from '@dev/fakes/fakeStorage';
 import { buildSwing } from '@dev/fixtures/builders';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
 import { getButton, pressButton } from '@dev/testing/screenSteps';
@@ -50,6 +51,16 @@ describe('exporting', () => {
     expect(screen.getByText('File created with 1 swing · Unreadable: 1')).toBeOnTheScreen();
   });
 
+  it('names reading as the cause when the history cannot be read', async () => {
+    const storage = createFakeStorage();
+    storage.failKeyListing();
+    await renderApp({ url, services: { storage } });
+
+    await runTransfer('Create backup file');
+
+    expect(screen.getByText(/^The data on this phone couldn’t be read/)).toBeOnTheScreen();
+  });
+
   it('reports that sharing is unavailable', async () => {
     const { services } = await renderApp({ url, swings });
     services.share.setAvailable(false);
@@ -91,8 +102,16 @@ describe('restoring', () => {
     expect(getButton('Choose backup file')).toBeEnabled();
   });
 
+  it('asks whether the backup of another phone belongs to the same person', async () => {
+    await restoreFile(await createBackup());
+
+    expect(screen.getByText('Is this the same person?')).toBeOnTheScreen();
+  });
+
   it('reports the added, existing and unreadable swings', async () => {
     await restoreFile(await createBackup());
+
+    await runTransfer('Same person');
 
     expect(screen.getByText('Added: 1 · Already here: 1 · Unreadable: 0')).toBeOnTheScreen();
   });
@@ -101,6 +120,7 @@ describe('restoring', () => {
     const lines = (await createBackup()).trimEnd().split('\n');
 
     await restoreFile(lines.slice(0, -1).join('\n'));
+    await runTransfer('Same person');
 
     expect(screen.getByText(/^This file was cut short/)).toBeOnTheScreen();
   });

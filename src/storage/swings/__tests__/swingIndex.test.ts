@@ -51,18 +51,23 @@ describe('loading the swing index', () => {
     expect(multiSet).not.toHaveBeenCalled();
   });
 
-  it.each(range(4))('lists every swing in order after a kill at write %i of sorting the pages', async (writeCount) => {
-    const storage = createFakeStorage();
-    const swings = range(2 * MAX_PAGE_ITEM_COUNT + 1).map((index) => buildSwing({ startedAt: new Date(index).toISOString() }));
-    await seedStorage(storage, { swings: [...swings].reverse() });
-    storage.haltAfterWrites(writeCount);
-    startApp({ storage });
-    await jest.advanceTimersByTimeAsync(0);
+  it.each(range(4))(
+    'lists every swing in order after a kill at write %i of sorting the pages',
+    async (writeCount) => {
+      const storage = createFakeStorage();
+      const swings = range(2 * MAX_PAGE_ITEM_COUNT + 1).map((index) =>
+        buildSwing({ startedAt: new Date(index).toISOString() }),
+      );
+      await seedStorage(storage, { swings: [...swings].reverse() });
+      storage.haltAfterWrites(writeCount);
+      startApp({ storage });
+      await jest.advanceTimersByTimeAsync(0);
 
-    const app = await relaunchApp({ storage });
+      const app = await relaunchApp({ storage });
 
-    expect(getListedIds(app)).toEqual(swings.map(({ id }) => id));
-  });
+      expect(getListedIds(app)).toEqual(swings.map(({ id }) => id));
+    },
+  );
 
   it('adds a swing that has a key and no summary', async () => {
     const { storage, summaries } = await createSeededStorage(2);

@@ -1,11 +1,11 @@
 import fc from 'fast-check';
+import sortBy from 'lodash/sortBy';
 
 import { SPORT_IDS } from '@/logic/models/sport';
 import { findRecords } from '@/logic/stats/records';
 import { buildSwingSummary } from '@dev/fixtures/builders';
 
 import { createSwingList, upsertSummaries } from '../swingList';
-import sortBy from 'lodash/sortBy';
 
 const summariesArbitrary = fc.array(
   fc
@@ -21,7 +21,10 @@ describe('swing list', () => {
   it('stays in ascending start time whatever the order of adding', () => {
     fc.assert(
       fc.property(summariesArbitrary, summariesArbitrary, (loaded, added) => {
-        const { summaries } = upsertSummaries(createSwingList(sortBy(loaded, 'startedAtMs'), 'ready'), added);
+        const { summaries } = upsertSummaries(
+          createSwingList(sortBy(loaded, 'startedAtMs'), 'ready'),
+          added,
+        );
 
         expect(summaries).toEqual(
           [...loaded, ...added].sort((first, second) => first.startedAtMs - second.startedAtMs),
