@@ -8,6 +8,9 @@ const DRAG_STEP_COUNT = 10;
 
 const TAP_DURATION_MS = 40;
 
+/** An ignored tap has no effect to wait for. An accepted one has shown its effect by this time. */
+const TAP_EFFECT_TIMEOUT_MS = 400;
+
 export const POINTER_TYPES = ['mouse', 'touch'] as const;
 
 interface Point {
@@ -68,6 +71,7 @@ export async function doubleTapControl(control: Locator, pauseMs: number): Promi
     }
   }
   await session.detach();
+  await page.waitForTimeout(TAP_EFFECT_TIMEOUT_MS);
 }
 
 async function dragMouse(
