@@ -19,8 +19,10 @@ import { joinDetails } from '@/i18n/joinDetails';
 import { SPACING } from '@/theme/metrics';
 
 export default function SettingsScreen(): ReactNode {
-  const { translate } = useLocalization();
-  const version = Constants.expoConfig?.version;
+  const { translate, formatNumber } = useLocalization();
+  const version = Constants.expoConfig?.version?.replace(/\d/g, (digit) =>
+    formatNumber(Number(digit)),
+  );
 
   return (
     <Screen>

@@ -15,8 +15,6 @@ export interface QuantityFormatters {
   formatSpeed: (speedKmh: number) => Quantity;
   /** Omits a zero fraction: "100 km/h", but "62.1 mph". */
   formatGoalSpeed: (speedKmh: number) => Quantity;
-  /** With a plus or minus sign. */
-  formatSpeedChange: (changeKmh: number) => Quantity;
   /**
    * The displayed `speedKmh` minus the displayed `baselineKmh`, with its sign. Speeds that do not
    * tie but are displayed as the same mph value give "<0.1".
@@ -84,8 +82,6 @@ export function createQuantityFormatters({
         ? formatWholeNumber(speed, speedUnitLabel)
         : formatSpeedMagnitude(speedKmh);
     },
-    formatSpeedChange: (changeKmh) =>
-      formatSpeedMagnitude(changeKmh, getChangeSign(roundToDisplayedSpeed(changeKmh, unit))),
     formatSpeedDifference: (speedKmh, baselineKmh) => {
       const sign = getChangeSign(compareSpeeds(speedKmh, baselineKmh));
       return formatDisplayedGap(speedKmh, baselineKmh, sign);

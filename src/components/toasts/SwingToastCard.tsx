@@ -1,15 +1,15 @@
 import Watch from 'lucide-react-native/icons/watch';
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 
+import { useFastestOtherKmh } from '@/hooks/useFastestOtherKmh';
 import { useIsRecord } from '@/hooks/useIsRecord';
 import { useLocalization } from '@/hooks/useLocalization';
+import { useRecord } from '@/hooks/useRecord';
 import { useSelectedSport } from '@/hooks/useSelectedSport';
-import { useSportSwings } from '@/hooks/useSportSwings';
 import { useMeasurementStore, useWatchStore } from '@/hooks/useStores';
 import { joinSpokenDetails } from '@/i18n/joinDetails';
-import { findFastestSwing } from '@/logic/stats/records';
 import type { SwingToast } from '@/store/toasts/toastStore';
 import { SPACING, TRANSITION_DURATION_MS } from '@/theme/metrics';
 
@@ -27,12 +27,9 @@ import { LINK_STATUS_COLORS } from '../watch/linkStatusColors';
 
 /** Returns the best speed of the selected sport without `swingId`, if that swing is its record. */
 function usePreviousRecordKmh(swingId: string): number | undefined {
-  const swings = useSportSwings(useSelectedSport());
-
-  return useMemo(() => {
-    if (findFastestSwing(swings)?.id !== swingId) return undefined;
-    return findFastestSwing(swings.filter(({ id }) => id !== swingId))?.maxSpeedKmh;
-  }, [swings, swingId]);
+  const sportId = useSelectedSport();
+  const fastestOtherKmh = useFastestOtherKmh(swingId, sportId);
+  return useRecord(sportId)?.id === swingId ? fastestOtherKmh : undefined;
 }
 
 export function SwingToastCard({ toast }: { toast: SwingToast }): ReactNode {

@@ -1,12 +1,7 @@
 import type { SpeedUnit } from '../models/settings';
 import type { SportId } from '../models/sport';
 import { SPORT_PROFILES } from '../motion/sportProfiles';
-import {
-  compareSpeeds,
-  convertFromKmh,
-  getLowestKmhDisplayedAs,
-  roundToDisplayedSpeed,
-} from '../speedUnits';
+import { compareSpeeds, convertFromKmh, getLowestKmhDisplayedAs } from '../speedUnits';
 
 /** In the user's unit. A suggested goal is a multiple of it, and no goal is below it. */
 const GOAL_INCREMENT = 5;
@@ -19,11 +14,6 @@ const TYPICAL_SPEEDS_KMH: Record<SportId, number> = {
   baseball: 65,
   golf: 75,
 };
-
-/** Compares the displayed values, so that a speed which reads as the goal has reached it. */
-export function isGoalReached(speedKmh: number, goalKmh: number, unit: SpeedUnit): boolean {
-  return roundToDisplayedSpeed(speedKmh, unit) >= roundToDisplayedSpeed(goalKmh, unit);
-}
 
 export function hasReachedGoal(speedKmh: number, goalKmh: number): boolean {
   return compareSpeeds(speedKmh, goalKmh) >= 0;

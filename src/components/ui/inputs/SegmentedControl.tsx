@@ -37,7 +37,7 @@ export function SegmentedControl<Value>({
       accessibilityLabel={accessibilityLabel}
       style={[surfaceStyles.surface, styles.track, style]}
     >
-      {options.map(({ value, label, accessory }) => {
+      {options.map(({ value, label }) => {
         const isSelected = value === selectedValue;
         return (
           <Touchable
@@ -52,7 +52,6 @@ export function SegmentedControl<Value>({
             <AppText variant="captionStrong" color={isSelected ? 'accentText' : 'textSecondary'}>
               {label}
             </AppText>
-            {accessory}
           </Touchable>
         );
       })}
@@ -68,10 +67,8 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: BUTTON_HEIGHT / 2,
   },
   segment: {
-    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACING.xs,
     paddingHorizontal: THUMB_INSET + SPACING.md,
     paddingVertical: THUMB_INSET + BORDER_WIDTH,
   },

@@ -1,10 +1,6 @@
-import type { ReactNode } from 'react';
-
 export interface ChoiceOption<Value> {
   value: Value;
   label: string;
-  /** Shown after the label. */
-  accessory?: ReactNode;
 }
 
 /** The props of every control that selects one value from a list. */
