@@ -7,7 +7,7 @@ import {
   substituteBackward,
   substituteForward,
   type Matrix,
-} from './cholesky';
+} from '../cholesky';
 import { computeBodyCovariance, computeDriftCovariance } from './errorModel';
 import type { MotionInterval } from './motionIntervals';
 import { computeArmRegressors, computeTiltRegressor, type Regressor } from './regressors';

@@ -2,8 +2,8 @@
 // is a standard deviation on one axis, and every matrix a covariance between intervals, in (m/s)².
 import { cumsum } from 'd3-array';
 
+import type { Matrix } from '../cholesky';
 import { MS_PER_S } from '../physics';
-import type { Matrix } from './cholesky';
 import type { MotionInterval } from './motionIntervals';
 
 /** The integral can start in the middle of an earlier stroke. */
