@@ -1,23 +1,19 @@
-import { quat, type ReadonlyVec3 } from 'gl-matrix';
-
-import { GRAVITY_MS2 } from '@/logic/motion/physics';
-
 import { createArmTrajectory, createGentleMovement, scaleAngles } from './armModel';
-import { easeGently, easeSharply, getProgress } from './easing';
+import { easeSharply } from './easing';
 import { solveDurationMs } from './kinematics';
 import { REST_POSE, type Motion } from './motion';
 
 const HOLD_DURATION_MS = 400;
-const RETURN_DURATION_MS = 800;
+const RETURN_DURATION_MS = 1600;
 
 const FLICK_ARC = { radiusM: 0.12, sweepRad: 1.8 };
+const GENTLE_STROKE_ARC = { radiusM: 0.5, sweepRad: 3 };
+/** Displaces the phone by 40 cm. */
+const PUT_DOWN_ARC = { radiusM: 0.35, sweepRad: 1.2 };
 /** Displaces the phone by 2 cm, with almost no rotation. */
 const KNOCK_ARC = { radiusM: 0.6, sweepRad: 0.033 };
-
-const IMPACT_DURATION_MS = 30;
-const GROUND_DURATION_MS = 1000;
-const LIFT_DURATION_MS = 1500;
-const TUMBLE_AXIS: ReadonlyVec3 = [0.8, 0.6, 0];
+/** Displaces the phone by 8 cm. */
+const JOLT_ARC = { radiusM: 0.3, sweepRad: 0.27 };
 
 /** One fast movement along `arc`, a hold and a slow return. */
 function createDisplacement(
@@ -41,33 +37,22 @@ export function createFlick(peakAccelMs2 = 15): Motion {
   return createDisplacement(FLICK_ARC, peakAccelMs2);
 }
 
+/** A full stroke of a child's arm. */
+export function createGentleStroke(peakAccelMs2: number): Motion {
+  return createDisplacement(GENTLE_STROKE_ARC, peakAccelMs2);
+}
+
+/** A quick movement of the forearm to a table. */
+export function createPutDown(peakAccelMs2 = 14): Motion {
+  return createDisplacement(PUT_DOWN_ARC, peakAccelMs2);
+}
+
 /** A collision of the held phone with an object. */
 export function createKnock(peakAccelMs2 = 60): Motion {
   return createDisplacement(KNOCK_ARC, peakAccelMs2);
 }
 
-/** A free fall with half a turn, an impact, a second on the ground and a slow lift. */
-export function createDrop(heightM = 1): Motion {
-  const fallDurationMs = 1000 * Math.sqrt((2 * heightM) / GRAVITY_MS2);
-  // The half-sine deceleration halves the mean velocity, as the free fall does.
-  const brakingDistanceM = (heightM * IMPACT_DURATION_MS) / fallDurationMs;
-  const totalDistanceM = heightM + brakingDistanceM;
-  const liftStartMs = fallDurationMs + IMPACT_DURATION_MS + GROUND_DURATION_MS;
-
-  return {
-    durationMs: liftStartMs + LIFT_DURATION_MS,
-    strokePeakTimesMs: [],
-    getPose(timeMs) {
-      const impactProgress = getProgress(timeMs - fallDurationMs, IMPACT_DURATION_MS);
-      const depthM =
-        heightM * getProgress(timeMs, fallDurationMs) ** 2 +
-        brakingDistanceM * (impactProgress + Math.sin(Math.PI * impactProgress) / Math.PI) -
-        totalDistanceM * easeGently(getProgress(timeMs - liftStartMs, LIFT_DURATION_MS));
-      const tumbleRad = (Math.PI * depthM) / totalDistanceM;
-      return {
-        positionM: [0, 0, -depthM],
-        orientation: quat.setAxisAngle([0, 0, 0, 1], TUMBLE_AXIS, tumbleRad),
-      };
-    },
-  };
+/** A jerk of the forearm, slower and longer than a knock. */
+export function createJolt(peakAccelMs2 = 35): Motion {
+  return createDisplacement(JOLT_ARC, peakAccelMs2);
 }

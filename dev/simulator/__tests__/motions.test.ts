@@ -3,12 +3,13 @@ import { quat, vec3 } from 'gl-matrix';
 
 import type { MotionSample } from '@/logic/motion/types';
 
+import { createDrop, createLob, createToss, createTurnOnTheSpot } from '../handlingMotions';
 import { computeAccelMs2 } from '../kinematics';
 import { concatenateMotions, createRest, type Motion } from '../motion';
 import { createRunning, createShake, createWalking } from '../periodicMotions';
 import { recordMotion } from '../sensorModel';
 import { createRally, createSwing } from '../swings';
-import { createDrop, createFlick, createKnock } from '../transientMotions';
+import { createFlick, createJolt, createKnock } from '../transientMotions';
 
 function findPeakAccelMs2(motion: Motion) {
   return max(range(0, motion.durationMs, 0.5), (timeMs) => computeAccelMs2(motion, timeMs));
@@ -36,6 +37,10 @@ describe.each([
   ['a flick', createFlick()],
   ['a knock', createKnock()],
   ['a drop', createDrop()],
+  ['a toss', createToss()],
+  ['a lob', createLob()],
+  ['a turn on the spot', createTurnOnTheSpot()],
+  ['a jolt', createJolt()],
   ['a shake', createShake(1500)],
   ['walking', createWalking(3000)],
   ['running', createRunning(3000)],
@@ -44,7 +49,7 @@ describe.each([
     const { positionM, orientation } = motion.getPose(motion.durationMs);
 
     expect(vec3.distance(positionM, motion.getPose(0).positionM)).toBeCloseTo(0, 9);
-    expect(quat.dot(orientation, motion.getPose(0).orientation)).toBeCloseTo(1, 9);
+    expect(Math.abs(quat.dot(orientation, motion.getPose(0).orientation))).toBeCloseTo(1, 9);
   });
 
   it('yields samples that integrate back to a level, motionless phone', () => {
@@ -75,9 +80,18 @@ it.each([
 });
 
 it('reads no specific force in free fall', () => {
-  const { ax, ay, az } = recordMotion(createDrop())[20];
+  const { ax, ay, az } = recordMotion(createDrop({ spinRadS: 0 }))[40];
 
   expect(Math.hypot(ax, ay, az)).toBeCloseTo(0, 4);
+});
+
+it('reads a specific force in flight that grows with the square of the spin', () => {
+  const [slowMs2, fastMs2] = [10, 20].map((spinRadS) => {
+    const flightSamples = recordMotion(createToss({ heightM: 6, spinRadS })).slice(20, 230);
+    return Math.max(...flightSamples.map(({ ax, ay, az }) => Math.hypot(ax, ay, az)));
+  });
+
+  expect(fastMs2 / slowMs2).toBeCloseTo(4, 1);
 });
 
 it('delays a concatenated motion by the duration of those before it', () => {

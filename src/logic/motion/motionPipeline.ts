@@ -26,7 +26,7 @@ export function createMotionPipeline(options: MotionPipelineOptions): MotionPipe
   function processRepairedSample(sample: MotionSample, isSaturated: boolean): void {
     const calibrated = options.offsets ? subtractOffsets(sample, options.offsets) : sample;
     const frame = frameConverter.convertSample(calibrated, isSaturated);
-    detector.pushFrame(frame);
+    detector.pushFrame(frame, frameConverter.isTiltSettled());
     liveHandSpeed.pushFrame(frame, detector.getStrokeStartMs());
   }
 

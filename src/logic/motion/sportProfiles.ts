@@ -8,6 +8,8 @@ export interface SportProfile {
   endAccelMs2: number;
   minDurationMs: number;
   maxDurationMs: number;
+  /** An arm that stops reaches `endAccelMs2` this soon after its peak has decayed. */
+  maxTailMs: number;
   /** Distance from the hand to the point of impact. */
   leverM: number;
   /** Share of the rotation about the hand that reaches the point of impact, from 0 to 1. */
@@ -23,6 +25,7 @@ export const SPORT_PROFILES: Readonly<Record<SportId, SportProfile>> = {
     endAccelMs2: 4,
     minDurationMs: 150,
     maxDurationMs: 1500,
+    maxTailMs: 170,
     leverM: 0.9,
     wristWeight: 0.5,
     maxPlausibleSpeedKmh: 300,
@@ -33,6 +36,7 @@ export const SPORT_PROFILES: Readonly<Record<SportId, SportProfile>> = {
     endAccelMs2: 5,
     minDurationMs: 80,
     maxDurationMs: 800,
+    maxTailMs: 100,
     leverM: 0.65,
     wristWeight: 0.9,
     maxPlausibleSpeedKmh: 300,
@@ -43,6 +47,7 @@ export const SPORT_PROFILES: Readonly<Record<SportId, SportProfile>> = {
     endAccelMs2: 4,
     minDurationMs: 60,
     maxDurationMs: 700,
+    maxTailMs: 100,
     leverM: 0.4,
     wristWeight: 0.7,
     maxPlausibleSpeedKmh: 150,
@@ -53,6 +58,7 @@ export const SPORT_PROFILES: Readonly<Record<SportId, SportProfile>> = {
     endAccelMs2: 4,
     minDurationMs: 150,
     maxDurationMs: 1500,
+    maxTailMs: 170,
     leverM: 1.0,
     wristWeight: 0.5,
     maxPlausibleSpeedKmh: 300,
@@ -63,6 +69,7 @@ export const SPORT_PROFILES: Readonly<Record<SportId, SportProfile>> = {
     endAccelMs2: 3,
     minDurationMs: 300,
     maxDurationMs: 2500,
+    maxTailMs: 220,
     leverM: 1.1,
     wristWeight: 0.6,
     maxPlausibleSpeedKmh: 300,

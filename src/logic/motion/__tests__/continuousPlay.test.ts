@@ -1,4 +1,4 @@
-import { pairs } from 'd3-array';
+import { pairs, range } from 'd3-array';
 
 import { computeGroundTruth } from '@dev/simulator/groundTruth';
 import type { Pulse } from '@dev/simulator/pulses';
@@ -35,6 +35,17 @@ describe('a rally', () => {
 
   it('is not mistaken for running at a fast table tennis tempo', () => {
     expect(replayMotion(createFastRally(), 'tableTennis').swings).toHaveLength(20);
+  });
+
+  it('yields every compact flick, whose rotation reverses within the stroke', () => {
+    const flicks = range(2000, 14_000, 1200).flatMap((startMs) => [
+      { startMs: startMs - 700, durationMs: 350, peakAccelMs2: 11 },
+      { startMs: startMs - 350, durationMs: 350, peakAccelMs2: -11 },
+      { startMs, durationMs: 220, peakAccelMs2: 28, peakYawRateRadS: -10 },
+      { startMs: startMs + 220, durationMs: 220, peakAccelMs2: -30, peakYawRateRadS: 10 },
+    ]);
+
+    expect(replayPulses(flicks, 'tableTennis').swings).toHaveLength(10);
   });
 
   it('keeps the refractory period between fast strokes', () => {
@@ -109,6 +120,23 @@ describe('a backswing above the trigger', () => {
     const knock = { startMs: 2900, durationMs: 30, peakAccelMs2: 150 };
 
     expect(replayPulses([WEAK_PULSE, knock]).swings).toHaveLength(1);
+  });
+
+  it('is superseded by a stroke whose peak is clipped at 4 g', () => {
+    const swing = createSwing({ sportId: 'golf', speedKmh: 110, backswingPeakAccelMs2: 45 });
+
+    const { swings } = replayMotion(surroundWithRest(swing), 'golf', { accelRangeMs2: 39.24 });
+
+    expect(swings).toHaveLength(1);
+  });
+
+  it.each(SPORT_IDS)('does not delay a %s stroke that has had its backswing', (sportId) => {
+    const backswing = { startMs: 2000, durationMs: 900, peakAccelMs2: -8, peakYawRateRadS: -4 };
+    const stroke = { startMs: 3000, durationMs: 500, peakAccelMs2: 45, peakYawRateRadS: 10 };
+
+    const [swing] = replayPulses([backswing, stroke], sportId).swings;
+
+    expect(swing.emittedAtMs - swing.startMs - swing.durationMs).toBeLessThan(400);
   });
 
   it.each(SPORT_IDS)('delays a weak %s swing by less than 900 ms', (sportId) => {

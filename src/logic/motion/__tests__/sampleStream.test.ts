@@ -1,9 +1,12 @@
+import { max, range } from 'd3-array';
+
 import { createRest } from '@dev/simulator/motion';
 import { recordPulses } from '@dev/simulator/pulses';
 import { replaySamples } from '@dev/simulator/replaySamples';
 import { recordMotion } from '@dev/simulator/sensorModel';
+import { createRally } from '@dev/simulator/swings';
 
-import { FIRM_PULSE } from './scenarios';
+import { computeRelativeError, FIRM_PULSE, surroundWithRest } from './scenarios';
 import { createMotionPipeline } from '../motionPipeline';
 import type { MotionSample } from '../types';
 
@@ -53,6 +56,34 @@ describe('a gap', () => {
       swings: [],
       rejections: [{ reason: 'sampleGap' }],
     });
+  });
+
+  it('that hides a forward stroke rejects its backswing', () => {
+    const samples = recordPulses([
+      { ...FIRM_PULSE, peakAccelMs2: -28 },
+      { ...FIRM_PULSE, startMs: 2800 },
+    ]);
+
+    expect(replayTennis(removeSamples(2700, 3300, samples))).toMatchObject({
+      swings: [],
+      rejections: [{ reason: 'sampleGap' }],
+    });
+  });
+
+  it('anywhere in a rally leaves only swings with the right speed', () => {
+    const rally = createRally({ sportId: 'tennis', strokeCount: 5, speedKmh: 80 });
+    const samples = recordMotion(surroundWithRest(rally));
+
+    const swings = range(3000, 4300, 50).flatMap(
+      (gapStartMs) => replayTennis(removeSamples(gapStartMs, gapStartMs + 150, samples)).swings,
+    );
+
+    const { swings: completeSwings } = replayTennis(samples);
+    const errors = swings.map(({ startMs, maxSpeedKmh }) => {
+      const expected = completeSwings.find((swing) => Math.abs(swing.startMs - startMs) < 100);
+      return computeRelativeError(maxSpeedKmh, expected?.maxSpeedKmh ?? 0);
+    });
+    expect(max(errors)).toBeLessThan(0.05);
   });
 
   it('after the end of a swing keeps it', () => {

@@ -101,7 +101,13 @@ describe('the stored samples', () => {
   });
 
   it('number at most 400 for the longest golf swing', () => {
-    const pulse = { startMs: 2000, durationMs: 2450, peakAccelMs2: 20, isConstant: true };
+    const pulse = {
+      startMs: 2000,
+      durationMs: 2450,
+      peakAccelMs2: 20,
+      peakYawRateRadS: 6,
+      isConstant: true,
+    };
 
     const { swings } = replayPulses([pulse], 'golf');
 

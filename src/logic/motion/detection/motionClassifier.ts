@@ -1,44 +1,69 @@
 import type { StrokeFeatures } from './strokeFeatures';
 
-/** A peak five times as high as its surroundings stands alone. Running reaches two or three. */
+/** A motion five times as strong as its surroundings stands alone. A step reaches about two. */
 const MAX_ISOLATED_BACKGROUND_FRACTION = 0.2;
-/** The less a peak stands out, the wider the arc that it must sweep to be a stroke. */
-const SWEEP_PER_BACKGROUND_RAD = 4.5;
-/** The same while the hand bounces at the cadence of steps, as it also does in a fast rally. */
-const BOUNCING_SWEEP_PER_BACKGROUND_RAD = 7;
-const MIN_STEPPING_BOUNCE_COUNT = 3;
-/** 155°, which is always enough. A runner's arm turns at most 130° in one step. */
-const FULL_STROKE_SWEEP_RAD = 2.7;
-/** A collision fills less than this fraction of the window around its peak. */
-const MIN_PEAK_WIDTH_FRACTION = 0.45;
-/** A stroke speeds up once and slows once, which gives about 0.5. Three shakes give under 0.2. */
-const MIN_SPEED_GAIN_FRACTION = 0.2;
-/** A knock or a shake turns the device less than this. The arc of a stroke is wider. */
-const MAX_NARROW_SWEEP_RAD = 1.5;
+/** A motion that is barely stronger than its surroundings is part of them, however far it turns. */
+const MAX_BACKGROUND_FRACTION = 0.75;
+/**
+ * The less a motion stands out, the further it must turn to be a stroke. For each unit of
+ * background, recorded steps turn at most 3.4 rad, and 99 % of recorded strokes over 4.5 rad.
+ */
+const ROTATION_PER_BACKGROUND_RAD = 4;
+/** A turn on the spot moves the sensor by at most the phone's length, about 0.16 m. */
+const MIN_TRAVEL_M = 0.18;
+/** A knock turns the device less than this. Recorded strokes turn it by over 2 rad. */
+const MAX_KNOCK_ROTATION_RAD = 1.8;
+/** A collision of up to 70 ms fills less than this fraction of the window around its peak. */
+const MIN_PEAK_WIDTH_FRACTION = 0.55;
+/** A stroke speeds up once and slows once, which gives about 0.5. Three shakes give under 1/6. */
+const MIN_SPEED_GAIN_FRACTION = 1 / 6;
+/** A long arc gains as little speed, but its rotation does not cancel itself as a shake's does. */
+const MAX_SHAKE_NET_ROTATION_RAD = 1.5;
+/** More than a waggle or a change of grip, and less than a short backswing. */
+const MIN_BACKSWING_RAD = 1;
 
-export type MotionClass = 'stroke' | 'freeFlight' | 'noArc' | 'sustainedMotion';
+/** Putting the device down turns it less, and turning it over in the hand moves it less. */
+const MIN_FULL_ARC_ROTATION_RAD = Math.PI / 2;
+const MIN_FULL_ARC_TRAVEL_M = 0.4;
+/** The arm swing of a brisk walk can be as wide as a stroke, but stays under this ratio. */
+const FULL_ARC_ROTATION_PER_BACKGROUND_RAD = 5;
+
+export type MotionClass = 'stroke' | 'freeFlight' | 'sustainedMotion' | 'noArc';
 
 export function isIsolated({ backgroundFraction }: StrokeFeatures): boolean {
   return backgroundFraction <= MAX_ISOLATED_BACKGROUND_FRACTION;
 }
 
-function isKnock({ peakWidthFraction, sweepRad }: StrokeFeatures): boolean {
-  return peakWidthFraction < MIN_PEAK_WIDTH_FRACTION && sweepRad < MAX_NARROW_SWEEP_RAD;
+export function hasBackswing({ backswingRad }: StrokeFeatures): boolean {
+  return backswingRad >= MIN_BACKSWING_RAD;
 }
 
-function isShake({ speedGainFraction, sweepRad }: StrokeFeatures): boolean {
-  return speedGainFraction < MIN_SPEED_GAIN_FRACTION && sweepRad < MAX_NARROW_SWEEP_RAD;
+/** True for an arc that is wide and distinct enough to be meant as a swing, however slow it is. */
+export function hasFullArc({ rotationRad, travelM, backgroundFraction }: StrokeFeatures): boolean {
+  return (
+    rotationRad >= MIN_FULL_ARC_ROTATION_RAD &&
+    rotationRad >= backgroundFraction * FULL_ARC_ROTATION_PER_BACKGROUND_RAD &&
+    travelM >= MIN_FULL_ARC_TRAVEL_M
+  );
 }
 
-function hasStrokeArc({ sweepRad, backgroundFraction, bounceCount }: StrokeFeatures): boolean {
-  const isBouncing = bounceCount >= MIN_STEPPING_BOUNCE_COUNT;
-  const scaleRad = isBouncing ? BOUNCING_SWEEP_PER_BACKGROUND_RAD : SWEEP_PER_BACKGROUND_RAD;
-  return sweepRad >= Math.min(backgroundFraction * scaleRad, FULL_STROKE_SWEEP_RAD);
+function isKnock({ peakWidthFraction, rotationRad }: StrokeFeatures): boolean {
+  return peakWidthFraction < MIN_PEAK_WIDTH_FRACTION && rotationRad < MAX_KNOCK_ROTATION_RAD;
+}
+
+function isShake({ speedGainFraction, netRotationRad }: StrokeFeatures): boolean {
+  return speedGainFraction < MIN_SPEED_GAIN_FRACTION && netRotationRad < MAX_SHAKE_NET_ROTATION_RAD;
+}
+
+function isDistinct(features: StrokeFeatures): boolean {
+  if (features.backgroundFraction > MAX_BACKGROUND_FRACTION) return false;
+  const minRotationRad = features.backgroundFraction * ROTATION_PER_BACKGROUND_RAD;
+  return isIsolated(features) || features.rotationRad >= minRotationRad;
 }
 
 export function classifyMotion(features: StrokeFeatures): MotionClass {
-  if (features.isAfterFreeFall) return 'freeFlight';
+  if (features.hasFreeFlight) return 'freeFlight';
   if (isKnock(features)) return 'noArc';
-  if (isShake(features)) return 'sustainedMotion';
-  return isIsolated(features) || hasStrokeArc(features) ? 'stroke' : 'sustainedMotion';
+  if (isShake(features) || !isDistinct(features)) return 'sustainedMotion';
+  return features.travelM < MIN_TRAVEL_M ? 'noArc' : 'stroke';
 }

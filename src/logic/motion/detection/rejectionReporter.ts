@@ -1,44 +1,49 @@
 import type { RejectionReason, SwingRejection } from '../types';
-import { isFirmPeak } from './strokeProgress';
 import type { SwingCandidate } from './swingCandidate';
 
 /** Sustained motion that resumes within this time is the same run or shake. */
 const SUSTAINED_MOTION_TIMEOUT_MS = 5000;
-/** The remainder of a stroke that a gap has cut arrives within this time. */
-const SAMPLE_GAP_TIMEOUT_MS = 1000;
+/** The next part of one incident starts within this time: a catch, or the rest of a cut stroke. */
+const INCIDENT_TIMEOUT_MS = 1500;
+const INCIDENT_REASONS: readonly RejectionReason[] = ['sampleGap', 'freeFlight'];
 
 export interface RejectionReporter {
   reportRejection: (candidate: SwingCandidate, reason: RejectionReason) => void;
-  /** A saved swing shows that the player is not running, so the next rejection is reported. */
-  endSustainedMotion: () => void;
+  /** A saved swing shows that a run or an incident is over, so the next rejection is reported. */
+  resetRepetitions: () => void;
 }
 
-/** Reports each discarded stroke that was isolated or firm, and a whole run or shake only once. */
+/** True if the player may have meant `candidate` as a swing. */
+function isDeliberate({ isFirm, isIsolated, isFullStroke }: SwingCandidate): boolean {
+  return isFirm || isIsolated || isFullStroke;
+}
+
+/** Reports each deliberate stroke that is discarded, and a whole run, drop or gap only once. */
 export function createRejectionReporter(
-  triggerAccelMs2: number,
   onRejection?: (rejection: SwingRejection) => void,
 ): RejectionReporter {
   let sustainedMotionEndMs = -Infinity;
-  let sampleGapMs = -Infinity;
+  let incidentEndMs = -Infinity;
 
-  function isRepetition({ startMs, isIsolated }: SwingCandidate, reason: RejectionReason): boolean {
-    if (reason === 'sampleGap') return startMs - sampleGapMs < SAMPLE_GAP_TIMEOUT_MS;
-    return !isIsolated && startMs - sustainedMotionEndMs < SUSTAINED_MOTION_TIMEOUT_MS;
+  function isRepetition({ startMs, isIsolated, isFullStroke }: SwingCandidate): boolean {
+    const isSameMotion =
+      !isIsolated && !isFullStroke && startMs - sustainedMotionEndMs < SUSTAINED_MOTION_TIMEOUT_MS;
+    return isSameMotion || startMs - incidentEndMs < INCIDENT_TIMEOUT_MS;
   }
 
   function reportRejection(candidate: SwingCandidate, reason: RejectionReason): void {
-    const { startMs, endMs, peak, isIsolated } = candidate;
-    if (!isRepetition(candidate, reason)) {
-      if (!isIsolated && !isFirmPeak(peak, triggerAccelMs2)) return;
-      onRejection?.({ startMs, reason });
+    if (!isRepetition(candidate)) {
+      if (!isDeliberate(candidate)) return;
+      onRejection?.({ startMs: candidate.startMs, reason });
     }
-    if (reason === 'sustainedMotion') sustainedMotionEndMs = endMs;
-    if (reason === 'sampleGap') sampleGapMs = endMs;
+    if (reason === 'sustainedMotion') sustainedMotionEndMs = candidate.endMs;
+    if (INCIDENT_REASONS.includes(reason)) incidentEndMs = candidate.endMs;
   }
 
-  function endSustainedMotion(): void {
+  function resetRepetitions(): void {
     sustainedMotionEndMs = -Infinity;
+    incidentEndMs = -Infinity;
   }
 
-  return { reportRejection, endSustainedMotion };
+  return { reportRejection, resetRepetitions };
 }

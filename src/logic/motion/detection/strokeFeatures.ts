@@ -1,42 +1,64 @@
 import { greatest, max, mean } from 'd3-array';
-import { vec3 } from 'gl-matrix';
+import { vec3, type ReadonlyVec3 } from 'gl-matrix';
 
 import {
-  findFrameIndex,
+  computeMeanVector,
   integrateFrames,
   sliceFrames,
   type MotionFrame,
   type TimeSpan,
 } from '../motionFrames';
-import { GRAVITY_MS2, MS_PER_S } from '../physics';
+import { MS_PER_S } from '../physics';
+import { hasFreeFlight } from './freeFlight';
 
-/** Longer than one running step, so that the background of a step contains the previous one. */
-const BACKGROUND_WINDOW_MS = 500;
-/** The fast part of a stroke lasts about this long. */
-const SWEEP_WINDOW_MS = 400;
-/** Longer than a collision, and about as long as the shortest push of an arm. */
-const PEAK_WINDOW_MS = 80;
-/** A falling device measures less than this, even while it tumbles. */
-const MAX_FREE_FALL_READING_MS2 = 3;
-/** A fall from 20 cm takes this long. */
-const FREE_FALL_WINDOW_MS = 200;
-/** Holds three steps of a brisk walk. */
-const BOUNCE_WINDOW_MS = 1800;
-/** In each step that can reach a trigger, vertical acceleration passes this value both ways. */
-const BOUNCE_ACCEL_MS2 = 5;
+/** The offsets of a window's start and end from a reference time, in ms. */
+type TimeWindow = readonly [number, number];
+
+/** From the peak: the fast part of a stroke, which is also as long as one running step. */
+const FAST_WINDOW: TimeWindow = [-250, 150];
+/** From the peak: equally long windows, of which one holds the pause before a stroke. */
+const PAUSE_WINDOWS: readonly TimeWindow[] = [
+  [-1000, -600],
+  [-800, -400],
+  [-600, -200],
+];
+/** From the peak: the forward stroke, from about where the hand reverses. */
+const TRAVEL_WINDOW: TimeWindow = [-400, 200];
+/** From the highest sample: longer than a collision, and as long as the shortest push of an arm. */
+const PEAK_WIDTH_WINDOW: TimeWindow = [-40, 40];
+/** From the start: the backswing, without the forward stroke's own rise to the trigger. */
+const BACKSWING_WINDOW: TimeWindow = [-1300, -300];
+/** Covers a flight whose catch, landing or bounce is the stroke. */
+const FLIGHT_LOOKBACK_MS = 600;
 
 export interface StrokeFeatures {
-  /** Mean acceleration before and after the stroke, as a fraction of its peak. */
+  /** Mean acceleration before and after the stroke, as a fraction of that in its fast part. */
   backgroundFraction: number;
-  /** The largest net rotation within `SWEEP_WINDOW_MS`. */
-  sweepRad: number;
-  /** Mean acceleration over `PEAK_WINDOW_MS`, as a fraction of the highest acceleration. */
+  /** The angle through which the device turns in the fast part, about any axes. */
+  rotationRad: number;
+  /** The same, with opposite rotations cancelling each other. */
+  netRotationRad: number;
+  /** The device's largest distance from where the forward stroke began. */
+  travelM: number;
+  /** Mean acceleration around the highest sample, as a fraction of that sample. */
   peakWidthFraction: number;
   /** Highest hand speed, as a fraction of what the acceleration would give in one direction. */
   speedGainFraction: number;
-  /** Cycles of vertical acceleration within the last `BOUNCE_WINDOW_MS`. */
-  bounceCount: number;
-  isAfterFreeFall: boolean;
+  /** The net rotation before the stroke, against the stroke's own direction. */
+  backswingRad: number;
+  hasFreeFlight: boolean;
+}
+
+function sliceWindow(
+  frames: readonly MotionFrame[],
+  referenceMs: number,
+  [startOffsetMs, endOffsetMs]: TimeWindow,
+): MotionFrame[] {
+  return sliceFrames(frames, referenceMs + startOffsetMs, referenceMs + endOffsetMs);
+}
+
+function computeDurationS(frames: readonly MotionFrame[]): number {
+  return frames.length > 0 ? (frames[frames.length - 1].timeMs - frames[0].timeMs) / MS_PER_S : 0;
 }
 
 function computeMeanAccelMs2(frames: readonly MotionFrame[]): number {
@@ -45,88 +67,74 @@ function computeMeanAccelMs2(frames: readonly MotionFrame[]): number {
 
 function computeBackgroundMs2(
   frames: readonly MotionFrame[],
-  { startMs, endMs }: TimeSpan,
-  endAccelMs2: number,
+  peakMs: number,
+  endMs: number,
 ): number {
-  // The stroke's own rise, from a trough or from rest to the trigger, is not background.
-  let index = findFrameIndex(frames, startMs);
-  while (
-    index > 0 &&
-    frames[index].smoothedAccelMs2 > Math.max(frames[index - 1].smoothedAccelMs2, endAccelMs2)
-  ) {
-    index--;
-  }
-  const riseStartMs = frames[index].timeMs;
-
-  const before = sliceFrames(frames, riseStartMs - BACKGROUND_WINDOW_MS, riseStartMs);
-  const after = sliceFrames(frames, endMs, endMs + BACKGROUND_WINDOW_MS);
-  return (computeMeanAccelMs2(before) + computeMeanAccelMs2(after)) / 2;
+  const beforeMs2 = Math.min(
+    ...PAUSE_WINDOWS.map((window) => computeMeanAccelMs2(sliceWindow(frames, peakMs, window))),
+  );
+  const afterMs2 = computeMeanAccelMs2(sliceFrames(frames, endMs, Infinity));
+  return (beforeMs2 + afterMs2) / 2;
 }
 
-function computeSweepRad(frames: readonly MotionFrame[]): number {
-  const rotations = integrateFrames(frames, 'angularVelocity');
-  let sweepRad = 0;
-  let startIndex = 0;
-  frames.forEach((frame, index) => {
-    while (frame.timeMs - frames[startIndex].timeMs > SWEEP_WINDOW_MS) startIndex++;
-    sweepRad = Math.max(sweepRad, vec3.distance(rotations[startIndex], rotations[index]));
-  });
-  return sweepRad;
+function computeRotationRad(frames: readonly MotionFrame[]): number {
+  return (mean(frames, (frame) => frame.angularSpeedRadS) ?? 0) * computeDurationS(frames);
+}
+
+function computeNetRotation(frames: readonly MotionFrame[]): ReadonlyVec3 {
+  const meanAngularVelocity = computeMeanVector(frames, 'angularVelocity');
+  return vec3.scale([0, 0, 0], meanAngularVelocity, computeDurationS(frames));
+}
+
+function computeTravelM(frames: readonly MotionFrame[]): number {
+  const velocities = integrateFrames(frames, 'linearAccel');
+  const position: vec3 = [0, 0, 0];
+  let travelM = 0;
+  for (let index = 1; index < frames.length; index++) {
+    const intervalS = (frames[index].timeMs - frames[index - 1].timeMs) / MS_PER_S;
+    vec3.scaleAndAdd(position, position, velocities[index], intervalS);
+    travelM = Math.max(travelM, vec3.length(position));
+  }
+  return travelM;
 }
 
 function computePeakWidthFraction(frames: readonly MotionFrame[], highest: MotionFrame): number {
-  const marginMs = PEAK_WINDOW_MS / 2;
-  const peakFrames = sliceFrames(frames, highest.timeMs - marginMs, highest.timeMs + marginMs);
+  const peakFrames = sliceWindow(frames, highest.timeMs, PEAK_WIDTH_WINDOW);
   return computeMeanAccelMs2(peakFrames) / highest.accelMs2;
 }
 
-function computeSpeedGainFraction(
-  strokeFrames: readonly MotionFrame[],
-  durationMs: number,
+function computeSpeedGainFraction(frames: readonly MotionFrame[]): number {
+  const maxHandSpeedMps =
+    max(integrateFrames(frames, 'linearAccel'), (velocity) => vec3.length(velocity)) ?? 0;
+  return maxHandSpeedMps / (computeMeanAccelMs2(frames) * computeDurationS(frames));
+}
+
+function computeBackswingRad(
+  backswingFrames: readonly MotionFrame[],
+  fastFrames: readonly MotionFrame[],
 ): number {
-  const maxHandSpeed =
-    max(integrateFrames(strokeFrames, 'linearAccel'), (velocity) => vec3.length(velocity)) ?? 0;
-  return maxHandSpeed / ((computeMeanAccelMs2(strokeFrames) * durationMs) / MS_PER_S);
+  const strokeAxis = vec3.normalize([0, 0, 0], computeNetRotation(fastFrames));
+  return -vec3.dot(computeNetRotation(backswingFrames), strokeAxis);
 }
 
-function countBounces(frames: readonly MotionFrame[]): number {
-  const latestMs = frames[frames.length - 1].timeMs;
-  let bounceCount = 0;
-  let isDescending = false;
-  for (const { linearAccel } of sliceFrames(frames, latestMs - BOUNCE_WINDOW_MS, latestMs)) {
-    const upwardMs2 = linearAccel[2];
-    if (Math.abs(upwardMs2) < BOUNCE_ACCEL_MS2) continue;
-    if (isDescending && upwardMs2 > 0) bounceCount++;
-    isDescending = upwardMs2 < 0;
-  }
-  return bounceCount;
-}
-
-function isFreeFall(frames: readonly MotionFrame[]): boolean {
-  const fallingFrames = frames.filter(
-    (frame) => vec3.distance(frame.linearAccel, [0, 0, -GRAVITY_MS2]) < MAX_FREE_FALL_READING_MS2,
-  );
-  // The last frame can already contain the onset of the impact.
-  return frames.length > 1 && fallingFrames.length >= frames.length - 1;
-}
-
+/** `frames` end where the stroke's end was confirmed. */
 export function computeStrokeFeatures(
   frames: readonly MotionFrame[],
   { startMs, endMs }: TimeSpan,
   peak: MotionFrame,
-  endAccelMs2: number,
 ): StrokeFeatures {
-  const backgroundMs2 = computeBackgroundMs2(frames, { startMs, endMs }, endAccelMs2);
   const strokeFrames = sliceFrames(frames, startMs, endMs);
+  const fastFrames = sliceWindow(frames, peak.timeMs, FAST_WINDOW);
   const highest = greatest(strokeFrames, (frame) => frame.accelMs2) ?? peak;
   return {
-    backgroundFraction: backgroundMs2 / peak.smoothedAccelMs2,
-    sweepRad: computeSweepRad(
-      sliceFrames(frames, peak.timeMs - SWEEP_WINDOW_MS, peak.timeMs + SWEEP_WINDOW_MS),
-    ),
+    backgroundFraction:
+      computeBackgroundMs2(frames, peak.timeMs, endMs) / computeMeanAccelMs2(fastFrames),
+    rotationRad: computeRotationRad(fastFrames),
+    netRotationRad: vec3.length(computeNetRotation(fastFrames)),
+    travelM: computeTravelM(sliceWindow(frames, peak.timeMs, TRAVEL_WINDOW)),
     peakWidthFraction: computePeakWidthFraction(frames, highest),
-    speedGainFraction: computeSpeedGainFraction(strokeFrames, endMs - startMs),
-    bounceCount: countBounces(frames),
-    isAfterFreeFall: isFreeFall(sliceFrames(frames, startMs - FREE_FALL_WINDOW_MS, startMs)),
+    speedGainFraction: computeSpeedGainFraction(strokeFrames),
+    backswingRad: computeBackswingRad(sliceWindow(frames, startMs, BACKSWING_WINDOW), fastFrames),
+    hasFreeFlight: hasFreeFlight(sliceFrames(frames, startMs - FLIGHT_LOOKBACK_MS, Infinity)),
   };
 }

@@ -20,13 +20,27 @@ export interface SequenceRules {
 export const SEQUENCE_RULES: Readonly<Record<SportId, SequenceRules>> = {
   tennis: { maxWeakPeakMs2: 50, backswingWindowMs: 700, recoveryWindowMs: 1200 },
   badminton: { maxWeakPeakMs2: 50, backswingWindowMs: 600, recoveryWindowMs: 800 },
-  tableTennis: { maxWeakPeakMs2: 35, backswingWindowMs: 500, recoveryWindowMs: 600 },
+  tableTennis: { maxWeakPeakMs2: 35, backswingWindowMs: 600, recoveryWindowMs: 800 },
   baseball: { maxWeakPeakMs2: 50, backswingWindowMs: 700, recoveryWindowMs: 1200 },
   golf: { maxWeakPeakMs2: 100, backswingWindowMs: 850, recoveryWindowMs: 1500 },
 };
 
-export function isWeak({ peak }: SwingCandidate, rules: SequenceRules): boolean {
+function isWeak({ peak }: SwingCandidate, rules: SequenceRules): boolean {
   return peak.smoothedAccelMs2 < rules.maxWeakPeakMs2;
+}
+
+/** A firm stroke that has had a backswing of its own is a forward stroke, and need not wait. */
+export function isPossibleBackswing(candidate: SwingCandidate, rules: SequenceRules): boolean {
+  return isWeak(candidate, rules) && !(candidate.isFirm && candidate.hasBackswing);
+}
+
+function computeStrengthRatio(stroke: SwingCandidate, other: SwingCandidate): number {
+  // The peak of a stroke with missing samples is unknown.
+  if (stroke.rejectionReason === 'sampleGap') return Infinity;
+  const accelRatio = stroke.peak.smoothedAccelMs2 / other.peak.smoothedAccelMs2;
+  if (!stroke.peak.isSaturated) return accelRatio;
+  // A clipped peak reads low. Centripetal acceleration grows with the square of angular speed.
+  return Math.max(accelRatio, (stroke.peakAngularSpeedRadS / other.peakAngularSpeedRadS) ** 2);
 }
 
 function isDominatedBy(
@@ -34,8 +48,7 @@ function isDominatedBy(
   stroke: SwingCandidate,
   rules: SequenceRules,
 ): boolean {
-  const ratio = stroke.peak.smoothedAccelMs2 / candidate.peak.smoothedAccelMs2;
-  return isWeak(candidate, rules) && ratio >= MIN_DOMINANCE_RATIO;
+  return isWeak(candidate, rules) && computeStrengthRatio(stroke, candidate) >= MIN_DOMINANCE_RATIO;
 }
 
 export function isBackswingOf(
@@ -69,5 +82,5 @@ export function applyRefractoryPeriod(
   const isRally = saved.endCause === 'recovery' && candidate.peak.timeMs > refractoryEndMs;
   return isRally
     ? { ...candidate, startMs: refractoryEndMs }
-    : { ...candidate, defect: 'refractoryPeriod' };
+    : { ...candidate, rejectionReason: 'refractoryPeriod' };
 }

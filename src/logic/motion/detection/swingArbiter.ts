@@ -1,14 +1,13 @@
-import { SPORT_PROFILES } from '../sportProfiles';
 import type { MotionPipelineOptions } from '../types';
 import { createRejectionReporter } from './rejectionReporter';
 import {
   applyRefractoryPeriod,
   isBackswingOf,
+  isPossibleBackswing,
   isRecoveryOf,
-  isWeak,
   SEQUENCE_RULES,
 } from './strokeSequence';
-import type { SwingCandidate, Verdict } from './swingCandidate';
+import type { SwingCandidate, ValidationResult } from './swingCandidate';
 
 export interface SwingArbiter {
   submitCandidate: (candidate: SwingCandidate) => void;
@@ -16,52 +15,61 @@ export interface SwingArbiter {
   supersedePending: (stroke: SwingCandidate) => void;
   /** Emits the pending candidate if a stroke from `nextStartMs` on is too late to supersede it. */
   expirePending: (nextStartMs: number) => void;
+  /** Rejects the pending candidate, because its forward stroke may be among the missing samples. */
+  rejectPendingAtGap: () => void;
   emitPending: () => void;
 }
 
 /**
- * Decides between neighbouring candidates. A weak one may be a backswing, so it stays pending
- * until a much stronger stroke supersedes it or its window expires. A strong one never waits.
+ * Decides between neighbouring candidates. One that may be a backswing stays pending until a much
+ * stronger stroke supersedes it or its window expires. Any other is emitted at once.
  */
 export function createSwingArbiter(
   { sportId, onSwing, onRejection }: MotionPipelineOptions,
-  judgeCandidate: (candidate: SwingCandidate) => Verdict,
+  validateCandidate: (candidate: SwingCandidate) => ValidationResult,
 ): SwingArbiter {
   const rules = SEQUENCE_RULES[sportId];
-  const reporter = createRejectionReporter(SPORT_PROFILES[sportId].triggerAccelMs2, onRejection);
-  let pending: { candidate: SwingCandidate; verdict: Verdict } | null = null;
+  const reporter = createRejectionReporter(onRejection);
+  let pending: SwingCandidate | null = null;
   let lastStroke: SwingCandidate | null = null;
   let lastSaved: SwingCandidate | null = null;
 
   function emitPending(): void {
     if (!pending) return;
-    const { candidate, verdict } = pending;
+    const candidate = pending;
     pending = null;
     lastStroke = candidate;
-    if ('reason' in verdict) return reporter.reportRejection(candidate, verdict.reason);
+    const result = validateCandidate(candidate);
+    if ('rejectionReason' in result) {
+      return reporter.reportRejection(candidate, result.rejectionReason);
+    }
     lastSaved = candidate;
-    reporter.endSustainedMotion();
-    onSwing(verdict.swing);
+    reporter.resetRepetitions();
+    onSwing(result.swing);
   }
 
   function supersedePending(stroke: SwingCandidate): void {
-    if (!pending || stroke.defect === 'noArc' || stroke.defect === 'freeFlight') return;
-    if (isBackswingOf(pending.candidate, stroke, rules)) pending = null;
+    if (!pending || stroke.rejectionReason === 'noArc') return;
+    if (isBackswingOf(pending, stroke, rules)) pending = null;
   }
 
-  function submitCandidate(submitted: SwingCandidate): void {
-    supersedePending(submitted);
+  function submitCandidate(candidate: SwingCandidate): void {
+    supersedePending(candidate);
     emitPending();
-    if (lastStroke && isRecoveryOf(submitted, lastStroke, rules)) return;
+    if (lastStroke && isRecoveryOf(candidate, lastStroke, rules)) return;
 
-    const candidate = lastSaved ? applyRefractoryPeriod(submitted, lastSaved) : submitted;
-    pending = { candidate, verdict: judgeCandidate(candidate) };
-    if (!isWeak(candidate, rules)) emitPending();
+    pending = lastSaved ? applyRefractoryPeriod(candidate, lastSaved) : candidate;
+    if (!isPossibleBackswing(pending, rules)) emitPending();
   }
 
   function expirePending(nextStartMs: number): void {
-    if (pending && nextStartMs - pending.candidate.endMs > rules.backswingWindowMs) emitPending();
+    if (pending && nextStartMs - pending.endMs > rules.backswingWindowMs) emitPending();
   }
 
-  return { submitCandidate, supersedePending, expirePending, emitPending };
+  function rejectPendingAtGap(): void {
+    if (pending) pending = { ...pending, rejectionReason: 'sampleGap' };
+    emitPending();
+  }
+
+  return { submitCandidate, supersedePending, expirePending, rejectPendingAtGap, emitPending };
 }

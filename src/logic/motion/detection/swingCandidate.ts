@@ -3,66 +3,61 @@ import { measureSwing } from '../measurement/swingMeasurement';
 import type { MotionFrame, TimeSpan } from '../motionFrames';
 import type { SportProfile } from '../sportProfiles';
 import type { DetectedSwing, RejectionReason } from '../types';
-import { classifyMotion, isIsolated } from './motionClassifier';
+import { classifyMotion, hasBackswing, hasFullArc, isIsolated } from './motionClassifier';
+import { isFirmPeak } from './stroke';
 import { findStrokeBounds } from './strokeBounds';
-import { computeStrokeFeatures, type StrokeFeatures } from './strokeFeatures';
-import type { EndedState } from './strokeSegmenter';
+import { computeStrokeFeatures } from './strokeFeatures';
+import type { EndedStroke } from './strokeSegmenter';
 
 /** An ended stroke, before it is compared with its neighbours. */
-export interface SwingCandidate extends TimeSpan {
-  peak: MotionFrame;
-  endCause: EndedState['cause'];
+export interface SwingCandidate
+  extends TimeSpan, Pick<EndedStroke, 'peak' | 'peakAngularSpeedRadS' | 'endCause'> {
+  isFirm: boolean;
   isIsolated: boolean;
-  /** Why the motion itself is not a swing, or null if it has the shape of one. */
-  defect: RejectionReason | null;
+  /** True if it has the shape of a stroke and turns through a full arc. */
+  isFullStroke: boolean;
+  hasBackswing: boolean;
+  /** Null if nothing has ruled the candidate out yet. */
+  rejectionReason: RejectionReason | null;
 }
 
-export type Verdict = { swing: DetectedSwing } | { reason: RejectionReason };
-
-function findDefect(features: StrokeFeatures, isTruncated: boolean): RejectionReason | null {
-  if (isTruncated) return 'sampleGap';
-  const motionClass = classifyMotion(features);
-  return motionClass === 'stroke' ? null : motionClass;
-}
+export type ValidationResult = { swing: DetectedSwing } | { rejectionReason: RejectionReason };
 
 export function buildCandidate(
   frames: readonly MotionFrame[],
-  stroke: EndedState,
+  stroke: EndedStroke,
   profile: SportProfile,
 ): SwingCandidate {
-  const { first, peak, latest } = stroke.progress;
-  const endCause = stroke.cause;
-  const hasOutlastedHistory = peak.timeMs < frames[0].timeMs;
-  if (hasOutlastedHistory) {
-    return {
-      startMs: first.timeMs,
-      endMs: latest.timeMs,
-      peak,
-      endCause,
-      isIsolated: false,
-      defect: 'sustainedMotion',
-    };
-  }
-
+  const { peak, peakAngularSpeedRadS, endCause } = stroke;
   const bounds = findStrokeBounds(frames, stroke, profile);
-  const features = computeStrokeFeatures(frames, bounds, peak, profile.endAccelMs2);
-  const isStartMissing = first === frames[0] && bounds.startMs === first.timeMs;
-  const defect = findDefect(features, isStartMissing || endCause === 'interruption');
-  return { ...bounds, peak, endCause, isIsolated: isIsolated(features), defect };
+  const features = computeStrokeFeatures(frames, bounds, peak);
+  const motionClass = classifyMotion(features);
+  return {
+    ...bounds,
+    peak,
+    peakAngularSpeedRadS,
+    endCause,
+    isFirm: isFirmPeak(peak, profile.triggerAccelMs2),
+    isIsolated: isIsolated(features),
+    isFullStroke: motionClass === 'stroke' && hasFullArc(features),
+    hasBackswing: hasBackswing(features),
+    rejectionReason: motionClass === 'stroke' ? null : motionClass,
+  };
 }
 
 /** Measures `candidate` and applies the sport's duration limits and speed cap. */
-export function judgeCandidate(
+export function validateCandidate(
   frames: readonly MotionFrame[],
-  { startMs, endMs, defect }: SwingCandidate,
+  { startMs, endMs, rejectionReason }: SwingCandidate,
   profile: SportProfile,
   handedness: Handedness,
-): Verdict {
-  if (defect) return { reason: defect };
-  if (endMs - startMs < profile.minDurationMs) return { reason: 'tooShort' };
-  if (endMs - startMs > profile.maxDurationMs) return { reason: 'tooLong' };
+): ValidationResult {
+  if (rejectionReason) return { rejectionReason };
+  const durationMs = Math.round(endMs - startMs);
+  if (durationMs < profile.minDurationMs) return { rejectionReason: 'tooShort' };
+  if (durationMs > profile.maxDurationMs) return { rejectionReason: 'tooLong' };
   const swing = measureSwing(frames, { startMs, endMs }, profile, handedness);
   return swing.maxSpeedKmh <= profile.maxPlausibleSpeedKmh
     ? { swing }
-    : { reason: 'implausibleSpeed' };
+    : { rejectionReason: 'implausibleSpeed' };
 }

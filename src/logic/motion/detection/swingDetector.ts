@@ -1,19 +1,21 @@
 import { findFrameIndex, type MotionFrame } from '../motionFrames';
 import { SPORT_PROFILES } from '../sportProfiles';
 import type { MotionPipelineOptions } from '../types';
-import { isFirmPeak } from './strokeProgress';
-import { advanceSegmenter, getOpenStroke, IDLE_STATE, stopSegmenter } from './strokeSegmenter';
+import { createGentleStrokeDetector } from './gentleStrokeDetector';
+import { isFirmPeak } from './stroke';
+import { createStrokeSegmenter, type EndedStroke } from './strokeSegmenter';
 import { createSwingArbiter } from './swingArbiter';
-import { buildCandidate, judgeCandidate } from './swingCandidate';
+import { buildCandidate, validateCandidate } from './swingCandidate';
 
-/** Covers the longest swing, its background and the time that it takes to confirm its end. */
-const HISTORY_MS = 5000;
+/** Covers the longest stroke, the backswing before it and the time for which it stays pending. */
+const HISTORY_MS = 7500;
 /** Old frames are discarded in batches, which is cheaper than one at a time. */
 const TRIM_INTERVAL_MS = 2000;
 
 export interface SwingDetector {
-  pushFrame: (frame: MotionFrame) => void;
-  /** Samples are missing after the latest frame. Rejects a stroke in progress. */
+  /** `isTiltSettled` is false while the direction of gravity in `frame` is still uncertain. */
+  pushFrame: (frame: MotionFrame, isTiltSettled: boolean) => void;
+  /** Samples are missing after the latest frame. No stroke is saved until the tilt has settled. */
   markGap: () => void;
   /** Emits a stroke that has finished. One in progress was cut by the user, and is not reported. */
   endStream: () => void;
@@ -23,20 +25,25 @@ export interface SwingDetector {
   isSwingInProgress: () => boolean;
 }
 
+/** Frame → stroke segmenter → candidate → arbiter → `onSwing` or `onRejection`. */
 export function createSwingDetector(options: MotionPipelineOptions): SwingDetector {
   const profile = SPORT_PROFILES[options.sportId];
-  let frames: MotionFrame[] = [];
-  let state = IDLE_STATE;
+  const segmenter = createStrokeSegmenter(profile);
+  const gentleStrokeDetector = createGentleStrokeDetector(profile, options.onRejection);
   const arbiter = createSwingArbiter(options, (candidate) =>
-    judgeCandidate(frames, candidate, profile, options.handedness),
+    validateCandidate(frames, candidate, profile, options.handedness),
   );
+  let frames: MotionFrame[] = [];
+  let isAfterGap = false;
+  /** A stroke that starts by this time lacks its beginning or the direction of gravity. */
+  let unreliableUntilMs = -Infinity;
 
   function getStrokeStartMs(): number | null {
-    return getOpenStroke(state)?.first.timeMs ?? null;
+    return segmenter.getOpenStroke()?.first.timeMs ?? null;
   }
 
   function isSwingInProgress(): boolean {
-    const stroke = getOpenStroke(state);
+    const stroke = segmenter.getOpenStroke();
     if (!stroke) return false;
     const { triggerAccelMs2 } = profile;
     return stroke.latest.accelMs2 > triggerAccelMs2 || isFirmPeak(stroke.peak, triggerAccelMs2);
@@ -48,31 +55,48 @@ export function createSwingDetector(options: MotionPipelineOptions): SwingDetect
     frames = frames.slice(findFrameIndex(frames, frame.timeMs - HISTORY_MS));
   }
 
-  function pushFrame(frame: MotionFrame): void {
-    recordFrame(frame);
-    state = advanceSegmenter(state, frame, profile);
-    if (state.name === 'ended') arbiter.submitCandidate(buildCandidate(frames, state, profile));
-    const earliestValidStartMs = frame.timeMs - profile.maxDurationMs;
-    arbiter.expirePending(Math.max(getStrokeStartMs() ?? frame.timeMs, earliestValidStartMs));
+  function submitStroke(stroke: EndedStroke | null): void {
+    if (!stroke) return;
+    const candidate = buildCandidate(frames, stroke, profile);
+    const isIncomplete =
+      candidate.startMs <= unreliableUntilMs || stroke.endCause === 'interruption';
+    arbiter.submitCandidate(
+      isIncomplete ? { ...candidate, rejectionReason: 'sampleGap' } : candidate,
+    );
   }
 
-  function closeStream({ isGap }: { isGap: boolean }): void {
-    const stroke = stopSegmenter(state, profile);
-    state = IDLE_STATE;
-    if (stroke.name === 'ended') {
-      const candidate = buildCandidate(frames, stroke, profile);
-      if (isGap || stroke.cause !== 'interruption') arbiter.submitCandidate(candidate);
-      else arbiter.supersedePending(candidate);
+  function pushFrame(frame: MotionFrame, isTiltSettled: boolean): void {
+    const isUnreliable = isAfterGap && !isTiltSettled;
+    if (isUnreliable || frames.length === 0) unreliableUntilMs = frame.timeMs;
+    recordFrame(frame);
+    submitStroke(segmenter.pushFrame(frame));
+
+    const earliestValidStartMs = frame.timeMs - profile.maxDurationMs;
+    arbiter.expirePending(Math.max(getStrokeStartMs() ?? frame.timeMs, earliestValidStartMs));
+
+    if (isUnreliable || segmenter.getOpenStroke()) {
+      gentleStrokeDetector.ignoreArcsAround(frame.timeMs);
+    } else gentleStrokeDetector.pushFrames(frames);
+  }
+
+  function markGap(): void {
+    submitStroke(segmenter.closeStroke());
+    arbiter.rejectPendingAtGap();
+    frames = [];
+    isAfterGap = true;
+  }
+
+  function endStream(): void {
+    const stroke = segmenter.closeStroke();
+    if (stroke?.endCause === 'interruption') {
+      arbiter.supersedePending(buildCandidate(frames, stroke, profile));
+    } else {
+      submitStroke(stroke);
     }
     arbiter.emitPending();
+    gentleStrokeDetector.endStream(frames);
     frames = [];
   }
 
-  return {
-    pushFrame,
-    markGap: () => closeStream({ isGap: true }),
-    endStream: () => closeStream({ isGap: false }),
-    getStrokeStartMs,
-    isSwingInProgress,
-  };
+  return { pushFrame, markGap, endStream, getStrokeStartMs, isSwingInProgress };
 }
