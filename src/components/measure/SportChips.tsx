@@ -15,6 +15,8 @@ import { Icon } from '../ui/Icon';
 import { SPORT_GLYPHS } from '../ui/sportGlyphs';
 import { Touchable } from '../ui/Touchable';
 
+const CHIP_COLORS = { selected: 'accentText', unselected: 'textSecondary' } as const;
+
 /** A screen-wide row of chips that scrolls sideways when a language's names do not fit. */
 export function SportChips(): ReactNode {
   const { surface, selected } = useSurfaceStyles();
@@ -49,7 +51,7 @@ export function SportChips(): ReactNode {
     >
       {sportOptions.map(({ value: sportId, label }) => {
         const isSelected = sportId === selectedSportId;
-        const color = isSelected ? 'accentText' : 'textSecondary';
+        const color = isSelected ? CHIP_COLORS.selected : CHIP_COLORS.unselected;
         return (
           <Touchable
             key={sportId}

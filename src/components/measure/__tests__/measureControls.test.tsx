@@ -19,8 +19,8 @@ it.each([
   { handed: 'left', language: 'ar', startLabel: arabic.measure.start, flexDirection: 'row' },
 ] as const)(
   'puts Start under the $handed thumb in the language $language',
-  async ({ startLabel, flexDirection, ...settings }) => {
-    await renderApp({ settings });
+  async ({ handed, language, startLabel, flexDirection }) => {
+    await renderApp({ settings: { language }, player: { handed } });
 
     expect(getHostParent(getButton(startLabel))).toHaveStyle({ flexDirection });
   },

@@ -160,11 +160,13 @@ describe('a motion that does not count', () => {
 
 describe('ending a session', () => {
   it('starts a badminton session on a switch from tennis', async () => {
-    const { storage } = await renderMeasuringApp();
+    const services = await renderMeasuringApp();
+    await playMotion(services, TENNIS_SWING);
 
     await selectOption('Badminton');
+    await playMotion(services, createSwing({ sportId: 'badminton', speedKmh: 100 }));
 
-    expect((await readStorage(storage)).sessions).toMatchObject([
+    expect((await readStorage(services.storage)).sessions).toMatchObject([
       { sportId: 'tennis', state: 'stopped' },
       { sportId: 'badminton', state: 'measuring' },
     ]);
@@ -222,14 +224,15 @@ describe('ending a session', () => {
     expect(screen.getByText(/^The sensors are too slow/)).toBeOnTheScreen();
   });
 
-  it('starts a new session on Resume', async () => {
-    const { appLifecycle, storage } = await renderMeasuringApp();
-    await act(async () => appLifecycle.enterBackground());
+  it('continues the session on Resume', async () => {
+    const services = await renderMeasuringApp();
+    await playMotion(services, TENNIS_SWING);
+    await act(async () => services.appLifecycle.enterBackground());
 
     await pressButton('Resume');
 
-    const { sessions } = await readStorage(storage);
-    expect(sessions).toMatchObject([{ state: 'interrupted' }, { state: 'measuring' }]);
+    const { sessions } = await readStorage(services.storage);
+    expect(sessions).toMatchObject([{ state: 'measuring', swingCount: 1 }]);
   });
 });
 
