@@ -26,8 +26,8 @@ export default function HistoryScreen(): ReactNode {
   return (
     <Screen>
       <ScreenHeader title={translate('tabs.history')} />
-      <StorageNotice style={styles.notice} />
       <HistoryLoadGate>
+        <StorageNotice style={styles.notice} />
         {hasSwings ? (
           <FilteredHistory expansion={expansion} />
         ) : (

@@ -1,15 +1,18 @@
 import { useLocalSearchParams } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { SessionSummary } from '@/components/session/SessionSummary';
 import { closeScreen } from '@/components/shell/navigation';
 import { HistoryLoadGate } from '@/components/storage/HistoryLoadGate';
+import { StorageNotice } from '@/components/storage/StorageNotice';
 import { EmptyState } from '@/components/ui/screen/EmptyState';
 import { Screen } from '@/components/ui/screen/Screen';
 import { BackHeader } from '@/components/ui/screen/ScreenHeader';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useSessionStats } from '@/hooks/useSessionStats';
+import { SPACING } from '@/theme/metrics';
 
 export default function SessionScreen(): ReactNode {
   const { translate } = useLocalization();
@@ -24,6 +27,7 @@ export default function SessionScreen(): ReactNode {
         <>
           <BackHeader />
           <HistoryLoadGate>
+            <StorageNotice style={styles.notice} />
             <EmptyState
               glyph={SearchX}
               title={translate('session.missing')}
@@ -36,3 +40,7 @@ export default function SessionScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { marginHorizontal: SPACING.lg },
+});

@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, type ScrollView } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, type ScrollView } from 'react-native';
 
 import { useDayFormatter } from '@/hooks/useDayFormatter';
 import { useLocalization } from '@/hooks/useLocalization';
@@ -8,6 +8,7 @@ import { joinDetails } from '@/i18n/joinDetails';
 import { summarizeSwing, type Swing } from '@/logic/models/swing';
 import { hasStrokeSides } from '@/logic/stats/strokeSides';
 import { getLocalStartTime } from '@/logic/time/localTime';
+import { SPACING } from '@/theme/metrics';
 
 import { DeleteSwingButton } from './DeleteSwingButton';
 import { NoteField } from './NoteField';
@@ -58,6 +59,7 @@ export function SwingDetail({ swing }: { swing: Swing }): ReactNode {
           </>
         }
       />
+      <StorageNotice style={styles.notice} />
       <KeyboardAvoidingView behavior="padding" style={layoutStyles.fill}>
         <ScreenScrollView
           ref={scrollViewRef}
@@ -65,7 +67,6 @@ export function SwingDetail({ swing }: { swing: Swing }): ReactNode {
           onLayout={scrollToNote}
           onContentSizeChange={scrollToNote}
         >
-          <StorageNotice />
           <SwingHeadline swing={swing} />
           <StatRow
             stats={[
@@ -92,3 +93,7 @@ export function SwingDetail({ swing }: { swing: Swing }): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { marginHorizontal: SPACING.lg, marginBottom: SPACING.sm },
+});

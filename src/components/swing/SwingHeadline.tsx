@@ -1,9 +1,8 @@
-import { max } from 'd3-array';
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
+import { useFastestOtherKmh } from '@/hooks/useFastestOtherKmh';
 import { useIsRecord } from '@/hooks/useIsRecord';
 import { useLocalization } from '@/hooks/useLocalization';
-import { useSportSwings } from '@/hooks/useSportSwings';
 import { useSwingStore } from '@/hooks/useStores';
 import type { Swing } from '@/logic/models/swing';
 
@@ -16,11 +15,7 @@ export function SwingHeadline({ swing }: { swing: Swing }): ReactNode {
   const { translate, formatSpeed } = useLocalization();
   const isRecord = useIsRecord(swing.id);
   const isHistoryLoaded = useSwingStore((state) => state.loadStatus === 'ready');
-  const sportSwings = useSportSwings(swing.sportId, swing.playerId);
-  const fastestOtherKmh = useMemo(
-    () => max(sportSwings, (other) => (other.id === swing.id ? undefined : other.maxSpeedKmh)),
-    [sportSwings, swing.id],
-  );
+  const fastestOtherKmh = useFastestOtherKmh(swing.id, swing.sportId, swing.playerId);
 
   return (
     <Headline label={translate('swing.maxSpeed')} quantity={formatSpeed(swing.maxSpeedKmh)}>

@@ -14,6 +14,7 @@ import {
 
 const NOTE = 'Looser wrist';
 const AUTOSAVE_TIMEOUT_MS = 1000;
+const AUTOMATIC_RETRY_TIMEOUT_MS = 10_000;
 
 /** Opens a 95 km/h swing from History. Its session also has an 80 km/h swing. */
 async function openSwing(overrides: Partial<Swing> = {}) {
@@ -105,11 +106,12 @@ describe('the note', () => {
     expect(screen.getByText(/^Couldn.t save/)).toBeOnTheScreen();
   });
 
-  it('is written again on leaving after a failed write', async () => {
+  it('is written by Retry after a failed write', async () => {
     const { storage, readStoredSwing } = await failAutosave();
+    await advanceTime(AUTOMATIC_RETRY_TIMEOUT_MS);
 
     storage.clearFaults();
-    await pressButton('Back');
+    await pressButton('Retry');
 
     expect(await readStoredSwing()).toMatchObject({ note: NOTE });
   });
@@ -138,13 +140,15 @@ describe('the stroke side', () => {
     expect(await readStoredSwing()).toMatchObject({ strokeSide: 'backhand' });
   });
 
-  it('keeps the detected side when the write fails', async () => {
+  it('keeps a correction pending with Retry when the write fails', async () => {
     const { storage } = await openSwing({ strokeSide: 'forehand' });
     storage.failWrites();
 
     await selectOption('Backhand');
+    await advanceTime(AUTOMATIC_RETRY_TIMEOUT_MS);
 
-    expect(screen.getByRole('radio', { name: 'Forehand' })).toBeChecked();
+    expect(screen.getByRole('radio', { name: 'Backhand' })).toBeChecked();
+    expect(getButton('Retry')).toBeOnTheScreen();
   });
 
   it.each(['badminton', 'tableTennis'] as const)('can be set by hand in %s', async (sportId) => {

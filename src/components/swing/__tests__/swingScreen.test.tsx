@@ -192,7 +192,7 @@ describe('a swing that cannot be shown', () => {
 
   async function openUnreadableSwing() {
     const { services } = await renderApp({ url: '/history', swings });
-    services.storage.failReads(new RegExp(getSwingKey(swing.id)));
+    services.storage.failReadsTransiently(new RegExp(getSwingKey(swing.id)));
     await pressButton(/^Tennis, 80/);
     return services.storage;
   }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLocalization } from '@/hooks/useLocalization';
+import { compareSpeeds } from '@/logic/speedUnits';
 
 import { AppText } from '../AppText';
 
@@ -29,7 +30,7 @@ export function SpeedComparison({
       {!isTie && (
         <AppText
           variant="bodyStrong"
-          color={speedKmh > baselineKmh ? 'success' : 'textPrimary'}
+          color={compareSpeeds(speedKmh, baselineKmh) > 0 ? 'success' : 'textPrimary'}
           align="end"
         >
           {formatSpeedDifference(speedKmh, baselineKmh).text}
