@@ -1,5 +1,5 @@
 import type { SportId } from '@/logic/models/sport';
-import type { SwingMeasurement } from '@/logic/models/swing';
+import type { SwingMeasurement, SwingPath, SwingTempo } from '@/logic/models/swing';
 import { createMotionPipeline } from '@/logic/motion/motionPipeline';
 import { concatenateMotions, createRest } from '@dev/simulator/motion';
 import { recordMotion } from '@dev/simulator/sensorModel';
@@ -41,12 +41,31 @@ function roundToTenth(value: number): number {
   return Math.round(value * 10) / 10;
 }
 
+function scaleTimeMs(timeMs: number, speedRatio: number): number {
+  return Math.round(timeMs / speedRatio);
+}
+
+function scalePath(path: SwingPath, speedRatio: number): SwingPath {
+  return {
+    ...path,
+    points: path.points.map((point) => ({ ...point, tMs: scaleTimeMs(point.tMs, speedRatio) })),
+    maxHandSpeedKmh: roundToTenth(path.maxHandSpeedKmh * speedRatio),
+  };
+}
+
+function scaleTempo({ backswingMs, downswingMs }: SwingTempo, speedRatio: number): SwingTempo {
+  return {
+    backswingMs: scaleTimeMs(backswingMs, speedRatio),
+    downswingMs: scaleTimeMs(downswingMs, speedRatio),
+  };
+}
+
 /** Returns the measurement of the same path, travelled faster or slower to reach `speedKmh`. */
 function scaleToSpeed(measurement: SwingMeasurement, speedKmh: number): SwingMeasurement {
   const speedRatio = speedKmh / measurement.maxSpeedKmh;
-  const durationMs = Math.round(measurement.durationMs / speedRatio);
-  const prepMs = Math.round(measurement.phases.prepMs / speedRatio);
-  const accelMs = Math.round(measurement.phases.accelMs / speedRatio);
+  const durationMs = scaleTimeMs(measurement.durationMs, speedRatio);
+  const prepMs = scaleTimeMs(measurement.phases.prepMs, speedRatio);
+  const accelMs = scaleTimeMs(measurement.phases.accelMs, speedRatio);
   return {
     ...measurement,
     durationMs,
@@ -55,8 +74,10 @@ function scaleToSpeed(measurement: SwingMeasurement, speedKmh: number): SwingMea
     handSpeedAtPeakKmh: roundToTenth(measurement.handSpeedAtPeakKmh * speedRatio),
     peakAccelMs2: roundToTenth(measurement.peakAccelMs2 * speedRatio ** 2),
     phases: { prepMs, accelMs, followMs: durationMs - prepMs - accelMs },
+    path: measurement.path && scalePath(measurement.path, speedRatio),
+    tempo: measurement.tempo && scaleTempo(measurement.tempo, speedRatio),
     samples: measurement.samples.map((sample) => ({
-      tMs: Math.round(sample.tMs / speedRatio),
+      tMs: scaleTimeMs(sample.tMs, speedRatio),
       accelMs2: roundToTenth(sample.accelMs2 * speedRatio ** 2),
       speedKmh: roundToTenth(sample.speedKmh * speedRatio),
     })),
