@@ -75,6 +75,7 @@ export function fitDrift(intervals: readonly MotionInterval[]): DriftFit {
   );
   const [tiltCoefficient] = coefficients;
 
+  // The drift is the share of the residuals that its covariance explains, plus the tilt term.
   const driftsByAxis = chunk(residuals, intervals.length).map((axisResiduals, axis) => {
     const weights = substituteBackward(covarianceFactor, axisResiduals);
     return driftCovariance.map(

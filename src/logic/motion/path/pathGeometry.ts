@@ -52,12 +52,15 @@ function selectPointTimesMs(
   );
 }
 
-/**
- * The device has no heading, so the hand is put at the origin, moving toward +x, at its peak
- * horizontal speed. At the peak of its total speed it can move almost vertically, as in golf.
- */
+/** At the peak of its total speed the hand can move almost vertically, with no clear heading. */
+function findHorizontalSpeedPeak(states: readonly HandState[]): HandState {
+  return states[maxIndex(states, ({ velocity }) => Math.hypot(velocity[0], velocity[1]))];
+}
+
+/** The device has no heading, so at `peak` the hand is put at the origin, moving toward +x. */
 function computeAlignedPoints(
   states: readonly HandState[],
+  peak: HandState,
   pointTimesMs: readonly number[],
   swingStartMs: number,
 ): PathPoint[] {
@@ -69,7 +72,6 @@ function computeAlignedPoints(
     ),
   );
   const getPosition = (timeMs: number): vec3 => [getX(timeMs), getY(timeMs), getZ(timeMs)];
-  const peak = states[maxIndex(states, ({ velocity }) => Math.hypot(velocity[0], velocity[1]))];
   const headingRad = Math.atan2(peak.velocity[1], peak.velocity[0]);
 
   return pointTimesMs.map((tMs) => {
@@ -95,10 +97,13 @@ function computePlaneTiltDeg(states: readonly HandState[]): number {
 export function buildSwingPath(states: readonly HandState[], timing: PathTiming): SwingPath {
   const distancesM = computeDistancesM(states);
   const pointTimesMs = selectPointTimesMs(states, distancesM, timing);
-  const maxSpeedMps = max(states, (state) => vec3.length(state.velocity)) ?? 0;
+  // In a fast rally the hand can move faster before the swing than in it.
+  const swingStates = states.filter(({ frame }) => frame.timeMs >= timing.swingStartMs);
+  const peak = findHorizontalSpeedPeak(swingStates);
+  const maxSpeedMps = max(swingStates, (state) => vec3.length(state.velocity)) ?? 0;
   return {
-    points: computeAlignedPoints(states, pointTimesMs, timing.swingStartMs),
-    planeTiltDeg: roundToDecimals(computePlaneTiltDeg(states), 1),
+    points: computeAlignedPoints(states, peak, pointTimesMs, timing.swingStartMs),
+    planeTiltDeg: roundToDecimals(computePlaneTiltDeg(swingStates), 1),
     lengthM: roundToDecimals(distancesM[distancesM.length - 1], 2),
     maxHandSpeedKmh: roundToDecimals(maxSpeedMps * KMH_PER_MS, 2),
   };

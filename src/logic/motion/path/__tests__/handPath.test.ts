@@ -153,6 +153,17 @@ describe('the points', () => {
   });
 });
 
+it('takes the top hand speed from the swing, not from a faster motion before it', () => {
+  const { convertSample } = createFrameConverter();
+  const frames = recordMotion(TENNIS_SWING).map((sample) => convertSample(sample, false));
+  const startMs = Math.round(TENNIS_SWING.strokePeakTimesMs[0] / 10) * 10 + 100;
+  const expectedSpeedKmh = vec3.length(computeKinematics(TENNIS_SWING, startMs).velocity) * 3.6;
+
+  const { path } = measureHandPath(frames, { startMs, endMs: startMs + 200 });
+
+  expect(computeRelativeError(path?.maxHandSpeedKmh ?? NaN, expectedSpeedKmh)).toBeLessThan(0.1);
+});
+
 describe('an untrustworthy path', () => {
   const [peakMs] = TENNIS_SWING.strokePeakTimesMs;
   const span = { startMs: peakMs - 200, endMs: peakMs + 200 };
