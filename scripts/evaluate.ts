@@ -15,12 +15,14 @@ import { scoreDetection } from './evaluation/scoreDetection';
 import { scoreNegatives } from './evaluation/scoreNegatives';
 import { scoreOrientation } from './evaluation/scoreOrientation';
 import { scorePath } from './evaluation/scorePath';
+import { scoreGentleStrokes, scoreHandling } from './evaluation/scoreRejections';
 import { scoreStillness } from './evaluation/scoreStillness';
 import { scoreTempo } from './evaluation/scoreTempo';
 
 const USAGE = `Usage: npm run evaluate -- DIRECTORY
 
-Scores the recordings of every manifest.json in DIRECTORY and its subdirectories.`;
+Scores the recordings of every manifest.json in DIRECTORY and its subdirectories,
+and those in any directory named handling or gentle.`;
 
 function runEvaluation(): void {
   const { values, positionals } = parseArgs({
@@ -37,6 +39,8 @@ function runEvaluation(): void {
   const metrics = [
     ...scoreDetection(selectEntries(entries, 'swing').map(loadRecording)),
     ...scoreNegatives(selectEntries(entries, 'negative').map(loadRecording)),
+    ...scoreHandling(selectEntries(entries, 'handling').map(loadRecording)),
+    ...scoreGentleStrokes(selectEntries(entries, 'gentle').map(loadRecording)),
     ...scoreAccuracy(selectEntries(entries, 'simulated').map(loadRecording)),
     ...scorePath(opticalSwings),
     ...scoreTempo(opticalSwings),

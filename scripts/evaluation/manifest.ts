@@ -4,7 +4,7 @@ import path from 'node:path';
 import { z } from 'zod';
 
 import { HANDEDNESS_VALUES } from '@/logic/models/settings';
-import { SPORT_IDS } from '@/logic/models/sport';
+import { SPORT_IDS, type SportId } from '@/logic/models/sport';
 
 import { parseFile } from '../recordings/recordingFiles';
 
@@ -51,10 +51,13 @@ const entrySchema = z.discriminatedUnion('category', [
 
 const categorizedEntrySchema = z.looseObject({ category: z.string().default('simulated') });
 
+type InferredEntry =
+  { category: 'handling'; file: string } | { category: 'gentle'; file: string; sport: SportId };
+
 export type ReferenceSwing = z.infer<typeof referenceSwingSchema>;
 
 /** `file`, `positionFile` and `referenceFile` are relative to `directory`. */
-export type ManifestEntry = z.infer<typeof entrySchema> & { directory: string };
+export type ManifestEntry = (z.infer<typeof entrySchema> | InferredEntry) & { directory: string };
 export type EntryOf<Category extends ManifestEntry['category']> = Extract<
   ManifestEntry,
   { category: Category }
@@ -71,12 +74,32 @@ function readManifest(manifestPath: string): ManifestEntry[] {
   });
 }
 
-/** Returns the entries of every manifest in `directory` and its subdirectories. */
+function parseSportId(filePath: string): SportId {
+  const sportId = SPORT_IDS.find((id) => path.basename(filePath).includes(id));
+  if (!sportId)
+    throw new Error(`${filePath}: the name must contain one of ${SPORT_IDS.join(', ')}`);
+  return sportId;
+}
+
+/** A recording in a directory named `handling` or `gentle` needs no manifest. */
+function inferEntries(filePath: string): ManifestEntry[] {
+  const location = { file: path.basename(filePath), directory: path.dirname(filePath) };
+  const category = path.basename(location.directory);
+  if (category === 'handling') return [{ ...location, category }];
+  if (category === 'gentle') return [{ ...location, category, sport: parseSportId(filePath) }];
+  return [];
+}
+
+function readEntries(filePath: string): ManifestEntry[] {
+  if (path.basename(filePath) === MANIFEST_FILE_NAME) return readManifest(filePath);
+  return path.extname(filePath) === '.csv' ? inferEntries(filePath) : [];
+}
+
+/** Returns the entries for all recordings in `directory` and its subdirectories. */
 export function readManifests(directory: string): ManifestEntry[] {
-  const manifestPaths = readdirSync(directory, { recursive: true, encoding: 'utf8' })
-    .filter((relativePath) => path.basename(relativePath) === MANIFEST_FILE_NAME)
-    .map((relativePath) => path.join(directory, relativePath));
-  const entries = manifestPaths.sort().flatMap(readManifest);
+  const entries = readdirSync(directory, { recursive: true, encoding: 'utf8' })
+    .sort()
+    .flatMap((relativePath) => readEntries(path.join(directory, relativePath)));
   if (entries.length === 0) {
     throw new Error(`${directory}: no ${MANIFEST_FILE_NAME} with entries found`);
   }

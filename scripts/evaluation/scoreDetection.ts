@@ -1,9 +1,10 @@
 import path from 'node:path';
 
-import { mean, quantile, sum } from 'd3-array';
+import { extent, groups, max, mean, min, quantile, sum } from 'd3-array';
 
-import { SPORT_IDS } from '@/logic/models/sport';
+import { SPORT_IDS, type SportId } from '@/logic/models/sport';
 import { STROKE_SIDES } from '@/logic/models/swing';
+import { SPORT_PROFILES } from '@/logic/motion/sportProfiles';
 import { replaySamples, type ReplayedSwing } from '@dev/simulator/replaySamples';
 
 import { matchSwings } from './matchSwings';
@@ -11,6 +12,10 @@ import type { Recording } from './recordings';
 import { describeShare, type Metric } from '../cli/metrics';
 
 const OVERHEAD_FILE_PATTERN = /serve|overhead/;
+/** The files of one golfer differ only in this suffix. */
+const FILE_NUMBER_PATTERN = /\d*\.csv$/;
+/** A weaker swing may be a backswing, so its result waits for a stronger one. */
+const MIN_STRONG_TRIGGER_RATIO = 2;
 
 interface DetectionResult {
   recording: Recording<'swing'>;
@@ -35,62 +40,95 @@ function detectSwings(recording: Recording<'swing'>): DetectionResult {
   };
 }
 
-function countFoundSwings(results: readonly DetectionResult[]): number {
-  return sum(results, ({ foundSwings }) => foundSwings.length);
+function selectSport(results: readonly DetectionResult[], sportId: SportId): DetectionResult[] {
+  return results.filter(({ recording }) => recording.sport === sportId);
+}
+
+function getFoundSwings(results: readonly DetectionResult[]): ReplayedSwing[] {
+  return results.flatMap((result) => result.foundSwings);
 }
 
 function scoreRecall(results: readonly DetectionResult[]): Metric[] {
   const sportMetrics = SPORT_IDS.map((sportId) => {
-    const sportResults = results.filter(({ recording }) => recording.sport === sportId);
+    const sportResults = selectSport(results, sportId);
     const labelCount = sum(sportResults, ({ recording }) => recording.swingTimesMs.length);
     return {
       name: `Recall, ${sportId}`,
-      ...describeShare(countFoundSwings(sportResults), labelCount),
+      ...describeShare(getFoundSwings(sportResults).length, labelCount),
     };
   });
-  const value = mean(sportMetrics, (metric) => metric.value);
+  const recalls = sportMetrics.map((metric) => metric.value);
+  const format = { unit: '%', decimalCount: 1 };
   return [
-    { name: 'Recall, mean of the sports', value, unit: '%', decimalCount: 1, target: { min: 97 } },
+    { name: 'Recall, mean of the sports', value: mean(recalls), ...format, target: { min: 97 } },
+    { name: 'Recall, weakest sport', value: min(recalls), ...format, target: { min: 98 } },
     ...sportMetrics,
   ];
 }
 
 function scorePrecision(results: readonly DetectionResult[]): Metric {
-  const foundCount = countFoundSwings(results);
+  const foundCount = getFoundSwings(results).length;
   const detectedCount = foundCount + sum(results, (result) => result.falseSwingCount);
-  return { name: 'Precision', ...describeShare(foundCount, detectedCount), target: { min: 99 } };
+  return { name: 'Precision', ...describeShare(foundCount, detectedCount), target: { min: 99.5 } };
+}
+
+function scoreDurationRatio(results: readonly DetectionResult[]): Metric {
+  const golfers = groups(selectSport(results, 'golf'), ({ recording }) =>
+    recording.file.replace(FILE_NUMBER_PATTERN, ''),
+  );
+  const value = max(golfers, ([, golferResults]) => {
+    const [minMs = NaN, maxMs = NaN] = extent(
+      getFoundSwings(golferResults),
+      (swing) => swing.durationMs,
+    );
+    return maxMs / minMs;
+  });
+  return {
+    name: "One golfer's longest duration over the shortest",
+    value,
+    decimalCount: 2,
+    target: { max: 1.25 },
+  };
+}
+
+function computeLatencyMs({ emittedAtMs, startMs, durationMs }: ReplayedSwing): number {
+  return emittedAtMs - (startMs + durationMs);
+}
+
+function scoreStrongSwingLatency(results: readonly DetectionResult[], sportId: SportId): Metric {
+  const minPeakMs2 = SPORT_PROFILES[sportId].triggerAccelMs2 * MIN_STRONG_TRIGGER_RATIO;
+  const strongSwings = getFoundSwings(selectSport(results, sportId)).filter(
+    (swing) => swing.peakAccelMs2 >= minPeakMs2,
+  );
+  return {
+    name: `Swing end to result, ${sportId} median`,
+    value: quantile(strongSwings, 0.5, computeLatencyMs),
+    unit: 'ms',
+    target: { max: 400 },
+    detail: `${strongSwings.length} swings of twice the trigger`,
+  };
 }
 
 function scoreLatency(results: readonly DetectionResult[]): Metric[] {
-  const latenciesMs = results
-    .flatMap((result) => result.foundSwings)
-    .map((swing) => swing.emittedAtMs - (swing.startMs + swing.durationMs));
   return [
+    ...SPORT_IDS.map((sportId) => scoreStrongSwingLatency(results, sportId)),
     {
-      name: 'Swing end to result, median',
-      value: quantile(latenciesMs, 0.5),
-      unit: 'ms',
-      target: { max: 400 },
-    },
-    {
-      name: 'Swing end to result, p95',
-      value: quantile(latenciesMs, 0.95),
+      name: 'Swing end to result, p95 of all swings',
+      value: quantile(getFoundSwings(results), 0.95, computeLatencyMs),
       unit: 'ms',
       target: { max: 900 },
     },
   ];
 }
 
-/** The name of a tennis file gives its stroke, and its player is right-handed. */
+/** The name of a tennis file gives its stroke. */
 function scoreStrokeSide(results: readonly DetectionResult[]): Metric[] {
-  const strokes = results
-    .filter(({ recording }) => recording.sport === 'tennis')
-    .flatMap(({ recording, foundSwings }) =>
-      foundSwings.map(({ strokeSide }) => ({
-        strokeSide,
-        fileName: path.basename(recording.file),
-      })),
-    );
+  const strokes = selectSport(results, 'tennis').flatMap(({ recording, foundSwings }) =>
+    foundSwings.map(({ strokeSide }) => ({
+      strokeSide,
+      fileName: path.basename(recording.file),
+    })),
+  );
   const groundstrokes = strokes.filter(({ fileName }) =>
     STROKE_SIDES.some((side) => fileName.includes(side)),
   );
@@ -123,6 +161,7 @@ export function scoreDetection(recordings: readonly Recording<'swing'>[]): Metri
   return [
     ...scoreRecall(results),
     scorePrecision(results),
+    scoreDurationRatio(results),
     ...scoreLatency(results),
     ...scoreStrokeSide(results),
   ];

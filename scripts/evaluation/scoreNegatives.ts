@@ -42,7 +42,7 @@ export function scoreNegatives(recordings: readonly Recording<'negative'>[]): Me
       name: 'False swings per 10 min of locomotion',
       value: locomotion.swingCount / periodCount,
       decimalCount: 2,
-      target: { max: 1 },
+      target: { max: 0.5 },
       detail: `${locomotion.swingCount} in ${replayedTime}`,
     },
     {

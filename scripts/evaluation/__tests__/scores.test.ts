@@ -8,6 +8,7 @@ import { scoreAccuracy } from '../scoreAccuracy';
 import { scoreDetection } from '../scoreDetection';
 import { scoreNegatives } from '../scoreNegatives';
 import { scoreOrientation } from '../scoreOrientation';
+import { scoreGentleStrokes, scoreHandling } from '../scoreRejections';
 import { scoreStillness } from '../scoreStillness';
 
 /** 4.39 s with one forehand, which peaks at 2200 ms and lasts 348 ms in tennis. */
@@ -38,6 +39,54 @@ it('weights each sport equally in the mean recall', () => {
   const metrics = scoreDetection([buildRecording(), golfRecording]);
 
   expect(getValue(metrics, 'Recall, mean')).toBe((100 + 25) / 2);
+});
+
+it('takes the weakest recall from the sports that have labels', () => {
+  const golfRecording = buildRecording({ sport: 'golf', swingTimesMs: [500, 2200] });
+
+  expect(getValue(scoreDetection([buildRecording(), golfRecording]), 'Recall, weakest')).toBe(50);
+});
+
+it('compares durations only within the files of one golfer', () => {
+  const recordings = Object.entries({
+    'first01.csv': 400,
+    'first02.csv': 600,
+    'second01.csv': 900,
+  }).map(([file, durationMs]) => {
+    const samples = recordPulses([{ startMs: 2000, durationMs, peakAccelMs2: 60 }]);
+    return buildRecording({ file, sport: 'golf', samples });
+  });
+
+  expect(getValue(scoreDetection(recordings), 'One golfer')).toBeCloseTo(1.5, 1);
+});
+
+it('leaves a swing under twice the trigger out of the median latency', () => {
+  const samples = recordPulses([{ startMs: 2000, durationMs: 400, peakAccelMs2: 35 }]);
+
+  const metrics = scoreDetection([buildRecording({ samples })]);
+
+  expect(metrics).toContainEqual(
+    expect.objectContaining({ name: 'Swing end to result, tennis median', value: undefined }),
+  );
+});
+
+it('scores handling as the share of replays that save a swing', () => {
+  const metrics = scoreHandling([buildRecording(), buildRecording({ samples: REST_SAMPLES })]);
+
+  expect(getValue(metrics, 'Handling')).toBe(50);
+});
+
+it('does not count silence as a hint for a gentle stroke', () => {
+  const samples = recordPulses([
+    { startMs: 2000, durationMs: 700, peakAccelMs2: 17, peakYawRateRadS: 7 },
+  ]);
+
+  const metrics = scoreGentleStrokes([
+    buildRecording({ samples }),
+    buildRecording({ samples: REST_SAMPLES }),
+  ]);
+
+  expect(getValue(metrics, 'Gentle')).toBe(50);
 });
 
 it('lowers the precision for an unlabelled swing', () => {
