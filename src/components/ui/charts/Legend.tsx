@@ -67,7 +67,7 @@ export function LegendValue({
 
 export function Legend({ children }: { children: ReactNode }): ReactNode {
   return (
-    <Row gap="lg" style={styles.legend}>
+    <Row gap="md" style={styles.legend}>
       {children}
     </Row>
   );
