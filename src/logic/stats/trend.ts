@@ -1,4 +1,4 @@
-import { mean, quantile, sum } from 'd3-array';
+import { mean, quantileSorted, sort, sum } from 'd3-array';
 
 /** With fewer days, one good or bad day decides the slope. */
 export const MIN_TREND_DAY_COUNT = 5;
@@ -22,8 +22,9 @@ export interface Trend {
 
 /** A day far from all the others, such as one dated by a wrong clock, would decide the slope. */
 export function omitRemoteDays<Day extends { dayIndex: number }>(days: readonly Day[]): Day[] {
-  const lowerQuartile = quantile(days, 0.25, (day) => day.dayIndex) ?? 0;
-  const upperQuartile = quantile(days, 0.75, (day) => day.dayIndex) ?? 0;
+  const dayIndexes = sort(days.map((day) => day.dayIndex));
+  const lowerQuartile = quantileSorted(dayIndexes, 0.25) ?? 0;
+  const upperQuartile = quantileSorted(dayIndexes, 0.75) ?? 0;
   const fenceDayCount = Math.max(
     FENCE_RANGE_COUNT * (upperQuartile - lowerQuartile),
     MIN_FENCE_DAY_COUNT,
