@@ -35,7 +35,7 @@ export function RecordHeadline({ sportId }: { sportId: SportId }): ReactNode {
     <RecordLink
       swingId={record?.id}
       accessibilityLabel={joinSpokenDetails(title, speed?.text ?? emptyMessage, day)}
-      style={styles.headline}
+      style={[styles.headline, speed && styles.headlineWithSpeed]}
     >
       <View style={[surface, record && selected, layoutStyles.centered, styles.medal]}>
         <Icon glyph={Trophy} color={record ? 'accentText' : 'textSecondary'} />
@@ -45,9 +45,7 @@ export function RecordHeadline({ sportId }: { sportId: SportId }): ReactNode {
           {joinDetails(title, day)}
         </AppText>
         {speed ? (
-          <View style={styles.speed}>
-            <QuantityText quantity={speed} variant="metric" color="accentText" />
-          </View>
+          <QuantityText quantity={speed} variant="metric" color="accentText" />
         ) : (
           <AppText variant="sectionTitle">{emptyMessage}</AppText>
         )}
@@ -65,6 +63,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   medal: { width: MEDAL_SIZE, height: MEDAL_SIZE, borderRadius: RADIUS.full },
-  // Digits have no descenders, so their line box is taller than they are.
-  speed: { marginTop: -SPACING.xs, marginBottom: -SPACING.sm },
+  // Digits have no descenders, so their line box already leaves space below them.
+  headlineWithSpeed: { paddingBottom: SPACING.xs },
 });
