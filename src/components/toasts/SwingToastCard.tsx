@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 
 import { useFastestOtherKmh } from '@/hooks/useFastestOtherKmh';
+import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
 import { useIsRecord } from '@/hooks/useIsRecord';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useRecord } from '@/hooks/useRecord';
@@ -34,6 +35,7 @@ function usePreviousRecordKmh(swingId: string): number | undefined {
 
 export function SwingToastCard({ toast }: { toast: SwingToast }): ReactNode {
   const { translate, formatSpeed, formatSpeedDifference } = useLocalization();
+  const isCompact = useIsCompactScreen();
   const isWatchSource = useMeasurementStore((state) => state.source === 'watch');
   const watchStatus = useWatchStore((state) => state.status);
   const isRecord = useIsRecord(toast.swingId);
@@ -80,7 +82,7 @@ export function SwingToastCard({ toast }: { toast: SwingToast }): ReactNode {
             </AppText>
           )}
         </Row>
-        <QuantityText quantity={speed} />
+        <QuantityText quantity={speed} variant={isCompact ? 'valueSmall' : 'value'} />
         <Chevron />
       </Touchable>
     </ToastSurface>
