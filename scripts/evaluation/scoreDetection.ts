@@ -57,7 +57,7 @@ function scoreRecall(results: readonly DetectionResult[]): Metric[] {
       ...describeShare(getFoundSwings(sportResults).length, labelCount),
     };
   });
-  const recalls = sportMetrics.map((metric) => metric.value);
+  const recalls = sportMetrics.map((metric) => metric.value ?? NaN);
   const format = { unit: '%', decimalCount: 1 };
   return [
     { name: 'Recall, mean of the sports', value: mean(recalls), ...format, target: { min: 97 } },
