@@ -34,7 +34,7 @@ export const SessionHeader = memo(function SessionHeader({
   const styles = useStyles();
   const { translate, formatDate, formatSpeed } = useLocalization();
   const { sessionId, sportId, startTime, swingCount, bestKmh } = summarizeSession(swings);
-  const sessionName = translate(`session.title.${sportId}`);
+  const sportName = translate(`sports.${sportId}`);
   const time = formatDate(startTime, 'time');
   const swingCountText = translate('common.swingCount', { count: swingCount });
   const best = formatSpeed(bestKmh);
@@ -43,7 +43,7 @@ export const SessionHeader = memo(function SessionHeader({
     <View style={styles.header}>
       <Touchable
         accessibilityLabel={joinSpokenDetails(
-          sessionName,
+          translate(`session.title.${sportId}`),
           swingCountText,
           translate('session.bestSpeed', { speed: best.text }),
           time,
@@ -55,9 +55,7 @@ export const SessionHeader = memo(function SessionHeader({
           <Icon glyph={SPORT_GLYPHS[sportId]} color="accentText" />
         </View>
         <View style={layoutStyles.shrink}>
-          <AppText variant="bodyStrong">
-            {joinDetails(translate(`sports.${sportId}`), time)}
-          </AppText>
+          <AppText variant="bodyStrong">{joinDetails(sportName, time)}</AppText>
           <AppText variant="caption" color="textSecondary">
             {joinDetails(swingCountText, translate('session.bestSpeed', { speed: best.value }))}
           </AppText>
@@ -67,7 +65,7 @@ export const SessionHeader = memo(function SessionHeader({
       <Touchable
         accessibilityLabel={joinSpokenDetails(
           translate(isExpanded ? 'history.hideSwings' : 'history.showSwings'),
-          sessionName,
+          sportName,
           time,
         )}
         aria-expanded={isExpanded}
