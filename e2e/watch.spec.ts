@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { tapControl } from './support/gestures';
 import { expect, test } from './support/test';
 import { DESKTOP_VIEWPORT, SMALL_PHONE_VIEWPORT } from './support/viewports';
 
@@ -17,14 +18,14 @@ test.describe('beside the phone', () => {
 
   test.beforeEach(async ({ app, page }) => {
     await app.openApp({ devOptions: { isPanelVisible: true } });
-    await getWatchFace(page).getByRole('button', { name: 'Pair' }).click();
+    await tapControl(getWatchFace(page).getByRole('button', { name: 'Pair' }));
     await expect(page.getByRole('radio', { name: 'Watch: Connected' })).toBeVisible();
   });
 
   test('both faces show a denied workout permission and stay connected', async ({ app, page }) => {
     await app.setWatchWorkoutError('workoutPermissionDenied');
 
-    await getWatchFace(page).getByRole('button', { name: 'Start' }).click();
+    await tapControl(getWatchFace(page).getByRole('button', { name: 'Start' }));
 
     await expect(getWatchFace(page).getByText('Allow Workouts')).toBeVisible();
     await expect(page.getByText('Your watch needs the Workouts permission.')).toBeVisible();
@@ -35,14 +36,14 @@ test.describe('beside the phone', () => {
   test('both faces show that another workout is running', async ({ app, page }) => {
     await app.setWatchWorkoutError('otherWorkoutActive');
 
-    await getWatchFace(page).getByRole('button', { name: 'Start' }).click();
+    await tapControl(getWatchFace(page).getByRole('button', { name: 'Start' }));
 
     await expect(getWatchFace(page).getByText('Workout running')).toBeVisible();
     await expect(page.getByText('Another workout is running on your watch.')).toBeVisible();
   });
 
   test('swings made out of range are saved when the watch returns', async ({ app, page }) => {
-    await getWatchFace(page).getByRole('button', { name: 'Start' }).click();
+    await tapControl(getWatchFace(page).getByRole('button', { name: 'Start' }));
     await app.setWatchTransportState('unreachable');
     await app.queueWatchSwing(80);
     await app.queueWatchSwing(95);
@@ -54,7 +55,7 @@ test.describe('beside the phone', () => {
 
     await expect(page.getByText('2 swings received from your watch')).toBeVisible();
     await app.reloadApp();
-    await page.getByRole('tab', { name: 'History' }).click();
+    await tapControl(page.getByRole('tab', { name: 'History' }));
     await expect(page.getByRole('button', { name: 'Tennis session, 2 swings' })).toBeVisible();
   });
 
@@ -63,7 +64,7 @@ test.describe('beside the phone', () => {
     page,
   }) => {
     await app.setWatchTransportState('staleUnreachable');
-    await getWatchFace(page).getByRole('button', { name: 'Start' }).click();
+    await tapControl(getWatchFace(page).getByRole('button', { name: 'Start' }));
 
     await app.queueWatchSwing(90);
 
@@ -78,15 +79,15 @@ test.describe('beside the phone', () => {
   });
 
   test('Start on the phone starts the watch', async ({ page }) => {
-    await page.getByRole('radio', { name: 'Watch' }).click();
+    await tapControl(page.getByRole('radio', { name: 'Watch' }));
 
-    await getPhoneButton(page, 'Start').click();
+    await tapControl(getPhoneButton(page, 'Start'));
 
     await expect(getWatchFace(page).getByRole('button', { name: 'Stop' })).toBeVisible();
   });
 
   test('a sport picked on the watch is selected on the phone', async ({ page }) => {
-    await getWatchFace(page).getByRole('button', { name: 'Next sport' }).click();
+    await tapControl(getWatchFace(page).getByRole('button', { name: 'Next sport' }));
 
     await expect(page.getByRole('radio', { name: 'Badminton' })).toBeChecked();
   });
@@ -97,9 +98,9 @@ test.describe('on a phone-sized window', () => {
 
   test('the watch face runs in the dev panel', async ({ app, page }) => {
     await app.openApp({ devOptions: { isPanelVisible: true } });
-    await page.getByRole('button', { name: 'Dev tools' }).click();
+    await tapControl(page.getByRole('button', { name: 'Dev tools' }));
 
-    await getWatchFace(page).getByRole('button', { name: 'Pair' }).click();
+    await tapControl(getWatchFace(page).getByRole('button', { name: 'Pair' }));
 
     await expect(getWatchFace(page).getByLabel('Phone, Connected')).toBeVisible();
   });

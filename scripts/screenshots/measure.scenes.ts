@@ -71,14 +71,6 @@ defineScene('measure-unsaved', async ({ app, page }) => {
   await page.getByRole('button', { name: 'Retry' }).first().waitFor();
 });
 
-defineScene('measure-no-voice', async ({ app, page }) => {
-  await page.addInitScript(
-    "speechSynthesis.getVoices = () => [{ voiceURI: 'fi', name: 'fi', lang: 'fi' }]",
-  );
-  await app.openApp(REGULAR_PLAYER);
-  await page.getByRole('switch', { name: 'Say my speed' }).click();
-});
-
 defineScene('measure-no-sensors', ({ app }) =>
   app.openApp({ devOptions: { isSensorAvailable: false } }),
 );

@@ -165,10 +165,11 @@ describe('ending a session', () => {
 
     await selectOption('Badminton');
     await playMotion(services, createSwing({ sportId: 'badminton', speedKmh: 100 }));
+    await pressButton('Stop');
 
     expect((await readStorage(services.storage)).sessions).toMatchObject([
       { sportId: 'tennis', state: 'stopped' },
-      { sportId: 'badminton', state: 'measuring' },
+      { sportId: 'badminton', state: 'stopped' },
     ]);
   });
 
@@ -230,9 +231,9 @@ describe('ending a session', () => {
     await act(async () => services.appLifecycle.enterBackground());
 
     await pressButton('Resume');
+    await playMotion(services, TENNIS_SWING);
 
-    const { sessions } = await readStorage(services.storage);
-    expect(sessions).toMatchObject([{ state: 'measuring', swingCount: 1 }]);
+    expect(screen.getByLabelText('Swings, 2')).toBeOnTheScreen();
   });
 });
 
