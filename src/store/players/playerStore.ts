@@ -4,6 +4,8 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import { createPlayer, getPlayer, type Player } from '@/logic/models/player';
 import { upsertPlayers } from '@/logic/models/profile';
+import { getNextColors, MAX_PLAYER_COUNT, type NewPlayer } from '@/logic/players/roster';
+import { createId } from '@/services/createId';
 import type { Repositories } from '@/storage/repositories';
 
 import { createMirrorStore } from '../mirrorStore';
@@ -15,6 +17,8 @@ interface Roster {
 }
 
 interface PlayerActions {
+  /** Returns the added players. Throws a `RangeError` beyond `MAX_PLAYER_COUNT`, and adds none. */
+  addPlayers: (newPlayers: readonly NewPlayer[]) => Player[];
   /** `getPatch` must be pure. Resolves to false if the first write fails. */
   updatePlayer: (
     playerId: string,
@@ -47,10 +51,33 @@ export function createPlayerStore({
     };
   }
 
+  function addPlayers(newPlayers: readonly NewPlayer[]): Player[] {
+    const { players } = getRoster();
+    const playerCount = players.length + newPlayers.length;
+    if (playerCount > MAX_PLAYER_COUNT) {
+      throw new RangeError(
+        `playerCount must be at most ${MAX_PLAYER_COUNT}, received ${playerCount}`,
+      );
+    }
+
+    const colors = getNextColors(players, newPlayers.length);
+    const addedPlayers = newPlayers.map((newPlayer, index) => ({
+      ...createPlayer(createId()),
+      ...newPlayer,
+      color: colors[index],
+    }));
+    void profileRepository.updateValue((profile) => ({
+      ...profile,
+      players: upsertPlayers(profile.players, addedPlayers),
+    }));
+    return addedPlayers;
+  }
+
   return createMirrorStore<Roster, PlayerActions>(
     [profileRepository.state, swingRepository.state],
     getRoster,
     {
+      addPlayers,
       updatePlayer: (playerId, getPatch) =>
         profileRepository.updateValue((profile) => {
           const player = getPlayer(profile.players, playerId);

@@ -1,6 +1,9 @@
 import { cross } from 'd3-array';
 
+import { PLAYER_COLORS } from '@/logic/models/player';
+
 import { COLOR_PALETTES, type ColorName } from '../colors';
+import { PLAYER_PALETTES } from '../playerColors';
 
 const TEXT_COLORS: ColorName[] = [
   'textPrimary',
@@ -30,15 +33,29 @@ function computeLuminance(hexColor: string) {
   return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
 }
 
+function computeContrast(hexColors: string[]) {
+  const luminances = hexColors.map((hexColor) => computeLuminance(hexColor) + 0.05);
+  return Math.max(...luminances) / Math.min(...luminances);
+}
+
 describe.each(['dark', 'light'] as const)('the %s palette', (colorScheme) => {
   it.each(TEXT_ON_BACKGROUND_PAIRS)(
     'gives %s on %s a contrast of at least 4.5:1',
     (...colorNames) => {
-      const luminances = colorNames.map(
-        (name) => computeLuminance(COLOR_PALETTES[colorScheme][name]) + 0.05,
-      );
+      const hexColors = colorNames.map((name) => COLOR_PALETTES[colorScheme][name]);
 
-      expect(Math.max(...luminances) / Math.min(...luminances)).toBeGreaterThanOrEqual(4.5);
+      expect(computeContrast(hexColors)).toBeGreaterThanOrEqual(4.5);
     },
   );
+
+  it.each(PLAYER_COLORS)('gives the player colour %s a contrast of at least 4.5:1', (color) => {
+    const { foreground, background } = PLAYER_PALETTES[colorScheme][color];
+    const surfaces = SURFACE_COLORS.map((name) => COLOR_PALETTES[colorScheme][name]);
+
+    const contrasts = [background, ...surfaces].map((surface) =>
+      computeContrast([foreground, surface]),
+    );
+
+    expect(Math.min(...contrasts)).toBeGreaterThanOrEqual(4.5);
+  });
 });

@@ -1,0 +1,20 @@
+import { isolateUserText } from '@/i18n/userTextScript';
+import { FIRST_PLAYER_ID, type Player } from '@/logic/models/player';
+
+import { useLocalization } from './useLocalization';
+import { usePlayerStore } from './useStores';
+
+/** Returns a function that names any player. Its result can be placed inside other text. */
+export function useDisplayName(): (player: Pick<Player, 'id' | 'name'>) => string {
+  const { translate, direction } = useLocalization();
+  const players = usePlayerStore((state) => state.players);
+
+  return function getDisplayName({ id, name }) {
+    if (name) return isolateUserText(name, direction);
+    if (id === FIRST_PLAYER_ID) return translate('player.you');
+    const index = players.findIndex((player) => player.id === id);
+    return index < 0
+      ? translate('player.deleted')
+      : translate('player.unnamed', { number: index + 1 });
+  };
+}
