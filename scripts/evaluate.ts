@@ -11,6 +11,7 @@ import {
   loadRecording,
 } from './evaluation/recordings';
 import { scoreAccuracy } from './evaluation/scoreAccuracy';
+import { scoreClipping } from './evaluation/scoreClipping';
 import { scoreDetection } from './evaluation/scoreDetection';
 import { scoreNegatives } from './evaluation/scoreNegatives';
 import { scoreOrientation } from './evaluation/scoreOrientation';
@@ -42,6 +43,7 @@ function runEvaluation(): void {
     ...scoreHandling(selectEntries(entries, 'handling').map(loadRecording)),
     ...scoreGentleStrokes(selectEntries(entries, 'gentle').map(loadRecording)),
     ...scoreAccuracy(selectEntries(entries, 'simulated').map(loadRecording)),
+    ...scoreClipping(selectEntries(entries, 'swing').map(loadRecording)),
     ...scorePath(opticalSwings),
     ...scoreTempo(opticalSwings),
     ...scoreOrientation(selectEntries(entries, 'orientation').map(loadOrientationRecording)),

@@ -3,7 +3,12 @@ import { createLiveHandSpeed } from './measurement/liveHandSpeed';
 import { computeWristSpeedKmh } from './measurement/speedModel';
 import { createFrameConverter } from './signal/frameConverter';
 import { createSampleRateMonitor } from './signal/sampleRateMonitor';
-import { computeAngularSpeedRadS, isValidSample, subtractOffsets } from './signal/samples';
+import {
+  computeAngularSpeedRadS,
+  isValidSample,
+  subtractOffsets,
+  type SensorAxis,
+} from './signal/samples';
 import { createSaturationRepair } from './signal/saturationRepair';
 import { SPORT_PROFILES } from './sportProfiles';
 import type { MotionPipeline, MotionPipelineOptions, MotionSample } from './types';
@@ -23,9 +28,9 @@ export function createMotionPipeline(options: MotionPipelineOptions): MotionPipe
   let frameConverter = createFrameConverter();
   let latestSample: MotionSample | null = null;
 
-  function processRepairedSample(sample: MotionSample, isSaturated: boolean): void {
+  function processRepairedSample(sample: MotionSample, clippedAxes: readonly SensorAxis[]): void {
     const calibrated = options.offsets ? subtractOffsets(sample, options.offsets) : sample;
-    const frame = frameConverter.convertSample(calibrated, isSaturated);
+    const frame = frameConverter.convertSample(calibrated, clippedAxes);
     detector.pushFrame(frame, frameConverter.isTiltSettled());
     liveHandSpeed.pushFrame(frame, detector.getStrokeStartMs());
   }

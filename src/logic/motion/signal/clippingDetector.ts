@@ -1,6 +1,6 @@
 import { GRAVITY_MS2, RAD_PER_DEG } from '../physics';
 import type { MotionSample } from '../types';
-import { ACCEL_AXES, GYRO_AXES, type SensorAxis } from './samples';
+import { ACCEL_AXES, GYRO_AXES, NO_AXES, type SensorAxis } from './samples';
 
 /** Readings at the limit differ only by the sensor's own compensation, under this fraction. */
 const PLATEAU_TOLERANCE = 0.0005;
@@ -9,81 +9,119 @@ const LIMIT_TOLERANCE = 0.05;
 /** The true peak lies between two samples, and exceeds the higher one by about this fraction. */
 const UNSAMPLED_PEAK_FRACTION = 0.01;
 
-/** The usual full-scale settings, in ascending order. */
-const ACCEL_RANGES_MS2 = [4, 8, 16, 32].map((rangeG) => rangeG * GRAVITY_MS2);
-const GYRO_RANGES_RAD_S = [1000, 2000, 4000].map((rangeDegS) => rangeDegS * RAD_PER_DEG);
-
-const NO_AXES: readonly SensorAxis[] = [];
-
-interface SensorLimit {
-  /** False if all three readings are too small to be clipped. */
-  isAnyNearLimit: (x: number, y: number, z: number) => boolean;
-  isClipped: (previous: number, reading: number, next: number) => boolean;
+interface SensorRanges {
+  /** The usual full-scale settings, in ascending order. */
+  standardRanges: readonly number[];
+  /** Few phones have less, so two equal readings under this are usually a coincidence. */
+  minLikelyRange: number;
 }
 
+const ACCEL_RANGES_MS2: SensorRanges = {
+  standardRanges: [2, 4, 8, 16, 32].map((rangeG) => rangeG * GRAVITY_MS2),
+  minLikelyRange: 4 * GRAVITY_MS2,
+};
+const GYRO_RANGES_RAD_S: SensorRanges = {
+  standardRanges: [250, 500, 1000, 2000, 4000].map((rangeDegS) => rangeDegS * RAD_PER_DEG),
+  minLikelyRange: 1000 * RAD_PER_DEG,
+};
+
 export interface ClippingDetector {
-  /** Returns the axes on which `sample` is at the limit of the sensor's range. */
-  findClippedAxes: (
+  /**
+   * Learns the sensor's limit from `sample`, and returns the axes on which `sample` is at that
+   * limit. Call it once for each sample, in time order.
+   */
+  pushSample: (
     previous: MotionSample,
     sample: MotionSample,
     next: MotionSample,
   ) => readonly SensorAxis[];
 }
 
-function isLevel(reading: number, otherReading: number): boolean {
-  return Math.abs(reading - otherReading) <= Math.abs(reading) * PLATEAU_TOLERANCE;
+/** Three consecutive readings of one axis. */
+interface ReadingWindow {
+  axis: SensorAxis;
+  previous: number;
+  reading: number;
+  next: number;
+}
+
+function isWithinTolerance(value: number, reference: number, toleranceFraction: number): boolean {
+  return Math.abs(value - reference) <= Math.abs(reference) * toleranceFraction;
+}
+
+function isPlateau({ previous, reading, next }: ReadingWindow): boolean {
+  return (
+    isWithinTolerance(previous, reading, PLATEAU_TOLERANCE) &&
+    isWithinTolerance(next, reading, PLATEAU_TOLERANCE)
+  );
+}
+
+function isPeak({ previous, reading, next }: ReadingWindow): boolean {
+  return Math.max(previous / reading, next / reading) <= 1 + PLATEAU_TOLERANCE;
+}
+
+/** It takes one reading at a standard range, two at a likely limit, and three at any other. */
+function isEvidenceOfLimit(peak: ReadingWindow, ranges: SensorRanges): boolean {
+  const magnitude = Math.abs(peak.reading);
+  const isRepeated = peak.reading === peak.previous || peak.reading === peak.next;
+  return (
+    isPlateau(peak) ||
+    (isRepeated && magnitude >= ranges.minLikelyRange * (1 - LIMIT_TOLERANCE)) ||
+    ranges.standardRanges.some((range) => isWithinTolerance(magnitude, range, PLATEAU_TOLERANCE))
+  );
+}
+
+function createSensorDetector(axes: readonly SensorAxis[], ranges: SensorRanges): ClippingDetector {
+  const [xAxis, yAxis, zAxis] = axes;
+  /** The sensor has reported this much, so its range is not smaller. */
+  let minRange = ranges.standardRanges[0];
+  let observedLimit = 0;
+
+  function isAtObservedLimit({ reading }: ReadingWindow): boolean {
+    return isWithinTolerance(Math.abs(reading), observedLimit, UNSAMPLED_PEAK_FRACTION);
+  }
+
+  function pushSample(
+    previous: MotionSample,
+    sample: MotionSample,
+    next: MotionSample,
+  ): readonly SensorAxis[] {
+    const maxMagnitude = Math.max(
+      Math.abs(sample[xAxis]),
+      Math.abs(sample[yAxis]),
+      Math.abs(sample[zAxis]),
+    );
+    if (maxMagnitude > minRange) minRange = maxMagnitude;
+    const minLimit = minRange * (1 - LIMIT_TOLERANCE);
+    if (maxMagnitude < minLimit) return NO_AXES;
+
+    const peaks = axes
+      .filter((axis) => Math.abs(sample[axis]) >= minLimit)
+      .map((axis) => ({ axis, previous: previous[axis], reading: sample[axis], next: next[axis] }))
+      .filter(isPeak);
+    const limitPeaks = peaks.filter((peak) => isEvidenceOfLimit(peak, ranges));
+    if (limitPeaks.length > 0) observedLimit = Math.abs(limitPeaks[0].reading);
+    return peaks
+      .filter((peak) => limitPeaks.includes(peak) || isAtObservedLimit(peak))
+      .map((peak) => peak.axis);
+  }
+
+  return { pushSample };
 }
 
 /**
  * The platform does not expose a sensor's range. A reading is clipped if the sensor has never
  * reported more, and it either lies on a plateau or is a peak that equals a known limit.
  */
-function createSensorLimit(commonRanges: readonly number[]): SensorLimit {
-  let minLimit = commonRanges[0] * (1 - LIMIT_TOLERANCE);
-  let observedLimit = 0;
-
-  function isAnyNearLimit(x: number, y: number, z: number): boolean {
-    const squaredLimit = minLimit * minLimit;
-    return x * x >= squaredLimit || y * y >= squaredLimit || z * z >= squaredLimit;
-  }
-
-  function isClipped(previous: number, reading: number, next: number): boolean {
-    const magnitude = Math.abs(reading);
-    if (magnitude < minLimit) return false;
-    minLimit = Math.max(minLimit, magnitude * (1 - LIMIT_TOLERANCE));
-
-    // Two readings around a smooth peak can be close, so a plateau of two must be exact.
-    const isRepeated = reading === previous || reading === next;
-    const isPlateau = isRepeated || (isLevel(reading, previous) && isLevel(reading, next));
-    const isPeak = isLevel(magnitude, Math.max(Math.abs(previous), magnitude, Math.abs(next)));
-    if (isPlateau || (isPeak && commonRanges.some((range) => isLevel(magnitude, range)))) {
-      observedLimit = magnitude;
-      return true;
-    }
-    return isPeak && Math.abs(magnitude - observedLimit) <= observedLimit * UNSAMPLED_PEAK_FRACTION;
-  }
-
-  return { isAnyNearLimit, isClipped };
-}
-
 export function createClippingDetector(): ClippingDetector {
-  const accelLimit = createSensorLimit(ACCEL_RANGES_MS2);
-  const gyroLimit = createSensorLimit(GYRO_RANGES_RAD_S);
+  const accelDetector = createSensorDetector(ACCEL_AXES, ACCEL_RANGES_MS2);
+  const gyroDetector = createSensorDetector(GYRO_AXES, GYRO_RANGES_RAD_S);
 
   return {
-    findClippedAxes(previous, sample, next) {
-      const { ax, ay, az, gx, gy, gz } = sample;
-      const isNearLimit =
-        accelLimit.isAnyNearLimit(ax, ay, az) || gyroLimit.isAnyNearLimit(gx, gy, gz);
-      if (!isNearLimit) return NO_AXES;
-      return [
-        ...ACCEL_AXES.filter((axis) =>
-          accelLimit.isClipped(previous[axis], sample[axis], next[axis]),
-        ),
-        ...GYRO_AXES.filter((axis) =>
-          gyroLimit.isClipped(previous[axis], sample[axis], next[axis]),
-        ),
-      ];
+    pushSample(previous, sample, next) {
+      const accelAxes = accelDetector.pushSample(previous, sample, next);
+      const gyroAxes = gyroDetector.pushSample(previous, sample, next);
+      return gyroAxes.length === 0 ? accelAxes : [...accelAxes, ...gyroAxes];
     },
   };
 }

@@ -5,13 +5,13 @@ import { GRAVITY_MS2 } from '../physics';
 import type { MotionSample } from '../types';
 import { rotateVector } from '../vectors';
 import { createOrientationFilter } from './orientationFilter';
-import { computeAngularSpeedRadS } from './samples';
+import { computeAngularSpeedRadS, type SensorAxis } from './samples';
 
 /** Flattens ball contact and grip rattle, and is short against the fastest stroke. */
 const SMOOTHING_TIME_CONSTANT_MS = 25;
 
 export interface FrameConverter {
-  convertSample: (sample: MotionSample, isSaturated: boolean) => MotionFrame;
+  convertSample: (sample: MotionSample, clippedAxes: readonly SensorAxis[]) => MotionFrame;
   /** False until gravity has been measured on a steady device, or averaged over enough motion. */
   isTiltSettled: () => boolean;
 }
@@ -28,8 +28,8 @@ export function createFrameConverter(): FrameConverter {
     return previous.smoothedAccelMs2 + gain * (accelMs2 - previous.smoothedAccelMs2);
   }
 
-  function convertSample(sample: MotionSample, isSaturated: boolean): MotionFrame {
-    const orientation = orientationFilter.updateOrientation(sample);
+  function convertSample(sample: MotionSample, clippedAxes: readonly SensorAxis[]): MotionFrame {
+    const orientation = orientationFilter.updateOrientation(sample, clippedAxes);
     const worldAccel = rotateVector([sample.ax, sample.ay, sample.az], orientation);
     const linearAccel: vec3 = [worldAccel[0], worldAccel[1], worldAccel[2] - GRAVITY_MS2];
     const accelMs2 = vec3.length(linearAccel);
@@ -41,7 +41,7 @@ export function createFrameConverter(): FrameConverter {
       smoothedAccelMs2: smoothAccel(sample.t, accelMs2),
       angularVelocity: rotateVector([sample.gx, sample.gy, sample.gz], orientation),
       angularSpeedRadS: computeAngularSpeedRadS(sample),
-      isSaturated,
+      isSaturated: clippedAxes.length > 0,
       sample,
       orientation,
       tiltCorrection: orientationFilter.getTiltCorrection(),

@@ -4,13 +4,15 @@ import { MS_PER_S } from '../physics';
 import type { MotionSample } from '../types';
 import { composeRotations, createVector, rotateVector } from '../vectors';
 import { createGravityEstimator } from './gravityEstimator';
-import { computeAngularSpeedRadS } from './samples';
+import { computeAngularSpeedRadS, isGyroAxis, NO_AXES, type SensorAxis } from './samples';
 
 /** The complementary filter's weight on the gyroscope term, for each `GYRO_WEIGHT_INTERVAL_MS`. */
 const GYRO_WEIGHT = 0.98;
 const GYRO_WEIGHT_INTERVAL_MS = 10;
 /** The tilt reference changes over seconds, so correcting at every sample would only cost time. */
 const CORRECTION_INTERVAL_MS = 50;
+/** A reconstructed gyroscope reading can be wrong by about this fraction. */
+const CLIPPED_GYRO_ERROR_FRACTION = 0.5;
 
 const WORLD_UP: ReadonlyVec3 = [0, 0, 1];
 const NO_ROTATION: ReadonlyQuat = [0, 0, 0, 1];
@@ -20,7 +22,7 @@ export interface OrientationFilter {
    * Returns the rotation from the device frame to the world frame, whose z axis points up and whose
    * heading is arbitrary.
    */
-  updateOrientation: (sample: MotionSample) => ReadonlyQuat;
+  updateOrientation: (sample: MotionSample, clippedAxes?: readonly SensorAxis[]) => ReadonlyQuat;
   /** Returns the part of the orientation that the accelerometer has contributed so far. */
   getTiltCorrection: () => ReadonlyQuat;
   /** False until gravity has been measured on a steady device, or averaged over enough motion. */
@@ -66,33 +68,48 @@ export function createOrientationFilter(): OrientationFilter {
   let tiltCorrection = NO_ROTATION;
   /** The integral of acceleration over `uncorrectedMs`, in the gyro-integrated frame. */
   const accelIntegral = createVector();
+  /** The expected error of the rotation over `uncorrectedMs`. */
+  let rotationErrorRad = 0;
   let uncorrectedMs = 0;
   let previous: MotionSample | null = null;
 
   function initializeTilt({ ax, ay, az }: MotionSample): void {
-    gravityEstimator.restartEstimate([ax, ay, az]);
+    gravityEstimator.startEstimate([ax, ay, az]);
     tiltCorrection = correctTilt(NO_ROTATION, [ax, ay, az], 1);
   }
 
-  function integrateSample(from: MotionSample, to: MotionSample): void {
+  function integrateSample(
+    from: MotionSample,
+    to: MotionSample,
+    clippedAxes: readonly SensorAxis[],
+  ): void {
+    const intervalMs = to.t - from.t;
     gyroOrientation = composeRotations(gyroOrientation, computeGyroRotation(from, to));
     const accel = rotateVector([to.ax, to.ay, to.az], gyroOrientation);
-    vec3.scaleAndAdd(accelIntegral, accelIntegral, accel, to.t - from.t);
-    uncorrectedMs += to.t - from.t;
+    vec3.scaleAndAdd(accelIntegral, accelIntegral, accel, intervalMs);
+    uncorrectedMs += intervalMs;
+    if (clippedAxes.some(isGyroAxis)) {
+      const angleRad = (computeAngularSpeedRadS(to) * intervalMs) / MS_PER_S;
+      rotationErrorRad += angleRad * CLIPPED_GYRO_ERROR_FRACTION;
+    }
   }
 
   function updateTilt(sample: MotionSample): void {
-    const meanAccel = vec3.scale([0, 0, 0], accelIntegral, 1 / uncorrectedMs);
-    const angularSpeedRadS = computeAngularSpeedRadS(sample);
-    const gravity = gravityEstimator.updateGravity(meanAccel, angularSpeedRadS, uncorrectedMs);
+    const gravity = gravityEstimator.updateGravity({
+      durationMs: uncorrectedMs,
+      meanAccel: vec3.scale([0, 0, 0], accelIntegral, 1 / uncorrectedMs),
+      angularSpeedRadS: computeAngularSpeedRadS(sample),
+      rotationErrorRad,
+    });
     const accelWeight = 1 - GYRO_WEIGHT ** (uncorrectedMs / GYRO_WEIGHT_INTERVAL_MS);
     tiltCorrection = correctTilt(tiltCorrection, gravity, accelWeight);
     vec3.zero(accelIntegral);
+    rotationErrorRad = 0;
     uncorrectedMs = 0;
   }
 
-  function updateOrientation(sample: MotionSample): ReadonlyQuat {
-    if (previous) integrateSample(previous, sample);
+  function updateOrientation(sample: MotionSample, clippedAxes = NO_AXES): ReadonlyQuat {
+    if (previous) integrateSample(previous, sample, clippedAxes);
     else initializeTilt(sample);
     previous = sample;
     if (uncorrectedMs >= CORRECTION_INTERVAL_MS) updateTilt(sample);

@@ -4,10 +4,15 @@ import type { MotionSample } from '../types';
 export const ACCEL_AXES = ['ax', 'ay', 'az'] as const;
 export const GYRO_AXES = ['gx', 'gy', 'gz'] as const;
 export type SensorAxis = Exclude<keyof MotionSample, 't'>;
+export const NO_AXES: readonly SensorAxis[] = [];
 
 /** Far beyond any sensor's range, in m/s² and in rad/s. Unbounded values could overflow. */
 const MAX_READING = 100_000;
 const NO_BIAS: SensorOffsets['gyroBias'] = { x: 0, y: 0, z: 0 };
+
+export function isGyroAxis(axis: SensorAxis): boolean {
+  return GYRO_AXES.some((gyroAxis) => gyroAxis === axis);
+}
 
 export function computeAngularSpeedRadS(sample: MotionSample, gyroBias = NO_BIAS): number {
   const x = sample.gx - gyroBias.x;

@@ -1,11 +1,11 @@
 import type { MotionSample } from '../types';
 import { createClippingDetector } from './clippingDetector';
-import { reconstructPlateaus, type CheckedSample } from './plateauReconstruction';
+import { reconstructPlateaus } from './plateauReconstruction';
+import { CONTEXT_SAMPLE_COUNT, type CheckedSample } from './plateaus';
+import type { SensorAxis } from './samples';
 
-/** Unclipped samples on each side of a plateau. Three give the spline a slope and a curvature. */
-const CONTEXT_SAMPLE_COUNT = 3;
-/** The readings around a longer clipped interval say too little about its middle. */
-const MAX_REPAIR_DURATION_MS = 400;
+/** The slowest stroke, a golf swing, stays above 4 g for less than this. */
+const MAX_HOLD_DURATION_MS = 600;
 /** Released samples are discarded in batches, which is cheaper than one at a time. */
 const MAX_RELEASED_ENTRY_COUNT = 64;
 
@@ -15,42 +15,46 @@ export interface SaturationRepair {
   flushSamples: () => void;
 }
 
+function isUnclipped({ clippedAxes }: CheckedSample): boolean {
+  return clippedAxes.length === 0;
+}
+
 /**
  * Passes each sample on when the next one arrives. Clipped samples are held until their plateau
  * has ended, so that the orientation filter integrates reconstructed values.
  */
 export function createSaturationRepair(
-  onSample: (sample: MotionSample, isSaturated: boolean) => void,
+  onSample: (sample: MotionSample, clippedAxes: readonly SensorAxis[]) => void,
 ): SaturationRepair {
-  const { findClippedAxes } = createClippingDetector();
+  const clippingDetector = createClippingDetector();
   let previous: MotionSample | null = null;
   let current: MotionSample | null = null;
-  /** The latest released samples, followed by the held ones. */
-  let entries: CheckedSample[] = [];
-  let heldCount = 0;
-  let missingContextCount = 0;
+  let released: CheckedSample[] = [];
+  let held: CheckedSample[] = [];
 
-  function releaseHeldSamples(): void {
-    if (heldCount === 0) return;
-    const repaired = reconstructPlateaus(entries.slice(-heldCount - CONTEXT_SAMPLE_COUNT)).slice(
-      -heldCount,
-    );
-    heldCount = 0;
-    for (const { sample, clippedAxes } of repaired) onSample(sample, clippedAxes.length > 0);
+  function releaseEntry(entry: CheckedSample): void {
+    if (released.length > MAX_RELEASED_ENTRY_COUNT) {
+      released = released.slice(-CONTEXT_SAMPLE_COUNT);
+    }
+    released.push(entry);
+    onSample(entry.sample, entry.clippedAxes);
+  }
+
+  function releaseHeldEntries(): void {
+    const context = released.slice(-CONTEXT_SAMPLE_COUNT);
+    const repaired = reconstructPlateaus([...context, ...held]).slice(context.length);
+    held = [];
+    repaired.forEach(releaseEntry);
   }
 
   function checkSample(sample: MotionSample, next: MotionSample): void {
-    const clippedAxes = findClippedAxes(previous ?? next, sample, next);
-    entries.push({ sample, clippedAxes });
-    if (clippedAxes.length === 0 && heldCount === 0) {
-      if (entries.length > MAX_RELEASED_ENTRY_COUNT) entries = entries.slice(-CONTEXT_SAMPLE_COUNT);
-      return onSample(sample, false);
-    }
+    const clippedAxes = clippingDetector.pushSample(previous ?? next, sample, next);
+    const entry = { sample, clippedAxes };
+    if (held.length === 0 && isUnclipped(entry)) return releaseEntry(entry);
 
-    heldCount++;
-    missingContextCount = clippedAxes.length > 0 ? CONTEXT_SAMPLE_COUNT : missingContextCount - 1;
-    const heldMs = sample.t - entries[entries.length - heldCount].sample.t;
-    if (missingContextCount === 0 || heldMs > MAX_REPAIR_DURATION_MS) releaseHeldSamples();
+    held.push(entry);
+    const hasContext = held.slice(-CONTEXT_SAMPLE_COUNT).every(isUnclipped);
+    if (hasContext || sample.t - held[0].sample.t > MAX_HOLD_DURATION_MS) releaseHeldEntries();
   }
 
   function pushSample(sample: MotionSample): void {
@@ -61,10 +65,10 @@ export function createSaturationRepair(
 
   function flushSamples(): void {
     if (current && previous) checkSample(current, previous);
-    releaseHeldSamples();
+    releaseHeldEntries();
     previous = null;
     current = null;
-    entries = [];
+    released = [];
   }
 
   return { pushSample, flushSamples };

@@ -155,7 +155,7 @@ describe('the points', () => {
 
 it('takes the top hand speed from the swing, not from a faster motion before it', () => {
   const { convertSample } = createFrameConverter();
-  const frames = recordMotion(TENNIS_SWING).map((sample) => convertSample(sample, false));
+  const frames = recordMotion(TENNIS_SWING).map((sample) => convertSample(sample, []));
   const startMs = Math.round(TENNIS_SWING.strokePeakTimesMs[0] / 10) * 10 + 100;
   const expectedSpeedKmh = vec3.length(computeKinematics(TENNIS_SWING, startMs).velocity) * 3.6;
 
@@ -173,7 +173,7 @@ describe('an untrustworthy path', () => {
     const { convertSample } = createFrameConverter();
     const frames = samples
       .filter(({ t }) => t > span.startMs - 500)
-      .map((sample) => convertSample(sample, false));
+      .map((sample) => convertSample(sample, []));
 
     expect(measureHandPath(frames, span)).toEqual({
       path: null,
@@ -184,7 +184,7 @@ describe('an untrustworthy path', () => {
   it('is omitted if a sensor is saturated for 300 ms', () => {
     const { convertSample } = createFrameConverter();
     const frames = samples.map((sample) =>
-      convertSample(sample, Math.abs(sample.t - peakMs) < 150),
+      convertSample(sample, Math.abs(sample.t - peakMs) < 150 ? ['ax'] : []),
     );
 
     expect(measureHandPath(frames, span)).toEqual({
@@ -196,7 +196,7 @@ describe('an untrustworthy path', () => {
   it('is omitted if the device gains 15 m/s and never slows down', () => {
     const { convertSample } = createFrameConverter();
     const pulse = { startMs: span.startMs, durationMs: 400, peakAccelMs2: 60 };
-    const frames = recordPulses([pulse]).map((sample) => convertSample(sample, false));
+    const frames = recordPulses([pulse]).map((sample) => convertSample(sample, []));
 
     expect(measureHandPath(frames, span)).toEqual({ path: null, pathOmissionReason: 'poorFit' });
   });

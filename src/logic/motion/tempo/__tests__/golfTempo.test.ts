@@ -16,7 +16,7 @@ describe('findBackswing', () => {
     const { convertSample } = createFrameConverter();
     const samples = recordPulses(pulses).filter(({ t }) => t >= streamStartMs);
     return findBackswing(
-      samples.map((sample) => convertSample(sample, false)),
+      samples.map((sample) => convertSample(sample, [])),
       peakMs,
     );
   }

@@ -1,0 +1,94 @@
+import { MS_PER_S } from '../physics';
+import type { MotionSample } from '../types';
+import {
+  computeFlankSlopes,
+  computeParabola,
+  interpolateFlanks,
+  type ExcessCurve,
+} from './plateauCurves';
+import type { Plateau } from './plateaus';
+import type { SensorAxis } from './samples';
+
+// The two sensors are related by centripetal acceleration, a = ω² r. The fastest part of a stroke
+// turns about the wrist, which is between these distances from a device in the hand.
+const MIN_WRIST_RADIUS_M = 0.13;
+const MAX_WRIST_RADIUS_M = 0.16;
+/** A longer peak moves more of the arm, so its radius grows by this much with each second. */
+const RADIUS_GROWTH_MPS = 0.5;
+/** A roll about the device's own axis has no radius, and may still exceed the limit by this much. */
+const MIN_GYRO_EXCESS_FRACTION = 0.05;
+/** The joints of an arm turn less than this in one peak. A plateau that covers more is a spin. */
+const MAX_PEAK_ROTATION_RAD = 1.5 * Math.PI;
+
+/** Scales `curve` down if its peak is above `maxExcess`. */
+function limitPeak(curve: ExcessCurve, maxExcess: number): ExcessCurve {
+  const peakExcess = Math.max(...curve);
+  if (peakExcess <= Math.max(maxExcess, 0)) return curve;
+  return curve.map((excess) => (excess * Math.max(maxExcess, 0)) / peakExcess);
+}
+
+function computeUpperEnvelope(curve: ExcessCurve, otherCurve: ExcessCurve): ExcessCurve {
+  return curve.map((excess, index) => Math.max(excess, otherCurve[index], 0));
+}
+
+/** Returns ω² of the rotation that causes centripetal acceleration along `accelAxis`. */
+function computeSquaredTurnRate({ gx, gy, gz }: MotionSample, accelAxis: SensorAxis): number {
+  if (accelAxis === 'ax') return gy * gy + gz * gz;
+  return accelAxis === 'ay' ? gx * gx + gz * gz : gx * gx + gy * gy;
+}
+
+/** Returns the centripetal acceleration of the rise in rotation above the plateau's two ends. */
+function computeCentripetalExcess(plateau: Plateau): ExcessCurve {
+  const { axis, limit, samples, before, after, startMs, durationMs } = plateau;
+  const startSquaredRate = computeSquaredTurnRate(before[0].sample, axis);
+  const endSquaredRate = computeSquaredTurnRate(after[0].sample, axis);
+  // On a larger radius, the rotation at one of the ends would already have clipped the reading.
+  const maxRadiusM = Math.abs(limit) / Math.max(startSquaredRate, endSquaredRate);
+  const radiusM = Math.min((RADIUS_GROWTH_MPS * durationMs) / MS_PER_S, maxRadiusM);
+  return samples.map((sample) => {
+    const progress = (sample.t - startMs) / durationMs;
+    const baseline = startSquaredRate + (endSquaredRate - startSquaredRate) * progress;
+    return (computeSquaredTurnRate(sample, axis) - baseline) * radiusM;
+  });
+}
+
+/**
+ * The acceleration continues its flanks, but no higher than their tangents meet or than the
+ * rotation can explain. It rises at least as much as the rotation demands.
+ */
+export function estimateAccelExcess(plateau: Plateau): ExcessCurve {
+  const { axis, samples, durationMs } = plateau;
+  const [slopeBefore, slopeAfter] = computeFlankSlopes(plateau);
+  const tangentExcess = ((slopeBefore + slopeAfter) / 2) * (durationMs / 2);
+  const peakSquaredRate = Math.max(
+    ...samples.map((sample) => computeSquaredTurnRate(sample, axis)),
+  );
+  const maxExcess = Math.min(tangentExcess, peakSquaredRate * MIN_WRIST_RADIUS_M);
+  return computeUpperEnvelope(
+    limitPeak(interpolateFlanks(plateau), maxExcess),
+    computeCentripetalExcess(plateau),
+  );
+}
+
+/**
+ * The rotation continues its flanks, but no higher than the acceleration can explain. Where the
+ * acceleration demands more, it rises on both sides like the steeper flank.
+ */
+export function estimateGyroExcess(plateau: Plateau): ExcessCurve {
+  const { samples, durationMs } = plateau;
+  const limitRadS = Math.abs(plateau.limit);
+  const isSpin = (limitRadS * durationMs) / MS_PER_S > MAX_PEAK_ROTATION_RAD;
+  if (isSpin) return samples.map(() => 0);
+
+  const peakAccelMs2 = Math.max(...samples.map(({ ax, ay, az }) => Math.hypot(ax, ay, az)));
+  const demandedExcess = Math.sqrt(peakAccelMs2 / MAX_WRIST_RADIUS_M) - limitRadS;
+  const maxExcess = Math.max(
+    Math.sqrt(peakAccelMs2 / MIN_WRIST_RADIUS_M) - limitRadS,
+    limitRadS * MIN_GYRO_EXCESS_FRACTION,
+  );
+  const steeperSlope = Math.max(...computeFlankSlopes(plateau));
+  return computeUpperEnvelope(
+    limitPeak(interpolateFlanks(plateau), maxExcess),
+    limitPeak(computeParabola(plateau, steeperSlope), demandedExcess),
+  );
+}
