@@ -36,8 +36,8 @@ describe.each(SPORT_IDS)('in %s', (sportId) => {
     expect(result).toMatchObject({ swings: [], rejections: [{ reason: 'sustainedMotion' }] });
   });
 
-  it('counts no swing in windmilling', () => {
-    expect(replayMotion(surroundWithRest(createWindmill(8)), sportId).swings).toEqual([]);
+  it.each([3, 8, 15])('counts no swing in %d turns of windmilling', (turnCount) => {
+    expect(replayMotion(surroundWithRest(createWindmill(turnCount)), sportId).swings).toEqual([]);
   });
 
   it('counts a swing that follows a run', () => {

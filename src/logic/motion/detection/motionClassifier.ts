@@ -17,8 +17,9 @@ const MAX_KNOCK_ROTATION_RAD = 1.8;
 const MIN_PEAK_WIDTH_FRACTION = 0.55;
 /** A stroke speeds up once and slows once, which gives about 0.5. Three shakes give under 1/6. */
 const MIN_SPEED_GAIN_FRACTION = 1 / 6;
-/** A long arc gains as little speed, but its rotation does not cancel itself as a shake's does. */
-const MAX_SHAKE_NET_ROTATION_RAD = 1.5;
+/** The long arc of a serve gains as little. It makes from a quarter to one and a half turns. */
+const MIN_LONG_ARC_RAD = Math.PI / 2;
+const MAX_LONG_ARC_RAD = 3 * Math.PI;
 /** More than a waggle or a change of grip, and less than a short backswing. */
 const MIN_BACKSWING_RAD = 1;
 
@@ -51,8 +52,10 @@ function isKnock({ peakWidthFraction, rotationRad }: StrokeFeatures): boolean {
   return peakWidthFraction < MIN_PEAK_WIDTH_FRACTION && rotationRad < MAX_KNOCK_ROTATION_RAD;
 }
 
-function isShake({ speedGainFraction, netRotationRad }: StrokeFeatures): boolean {
-  return speedGainFraction < MIN_SPEED_GAIN_FRACTION && netRotationRad < MAX_SHAKE_NET_ROTATION_RAD;
+/** True for shaking, which goes back and forth, and for windmilling, which goes round. */
+function isRepetitive({ speedGainFraction, netRotationRad }: StrokeFeatures): boolean {
+  const isLongArc = netRotationRad >= MIN_LONG_ARC_RAD && netRotationRad <= MAX_LONG_ARC_RAD;
+  return speedGainFraction < MIN_SPEED_GAIN_FRACTION && !isLongArc;
 }
 
 function isDistinct(features: StrokeFeatures): boolean {
@@ -64,6 +67,6 @@ function isDistinct(features: StrokeFeatures): boolean {
 export function classifyMotion(features: StrokeFeatures): MotionClass {
   if (features.hasFreeFlight) return 'freeFlight';
   if (isKnock(features)) return 'noArc';
-  if (isShake(features) || !isDistinct(features)) return 'sustainedMotion';
+  if (isRepetitive(features) || !isDistinct(features)) return 'sustainedMotion';
   return features.travelM < MIN_TRAVEL_M ? 'noArc' : 'stroke';
 }

@@ -36,7 +36,7 @@ export interface StrokeFeatures {
   backgroundFraction: number;
   /** The angle through which the device turns in the fast part, about any axes. */
   rotationRad: number;
-  /** The same, with opposite rotations cancelling each other. */
+  /** The rotation from the start to the end, in which opposite turns cancel each other. */
   netRotationRad: number;
   /** The device's largest distance from where the forward stroke began. */
   travelM: number;
@@ -130,7 +130,7 @@ export function computeStrokeFeatures(
     backgroundFraction:
       computeBackgroundMs2(frames, peak.timeMs, endMs) / computeMeanAccelMs2(fastFrames),
     rotationRad: computeRotationRad(fastFrames),
-    netRotationRad: vec3.length(computeNetRotation(fastFrames)),
+    netRotationRad: vec3.length(computeNetRotation(strokeFrames)),
     travelM: computeTravelM(sliceWindow(frames, peak.timeMs, TRAVEL_WINDOW)),
     peakWidthFraction: computePeakWidthFraction(frames, highest),
     speedGainFraction: computeSpeedGainFraction(strokeFrames),

@@ -5,6 +5,8 @@ import type { SportId } from '../../models/sport';
 const REFRACTORY_PERIOD_MS = 400;
 /** A forward stroke peaks at two to six times its backswing. Consecutive strokes differ less. */
 const MIN_DOMINANCE_RATIO = 1.7;
+/** Shorter than a running step, and than the pause between two strokes. */
+const MAX_SUSTAINED_PAUSE_MS = 300;
 
 /** How the motions around a forward stroke look in one sport. */
 export interface SequenceRules {
@@ -67,6 +69,15 @@ export function isRecoveryOf(
 ): boolean {
   const pauseMs = candidate.startMs - stroke.endMs;
   return pauseMs <= rules.recoveryWindowMs && isDominatedBy(candidate, stroke, rules);
+}
+
+/** True for the last stride of a run, or the last turn of a windmill, as the motion dies down. */
+export function isRemainderOf(candidate: SwingCandidate, motion: SwingCandidate): boolean {
+  return (
+    motion.rejectionReason === 'sustainedMotion' &&
+    candidate.startMs - motion.endMs <= MAX_SUSTAINED_PAUSE_MS &&
+    candidate.peak.smoothedAccelMs2 <= motion.peak.smoothedAccelMs2
+  );
 }
 
 /**

@@ -5,6 +5,7 @@ import {
   isBackswingOf,
   isPossibleBackswing,
   isRecoveryOf,
+  isRemainderOf,
   SEQUENCE_RULES,
 } from './strokeSequence';
 import type { SwingCandidate, ValidationResult } from './swingCandidate';
@@ -57,6 +58,9 @@ export function createSwingArbiter(
     supersedePending(candidate);
     emitPending();
     if (lastStroke && isRecoveryOf(candidate, lastStroke, rules)) return;
+    if (lastStroke && isRemainderOf(candidate, lastStroke)) {
+      return reporter.reportRejection(candidate, 'sustainedMotion');
+    }
 
     pending = lastSaved ? applyRefractoryPeriod(candidate, lastSaved) : candidate;
     if (!isPossibleBackswing(pending, rules)) emitPending();
