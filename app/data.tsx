@@ -1,8 +1,8 @@
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import Table from 'lucide-react-native/icons/table';
 import type { ReactNode } from 'react';
 
+import { CsvCard } from '@/components/data/CsvCard';
 import { TransferCard } from '@/components/data/TransferCard';
 import { AppText } from '@/components/ui/AppText';
 import { Screen, ScreenScrollView } from '@/components/ui/screen/Screen';
@@ -12,7 +12,7 @@ import { useStores } from '@/hooks/useStores';
 
 export default function DataScreen(): ReactNode {
   const { translate } = useLocalization();
-  const { exportBackup, restoreBackup, exportCsv } = useStores().dataStore.getState();
+  const { exportBackup, restoreBackup } = useStores().dataStore.getState();
 
   return (
     <Screen>
@@ -21,7 +21,7 @@ export default function DataScreen(): ReactNode {
         <AppText color="textSecondary">{translate('data.intro')}</AppText>
         <TransferCard kind="backup" glyph={Archive} startTransfer={exportBackup} />
         <TransferCard kind="restore" glyph={ArchiveRestore} startTransfer={restoreBackup} />
-        <TransferCard kind="csv" glyph={Table} startTransfer={exportCsv} />
+        <CsvCard />
       </ScreenScrollView>
     </Screen>
   );

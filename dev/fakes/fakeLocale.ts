@@ -23,6 +23,7 @@ export function createFakeLocale(overrides: Partial<DeviceLocale> = {}): FakeLoc
       timeZone = newTimeZone;
     },
     getDeviceLocale: () => deviceLocale,
+    hasDecimalComma: () => (0.5).toLocaleString(deviceLocale.languageTags[0]).includes(','),
     updateDeviceLocale(patch) {
       deviceLocale = { ...deviceLocale, ...patch };
     },

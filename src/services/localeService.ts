@@ -27,6 +27,7 @@ export function createLocaleService(): LocaleService {
         is24HourClock: getCalendars()[0].uses24hourClock,
       };
     },
+    hasDecimalComma: () => getLocales()[0].decimalSeparator === ',',
     getTimeZone() {
       const { timeZone } = getCalendars()[0];
       return timeZone !== null && isSupportedTimeZone(timeZone) ? timeZone : null;

@@ -55,6 +55,8 @@ export interface KeepAwakeService {
 export interface LocaleService {
   getDeviceLocale: () => DeviceLocale;
   getTimeZone: () => TimeZone;
+  /** True if the device's region writes 99,1 for 99.1. */
+  hasDecimalComma: () => boolean;
 }
 
 export interface SpeechVoice {

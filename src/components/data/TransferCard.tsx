@@ -16,10 +16,17 @@ interface TransferCardProps {
   kind: TransferKind;
   glyph: Glyph;
   startTransfer: () => Promise<unknown>;
+  /** The options of the transfer. Hidden while there is nothing to export. */
+  children?: ReactNode;
 }
 
 /** Explains an export or the restore, runs it, and shows its progress and result. */
-export function TransferCard({ kind, glyph, startTransfer }: TransferCardProps): ReactNode {
+export function TransferCard({
+  kind,
+  glyph,
+  startTransfer,
+  children,
+}: TransferCardProps): ReactNode {
   const { translate } = useLocalization();
   const transfer = useDataStore((state) => state.transfer);
   const isHistoryEmpty = useSwingStore(
@@ -52,8 +59,10 @@ export function TransferCard({ kind, glyph, startTransfer }: TransferCardProps):
       title={translate(`data.${kind}.title`)}
       description={translate(`data.${kind}.body`)}
     >
-      {hasNothingToExport && (
+      {hasNothingToExport ? (
         <AppText variant="captionStrong">{translate('data.nothingToExport')}</AppText>
+      ) : (
+        children
       )}
       {transfer?.kind === kind && (
         <ProgressBar

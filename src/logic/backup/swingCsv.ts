@@ -1,8 +1,25 @@
 import Papa from 'papaparse';
 
+import type { Player } from '../models/player';
+import type { Session } from '../models/session';
 import type { Swing } from '../models/swing';
 import { roundToDisplayedSpeed } from '../speedUnits';
 import { convertToLocalTime, formatIsoDateTime } from '../time/localTime';
+
+export const CSV_DIALECTS = ['decimalPoint', 'decimalComma'] as const;
+export type CsvDialect = (typeof CSV_DIALECTS)[number];
+
+/** What a row needs besides its swing. */
+export interface CsvLookups {
+  recordIds: ReadonlySet<string>;
+  playersById: ReadonlyMap<string, Player>;
+  sessionsById: ReadonlyMap<string, Session>;
+}
+
+const SEPARATORS = {
+  decimalPoint: { field: ',', decimal: '.' },
+  decimalComma: { field: ';', decimal: ',' },
+};
 
 // Without it, Excel reads UTF-8 in the system's legacy encoding.
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -13,6 +30,9 @@ const FORMULA_PATTERN = /^[=+\-@\t\r]/;
 
 // A date, a time, an enum value or most ids. Skipping Papa Parse for these saves most of its time.
 const PLAIN_TEXT_PATTERN = /^\w[\w:.-]*$/;
+
+// Text that a spreadsheet converts to a number, a date, a time or a boolean: "007", "3/4", "1e5".
+const VALUE_PATTERN = /^(?:[(.,]?\d[\d .,:/%)e+-]*|true|false)$/i;
 
 const COLUMN_NAMES = [
   'date',
@@ -35,12 +55,21 @@ const COLUMN_NAMES = [
   'started_at_utc',
   'session_id',
   'swing_id',
+  'player',
+  'player_id',
+  'session_title',
+  'set',
+  'set_kind',
 ] as const;
 
 type CsvField = string | number | boolean | null;
 type CsvRow = Record<(typeof COLUMN_NAMES)[number], CsvField>;
 
-function buildRow(swing: Swing, recordIds: ReadonlySet<string>): CsvRow {
+function markAsText(text: string | null = null): string | null {
+  return text !== null && VALUE_PATTERN.test(text) ? `'${text}` : text;
+}
+
+function buildRow(swing: Swing, { recordIds, playersById, sessionsById }: CsvLookups): CsvRow {
   const { date, time } = formatIsoDateTime(
     convertToLocalTime(Date.parse(swing.startedAt), swing.utcOffsetMinutes),
   );
@@ -65,21 +94,45 @@ function buildRow(swing: Swing, recordIds: ReadonlySet<string>): CsvRow {
     started_at_utc: swing.startedAt,
     session_id: swing.sessionId,
     swing_id: swing.id,
+    player: markAsText(playersById.get(swing.playerId)?.name),
+    player_id: swing.playerId,
+    session_title: markAsText(sessionsById.get(swing.sessionId)?.title),
+    set: swing.set && swing.set.index + 1,
+    set_kind: swing.set && swing.set.kind,
   };
 }
 
-function escapeField(field: CsvField): CsvField {
-  if (typeof field !== 'string' || PLAIN_TEXT_PATTERN.test(field)) return field;
-  return Papa.unparse([[field]], { escapeFormulae: FORMULA_PATTERN });
+function formatField(field: CsvField, dialect: CsvDialect): string {
+  if (typeof field === 'number') return String(field).replace('.', SEPARATORS[dialect].decimal);
+  if (typeof field !== 'string') return String(field ?? '');
+  if (PLAIN_TEXT_PATTERN.test(field)) return field;
+  // A spreadsheet can be set to split at either separator, so both need quotes in both dialects.
+  return Papa.unparse([[field]], { escapeFormulae: FORMULA_PATTERN, quotes: field.includes(';') });
 }
 
-function formatRow(row: CsvRow): string {
-  return COLUMN_NAMES.map((name) => escapeField(row[name])).join(',') + LINE_BREAK;
+function formatLine(fields: readonly CsvField[], dialect: CsvDialect): string {
+  return (
+    fields.map((field) => formatField(field, dialect)).join(SEPARATORS[dialect].field) + LINE_BREAK
+  );
 }
 
-export const CSV_HEADER = BYTE_ORDER_MARK + COLUMN_NAMES.join(',') + LINE_BREAK;
+export function formatCsvHeader(dialect: CsvDialect): string {
+  return BYTE_ORDER_MARK + formatLine(COLUMN_NAMES, dialect);
+}
 
-/** Returns one line for each swing, in the column order of `CSV_HEADER`. */
-export function formatCsvRows(swings: readonly Swing[], recordIds: ReadonlySet<string>): string {
-  return swings.map((swing) => formatRow(buildRow(swing, recordIds))).join('');
+/** Returns one line for each swing, in the column order of `formatCsvHeader`. */
+export function formatCsvRows(
+  swings: readonly Swing[],
+  lookups: CsvLookups,
+  dialect: CsvDialect,
+): string {
+  return swings
+    .map((swing) => buildRow(swing, lookups))
+    .map((row) =>
+      formatLine(
+        COLUMN_NAMES.map((name) => row[name]),
+        dialect,
+      ),
+    )
+    .join('');
 }

@@ -32,6 +32,16 @@ describe('createLocaleService', () => {
     expect(createLocaleService().getDeviceLocale().is24HourClock).toBe(uses24hourClock);
   });
 
+  it.each([
+    [',', true],
+    ['.', false],
+    [null, false],
+  ])('reports the decimal separator %j as a decimal comma: %s', (decimalSeparator, expected) => {
+    mockGetLocales.mockReturnValue([{ decimalSeparator }]);
+
+    expect(createLocaleService().hasDecimalComma()).toBe(expected);
+  });
+
   it("takes the time zone from the device's calendar", () => {
     mockGetCalendars.mockReturnValue([{ timeZone: 'Europe/Berlin' }]);
 

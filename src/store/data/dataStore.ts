@@ -13,7 +13,12 @@ import type { Services } from '@/services/types';
 import type { Repositories } from '@/storage/repositories';
 import { StorageReadError, StorageWriteError } from '@/storage/storageErrors';
 
-import { BACKUP_FORMAT, CSV_FORMAT, type ExportFormat } from './exportFormats';
+import {
+  BACKUP_FORMAT,
+  createCsvFormat,
+  type CsvOptions,
+  type ExportFormat,
+} from './exportFormats';
 import { restoreFile, type IdentityAnswer } from './restoreFile';
 import { assertDataLoaded, type TransferContext } from './transferContext';
 import type { MeasurementStore } from '../measurement/measurementStore';
@@ -35,7 +40,7 @@ export interface DataState {
   lastTransfer: { kind: TransferKind; result: TransferResult } | null;
   /** A restore waits until this is answered. */
   identityQuestion: IdentityQuestion | null;
-  exportCsv: () => Promise<TransferResult>;
+  exportCsv: (options?: CsvOptions) => Promise<TransferResult>;
   exportBackup: () => Promise<TransferResult>;
   restoreBackup: () => Promise<TransferResult>;
   /** Resolves to false if some data remains. Calling it again deletes the remainder. */
@@ -169,7 +174,7 @@ export function createDataStore({
       transfer: null,
       lastTransfer: null,
       identityQuestion: null,
-      exportCsv: () => exportFile(CSV_FORMAT),
+      exportCsv: (options = {}) => exportFile(createCsvFormat(options)),
       exportBackup: () => exportFile(BACKUP_FORMAT),
       restoreBackup: () => recordResult('restore', restorePickedFile),
       deleteAllData: () => runExclusively(deleteAllData),

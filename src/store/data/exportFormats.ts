@@ -1,6 +1,6 @@
 import chunk from 'lodash/chunk';
 
-import { CSV_HEADER, formatCsvRows } from '@/logic/backup/swingCsv';
+import { formatCsvHeader, formatCsvRows, type CsvDialect } from '@/logic/backup/swingCsv';
 import type { ExportCounts } from '@/logic/backup/transferResults';
 import type { Swing } from '@/logic/models/swing';
 import type { FileWriter } from '@/services/types';
@@ -18,6 +18,13 @@ export interface ExportFormat {
   getFileName: (date: string) => string;
   /** The repositories must be loaded. Rejects on a file error. */
   writeContents: (writer: FileWriter, context: TransferContext) => Promise<ExportCounts>;
+}
+
+export interface CsvOptions {
+  /** Defaults to `decimalPoint`. */
+  dialect?: CsvDialect;
+  /** Limits the file to one player's swings. */
+  playerId?: string;
 }
 
 /** Appends the readable swings of `swingIds`, in order. Unsaved swings are included. */
@@ -39,14 +46,30 @@ async function appendSwings(
   return counts;
 }
 
-async function writeCsv(writer: FileWriter, context: TransferContext): Promise<ExportCounts> {
-  const { swingRepository } = context.repositories;
-  const swingIds = await swingRepository.listSwingIds();
+async function writeCsv(
+  writer: FileWriter,
+  context: TransferContext,
+  { dialect = 'decimalPoint', playerId }: CsvOptions,
+): Promise<ExportCounts> {
+  const { profileRepository, sessionRepository, swingRepository } = context.repositories;
+  const allSwingIds = await swingRepository.listSwingIds();
   // Read once, because a record that is set during the export is not in the file.
-  const recordIds = new Set(swingRepository.state.getState().records.map(({ id }) => id));
+  const { summaries, records } = swingRepository.state.getState();
+  const { players } = profileRepository.state.getState().value;
+  const lookups = {
+    recordIds: new Set(records.map(({ id }) => id)),
+    playersById: new Map(players.map((player) => [player.id, player])),
+    sessionsById: sessionRepository.state.getState().itemsById,
+  };
+  const swingIds =
+    playerId === undefined
+      ? allSwingIds
+      : summaries.filter((swing) => swing.playerId === playerId).map(({ id }) => id);
 
-  await writer.appendText(CSV_HEADER);
-  return appendSwings(writer, context, swingIds, (swings) => formatCsvRows(swings, recordIds));
+  await writer.appendText(formatCsvHeader(dialect));
+  return appendSwings(writer, context, swingIds, (swings) =>
+    formatCsvRows(swings, lookups, dialect),
+  );
 }
 
 /** The size of an unreadable page is unknown, but the swings name the sessions that it held. */
@@ -83,12 +106,14 @@ async function writeBackup(writer: FileWriter, context: TransferContext): Promis
   return counts;
 }
 
-export const CSV_FORMAT: ExportFormat = {
-  kind: 'csv',
-  mimeType: 'text/csv',
-  getFileName: (date) => `velarc-swings-${date}.csv`,
-  writeContents: writeCsv,
-};
+export function createCsvFormat(options: CsvOptions): ExportFormat {
+  return {
+    kind: 'csv',
+    mimeType: 'text/csv',
+    getFileName: (date) => `velarc-swings-${date}.csv`,
+    writeContents: (writer, context) => writeCsv(writer, context, options),
+  };
+}
 
 export const BACKUP_FORMAT: ExportFormat = {
   kind: 'backup',

@@ -1,30 +1,63 @@
 import Papa from 'papaparse';
 
-import { buildSwing } from '@dev/fixtures/builders';
+import { buildPlayer, buildSession, buildSwing } from '@dev/fixtures/builders';
 
 import { summarizeSwing, type Swing } from '../../models/swing';
 import { findRecords } from '../../stats/records';
-import { CSV_HEADER, formatCsvRows } from '../swingCsv';
+import {
+  CSV_DIALECTS,
+  formatCsvHeader,
+  formatCsvRows,
+  type CsvDialect,
+  type CsvLookups,
+} from '../swingCsv';
+
+const EMPTY_LOOKUPS: CsvLookups = {
+  recordIds: new Set(),
+  playersById: new Map(),
+  sessionsById: new Map(),
+};
+
+function formatAndParse(swings: Swing[], lookups: Partial<CsvLookups>, dialect: CsvDialect) {
+  const text =
+    formatCsvHeader(dialect) + formatCsvRows(swings, { ...EMPTY_LOOKUPS, ...lookups }, dialect);
+  const delimiter = dialect === 'decimalComma' ? ';' : ',';
+  return Papa.parse<Record<string, string>>(text, { delimiter, header: true, skipEmptyLines: true })
+    .data;
+}
 
 function exportAndParse(...swings: Swing[]) {
   const records = Object.values(findRecords(swings.map(summarizeSwing)));
-  const text = CSV_HEADER + formatCsvRows(swings, new Set(records.map(({ id }) => id)));
-  return Papa.parse<Record<string, string>>(text, { header: true, skipEmptyLines: true }).data;
+  return formatAndParse(
+    swings,
+    { recordIds: new Set(records.map(({ id }) => id)) },
+    'decimalPoint',
+  );
+}
+
+/** Returns the row of a swing whose player's name and whose session's title are both `text`. */
+function exportUserText(text: string, dialect: CsvDialect) {
+  const swing = buildSwing();
+  const playersById = new Map([[swing.playerId, buildPlayer({ name: text })]]);
+  const sessionsById = new Map([[swing.sessionId, buildSession({ title: text })]]);
+  return formatAndParse([swing], { playersById, sessionsById }, dialect)[0];
 }
 
 afterEach(() => jest.restoreAllMocks());
 
 describe('swing CSV', () => {
   it('starts with a byte-order mark', () => {
-    expect(CSV_HEADER).toMatch(/^\uFEFFdate,time,/);
+    expect(formatCsvHeader('decimalPoint')).toMatch(/^\uFEFFdate,time,/);
   });
 
   it('gives the same text in batches as in one call', () => {
     const [first, second] = [buildSwing(), buildSwing()];
 
-    const batchTexts = [[first], [], [second]].map((batch) => formatCsvRows(batch, new Set()));
+    const batchTexts = [[first], [], [second]].map((batch) =>
+      formatCsvRows(batch, EMPTY_LOOKUPS, 'decimalPoint'),
+    );
 
-    expect(batchTexts.join('')).toBe(formatCsvRows([first, second], new Set()));
+    expect(batchTexts.join('')).toBe(formatCsvRows([first, second], EMPTY_LOOKUPS, 'decimalPoint'));
   });
 
   it('gives each speed in both units', () => {
@@ -66,6 +99,34 @@ describe('swing CSV', () => {
     expect(rows.map((row) => row.time)).toEqual(['01:59:00', '03:01:00']);
   });
 
+  it('keeps the columns of the first format in their positions', () => {
+    const columnNames = formatCsvHeader('decimalPoint').split(',');
+
+    expect(columnNames.slice(19, 23)).toEqual(['swing_id', 'player', 'player_id', 'session_title']);
+  });
+
+  it('leaves the name and the title empty if there are none', () => {
+    expect(exportAndParse(buildSwing())[0]).toMatchObject({ player: '', session_title: '' });
+  });
+
+  it('numbers the sets from 1', () => {
+    const [row] = exportAndParse(buildSwing({ set: { index: 0, kind: 'warmUp' } }));
+
+    expect(row).toMatchObject({ set: '1', set_kind: 'warmUp' });
+  });
+
+  it('writes decimal commas in numbers only', () => {
+    const swing = buildSwing({ maxSpeedKmh: 99.1, note: 'v1.5' });
+
+    const [row] = formatAndParse([swing], {}, 'decimalComma');
+
+    expect(row).toMatchObject({
+      max_speed_kmh: '99,1',
+      note: 'v1.5',
+      started_at_utc: swing.startedAt,
+    });
+  });
+
   it('marks only the record', () => {
     const rows = exportAndParse(buildSwing({ maxSpeedKmh: 80 }), buildSwing({ maxSpeedKmh: 95 }));
 
@@ -82,6 +143,25 @@ describe('swing CSV', () => {
     'keeps the note %j as text',
     (note) => {
       expect(exportAndParse(buildSwing({ note }))[0].note).toBe(`'${note}`);
+    },
+  );
+});
+
+describe.each(CSV_DIALECTS)('names and titles in the %s dialect', (dialect) => {
+  it.each(['Maya', 'Lopez, Maya', 'Leo; =1+1', 'Sam "Ace" Lee', 'نور', '50 Cent'])(
+    'keeps %j unchanged in one cell',
+    (text) => {
+      expect(exportUserText(text, dialect)).toMatchObject({ player: text, session_title: text });
+    },
+  );
+
+  it.each(['=SUM(A1;A2)', '+1', '-Leo', '@maya', '007', '3/4', '1-2', '1e5', '10:30', 'True'])(
+    'marks %j as text',
+    (text) => {
+      expect(exportUserText(text, dialect)).toMatchObject({
+        player: `'${text}`,
+        session_title: `'${text}`,
+      });
     },
   );
 });

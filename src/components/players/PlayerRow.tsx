@@ -1,0 +1,69 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useDisplayName } from '@/hooks/useDisplayName';
+import { useLocalization } from '@/hooks/useLocalization';
+import { createStylesHook } from '@/hooks/useTheme';
+import { joinSpokenDetails } from '@/i18n/joinDetails';
+import type { Player } from '@/logic/models/player';
+import { SPACING } from '@/theme/metrics';
+
+import { PlayerAvatar } from './PlayerAvatar';
+import { PlayerName } from './PlayerName';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { layoutStyles } from '../ui/layoutStyles';
+import { Row } from '../ui/Row';
+import { Touchable } from '../ui/Touchable';
+
+interface PlayerRowProps {
+  player: Player;
+  isSelected: boolean;
+  onPress: () => void;
+  /** A separate control at the trailing edge. */
+  accessory?: ReactNode;
+}
+
+/** One option in a choice of players. */
+export function PlayerRow({ player, isSelected, onPress, accessory }: PlayerRowProps): ReactNode {
+  const styles = useStyles();
+  const { translate } = useLocalization();
+  const getDisplayName = useDisplayName();
+  const handedness = translate(`player.hands.${player.handed}`);
+
+  return (
+    <Row style={[styles.row, isSelected && styles.selectedRow]}>
+      <Touchable
+        role="radio"
+        aria-checked={isSelected}
+        accessibilityLabel={joinSpokenDetails(getDisplayName(player), handedness)}
+        onPress={onPress}
+        style={styles.option}
+      >
+        <PlayerAvatar player={player} />
+        <View style={layoutStyles.fill}>
+          <PlayerName player={player} numberOfLines={2} />
+          <AppText variant="caption" color="textSecondary">
+            {handedness}
+          </AppText>
+        </View>
+        {isSelected && <Icon glyph={CircleCheck} color="accentText" />}
+      </Touchable>
+      {accessory}
+    </Row>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  row: { columnGap: 0 },
+  selectedRow: { backgroundColor: colors.accentSurface },
+  option: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+  },
+}));
