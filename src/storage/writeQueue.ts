@@ -92,3 +92,22 @@ export function createWriteQueue(reportError: ReportError): WriteQueue {
     },
   };
 }
+
+/**
+ * Runs `change` once no earlier write is unsaved. Resolves after it, or at once if it has to wait.
+ * `change` must not reject.
+ */
+export async function runWhenSaved(
+  { state }: WriteQueue,
+  change: () => Promise<unknown>,
+): Promise<void> {
+  if (state.getState().writeStatus === 'saved') {
+    await change();
+    return;
+  }
+  const unsubscribe = state.subscribe(({ writeStatus }) => {
+    if (writeStatus !== 'saved') return;
+    unsubscribe();
+    void change();
+  });
+}

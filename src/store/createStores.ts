@@ -2,6 +2,7 @@ import type { Services } from '@/services/types';
 import { createRepositories } from '@/storage/repositories';
 
 import { createCalibrationStore, type CalibrationStore } from './calibration/calibrationStore';
+import { createCorrectionStore, type CorrectionStore } from './corrections/correctionStore';
 import { createDataStore, type DataStore } from './data/dataStore';
 import { createLiveSpeedStore, type LiveSpeedStore } from './liveSpeed/liveSpeedStore';
 import { createMeasurementStore, type MeasurementStore } from './measurement/measurementStore';
@@ -29,6 +30,7 @@ export interface Stores {
   watchStore: WatchStore;
   measurementStore: MeasurementStore;
   dataStore: DataStore;
+  correctionStore: CorrectionStore;
 }
 
 /** Wires the stores to `services` and to each other. It reads nothing and starts no timer. */
@@ -60,6 +62,7 @@ export function createStores(services: Services): Stores {
     watchStore,
   });
   const dataStore = createDataStore({ ...dependencies, watchStore, measurementStore });
+  const correctionStore = createCorrectionStore({ ...dependencies, watchStore, measurementStore });
 
-  return { ...baseStores, watchStore, measurementStore, dataStore };
+  return { ...baseStores, watchStore, measurementStore, dataStore, correctionStore };
 }

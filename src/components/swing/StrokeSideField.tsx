@@ -20,7 +20,8 @@ export function StrokeSideField({ swing }: { swing: Swing }): ReactNode {
   }));
 
   async function saveSide(strokeSide: StrokeSide | null): Promise<void> {
-    if (await editSwing(swing.id, { strokeSide })) setSavedEdit({ swing, strokeSide });
+    const isApplied = await editSwing(swing.id, { strokeSide, strokeSideBasis: 'manual' });
+    if (isApplied) setSavedEdit({ swing, strokeSide });
   }
 
   return (

@@ -1,9 +1,16 @@
 import type { SensorSource } from './fields';
 import type { SportId } from './sport';
 
+/** In graphemes. */
+export const MAX_TITLE_LENGTH = 30;
+
 export interface Session {
   id: string;
   playerId: string;
+  /** Absent until the user enters one. */
+  title?: string;
+  /** The id of the other player's session that the swings were moved from. */
+  movedFromId?: string;
   sportId: SportId;
   source: SensorSource;
   /** ISO 8601, in UTC. */

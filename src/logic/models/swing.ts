@@ -1,4 +1,5 @@
 import type { SensorSource } from './fields';
+import type { Handedness } from './settings';
 import type { SportId } from './sport';
 
 export const MAX_NOTE_LENGTH = 200;
@@ -86,10 +87,17 @@ export interface Swing extends SwingMeasurement {
   /** Null for a free swing. */
   set: SwingSet | null;
   note: string | null;
+  /**
+   * The handedness that `strokeSide` was detected for, or `manual` if the user has set it. If it is
+   * absent, a tennis side counts as detected for the player's current handedness.
+   */
+  strokeSideBasis?: Handedness | 'manual';
 }
 
 /** The fields that can change after a swing is saved. */
-export type SwingEdit = Partial<Pick<Swing, 'note' | 'strokeSide'>>;
+export type SwingEdit = Partial<
+  Pick<Swing, 'note' | 'strokeSide' | 'strokeSideBasis' | 'playerId' | 'sessionId' | 'set'>
+>;
 
 /** Throws if `edit` is invalid, because storing it would make the whole swing unreadable. */
 export function applySwingEdit(swing: Swing, edit: SwingEdit): Swing {

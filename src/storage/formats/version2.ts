@@ -33,6 +33,7 @@ export const swingSchema = version1.swingSchema.extend({
   pathOmissionReason: z.enum(['shortLeadIn', 'sensorLimit', 'poorFit']).nullable(),
   tempo: tempoSchema.nullable(),
   set: swingSetSchema.nullable(),
+  strokeSideBasis: z.enum(['left', 'right', 'manual']).optional(),
 });
 export type Swing = z.infer<typeof swingSchema>;
 
@@ -46,7 +47,11 @@ export const summarySchema = version1.summarySchema.extend({
 });
 export type Summary = z.infer<typeof summarySchema>;
 
-export const sessionSchema = version1.sessionSchema.extend({ playerId: playerIdSchema });
+export const sessionSchema = version1.sessionSchema.extend({
+  title: z.string().optional(),
+  movedFromId: idSchema.optional(),
+  playerId: playerIdSchema,
+});
 export type Session = z.infer<typeof sessionSchema>;
 
 const playerSchema = z.object({

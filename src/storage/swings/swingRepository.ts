@@ -21,6 +21,9 @@ import { isReadFailure, type ReadResult } from '../versionedStorage';
 // Bounds the samples held in memory, and the time that a new swing waits, during a rebuild.
 const REBUILD_BATCH_SWING_COUNT = 100;
 
+/** Callers edit or delete this many swings at a time, which bounds the samples held in memory. */
+export const EDIT_BATCH_SWING_COUNT = 250;
+
 export interface SwingRepositoryState extends SwingList {
   /** The swings whose latest change exists only in memory, because its retry has failed. */
   unsavedSwingIds: ReadonlySet<string>;
@@ -254,8 +257,9 @@ export function createSwingRepository(context: StorageContext): SwingRepository 
     for (const swing of swings) {
       const { status, value: copy } = results.get(swing.id) ?? {};
       if (!copy && status !== 'newerVersion') addedSwings.push(swing);
-      else if (copy?.note === null && swing.note !== null)
+      else if (copy?.note === null && swing.note !== null) {
         annotatedSwings.push({ ...copy, note: swing.note });
+      }
     }
 
     const writtenSwings = addedSwings.concat(annotatedSwings);

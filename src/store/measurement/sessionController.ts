@@ -133,6 +133,7 @@ export function createSessionController({
       startedAt: formatTimestamp(startMs),
       utcOffsetMinutes: getUtcOffsetMinutes(),
       strokeSide: handedness === captureHandedness ? strokeSide : mirrorStrokeSide(strokeSide),
+      strokeSideBasis: handedness,
       set: currentSet,
       note: null,
     };

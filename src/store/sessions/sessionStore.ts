@@ -11,8 +11,10 @@ export interface SessionState {
   sessionsById: ReadonlyMap<string, Session>;
   /** Adds `sessions`. For a known id, it changes only the fields that measuring changes. */
   saveMeasuredSessions: (sessions: readonly Session[]) => Promise<boolean>;
-  /** Adds the members of `sessions` whose id is unknown. */
+  /** Adds the members of `sessions` whose id is unknown, and the titles that known ones lack. */
   importSessions: (sessions: readonly Session[]) => Promise<boolean>;
+  /** An empty `title` removes it. Does nothing for an unknown `sessionId`. */
+  setSessionTitle: (sessionId: string, title: string) => Promise<boolean>;
 }
 
 export type SessionStore = StoreApi<SessionState>;
@@ -30,10 +32,23 @@ export function createSessionStore({ sessionRepository }: Repositories): Session
     };
   }
 
+  /** Returns no session if `session` adds nothing. */
+  function mergeImportedSession(session: Session): Session[] {
+    const storedSession = state.getState().itemsById.get(session.id);
+    if (!storedSession) return [session];
+    return session.title && !storedSession.title
+      ? [{ ...storedSession, title: session.title }]
+      : [];
+  }
+
   return createMirrorStore([state], () => ({ sessionsById: state.getState().itemsById }), {
     saveMeasuredSessions: (sessions: readonly Session[]) =>
       saveItems(sessions.map(mergeMeasuredFields)),
     importSessions: (sessions: readonly Session[]) =>
-      saveItems(sessions.filter(({ id }) => !state.getState().itemsById.has(id))),
+      saveItems(sessions.flatMap(mergeImportedSession)),
+    setSessionTitle(sessionId: string, title: string) {
+      const session = state.getState().itemsById.get(sessionId);
+      return saveItems(session ? [{ ...session, title: title || undefined }] : []);
+    },
   });
 }
