@@ -5,6 +5,7 @@ import { logError } from '@/services/errorLog';
 import { createLocaleService } from '@/services/localeService';
 import type { KeyValueStorage } from '@/services/types';
 import { createDemoHistory } from '@dev/demo/demoHistory';
+import { createDemoSquad } from '@dev/demo/demoSquad';
 import { createDevEnvironment, type DevEnvironment } from '@dev/environment/devEnvironment';
 import { createFakeServices } from '@dev/fakes/fakeServices';
 import { createFakeShare } from '@dev/fakes/fakeShare';
@@ -23,9 +24,13 @@ function parseLaunchConfig(queryString: string): LaunchConfig {
 }
 
 async function applySeed(storage: KeyValueStorage, seed: LaunchSeed): Promise<void> {
-  await seedStorage(storage, seed, createLocaleService());
+  const locale = createLocaleService();
+  await seedStorage(storage, seed, locale);
   if (seed.demoSwingCount) {
     await seedStorage(storage, createDemoHistory(seed.demoSwingCount, Date.now()));
+  }
+  if (seed.demoPlayerCount) {
+    await seedStorage(storage, createDemoSquad(seed.demoPlayerCount, Date.now()), locale);
   }
 }
 

@@ -7,6 +7,8 @@ import type { FakeWatch } from '@dev/watch/fakeWatch';
 export interface LaunchSeed extends StorageSeed {
   /** Adds a demo history with this many swings. */
   demoSwingCount?: number;
+  /** Adds a demo squad with this many players after the first one. */
+  demoPlayerCount?: number;
 }
 
 /** What the dev entry applies before it renders the app. */

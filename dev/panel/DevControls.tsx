@@ -6,6 +6,7 @@ import Hand from 'lucide-react-native/icons/hand';
 import PhoneIncoming from 'lucide-react-native/icons/phone-incoming';
 import Repeat from 'lucide-react-native/icons/repeat';
 import SaveOff from 'lucide-react-native/icons/save-off';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import Vibrate from 'lucide-react-native/icons/vibrate';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
@@ -21,6 +22,7 @@ import { WatchDevControls } from '@dev/watch/WatchDevControls';
 import { DevSection } from './DevSection';
 import { DevTile } from './DevTile';
 import { importDemoHistory } from './importDemoHistory';
+import { importDemoSquad } from './importDemoSquad';
 
 export const DEV_PANEL_TITLE = 'Dev tools';
 
@@ -103,6 +105,11 @@ export function DevControls({ environment, onAction }: DevControlsProps): ReactN
             glyph={DatabaseZap}
             label="Seed history"
             {...getButtonProps(() => void importDemoHistory(stores))}
+          />
+          <DevTile
+            glyph={UsersRound}
+            label="Seed squad"
+            {...getButtonProps(() => void importDemoSquad(stores))}
           />
         </Row>
       </DevSection>
