@@ -22,6 +22,26 @@ const BODY_CORRELATION_MS = 1000;
 const JOINT_VELOCITY_MPS = 0.2;
 const JOINT_LEVER_M = 0.08;
 
+function buildSymmetricMatrix(
+  size: number,
+  computeElement: (earlier: number, later: number) => number,
+): Matrix {
+  const matrix: number[][] = [];
+  for (let row = 0; row < size; row++) {
+    matrix.push([]);
+    for (let column = 0; column <= row; column++) {
+      const element = computeElement(column, row);
+      matrix[row][column] = element;
+      matrix[column][row] = element;
+    }
+  }
+  return matrix;
+}
+
+function computeJointVariance({ angularSpeedRadS }: MotionInterval): number {
+  return (JOINT_VELOCITY_MPS + JOINT_LEVER_M * angularSpeedRadS) ** 2;
+}
+
 function computeImpulseVariance({ impulseMps, saturatedImpulseMps }: MotionInterval): number {
   return (
     (impulseMps * IMPULSE_ERROR_FRACTION) ** 2 +
@@ -35,25 +55,20 @@ export function computeDriftCovariance(intervals: readonly MotionInterval[]): Ma
     ({ middleMs }) => (GRAVITY_RESIDUAL_MS2 * (middleMs - intervals[0].middleMs)) / MS_PER_S,
   );
   const walkVariances = cumsum(intervals, computeImpulseVariance);
-  return rampsMps.map((rowRampMps, row) =>
-    rampsMps.map(
-      (columnRampMps, column) =>
-        INITIAL_VELOCITY_MPS ** 2 +
-        rowRampMps * columnRampMps +
-        walkVariances[Math.min(row, column)],
-    ),
+  const initialVariance = INITIAL_VELOCITY_MPS ** 2;
+  return buildSymmetricMatrix(
+    intervals.length,
+    (earlier, later) =>
+      initialVariance + rampsMps[earlier] * rampsMps[later] + walkVariances[earlier],
   );
 }
 
 /** The hand's velocity that a rigid arm on a fixed pivot does not explain. */
 export function computeBodyCovariance(intervals: readonly MotionInterval[]): Matrix {
-  return intervals.map(({ middleMs, angularSpeedRadS }, index) => {
-    const row = intervals.map(
-      (other) =>
-        BODY_VELOCITY_MPS ** 2 *
-        Math.exp(-Math.abs(other.middleMs - middleMs) / BODY_CORRELATION_MS),
-    );
-    row[index] += (JOINT_VELOCITY_MPS + JOINT_LEVER_M * angularSpeedRadS) ** 2;
-    return row;
+  const bodyVariance = BODY_VELOCITY_MPS ** 2;
+  return buildSymmetricMatrix(intervals.length, (earlier, later) => {
+    if (earlier === later) return bodyVariance + computeJointVariance(intervals[later]);
+    const lagMs = intervals[later].middleMs - intervals[earlier].middleMs;
+    return bodyVariance * Math.exp(-lagMs / BODY_CORRELATION_MS);
   });
 }

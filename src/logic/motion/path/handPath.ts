@@ -12,7 +12,7 @@ const FIT_LEAD_IN_MS = 3000;
 /** The hand slows after the swing, which reveals the drift that the swing itself added. */
 const FIT_LEAD_OUT_MS = 300;
 
-// Beyond each of these limits, the mean error against motion capture is above 20 cm.
+// Beyond each of these limits, the mean error against motion capture is about 20 cm or more.
 const MIN_LEAD_IN_MS = 700;
 const MAX_SATURATED_MS = 250;
 const MAX_RESIDUAL_RATIO = 2;

@@ -7,7 +7,7 @@ import { MS_PER_S } from '../physics';
 import { createVector } from '../vectors';
 
 /** Resolves the pause at the end of a backswing. The cost of the fit is cubic in the count. */
-const INTERVAL_MS = 125;
+const INTERVAL_MS = 160;
 
 /** The means of a run of frames. */
 export interface MotionInterval {

@@ -1,13 +1,13 @@
 import { cumsum, max, maxIndex, pairs, range } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
-import { vec3 } from 'gl-matrix';
+import { quat, vec3 } from 'gl-matrix';
 import sortedUniq from 'lodash/sortedUniq';
 
 import type { PathPoint, SwingPath } from '../../models/swing';
 import { createCubicSpline } from '../cubicSpline';
 import type { TimeSpan } from '../motionFrames';
 import { KMH_PER_MS, RAD_PER_DEG } from '../physics';
-import { createVector } from '../vectors';
+import { createVector, rotateVector } from '../vectors';
 import type { HandState } from './handTrajectory';
 
 /** Keeps a stored path under 1.5 KB. */
@@ -73,10 +73,11 @@ function computeAlignedPoints(
   );
   const getPosition = (timeMs: number): vec3 => [getX(timeMs), getY(timeMs), getZ(timeMs)];
   const headingRad = Math.atan2(peak.velocity[1], peak.velocity[0]);
+  const alignment = quat.setAxisAngle([0, 0, 0, 1], [0, 0, 1], -headingRad);
 
   return pointTimesMs.map((tMs) => {
     const offset = vec3.subtract(createVector(), getPosition(swingStartMs + tMs), peak.position);
-    const [x, y, z] = vec3.rotateZ(offset, offset, createVector(), -headingRad);
+    const [x, y, z] = rotateVector(offset, alignment);
     return { tMs, xM: roundToDecimals(x, 3), yM: roundToDecimals(y, 3), zM: roundToDecimals(z, 3) };
   });
 }
