@@ -2,7 +2,7 @@ import { maxIndex, range, sum } from 'd3-array';
 import { vec3 } from 'gl-matrix';
 
 import type { SportId } from '@/logic/models/sport';
-import { KMH_PER_MS } from '@/logic/motion/physics';
+import { KMH_PER_MPS } from '@/logic/motion/physics';
 import { SPORT_PROFILES, type SportProfile } from '@/logic/motion/sportProfiles';
 
 import { computeAccelMs2, computeKinematics } from './kinematics';
@@ -59,8 +59,8 @@ export function computeStrokeTruth(
   const points = range(startMs, endMs + EVALUATION_STEP_MS / 2, EVALUATION_STEP_MS).map(
     (timeMs) => {
       const { velocity, acceleration, angularVelocity } = computeKinematics(trajectory, timeMs);
-      const handSpeedKmh = vec3.distance(velocity, startVelocity) * KMH_PER_MS;
-      const wristSpeedKmh = vec3.length(angularVelocity) * leverM * wristWeight * KMH_PER_MS;
+      const handSpeedKmh = vec3.distance(velocity, startVelocity) * KMH_PER_MPS;
+      const wristSpeedKmh = vec3.length(angularVelocity) * leverM * wristWeight * KMH_PER_MPS;
       const accelMs2 = vec3.length(acceleration);
       return { timeMs, accelMs2, handSpeedKmh, speedKmh: handSpeedKmh + wristSpeedKmh };
     },

@@ -1,7 +1,7 @@
 import { vec3 } from 'gl-matrix';
 
 import type { MotionFrame } from '../motionFrames';
-import { KMH_PER_MS, MS_PER_S } from '../physics';
+import { KMH_PER_MPS, MS_PER_S } from '../physics';
 import { createVector } from '../vectors';
 
 /** Outside a stroke the velocity fades over this time, so that the live curve has no step. */
@@ -32,5 +32,5 @@ export function createLiveHandSpeed(maxDurationMs: number): LiveHandSpeed {
     previousStartMs = strokeStartMs;
   }
 
-  return { pushFrame, getSpeedKmh: () => vec3.length(velocity) * KMH_PER_MS };
+  return { pushFrame, getSpeedKmh: () => vec3.length(velocity) * KMH_PER_MPS };
 }

@@ -1,6 +1,6 @@
 import { createCubicSpline } from '../cubicSpline';
 import { findFrameIndex, type MotionFrame, type TimeSpan } from '../motionFrames';
-import { KMH_PER_MS, MS_PER_S } from '../physics';
+import { KMH_PER_MPS, MS_PER_S } from '../physics';
 import type { SportProfile } from '../sportProfiles';
 
 /** At this step, the sampled maximum of the fastest stroke is within 0.2 % of the curve's. */
@@ -29,7 +29,7 @@ function computeLength({ x, y, z }: Vector): number {
 
 /** The wrist term of the speed model. The arm term is the speed of the hand. */
 export function computeWristSpeedKmh(angularSpeedRadS: number, profile: SportProfile): number {
-  return angularSpeedRadS * profile.leverM * profile.wristWeight * KMH_PER_MS;
+  return angularSpeedRadS * profile.leverM * profile.wristWeight * KMH_PER_MPS;
 }
 
 /** Evaluates the speed model at even steps over the span. Hand velocity is zero at its start. */
@@ -67,7 +67,7 @@ export function computeSwingCurve(
     }
     previousAccel = accel;
 
-    const handSpeedKmh = computeLength(velocity) * KMH_PER_MS;
+    const handSpeedKmh = computeLength(velocity) * KMH_PER_MPS;
     const wristSpeedKmh = computeWristSpeedKmh(Math.abs(getAngularSpeed(timeMs)), profile);
     const speedKmh = handSpeedKmh + wristSpeedKmh;
     curve[step] = { elapsedMs, accelMs2: computeLength(accel), handSpeedKmh, speedKmh };

@@ -6,7 +6,7 @@ import sortedUniq from 'lodash/sortedUniq';
 import type { PathPoint, SwingPath } from '../../models/swing';
 import { createCubicSpline } from '../cubicSpline';
 import type { TimeSpan } from '../motionFrames';
-import { KMH_PER_MS, RAD_PER_DEG } from '../physics';
+import { KMH_PER_MPS, RAD_PER_DEG } from '../physics';
 import { createVector, rotateVector } from '../vectors';
 import type { HandState } from './handTrajectory';
 
@@ -106,6 +106,6 @@ export function buildSwingPath(states: readonly HandState[], timing: PathTiming)
     points: computeAlignedPoints(states, peak, pointTimesMs, timing.swingStartMs),
     planeTiltDeg: roundToDecimals(computePlaneTiltDeg(swingStates), 1),
     lengthM: roundToDecimals(distancesM[distancesM.length - 1], 2),
-    maxHandSpeedKmh: roundToDecimals(maxSpeedMps * KMH_PER_MS, 2),
+    maxHandSpeedKmh: roundToDecimals(maxSpeedMps * KMH_PER_MPS, 2),
   };
 }
