@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { buildSwing } from '@dev/fixtures/builders';
 
-import { pressButton } from './support/steps';
+import { tapControl } from './support/gestures';
 import { expect, test } from './support/test';
 import { SMALL_PHONE_VIEWPORT } from './support/viewports';
 
@@ -24,7 +24,7 @@ const swingUrl = `/swing/${swing.id}`;
 type Screen = [
   name: string,
   url: string,
-  buttonsToPress: (string | RegExp)[],
+  controlsToTap: (string | RegExp)[],
   expectedButton: string,
 ];
 
@@ -65,12 +65,12 @@ function readControls(page: Page) {
 
 test.use({ viewport: SMALL_PHONE_VIEWPORT });
 
-for (const [name, url, buttonsToPress, expectedButton] of SCREENS) {
+for (const [name, url, controlsToTap, expectedButton] of SCREENS) {
   test(`every control of ${name} has a role, a name and a 44 pt target`, async ({ app, page }) => {
-    const settings = { onboardingDone: url !== '/onboarding', goalsKmh: { tennis: 100 } };
-    await app.openApp({ url, settings, swings: [swing] });
-    for (const buttonName of buttonsToPress) await pressButton(page, buttonName);
-    await page.getByRole('button', { name: expectedButton }).waitFor();
+    const settings = { onboardingDone: url !== '/onboarding' };
+    await app.openApp({ url, settings, player: { goalsKmh: { tennis: 100 } }, swings: [swing] });
+    for (const label of controlsToTap) await tapControl(page.getByLabel(label, { exact: true }));
+    await page.getByRole('button', { name: expectedButton }).first().waitFor();
 
     const controls = await readControls(page);
 

@@ -32,7 +32,11 @@ export async function renderApp({
   ...seed
 }: RenderAppOptions<Partial<Services>> = {}): Promise<{ services: Services }> {
   const services = createFakeServices(overrides);
-  await seedStorage(services.storage, { ...seed, settings: { onboardingDone: true, ...settings } });
+  await seedStorage(
+    services.storage,
+    { ...seed, settings: { onboardingDone: true, ...settings } },
+    services.locale,
+  );
 
   renderRouter('app', {
     initialUrl: url,

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { createFakeServices } from '@dev/fakes/fakeServices';
 import { buildCalibration, buildSession, buildSwing } from '@dev/fixtures/builders';
 import { readStorage } from '@dev/testing/readStorage';
 import { renderApp } from '@dev/testing/renderApp';
@@ -20,7 +21,10 @@ describe('Delete all data', () => {
     sessions: [buildSession()],
     calibration: buildCalibration(),
   };
-  const NO_DATA = { swings: [], sessions: [], calibration: null, settings: {} };
+
+  function readEmptyStorage() {
+    return readStorage(createFakeServices().storage);
+  }
 
   async function typeConfirmation(text: string) {
     await pressButton('Delete all data');
@@ -71,7 +75,7 @@ describe('Delete all data', () => {
 
     await deleteAllData();
 
-    expect(await readStorage(services.storage)).toEqual(NO_DATA);
+    expect(await readStorage(services.storage)).toEqual(await readEmptyStorage());
   });
 
   it('reports a failure and can be repeated', async () => {
@@ -98,7 +102,7 @@ describe('Delete all data', () => {
 
       await playMotion(services, TENNIS_SWING);
 
-      expect(await readStorage(services.storage)).toEqual(NO_DATA);
+      expect(await readStorage(services.storage)).toEqual(await readEmptyStorage());
     });
 
     it('leads through onboarding to Measure as on a fresh install', async () => {
