@@ -23,8 +23,18 @@ it('does not trim a wrist snap to less than minDurationMs while the hand still m
   const { swings } = replayPulses([
     { startMs: 2000, durationMs: 120, peakAccelMs2: 50 },
     { startMs: 1800, durationMs: 900, peakAccelMs2: 10, isConstant: true },
-    { startMs: 1800, durationMs: 500, peakYawRateRadS: 10 },
+    { startMs: 1800, durationMs: 400, peakYawRateRadS: 10 },
   ]);
 
   expect(swings.map((swing) => swing.durationMs)).toEqual([150]);
+});
+
+it('lasts past a peak of rotation that comes after the acceleration has decayed', () => {
+  const [swing] = replayPulses([
+    { startMs: 2000, durationMs: 300, peakAccelMs2: 60 },
+    { startMs: 2000, durationMs: 1500, peakAccelMs2: 12, isConstant: true },
+    { startMs: 2200, durationMs: 300, peakYawRateRadS: 25 },
+  ]).swings;
+
+  expect(swing.startMs + swing.durationMs).toBeGreaterThan(2350);
 });

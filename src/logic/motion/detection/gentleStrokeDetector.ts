@@ -12,8 +12,7 @@ const BACKSWING_TIMEOUT_MS = 1200;
 const RECOVERY_TIMEOUT_MS = 2000;
 
 export interface GentleStrokeDetector {
-  /** Processes the last of `frames`. */
-  pushFrames: (frames: readonly MotionFrame[]) => void;
+  processLatestFrame: (frames: readonly MotionFrame[]) => void;
   /** Ignores the arcs around `timeMs`, at which a stroke above the trigger or a gap occurred. */
   ignoreArcsAround: (timeMs: number) => void;
   endStream: (frames: readonly MotionFrame[]) => void;
@@ -51,17 +50,12 @@ export function createGentleStrokeDetector(
     ignoreArcsAround(pending.endMs);
   }
 
-  function pushFrames(frames: readonly MotionFrame[]): void {
+  function processLatestFrame(frames: readonly MotionFrame[]): void {
     const frame = frames[frames.length - 1];
     if (frame.timeMs < ignoredUntilMs) return;
     keepStrongestStroke(frames, segmenter.pushFrame(frame));
-    if (
-      pending &&
-      frame.timeMs - pending.endMs > BACKSWING_TIMEOUT_MS &&
-      !segmenter.getOpenStroke()
-    ) {
-      reportPending();
-    }
+    if (!pending || segmenter.getOpenStroke()) return;
+    if (frame.timeMs - pending.endMs > BACKSWING_TIMEOUT_MS) reportPending();
   }
 
   function endStream(frames: readonly MotionFrame[]): void {
@@ -69,5 +63,5 @@ export function createGentleStrokeDetector(
     reportPending();
   }
 
-  return { pushFrames, ignoreArcsAround, endStream };
+  return { processLatestFrame, ignoreArcsAround, endStream };
 }

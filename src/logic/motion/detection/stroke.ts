@@ -5,6 +5,8 @@ import type { SportProfile } from '../sportProfiles';
 
 /** Acceleration above this fraction of the peak belongs to the stroke itself. */
 const NEAR_PEAK_ACCEL_FRACTION = 0.6;
+/** Rotation above this fraction of its peak can still produce the swing's highest speed. */
+const NEAR_PEAK_ROTATION_FRACTION = 0.8;
 /** Braking reaches this fraction of the push before it. A recovery is softer. */
 const MIN_BRAKING_ACCEL_FRACTION = 0.4;
 /** A peak has decayed at this fraction of its height above the trough that follows it. */
@@ -57,6 +59,20 @@ export function startStroke(first: MotionFrame, latest: MotionFrame): Stroke {
   };
 }
 
+/** The wrist turns fastest after the arm has begun to slow, and the speed peaks with it. */
+function isWhipping({ latest, peakAngularSpeedRadS, hasRotationSlowed }: Stroke): boolean {
+  return (
+    !hasRotationSlowed &&
+    latest.angularSpeedRadS > peakAngularSpeedRadS * NEAR_PEAK_ROTATION_FRACTION
+  );
+}
+
+/** A straight stroke passes through zero acceleration and then brakes, often less hard. */
+function isBraking({ latest, peak, hasCrossedZero }: Stroke, triggerAccelMs2: number): boolean {
+  const minBrakingMs2 = peak.smoothedAccelMs2 * MIN_BRAKING_ACCEL_FRACTION;
+  return hasCrossedZero && latest.accelMs2 > Math.max(triggerAccelMs2, minBrakingMs2);
+}
+
 export function extendStroke(
   stroke: Stroke,
   frame: MotionFrame,
@@ -77,11 +93,9 @@ export function extendStroke(
   }
   if (!isMidStroke(frame, stroke.peakAngularSpeedRadS)) stroke.hasRotationSlowed = true;
 
-  // A straight stroke passes through zero acceleration and then brakes, often less hard.
-  const minBrakingMs2 = stroke.peak.smoothedAccelMs2 * MIN_BRAKING_ACCEL_FRACTION;
-  const isBraking =
-    stroke.hasCrossedZero && frame.accelMs2 > Math.max(triggerAccelMs2, minBrakingMs2);
-  if (isBraking || isNearPeak(frame, stroke.peak)) stroke.decayFrames = [];
+  const isDriven =
+    isNearPeak(frame, stroke.peak) || isWhipping(stroke) || isBraking(stroke, triggerAccelMs2);
+  if (isDriven) stroke.decayFrames = [];
   else stroke.decayFrames.push(frame);
 }
 

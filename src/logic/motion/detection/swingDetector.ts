@@ -76,7 +76,7 @@ export function createSwingDetector(options: MotionPipelineOptions): SwingDetect
 
     if (isUnreliable || segmenter.getOpenStroke()) {
       gentleStrokeDetector.ignoreArcsAround(frame.timeMs);
-    } else gentleStrokeDetector.pushFrames(frames);
+    } else gentleStrokeDetector.processLatestFrame(frames);
   }
 
   function markGap(): void {
