@@ -13,6 +13,7 @@ import type { Translate } from './translator';
 
 export interface QuantityFormatters {
   formatSpeed: (speedKmh: number) => Quantity;
+  formatOptionalSpeed: (speedKmh: number | undefined) => Quantity | undefined;
   /** Omits a zero fraction: "100 km/h", but "62.1 mph". */
   formatGoalSpeed: (speedKmh: number) => Quantity;
   /**
@@ -76,6 +77,8 @@ export function createQuantityFormatters({
 
   return {
     formatSpeed: (speedKmh) => formatSpeedMagnitude(speedKmh),
+    formatOptionalSpeed: (speedKmh) =>
+      speedKmh === undefined ? undefined : formatSpeedMagnitude(speedKmh),
     formatGoalSpeed: (speedKmh) => {
       const speed = roundToDisplayedSpeed(speedKmh, unit);
       return Number.isInteger(speed)

@@ -25,13 +25,13 @@ export function MeasureTiles({ sessionStats }: MeasureTilesProps): ReactNode {
 }
 
 function SessionTiles({ sessionStats }: MeasureTilesProps): ReactNode {
-  const { translate, formatSpeed, formatCount } = useLocalization();
+  const { translate, formatOptionalSpeed, formatCount } = useLocalization();
 
   return (
     <TileGrid>
       <StatTile
         label={translate('measure.average')}
-        quantity={sessionStats ? formatSpeed(sessionStats.averageKmh) : undefined}
+        quantity={formatOptionalSpeed(sessionStats?.averageKmh)}
       />
       <RecordTile />
       <StatTile

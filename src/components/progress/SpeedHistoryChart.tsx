@@ -1,5 +1,6 @@
 import { extent } from 'd3-array';
 import { curveLinear } from 'd3-shape';
+import compact from 'lodash/compact';
 import type { ReactNode } from 'react';
 
 import { useLocalization } from '@/hooks/useLocalization';
@@ -49,10 +50,20 @@ export function SpeedHistoryChart({ progress, goalKmh }: SpeedHistoryChartProps)
   const { periods, total, activeDayCount } = progress;
 
   function getPoints(field: 'bestKmh' | 'averageKmh'): ChartPoint[] {
-    return periods.map((period) => ({
-      x: getPeriodCenter(period),
-      y: convertFromKmh(period[field], unit),
-    }));
+    return periods.flatMap((period) => {
+      const speedKmh = period[field];
+      if (speedKmh === undefined) return [];
+      return { x: getPeriodCenter(period), y: convertFromKmh(speedKmh, unit) };
+    });
+  }
+
+  function describePeriod(periodIndex: number): string[] {
+    const { averageKmh } = periods[periodIndex];
+    return compact([
+      averageKmh !== undefined &&
+        translate('session.averageSpeed', { speed: formatSpeed(averageKmh).text }),
+      formatPeriod(progress, periodIndex, localization),
+    ]);
   }
 
   const bestPoints = getPoints('bestKmh');
@@ -78,12 +89,7 @@ export function SpeedHistoryChart({ progress, goalKmh }: SpeedHistoryChartProps)
       points={bestPoints}
       describePoint={(periodIndex) => ({
         value: formatSpeed(periods[periodIndex].bestKmh).text,
-        details: [
-          translate('session.averageSpeed', {
-            speed: formatSpeed(periods[periodIndex].averageKmh).text,
-          }),
-          formatPeriod(progress, periodIndex, localization),
-        ],
+        details: describePeriod(periodIndex),
       })}
       renderSeries={(plot) => (
         <>
@@ -107,6 +113,7 @@ function SpeedSeries({ plot, bestPoints, averagePoints }: SpeedSeriesProps): Rea
   const best = projectPoints(plot, bestPoints);
   const average = projectPoints(plot, averagePoints);
   const lastIndex = best.length - 1;
+  const lastAverage = average.at(-1);
 
   return (
     <>
@@ -115,7 +122,7 @@ function SpeedSeries({ plot, bestPoints, averagePoints }: SpeedSeriesProps): Rea
       <LineCurve points={average} interpolation={curveLinear} color="textSecondary" isSecondary />
       {best.length <= MAX_MARKED_POINT_COUNT &&
         best.map((point) => <PointMarker key={point[0]} point={point} radius={3.5} />)}
-      <PointMarker point={average[lastIndex]} color="textSecondary" radius={3.5} />
+      {lastAverage && <PointMarker point={lastAverage} color="textSecondary" radius={3.5} />}
       <PointMarker point={best[lastIndex]} />
     </>
   );

@@ -51,7 +51,7 @@ export function SpeedHistorySection({
           symbol="dashes"
           label={joinDetails(
             translate('common.averageSpeed'),
-            hasSwings && formatSpeed(total.averageKmh).value,
+            total.averageKmh !== undefined && formatSpeed(total.averageKmh).value,
           )}
         />
         {goalKmh !== undefined && (

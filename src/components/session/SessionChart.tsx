@@ -38,7 +38,8 @@ interface SessionChartProps {
 
 /** The speeds by swing number. A tap opens the nearest swing, or the best of the nearest bucket. */
 export function SessionChart({ stats, goalKmh }: SessionChartProps): ReactNode {
-  const { translate, formatGoalSpeed, formatNumber, formatSpeed, unit } = useLocalization();
+  const { translate, formatGoalSpeed, formatNumber, formatOptionalSpeed, formatSpeed, unit } =
+    useLocalization();
   const { swings, swingCount } = stats;
   const buckets = useMemo(() => computeSpeedBuckets(swings, MAX_POINT_COUNT), [swings]);
   const isDownsampled = buckets.length < swingCount;
@@ -53,7 +54,7 @@ export function SessionChart({ stats, goalKmh }: SessionChartProps): ReactNode {
       <Chart
         accessibilityLabel={translate('session.chartSummary', {
           best: formatSpeed(stats.bestKmh).text,
-          average: formatSpeed(stats.averageKmh).text,
+          average: formatOptionalSpeed(stats.averageKmh)?.text ?? translate('common.noValue'),
         })}
         height={CHART_HEIGHT}
         xDomain={getXDomain(swingCount)}

@@ -53,7 +53,7 @@ export function SessionOverview({ stats }: { stats: SessionStats }): ReactNode {
       <SessionStatRow stats={stats} goalKmh={goalKmh} />
       <Card title={translate('session.swingBySwing')} accessory={translate(`units.${unit}`)}>
         <SessionChart stats={stats} goalKmh={goalKmh} />
-        {previousSession && (
+        {averageKmh !== undefined && previousSession?.averageKmh !== undefined && (
           <SpeedDifference
             speedKmh={averageKmh}
             baselineKmh={previousSession.averageKmh}

@@ -13,13 +13,13 @@ interface SessionStatRowProps {
 
 /** The average, the spread and the status of the goal. Without a goal, it shows the slowest speed. */
 export function SessionStatRow({ stats, goalKmh }: SessionStatRowProps): ReactNode {
-  const { translate, formatSpeed, formatGoalSpeed, formatSpeedGap, formatSpeedSpread } =
+  const { translate, formatOptionalSpeed, formatGoalSpeed, formatSpeedGap, formatSpeedSpread } =
     useLocalization();
   const { bestKmh, averageKmh, slowestKmh, spreadKmh } = stats;
 
   function getLastStat(): Stat {
     if (goalKmh === undefined) {
-      return { label: translate('session.slowest'), quantity: formatSpeed(slowestKmh) };
+      return { label: translate('session.slowest'), quantity: formatOptionalSpeed(slowestKmh) };
     }
     return hasReachedGoal(bestKmh, goalKmh)
       ? { label: translate('goal.reached'), quantity: formatGoalSpeed(goalKmh), color: 'success' }
@@ -29,7 +29,7 @@ export function SessionStatRow({ stats, goalKmh }: SessionStatRowProps): ReactNo
   return (
     <StatRow
       stats={[
-        { label: translate('common.averageSpeed'), quantity: formatSpeed(averageKmh) },
+        { label: translate('common.averageSpeed'), quantity: formatOptionalSpeed(averageKmh) },
         {
           label: translate('session.spread'),
           quantity: spreadKmh === undefined ? undefined : formatSpeedSpread(spreadKmh),

@@ -33,7 +33,8 @@ export function SessionShareCard({ stats }: { stats: SessionStats }): ReactNode 
       startTime={stats.startTime}
       details={joinDetails(
         translate('common.swingCount', { count: swingCount }),
-        translate('session.averageSpeed', { speed: formatSpeed(stats.averageKmh).text }),
+        stats.averageKmh !== undefined &&
+          translate('session.averageSpeed', { speed: formatSpeed(stats.averageKmh).text }),
       )}
       xDomain={[-sideMargin, buckets.length + sideMargin]}
       renderSeries={(plot) => (

@@ -136,6 +136,11 @@ export interface SwingSummary extends Pick<
   hasReadFailed?: boolean;
 }
 
+/** False for a warm-up or non-dominant swing, which stays out of averages, spread and trend. */
+export function isRegularSwing({ set }: Pick<Swing | SwingSummary, 'set'>): boolean {
+  return !set || set.kind === 'regular';
+}
+
 export function summarizeSwing(swing: Swing): SwingSummary {
   return {
     id: swing.id,

@@ -8,7 +8,7 @@ import {
   type DayRange,
   type PeriodUnit,
 } from './periods';
-import { computeSpeedStats, type SpeedStats } from './speedStats';
+import { computeSpeedStats, selectRegularSwings, type SpeedStats } from './speedStats';
 import { computeTrend, countMissingTrendDays, omitRemoteDays, type Trend } from './trend';
 import type { SwingSummary } from '../models/swing';
 import { DAYS_PER_WEEK } from '../timeUnits';
@@ -97,7 +97,10 @@ export function computeProgress(
   const periodUnit = choosePeriodUnit(dayRange);
   const days = computePeriodStats(swings, 'day');
   const periods = periodUnit === 'day' ? days : computePeriodStats(swings, periodUnit);
-  const dailyBests = days.map((day) => ({ dayIndex: day.firstDayIndex, bestKmh: day.bestKmh }));
+  const dailyBests = computePeriodStats(selectRegularSwings(swings), 'day').map((day) => ({
+    dayIndex: day.firstDayIndex,
+    bestKmh: day.bestKmh,
+  }));
   const outOfRangeSwingCount = sportSwings.length - swings.length;
 
   return {

@@ -1,7 +1,7 @@
 import { deviation, min } from 'd3-array';
 
 import { findFastestSwing } from './records';
-import { computeSpeedStats, type SpeedStats } from './speedStats';
+import { computeSpeedStats, selectRegularSwings, type SpeedStats } from './speedStats';
 import type { Session } from '../models/session';
 import type { SwingSummary } from '../models/swing';
 import { getLocalStartTime, type LocalTime } from '../time/localTime';
@@ -15,15 +15,16 @@ export interface SessionStats
   startTime: LocalTime;
   /** The index in `swings` of the fastest swing. The earlier swing wins a tie. */
   bestSwingIndex: number;
-  slowestKmh: number;
-  /** The sample standard deviation of `maxSpeedKmh`. Undefined for a single swing. */
+  /** Of the regular swings. Undefined if there is none. */
+  slowestKmh: number | undefined;
+  /** The sample standard deviation of the regular swings' speeds. Undefined for fewer than two. */
   spreadKmh: number | undefined;
 }
 
 /** `swings` must be non-empty, belong to one session, and be in ascending `startedAtMs`. */
 export function summarizeSession(swings: SwingSummary[]): SessionStats {
   const [firstSwing] = swings;
-  const speedsKmh = swings.map((swing) => swing.maxSpeedKmh);
+  const regularSpeedsKmh = selectRegularSwings(swings).map((swing) => swing.maxSpeedKmh);
 
   return {
     ...computeSpeedStats(swings),
@@ -33,8 +34,8 @@ export function summarizeSession(swings: SwingSummary[]): SessionStats {
     swings,
     startTime: getLocalStartTime(firstSwing),
     bestSwingIndex: swings.indexOf(findFastestSwing(swings) ?? firstSwing),
-    slowestKmh: min(speedsKmh) ?? 0,
-    spreadKmh: deviation(speedsKmh),
+    slowestKmh: min(regularSpeedsKmh),
+    spreadKmh: deviation(regularSpeedsKmh),
   };
 }
 

@@ -1,13 +1,14 @@
+import { min } from 'd3-array';
 import chunk from 'lodash/chunk';
 
-import { summarizeSession, type SessionStats } from './sessionStats';
+import { summarizeSession } from './sessionStats';
+import { computeGroupStats, type GroupStats } from './speedStats';
 import type { SwingSummary } from '../models/swing';
 
 /** Consecutive swings of a session. Both indexes count from the session's first swing. */
-export interface SpeedBucket extends Pick<
-  SessionStats,
-  'swingCount' | 'slowestKmh' | 'averageKmh' | 'bestKmh' | 'bestSwingIndex'
-> {
+export interface SpeedBucket extends GroupStats {
+  slowestKmh: number;
+  bestSwingIndex: number;
   /** Fractional if `swingCount` is even. */
   centerIndex: number;
 }
@@ -23,12 +24,12 @@ export function computeSpeedBuckets(
   const bucketSize = Math.ceil(swings.length / maxBucketCount);
 
   return chunk(swings, bucketSize).map((bucketSwings, bucketIndex) => {
-    const stats = summarizeSession(bucketSwings);
     const firstIndex = bucketIndex * bucketSize;
     return {
-      ...stats,
-      bestSwingIndex: firstIndex + stats.bestSwingIndex,
-      centerIndex: firstIndex + (stats.swingCount - 1) / 2,
+      ...computeGroupStats(bucketSwings),
+      slowestKmh: min(bucketSwings, (swing) => swing.maxSpeedKmh) ?? 0,
+      bestSwingIndex: firstIndex + summarizeSession(bucketSwings).bestSwingIndex,
+      centerIndex: firstIndex + (bucketSwings.length - 1) / 2,
     };
   });
 }
