@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, LocaleProvider, Stack, ThemeProvider } from 'e
 import { StatusBar } from 'expo-status-bar';
 import { useContext, useEffect, type ReactNode } from 'react';
 
+import { ModeGuard } from '@/components/modes/ModeGuard';
 import { GripGuard } from '@/components/shell/GripGuard';
 import { OffscreenMessages } from '@/components/shell/OffscreenMessages';
 import { ToastHost } from '@/components/toasts/ToastHost';
@@ -57,6 +58,7 @@ export default function RootLayout(): ReactNode {
           </Stack>
           <ToastHost />
           <OffscreenMessages />
+          <ModeGuard />
         </GripGuard>
       </LocaleProvider>
     </ThemeProvider>

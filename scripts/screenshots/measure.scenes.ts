@@ -14,8 +14,8 @@ defineScene('measure-returning', ({ app }) =>
 
 defineScene('measure-record', async ({ app, page }) => {
   await app.openApp({ ...REGULAR_PLAYER, player: { goalsKmh: { tennis: 120 } } });
-  await page.getByRole('switch', { name: 'Say my speed' }).click();
   await pressButton(page, 'Start');
+  await page.getByRole('switch', { name: 'Say my speed' }).click();
   for (const speedKmh of [92, 97, 94, 108.4]) await app.playSwing({ speedKmh });
 });
 

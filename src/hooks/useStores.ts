@@ -24,6 +24,7 @@ export const useCorrectionStore = createStoreHook((stores) => stores.correctionS
 export const useDataStore = createStoreHook((stores) => stores.dataStore);
 export const useLiveSpeedStore = createStoreHook((stores) => stores.liveSpeedStore);
 export const useMeasurementStore = createStoreHook((stores) => stores.measurementStore);
+export const useModeStore = createStoreHook((stores) => stores.modeStore);
 export const usePlayerStore = createStoreHook((stores) => stores.playerStore);
 export const useSessionStore = createStoreHook((stores) => stores.sessionStore);
 export const useSettingsStore = createStoreHook((stores) => stores.settingsStore);
@@ -32,3 +33,4 @@ export const useSwingStore = createStoreHook((stores) => stores.swingStore);
 export const useToastStore = createStoreHook((stores) => stores.toastStore);
 export const useUndoStore = createStoreHook((stores) => stores.undoStore);
 export const useWatchStore = createStoreHook((stores) => stores.watchStore);
+export const useWorkoutStore = createStoreHook((stores) => stores.workoutStore);

@@ -2,7 +2,7 @@ import * as Speech from 'expo-speech';
 import { Platform } from 'react-native';
 
 import { logError, logRejection } from './errorLog';
-import type { SpeechService, SpeechVoice } from './types';
+import type { SpeechOptions, SpeechService, SpeechVoice } from './types';
 
 // A voice's tag has a region but no script, and on Android it can have a legacy language code.
 // zh-HK is left out because its voices speak Cantonese.
@@ -55,9 +55,9 @@ function createSpeechOptions(voice: SpeechVoice): Speech.SpeechOptions {
   return { language: voice.languageTag.split('-')[0], voice: voice.identifier };
 }
 
-function speakText(text: string, voice: SpeechVoice): void {
+function speakText(text: string, voice: SpeechVoice, { isQueued }: SpeechOptions = {}): void {
   // Utterances queue. The native module runs both calls in order, so `stop` need not be awaited.
-  logRejection('Speech.stop', Speech.stop());
+  if (!isQueued) logRejection('Speech.stop', Speech.stop());
   Speech.speak(text, createSpeechOptions(voice));
 }
 

@@ -42,9 +42,14 @@ export interface AppLifecycle {
   onForeground: (listener: () => void) => Unsubscribe;
 }
 
+/** A step of a workout or a contest. `go` starts a set, and so also ends a rest. */
+export type Cue = 'go' | 'setEnd' | 'sideChange' | 'finish';
+
 export interface HapticsService {
   playSwingFeedback: () => void;
   playRecordFeedback: () => void;
+  /** Vibrates for longer than a swing's feedback, in a different pattern for each cue. */
+  playCue: (cue: Cue) => void;
 }
 
 export interface KeepAwakeService {
@@ -64,11 +69,15 @@ export interface SpeechVoice {
   languageTag: string;
 }
 
+export interface SpeechOptions {
+  /** Waits for the current utterance instead of stopping it. */
+  isQueued?: boolean;
+}
+
 export interface SpeechService {
   /** Resolves to a voice for `languageTag` that is known to run on the device, or to null. */
   findOfflineVoice: (languageTag: string) => Promise<SpeechVoice | null>;
-  /** Stops the current utterance, then speaks `text`. */
-  speakText: (text: string, voice: SpeechVoice) => void;
+  speakText: (text: string, voice: SpeechVoice, options?: SpeechOptions) => void;
 }
 
 export interface ImageSize {

@@ -7,7 +7,10 @@ import { createDataStore, type DataStore } from './data/dataStore';
 import { createLiveSpeedStore, type LiveSpeedStore } from './liveSpeed/liveSpeedStore';
 import { createMeasurementStore, type MeasurementStore } from './measurement/measurementStore';
 import { createPhoneSessionController } from './measurement/phoneSessions';
+import { createSpeaker } from './measurement/speaker';
 import { createSwingAnnouncer } from './measurement/swingAnnouncer';
+import { createCuePlayer } from './modes/cuePlayer';
+import { createModeStore, type ModeStore } from './modes/modeStore';
 import { createPlayerStore, type PlayerStore } from './players/playerStore';
 import { createSessionStore, type SessionStore } from './sessions/sessionStore';
 import { createSettingsStore, type SettingsStore } from './settings/settingsStore';
@@ -16,6 +19,7 @@ import { createSwingStore, type SwingStore } from './swings/swingStore';
 import { createToastStore, type ToastStore } from './toasts/toastStore';
 import { createUndoStore, type UndoStore } from './undo/undoStore';
 import { createWatchStore, type WatchStore } from './watch/watchStore';
+import { createWorkoutStore, type WorkoutStore } from './workouts/workoutStore';
 
 export interface Stores {
   toastStore: ToastStore;
@@ -28,7 +32,9 @@ export interface Stores {
   swingStore: SwingStore;
   undoStore: UndoStore;
   watchStore: WatchStore;
+  modeStore: ModeStore;
   measurementStore: MeasurementStore;
+  workoutStore: WorkoutStore;
   dataStore: DataStore;
   correctionStore: CorrectionStore;
 }
@@ -40,6 +46,7 @@ export function createStores(services: Services): Stores {
   const baseStores = {
     toastStore,
     liveSpeedStore: createLiveSpeedStore(),
+    modeStore: createModeStore(),
     storageStore: createStorageStore(repositories, toastStore),
     settingsStore: createSettingsStore(repositories),
     playerStore: createPlayerStore(repositories),
@@ -49,20 +56,28 @@ export function createStores(services: Services): Stores {
     undoStore: createUndoStore(repositories, toastStore, services.reportError),
   };
 
-  const announceSwing = createSwingAnnouncer({ ...baseStores, services });
-  const dependencies = { ...baseStores, services, repositories, announceSwing };
+  const speakText = createSpeaker({ ...baseStores, services });
+  const playCue = createCuePlayer(services.haptics, speakText);
+  const announceSwing = createSwingAnnouncer({ ...baseStores, services, speakText });
+  const dependencies = { ...baseStores, services, repositories, speakText, playCue, announceSwing };
   const sessionController = createPhoneSessionController(dependencies);
   const watchStore = createWatchStore({
     ...dependencies,
-    selectSport: (sportId) => measurementStore.getState().selectSport(sportId),
+    // During a workout or a contest the phone keeps its sport, and the watch returns to it.
+    selectSport(sportId) {
+      if (!baseStores.modeStore.getState().activeMode) {
+        measurementStore.getState().selectSport(sportId);
+      }
+    },
   });
   const measurementStore: MeasurementStore = createMeasurementStore({
     ...dependencies,
     sessionController,
     watchStore,
   });
+  const workoutStore = createWorkoutStore({ ...dependencies, sessionController, measurementStore });
   const dataStore = createDataStore({ ...dependencies, watchStore, measurementStore });
   const correctionStore = createCorrectionStore({ ...dependencies, watchStore, measurementStore });
 
-  return { ...baseStores, watchStore, measurementStore, dataStore, correctionStore };
+  return { ...baseStores, watchStore, measurementStore, workoutStore, dataStore, correctionStore };
 }

@@ -52,6 +52,7 @@ function mergePlayer(
     ...preferred,
     name: preferred.name ?? backupPlayer.name ?? player.name,
     goalsKmh: { ...backupPlayer.goalsKmh, ...player.goalsKmh },
+    customWorkout: player.customWorkout ?? backupPlayer.customWorkout,
   };
 }
 

@@ -2,6 +2,7 @@ import defaults from 'lodash/defaults';
 
 import type { Handedness } from './settings';
 import type { SportId } from './sport';
+import type { WorkoutVolume } from './workout';
 
 /** The same on every phone, so that the first player's swings never depend on the stored roster. */
 export const FIRST_PLAYER_ID = 'first';
@@ -27,6 +28,8 @@ export interface Player {
   handed: Handedness;
   /** Unrounded, so that a goal entered in mph converts back exactly. */
   goalsKmh: Partial<Record<SportId, number>>;
+  /** Absent until the player has set up their own workout. */
+  customWorkout?: WorkoutVolume;
 }
 
 export type PartialPlayer = Pick<Player, 'id'> & Partial<Player>;

@@ -1,5 +1,6 @@
 import type { SensorSource } from './fields';
 import type { SportId } from './sport';
+import type { Workout } from './workout';
 
 /** In graphemes. */
 export const MAX_TITLE_LENGTH = 30;
@@ -19,6 +20,8 @@ export interface Session {
   /** The number of swings detected. Deleting a swing does not change it. */
   swingCount: number;
   state: 'idle' | 'measuring' | 'stopped' | 'interrupted';
+  /** Absent for free swings. */
+  workout?: Workout;
 }
 
 export function createSession(

@@ -1,4 +1,5 @@
 import { impactAsync, notificationAsync } from 'expo-haptics';
+import { Platform, Vibration } from 'react-native';
 
 import { createHapticsService } from '../hapticsService';
 import { waitForWarning } from './waitForWarning';
@@ -22,6 +23,19 @@ describe('createHapticsService', () => {
     createHapticsService().playRecordFeedback();
 
     expect(notificationAsync).toHaveBeenCalledWith('success');
+  });
+
+  it.each([
+    ['go', [400], [400, 400]],
+    ['setEnd', [400, 600], [400, 400, 200, 400]],
+    ['sideChange', [400, 600, 600], [400, 400, 200, 400, 200, 400]],
+    ['finish', [400, 600, 600, 600], [400, 400, 200, 400, 200, 400, 200, 400]],
+  ] as const)('vibrates in its own pattern for the cue %s', (cue, ios, android) => {
+    const vibrate = jest.spyOn(Vibration, 'vibrate').mockImplementation();
+
+    createHapticsService().playCue(cue);
+
+    expect(vibrate).toHaveBeenCalledWith(Platform.select<readonly number[]>({ ios, android }));
   });
 
   it.each([

@@ -92,6 +92,13 @@ describe('speakText', () => {
     expect(stopCallOrder).toBeLessThan(speakCallOrder);
   });
 
+  it('lets the current utterance finish before a queued one', () => {
+    speech.speakText('Set done', GERMAN_VOICE, { isQueued: true });
+
+    expect(Speech.stop).not.toHaveBeenCalled();
+    expect(Speech.speak).toHaveBeenCalledWith('Set done', expect.anything());
+  });
+
   it('selects the voice by full tag on iOS, and by bare language and identifier on Android', () => {
     speech.speakText('90 km/h', GERMAN_VOICE);
 

@@ -47,10 +47,34 @@ export const summarySchema = version1.summarySchema.extend({
 });
 export type Summary = z.infer<typeof summarySchema>;
 
+const workoutSetSchema = z.object({
+  kind: setKindSchema,
+  swingCount: z.int().min(1).max(100),
+  restMs: durationMsSchema,
+});
+
+const workoutSchema = z.object({
+  plan: z.object({
+    kind: z.enum(['speedTest', 'speedSets', 'consistency', 'custom']),
+    sets: z.array(workoutSetSchema).min(1).max(100),
+    programme: z.object({ id: z.string(), workoutIndex: countSchema }).optional(),
+  }),
+  status: z.enum(['active', 'completed', 'endedEarly']),
+  setIndex: countSchema,
+  rest: z
+    .object({
+      durationMs: durationMsSchema,
+      remainingMs: durationMsSchema,
+      runningSinceMs: z.number().nullable(),
+    })
+    .nullable(),
+});
+
 export const sessionSchema = version1.sessionSchema.extend({
   title: z.string().optional(),
   movedFromId: idSchema.optional(),
   playerId: playerIdSchema,
+  workout: ignoreInvalid(workoutSchema),
 });
 export type Session = z.infer<typeof sessionSchema>;
 
@@ -62,6 +86,9 @@ const playerSchema = z.object({
   ),
   handed: ignoreInvalid(version1.handednessSchema),
   goalsKmh: ignoreInvalid(version1.goalsSchema),
+  customWorkout: ignoreInvalid(
+    workoutSetSchema.omit({ kind: true }).extend({ setCount: z.int().min(1).max(100) }),
+  ),
 });
 
 export const profileSchema = z.object({

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { SensorSource } from '@/logic/models/fields';
+import { getPlayer } from '@/logic/models/player';
 import type { Session } from '@/logic/models/session';
 import type { Handedness } from '@/logic/models/settings';
 import type { SportId } from '@/logic/models/sport';
@@ -9,6 +10,7 @@ import type { Repositories } from '@/storage/repositories';
 
 import { isInterruption, type Interruption, type SessionController } from './sessionController';
 import type { CalibrationStore } from '../calibration/calibrationStore';
+import type { ModeStore } from '../modes/modeStore';
 import type { PlayerStore } from '../players/playerStore';
 import type { SettingsStore } from '../settings/settingsStore';
 import type { WatchStore } from '../watch/watchStore';
@@ -25,8 +27,14 @@ export interface MeasurementState {
   checkSensors: () => Promise<void>;
   /** Starts a session of the selected sport and player on `source`, or continues an interrupted one. */
   startMeasuring: () => void;
+  /** Starts or continues a workout's or contest's `session`. Returns false if the phone cannot measure. */
+  startPhoneSession: (session: Session) => boolean;
+  /** Pauses a workout or a contest, without ending it. */
   stopMeasuring: () => void;
-  /** Like `selectPlayer` and `selectHandedness`, it replaces a running session with a new one. */
+  /**
+   * Like `selectPlayer` and `selectHandedness`, it replaces a running session with a new one. Each
+   * `select` action passes through `guardChange`, and so asks first during a workout or a contest.
+   */
   selectSport: (sportId: SportId) => void;
   selectPlayer: (playerId: string) => void;
   /** Sets the selected player's handedness. */
@@ -49,6 +57,7 @@ interface MeasurementStoreDependencies {
   playerStore: PlayerStore;
   calibrationStore: CalibrationStore;
   watchStore: WatchStore;
+  modeStore: ModeStore;
 }
 
 export function createMeasurementStore({
@@ -59,16 +68,19 @@ export function createMeasurementStore({
   playerStore,
   calibrationStore,
   watchStore,
+  modeStore,
 }: MeasurementStoreDependencies): MeasurementStore {
+  const { guardChange } = modeStore.getState();
   let isBlocked = false;
 
   return createStore<MeasurementState>((set, get) => {
     function startSession(continuedSession?: Session): void {
-      const { id: playerId, handed: handedness } = playerStore.getState().selectedPlayer;
+      const { players, selectedPlayer } = playerStore.getState();
+      const playerId = continuedSession?.playerId ?? selectedPlayer.id;
       sessionController.startSession({
-        sportId: settingsStore.getState().settings.defaultSport,
+        sportId: continuedSession?.sportId ?? settingsStore.getState().settings.defaultSport,
         playerId,
-        handedness,
+        handedness: getPlayer(players, playerId).handed,
         offsets: calibrationStore.getState().calibration ?? undefined,
         session: continuedSession,
       });
@@ -80,10 +92,19 @@ export function createMeasurementStore({
       startSession(session?.state === 'interrupted' ? session : undefined);
     }
 
-    function applySelection(): void {
-      if (get().session?.state === 'measuring') startSession();
-      else sessionController.endSession('stop');
-      watchStore.getState().sendSelection();
+    function changeSelection(storeSelection: () => Promise<boolean>): void {
+      guardChange(() => {
+        void storeSelection();
+        if (get().session?.state === 'measuring') startSession();
+        else sessionController.endSession('stop');
+        watchStore.getState().sendSelection();
+      });
+    }
+
+    function switchSource(source: SensorSource): void {
+      if (source === get().source) return;
+      get().stopMeasuring();
+      set({ source, hasTimedOut: false });
     }
 
     sessionController.state.subscribe(({ session, endReason }) => {
@@ -96,7 +117,10 @@ export function createMeasurementStore({
 
     watchStore.subscribe(({ session }, { session: previousSession }) => {
       const hasWatchStarted = session?.state === 'measuring' && session.id !== previousSession?.id;
-      if (hasWatchStarted) get().selectSource('watch');
+      if (!hasWatchStarted) return;
+      // Only one source measures at a time, and a workout or a contest needs the phone.
+      if (modeStore.getState().activeMode) watchStore.getState().requestStop();
+      else switchSource('watch');
     });
 
     return {
@@ -111,9 +135,15 @@ export function createMeasurementStore({
         set({ sensorAvailability: isAvailable ? 'available' : 'unavailable' });
       },
       startMeasuring() {
-        if (isBlocked) return;
+        if (isBlocked || modeStore.getState().activeMode) return;
         if (get().source === 'phone') startOnPhone();
         else watchStore.getState().requestStart();
+      },
+      startPhoneSession(session) {
+        if (isBlocked || get().sensorAvailability === 'unavailable') return false;
+        switchSource('phone');
+        startSession(session);
+        return true;
       },
       stopMeasuring() {
         if (get().source === 'phone') sessionController.endSession('stop');
@@ -121,28 +151,26 @@ export function createMeasurementStore({
       },
       selectSport(sportId) {
         if (sportId === settingsStore.getState().settings.defaultSport) return;
-        void settingsStore.getState().updateSettings({ defaultSport: sportId });
-        applySelection();
+        changeSelection(() => settingsStore.getState().updateSettings({ defaultSport: sportId }));
       },
       selectPlayer(selectedPlayerId) {
         if (selectedPlayerId === playerStore.getState().selectedPlayer.id) return;
-        void profileRepository.updateValue((profile) => ({ ...profile, selectedPlayerId }));
-        applySelection();
+        changeSelection(() =>
+          profileRepository.updateValue((profile) => ({ ...profile, selectedPlayerId })),
+        );
       },
       selectHandedness(handed) {
         const { selectedPlayer, updatePlayer } = playerStore.getState();
         if (handed === selectedPlayer.handed) return;
-        void updatePlayer(selectedPlayer.id, () => ({ handed }));
-        applySelection();
+        changeSelection(() => updatePlayer(selectedPlayer.id, () => ({ handed })));
       },
       selectSource(source) {
-        if (source === get().source) return;
-        get().stopMeasuring();
-        set({ source, hasTimedOut: false });
+        if (source !== get().source) guardChange(() => switchSource(source));
       },
       resetMeasurement() {
         isBlocked = true;
-        get().selectSource('phone');
+        modeStore.getState().activeMode?.endMode();
+        switchSource('phone');
         sessionController.clearSession();
         return () => {
           isBlocked = false;

@@ -1,13 +1,14 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { Session } from '@/logic/models/session';
+import { endWorkoutEarly } from '@/logic/workouts/workoutMachine';
 import type { Repositories } from '@/storage/repositories';
 
 import { createMirrorStore } from '../mirrorStore';
 
 /** A change applies synchronously, and resolves to false if its first write fails. */
 export interface SessionState {
-  /** A session is stored with its first swing. */
+  /** A free session is stored with its first swing, and a workout from its start. */
   sessionsById: ReadonlyMap<string, Session>;
   /** Adds `sessions`. For a known id, it changes only the fields that measuring changes. */
   saveMeasuredSessions: (sessions: readonly Session[]) => Promise<boolean>;
@@ -18,6 +19,11 @@ export interface SessionState {
 }
 
 export type SessionStore = StoreApi<SessionState>;
+
+/** A workout continues only on the phone that started it. */
+function endActiveWorkout(session: Session): Session {
+  return session.workout ? { ...session, workout: endWorkoutEarly(session.workout) } : session;
+}
 
 export function createSessionStore({ sessionRepository }: Repositories): SessionStore {
   const { state, saveItems } = sessionRepository;
@@ -35,7 +41,7 @@ export function createSessionStore({ sessionRepository }: Repositories): Session
   /** Returns no session if `session` adds nothing. */
   function mergeImportedSession(session: Session): Session[] {
     const storedSession = state.getState().itemsById.get(session.id);
-    if (!storedSession) return [session];
+    if (!storedSession) return [endActiveWorkout(session)];
     return session.title && !storedSession.title
       ? [{ ...storedSession, title: session.title }]
       : [];

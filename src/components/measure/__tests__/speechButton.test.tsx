@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeSpeech } from '@dev/fakes/fakeSpeech';
-import { renderApp } from '@dev/testing/renderApp';
 import { renderMeasuringApp, TENNIS_SWING } from '@dev/testing/renderMeasuringApp';
 import { playMotion, pressControl } from '@dev/testing/screenSteps';
 
@@ -23,7 +22,7 @@ describe('without an offline voice', () => {
   async function renderWithoutVoice() {
     const speech = createFakeSpeech();
     speech.setVoiceAvailable(false);
-    await renderApp({ services: { speech }, settings: { isSpeechEnabled: true } });
+    await renderMeasuringApp({ services: { speech }, settings: { isSpeechEnabled: true } });
   }
 
   it('is off', async () => {

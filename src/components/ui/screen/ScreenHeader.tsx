@@ -1,17 +1,14 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
-import { useLocalization } from '@/hooks/useLocalization';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/metrics';
 
 import { closeScreen } from '../../shell/navigation';
 import { AppText } from '../AppText';
-import { IconButton } from '../IconButton';
 import { layoutStyles } from '../layoutStyles';
 import { Row } from '../Row';
+import { BackButton } from './BackButton';
 
 interface ScreenHeaderProps {
   title: string;
@@ -39,17 +36,11 @@ interface BackHeaderProps extends Partial<ScreenHeaderProps> {
 
 /** The header of a pushed screen. */
 export function BackHeader({ title, subtitle, accessory }: BackHeaderProps): ReactNode {
-  const { translate, direction } = useLocalization();
   const isCompact = useIsCompactScreen();
 
   return (
     <Row gap="md" style={[styles.header, styles.backHeader]}>
-      <IconButton
-        glyph={direction === 'rtl' ? ChevronRight : ChevronLeft}
-        color="textPrimary"
-        accessibilityLabel={translate('common.back')}
-        onPress={closeScreen}
-      />
+      <BackButton onPress={closeScreen} />
       <View style={layoutStyles.fill}>
         {title !== undefined && (
           <AppText role="heading" variant={isCompact ? 'sectionTitle' : 'headerTitle'}>

@@ -14,6 +14,7 @@ import { IconButton } from '../IconButton';
 import { layoutStyles } from '../layoutStyles';
 import { Row } from '../Row';
 import { Touchable } from '../Touchable';
+import { BackButton } from './BackButton';
 
 export interface SheetVisibilityProps {
   isVisible: boolean;
@@ -24,6 +25,8 @@ export interface SheetVisibilityProps {
 
 interface SheetProps extends SheetVisibilityProps {
   title: string;
+  /** Adds a back button, for a sheet that has replaced its contents with a second page. */
+  onBack?: () => void;
   children: ReactNode;
 }
 
@@ -38,7 +41,14 @@ function DismissListener({ onDismiss }: Pick<SheetProps, 'onDismiss'>): ReactNod
 }
 
 /** A bottom sheet. The scrim, the close button and Android's back button call `onClose`. */
-export function Sheet({ isVisible, onClose, onDismiss, title, children }: SheetProps): ReactNode {
+export function Sheet({
+  isVisible,
+  onClose,
+  onDismiss,
+  onBack,
+  title,
+  children,
+}: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { translate, direction } = useLocalization();
@@ -71,6 +81,7 @@ export function Sheet({ isVisible, onClose, onDismiss, title, children }: SheetP
           style={styles.sheet}
         >
           <Row gap="lg" style={styles.header}>
+            {onBack && <BackButton onPress={onBack} />}
             <AppText role="heading" variant="sectionTitle" style={layoutStyles.fill}>
               {title}
             </AppText>
@@ -82,6 +93,7 @@ export function Sheet({ isVisible, onClose, onDismiss, title, children }: SheetP
           </Row>
           <SheetErrors />
           <ScrollView
+            key={onBack ? 'secondPage' : 'firstPage'}
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}

@@ -2,6 +2,7 @@ import type { Settings } from '@/logic/models/settings';
 import { buildSwing } from '@dev/fixtures/builders';
 
 import { startApp, launchSeededApp, type TestApp } from '../../__tests__/testApp';
+import { createSpeaker } from '../speaker';
 import { createSwingAnnouncer } from '../swingAnnouncer';
 
 function launchAppWithRecord(settings: Partial<Settings> = {}) {
@@ -11,7 +12,8 @@ function launchAppWithRecord(settings: Partial<Settings> = {}) {
 async function announceSpeed(app: TestApp, maxSpeedKmh: number) {
   const swing = buildSwing({ maxSpeedKmh });
   await app.swingStore.getState().saveSwing(swing);
-  createSwingAnnouncer({ ...app, services: app })(swing);
+  const dependencies = { ...app, services: app };
+  createSwingAnnouncer({ ...dependencies, speakText: createSpeaker(dependencies) })(swing);
   await jest.advanceTimersByTimeAsync(0);
 }
 
