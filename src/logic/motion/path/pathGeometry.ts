@@ -11,7 +11,7 @@ import { createVector, rotateVector } from '../vectors';
 import type { HandState } from './handTrajectory';
 
 /** Keeps a stored path under 1.5 KB. */
-const MAX_POINT_COUNT = 64;
+const MAX_POINT_COUNT = 60;
 /** Points are spaced by distance, and to this extent by time, so that a replay shows a pause. */
 const TIME_SPACING_WEIGHT = 0.25;
 
