@@ -22,15 +22,16 @@ export function SpeedComparison({
   label,
   tieLabel,
 }: SpeedComparisonProps): ReactNode {
-  const { formatSpeed, formatSpeedDifference } = useLocalization();
-  const isTie = formatSpeed(speedKmh).value === formatSpeed(baselineKmh).value;
+  const { formatSpeedDifference } = useLocalization();
+  const speedOrder = compareSpeeds(speedKmh, baselineKmh);
+  const isTie = speedOrder === 0;
 
   return (
     <View accessible style={styles.comparison}>
       {!isTie && (
         <AppText
           variant="bodyStrong"
-          color={compareSpeeds(speedKmh, baselineKmh) > 0 ? 'success' : 'textPrimary'}
+          color={speedOrder > 0 ? 'success' : 'textPrimary'}
           align="end"
         >
           {formatSpeedDifference(speedKmh, baselineKmh).text}
