@@ -13,8 +13,6 @@ export interface SampleMerger {
   pushGyroReading: (reading: SensorReading) => void;
 }
 
-type Axis = 'x' | 'y' | 'z';
-
 // Long enough at 100 Hz for two later gyroscope readings to arrive, even out of order.
 const REORDER_WINDOW_MS = 40;
 // Filling a longer gyroscope interval would hide a gap, or a rate under 20 Hz, from the pipeline.
@@ -52,30 +50,14 @@ function isGap(earlier: SensorReading, later: SensorReading): boolean {
   return later.t - earlier.t > MAX_GYRO_INTERVAL_MS;
 }
 
-/** Returns the weight of each of `nodes` in the Lagrange polynomial through them, at `timeMs`. */
-function computeWeights(nodes: readonly SensorReading[], timeMs: number): number[] {
-  return nodes.map((node) => {
-    let weight = 1;
-    for (let index = 0; index < nodes.length; index++) {
-      const otherTimeMs = nodes[index].t;
-      if (otherTimeMs !== node.t) weight *= (timeMs - otherTimeMs) / (node.t - otherTimeMs);
-    }
-    return weight;
-  });
-}
-
-function applyWeights(
-  nodes: readonly SensorReading[],
-  weights: readonly number[],
-  axis: Axis,
-): number {
-  // Weighting differences from the first node keeps a clipped plateau free of rounding error.
-  const baseValue = nodes[0][axis];
-  let difference = 0;
-  for (let index = 1; index < nodes.length; index++) {
-    difference += weights[index] * (nodes[index][axis] - baseValue);
-  }
-  return baseValue + difference;
+function interpolateLine(previous: SensorReading, next: SensorReading, t: number): SensorReading {
+  const fraction = (t - previous.t) / (next.t - previous.t);
+  return {
+    t,
+    x: previous.x + fraction * (next.x - previous.x),
+    y: previous.y + fraction * (next.y - previous.y),
+    z: previous.z + fraction * (next.z - previous.z),
+  };
 }
 
 /**
@@ -89,25 +71,37 @@ function interpolateReading(
 ): SensorReading {
   const previous = readings[nextIndex - 1];
   const next = readings[nextIndex];
-  const lineWeight = (t - previous.t) / (next.t - previous.t);
-  const cubicNodes = readings.slice(Math.max(0, nextIndex - 2), nextIndex + 2);
-  const cubicWeights = computeWeights(cubicNodes, t);
-  const first = cubicNodes[0];
-  const last = cubicNodes[cubicNodes.length - 1];
-  const isBesideGap = isGap(first, previous) || isGap(previous, next) || isGap(next, last);
+  const line = interpolateLine(previous, next, t);
+  if (nextIndex < 2 || nextIndex + 1 === readings.length) return line;
+  const first = readings[nextIndex - 2];
+  const last = readings[nextIndex + 1];
+  if (isGap(first, previous) || isGap(previous, next) || isGap(next, last)) return line;
 
-  function interpolateAxis(axis: Axis): number {
-    const previousValue = previous[axis];
-    const nextValue = next[axis];
-    const isBesidePlateau =
-      (first !== previous && first[axis] === previousValue) ||
-      (last !== next && last[axis] === nextValue);
-    return isBesidePlateau || isBesideGap
-      ? previousValue + lineWeight * (nextValue - previousValue)
-      : applyWeights(cubicNodes, cubicWeights, axis);
+  // In Newton's form, the cubic is the line plus the weighted changes of slope at its two ends.
+  const scale = ((t - previous.t) * (t - next.t)) / (last.t - first.t);
+  const previousWeight = (scale * (last.t - t)) / (next.t - first.t);
+  const nextWeight = (scale * (t - first.t)) / (last.t - previous.t);
+
+  function computeCubicTerm(
+    firstValue: number,
+    previousValue: number,
+    nextValue: number,
+    lastValue: number,
+  ): number {
+    const isBesidePlateau = firstValue === previousValue || nextValue === lastValue;
+    if (isBesidePlateau) return 0;
+    const slopeBefore = (previousValue - firstValue) / (previous.t - first.t);
+    const slope = (nextValue - previousValue) / (next.t - previous.t);
+    const slopeAfter = (lastValue - nextValue) / (last.t - next.t);
+    return previousWeight * (slope - slopeBefore) + nextWeight * (slopeAfter - slope);
   }
 
-  return { t, x: interpolateAxis('x'), y: interpolateAxis('y'), z: interpolateAxis('z') };
+  return {
+    t,
+    x: line.x + computeCubicTerm(first.x, previous.x, next.x, last.x),
+    y: line.y + computeCubicTerm(first.y, previous.y, next.y, last.y),
+    z: line.z + computeCubicTerm(first.z, previous.z, next.z, last.z),
+  };
 }
 
 /**
@@ -138,8 +132,11 @@ export function createSampleMerger(onSample: (sample: MotionSample) => void): Sa
   function pushReading(buffer: SensorReading[], reading: SensorReading): void {
     insertReading(buffer, reading);
     const commonTimeMs = Math.min(getLatestTimeMs(accelReadings), getLatestTimeMs(gyroReadings));
-    const readyCount = countReadingsUntil(accelReadings, commonTimeMs - REORDER_WINDOW_MS);
-    accelReadings.splice(0, readyCount).forEach(mergeAccelReading);
+    while (accelReadings.length > 0 && accelReadings[0].t <= commonTimeMs - REORDER_WINDOW_MS) {
+      const accelReading = accelReadings[0];
+      accelReadings.shift();
+      mergeAccelReading(accelReading);
+    }
   }
 
   return {

@@ -62,3 +62,46 @@ it('recovers within three seconds at rest from a rotation that was measured wron
 
   expect(computeTiltErrorsDeg(motion, samples).at(-1)).toBeLessThan(1);
 });
+
+it('recovers within two seconds of a rally from a rotation that was lost to clipping', () => {
+  const motion = concatenateMotions([createRest(500), RALLY]);
+  const peakMs = motion.strokePeakTimesMs[3];
+  const samples = recordMotion(motion).filter(({ t }) => t <= peakMs + 2000);
+  const filter = createOrientationFilter();
+
+  const errorsDeg = samples.map((sample) => {
+    const orientation =
+      Math.abs(sample.t - peakMs) < 50
+        ? filter.updateOrientation({ ...sample, gx: sample.gx - 8 }, ['gx'])
+        : filter.updateOrientation(sample);
+    return computeTiltErrorDeg(orientation, motion.getPose(sample.t).orientation);
+  });
+
+  expect(Math.max(...errorsDeg)).toBeGreaterThan(20);
+  expect(errorsDeg.at(-1)).toBeLessThan(7);
+});
+
+describe('the tilt', () => {
+  function isTiltSettledAfter(samples: MotionSample[]): boolean {
+    const filter = createOrientationFilter();
+    for (const sample of samples) filter.updateOrientation(sample);
+    return filter.isTiltSettled();
+  }
+
+  function recordFromMidStroke(durationMs: number): MotionSample[] {
+    const [startMs] = RALLY.strokePeakTimesMs;
+    return recordMotion(RALLY).filter(({ t }) => t >= startMs && t <= startMs + durationMs);
+  }
+
+  it('is settled after 200 ms at rest', () => {
+    expect(isTiltSettledAfter(recordMotion(createRest(200)))).toBe(true);
+  });
+
+  it('is not settled one second after a start in mid-stroke', () => {
+    expect(isTiltSettledAfter(recordFromMidStroke(1000))).toBe(false);
+  });
+
+  it('is settled three seconds after a start in mid-stroke', () => {
+    expect(isTiltSettledAfter(recordFromMidStroke(3000))).toBe(true);
+  });
+});

@@ -8,7 +8,7 @@ import type { MotionSample } from '../types';
 import type { CheckedSample, Plateau } from './plateaus';
 
 /** A stroke's peak builds up in about this time, so readings further apart are barely related. */
-const CORRELATION_TIME_MS = 100;
+const CORRELATION_TIME_MS = 90;
 /** Sensor noise, as a fraction of the limit. */
 const NOISE_FRACTION = 0.002;
 /** Over a shorter interval, a slope would consist of noise and timestamp jitter. */

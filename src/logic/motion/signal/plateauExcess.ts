@@ -14,9 +14,11 @@ import type { SensorAxis } from './samples';
 const MIN_WRIST_RADIUS_M = 0.13;
 const MAX_WRIST_RADIUS_M = 0.16;
 /** A longer peak moves more of the arm, so its radius grows by this much with each second. */
-const RADIUS_GROWTH_MPS = 0.5;
+const RADIUS_GROWTH_MPS = 0.45;
 /** A roll about the device's own axis has no radius, and may still exceed the limit by this much. */
-const MIN_GYRO_EXCESS_FRACTION = 0.05;
+const MAX_UNEXPLAINED_GYRO_FRACTION = 0.05;
+/** A straight push has no rotation, and may still exceed the limit by this much. */
+const MAX_UNEXPLAINED_ACCEL_FRACTION = 0.3;
 /** The joints of an arm turn less than this in one peak. A plateau that covers more is a spin. */
 const MAX_PEAK_ROTATION_RAD = 1.5 * Math.PI;
 
@@ -53,26 +55,27 @@ function computeCentripetalExcess(plateau: Plateau): ExcessCurve {
 }
 
 /**
- * The acceleration continues its flanks, but no higher than their tangents meet or than the
- * rotation can explain. It rises at least as much as the rotation demands.
+ * The acceleration continues its flanks, but no higher than a half sine with their slope or than
+ * the rotation can explain. It rises at least as much as the rotation requires.
  */
 export function estimateAccelExcess(plateau: Plateau): ExcessCurve {
-  const { axis, samples, durationMs } = plateau;
+  const { axis, limit, samples, durationMs } = plateau;
   const [slopeBefore, slopeAfter] = computeFlankSlopes(plateau);
-  const tangentExcess = ((slopeBefore + slopeAfter) / 2) * (durationMs / 2);
-  const peakSquaredRate = Math.max(
-    ...samples.map((sample) => computeSquaredTurnRate(sample, axis)),
+  const halfSineExcess = (((slopeBefore + slopeAfter) / 2) * durationMs) / Math.PI;
+  const squaredRates = samples.map((sample) => computeSquaredTurnRate(sample, axis));
+  const maxExcess = Math.max(
+    Math.max(...squaredRates) * MIN_WRIST_RADIUS_M,
+    Math.abs(limit) * MAX_UNEXPLAINED_ACCEL_FRACTION,
   );
-  const maxExcess = Math.min(tangentExcess, peakSquaredRate * MIN_WRIST_RADIUS_M);
   return computeUpperEnvelope(
-    limitPeak(interpolateFlanks(plateau), maxExcess),
+    limitPeak(interpolateFlanks(plateau), Math.min(halfSineExcess, maxExcess)),
     computeCentripetalExcess(plateau),
   );
 }
 
 /**
  * The rotation continues its flanks, but no higher than the acceleration can explain. Where the
- * acceleration demands more, it rises on both sides like the steeper flank.
+ * acceleration requires more, it rises on both sides like the steeper flank.
  */
 export function estimateGyroExcess(plateau: Plateau): ExcessCurve {
   const { samples, durationMs } = plateau;
@@ -81,14 +84,14 @@ export function estimateGyroExcess(plateau: Plateau): ExcessCurve {
   if (isSpin) return samples.map(() => 0);
 
   const peakAccelMs2 = Math.max(...samples.map(({ ax, ay, az }) => Math.hypot(ax, ay, az)));
-  const demandedExcess = Math.sqrt(peakAccelMs2 / MAX_WRIST_RADIUS_M) - limitRadS;
+  const requiredExcess = Math.sqrt(peakAccelMs2 / MAX_WRIST_RADIUS_M) - limitRadS;
   const maxExcess = Math.max(
     Math.sqrt(peakAccelMs2 / MIN_WRIST_RADIUS_M) - limitRadS,
-    limitRadS * MIN_GYRO_EXCESS_FRACTION,
+    limitRadS * MAX_UNEXPLAINED_GYRO_FRACTION,
   );
   const steeperSlope = Math.max(...computeFlankSlopes(plateau));
   return computeUpperEnvelope(
     limitPeak(interpolateFlanks(plateau), maxExcess),
-    limitPeak(computeParabola(plateau, steeperSlope), demandedExcess),
+    limitPeak(computeParabola(plateau, steeperSlope), requiredExcess),
   );
 }
