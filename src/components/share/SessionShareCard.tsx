@@ -7,6 +7,7 @@ import type { SessionStats } from '@/logic/stats/sessionStats';
 import { computeSpeedBuckets } from '@/logic/stats/speedBuckets';
 
 import { ShareCard } from './ShareCard';
+import { ShareGraph } from './ShareGraph';
 import { Bars } from '../ui/charts/Bars';
 
 /** Aligns the outer bars with the card's text, as a fraction of the width of all bars. */
@@ -25,6 +26,7 @@ export function SessionShareCard({ stats }: { stats: SessionStats }): ReactNode 
 
   return (
     <ShareCard
+      playerId={stats.playerId}
       sportId={sportId}
       title={translate(`session.title.${sportId}`)}
       speedLabel={translate('common.best')}
@@ -36,16 +38,22 @@ export function SessionShareCard({ stats }: { stats: SessionStats }): ReactNode 
         stats.averageKmh !== undefined &&
           translate('session.averageSpeed', { speed: formatSpeed(stats.averageKmh).text }),
       )}
-      xDomain={[-sideMargin, buckets.length + sideMargin]}
-      renderSeries={(plot) => (
-        <Bars
-          plot={plot}
-          points={points}
-          xStep={1}
-          color="accent"
-          highlightedIndex={buckets.findIndex((bucket) => bucket.bestSwingIndex === bestSwingIndex)}
-        />
-      )}
-    />
+    >
+      <ShareGraph
+        xDomain={[-sideMargin, buckets.length + sideMargin]}
+        maxSpeedKmh={stats.bestKmh}
+        renderSeries={(plot) => (
+          <Bars
+            plot={plot}
+            points={points}
+            xStep={1}
+            color="accent"
+            highlightedIndex={buckets.findIndex(
+              (bucket) => bucket.bestSwingIndex === bestSwingIndex,
+            )}
+          />
+        )}
+      />
+    </ShareCard>
   );
 }

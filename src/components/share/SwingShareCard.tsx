@@ -8,6 +8,7 @@ import { summarizeSwing, type Swing } from '@/logic/models/swing';
 import { getLocalStartTime } from '@/logic/time/localTime';
 
 import { ShareCard } from './ShareCard';
+import { ShareGraph } from './ShareGraph';
 import { AreaCurve, PointMarker } from '../ui/charts/Curves';
 import { projectPoints, type Plot } from '../ui/charts/plot';
 
@@ -29,6 +30,7 @@ export function SwingShareCard({ swing }: { swing: Swing }): ReactNode {
 
   return (
     <ShareCard
+      playerId={swing.playerId}
       sportId={swing.sportId}
       title={translate(`sports.${swing.sportId}`)}
       speedLabel={translate('swing.maxSpeed')}
@@ -39,8 +41,12 @@ export function SwingShareCard({ swing }: { swing: Swing }): ReactNode {
         formatDuration(swing.durationMs).text,
         formatAcceleration(swing.peakAccelMs2).text,
       )}
-      xDomain={[0, swing.durationMs]}
-      renderSeries={renderSeries}
-    />
+    >
+      <ShareGraph
+        xDomain={[0, swing.durationMs]}
+        maxSpeedKmh={swing.maxSpeedKmh}
+        renderSeries={renderSeries}
+      />
+    </ShareCard>
   );
 }

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { countGraphemes } from 'unicode-segmenter/grapheme';
+
+import { detectWritingSystem } from '@/i18n/userTextScript';
+import type { Player } from '@/logic/models/player';
+
+import { PlayerName } from './PlayerName';
+
+/** In Latin letters. A CJK character is as wide as two. */
+const MAX_LARGE_NAME_WIDTH = 18;
+
+/** A player's name as the title of a card. A long name is set smaller, to fit in two lines. */
+export function PlayerTitle({ player }: { player: Player }): ReactNode {
+  const name = player.name ?? '';
+  const nameWidth = countGraphemes(name) * (detectWritingSystem(name) === 'cjk' ? 2 : 1);
+
+  return (
+    <PlayerName
+      player={player}
+      variant={nameWidth > MAX_LARGE_NAME_WIDTH ? 'button' : 'headerTitle'}
+      numberOfLines={2}
+    />
+  );
+}
