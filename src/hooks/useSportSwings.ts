@@ -1,7 +1,6 @@
-import { useMemo } from 'react';
-
 import type { SportId } from '@/logic/models/sport';
 import type { SwingSummary } from '@/logic/models/swing';
+import { selectPlayerSwings } from '@/logic/stats/playerSwings';
 
 import { useFocusedSummaries } from './useFocusedSummaries';
 import { usePlayerId } from './useSelectedPlayer';
@@ -14,14 +13,5 @@ export function useSportSwings(
   sportId: SportId | null,
   playerId?: string,
 ): readonly SwingSummary[] {
-  const summaries = useFocusedSummaries();
-  const ownerId = usePlayerId(playerId);
-
-  return useMemo(
-    () =>
-      summaries.filter(
-        (swing) => swing.playerId === ownerId && (sportId === null || swing.sportId === sportId),
-      ),
-    [summaries, ownerId, sportId],
-  );
+  return selectPlayerSwings(useFocusedSummaries(), usePlayerId(playerId), sportId);
 }
