@@ -43,6 +43,7 @@ export const TEXT_VARIANTS = {
   screenTitle: { font: SERIF, fontSize: 36, lineHeight: 44, maxScale: 1.25 },
   headerTitle: { font: SERIF, fontSize: 28, lineHeight: 34, maxScale: 1.4 },
   sectionTitle: { font: SERIF, fontSize: 24, lineHeight: 28, maxScale: 1.6 },
+  quote: { font: SERIF, fontSize: 18, lineHeight: 22, maxScale: 1.6 },
   bodyLarge: { font: SANS, fontSize: 15, lineHeight: 23, maxScale: 2 },
   body: { font: SANS, fontSize: 14, lineHeight: 20, maxScale: 2 },
   bodyStrong: { font: SANS_SEMIBOLD, fontSize: 14, lineHeight: 20, maxScale: 2 },

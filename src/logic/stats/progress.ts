@@ -58,7 +58,8 @@ function getChartedDayIndexes(swings: readonly SwingSummary[], todayIndex: numbe
     .map((day) => day.dayIndex);
 }
 
-function getDayRange(
+/** Returns the days that the charts of `range` cover. */
+export function getDayRange(
   swings: readonly SwingSummary[],
   range: ProgressRange,
   todayIndex: number,

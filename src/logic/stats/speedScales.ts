@@ -14,7 +14,9 @@ const AXIS_PADDING_RATIO = 0.1;
 /** The length of the bar at the low end of the range, relative to the longest bar. */
 const MIN_BAR_RATIO = 0.4;
 
-function getSpeedExtent(swings: readonly SwingSummary[]): SpeedRangeKmh {
+type SwingSpeed = Pick<SwingSummary, 'maxSpeedKmh'>;
+
+function getSpeedExtent(swings: readonly SwingSpeed[]): SpeedRangeKmh {
   const [slowestKmh = 0, bestKmh = 0] = extent(swings, (swing) => swing.maxSpeedKmh);
   return [slowestKmh, bestKmh];
 }
@@ -30,7 +32,7 @@ export function createBarScale(swings: readonly SwingSummary[]): (speedKmh: numb
  * Returns a y axis around the speeds of `swings`. It extends to `goalKmh` only if that is within
  * half of their range, because a distant goal would flatten the points.
  */
-export function computeSpeedAxis(swings: readonly SwingSummary[], goalKmh?: number): SpeedRangeKmh {
+export function computeSpeedAxis(swings: readonly SwingSpeed[], goalKmh?: number): SpeedRangeKmh {
   const [slowestKmh, bestKmh] = getSpeedExtent(swings);
   const centerKmh = (slowestKmh + bestKmh) / 2;
   const spanKmh = Math.max(bestKmh - slowestKmh, MIN_SPAN_KMH);

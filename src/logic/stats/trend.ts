@@ -9,7 +9,7 @@ const FENCE_RANGE_COUNT = 3;
 /** A break of up to a month is ordinary, however close together the other days are. */
 const MIN_FENCE_DAY_COUNT = 30;
 
-interface DailyBest {
+export interface DailyBest {
   dayIndex: number;
   bestKmh: number;
 }

@@ -1,0 +1,94 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useLocalization } from '@/hooks/useLocalization';
+import { usePlayer } from '@/hooks/usePlayer';
+import { joinDetails } from '@/i18n/joinDetails';
+import type { RankedScore } from '@/logic/stats/ranking';
+import type { LocalTime } from '@/logic/time/localTime';
+import { SPACING } from '@/theme/metrics';
+
+import { ShareTable } from './ShareTable';
+import { layOutTable } from './tableLayout';
+import { PlayerAvatar } from '../players/PlayerAvatar';
+import { PlayerName } from '../players/PlayerName';
+import { ShareButton } from '../share/ShareButton';
+import { ShareCardFrame } from '../share/ShareCardFrame';
+import { SportHeading, type SportHeadingProps } from '../share/ShareCardHeading';
+import { AppText } from '../ui/AppText';
+import { layoutStyles } from '../ui/layoutStyles';
+import { Row } from '../ui/Row';
+import { QuantityText } from '../ui/stats/QuantityText';
+
+/** Replaces a table of one row, which would leave the card almost empty. */
+function SingleScore({ score }: { score: RankedScore }): ReactNode {
+  const { formatSpeed } = useLocalization();
+  const player = usePlayer(score.playerId);
+
+  return (
+    <View style={[layoutStyles.fill, layoutStyles.centered, styles.singleScore]}>
+      <PlayerAvatar player={player} size="xl" />
+      <PlayerName player={player} variant="headerTitle" align="center" numberOfLines={3} />
+      <QuantityText quantity={formatSpeed(score.speedKmh)} variant="metric" color="accentText" />
+    </View>
+  );
+}
+
+interface RankingShareButtonProps extends SportHeadingProps {
+  /** A few words opposite the wordmark. */
+  subtitle: string;
+  date: LocalTime;
+  scores: readonly RankedScore[];
+  /** The images state how many these are. */
+  unrankedPlayerIds: readonly string[];
+}
+
+/** Shares `scores` as a table, in as many images as that takes. Renders nothing without scores. */
+export function RankingShareButton({
+  sportId,
+  title,
+  subtitle,
+  date,
+  scores,
+  unrankedPlayerIds,
+}: RankingShareButtonProps): ReactNode {
+  const { translate, formatSpeed } = useLocalization();
+  if (scores.length === 0) return null;
+
+  const { density, pages } = layOutTable(scores);
+  const isTable = scores.length > 1;
+  const details = joinDetails(
+    translate('ranking.playerCount', { count: scores.length + unrankedPlayerIds.length }),
+    unrankedPlayerIds.length > 0 &&
+      translate('ranking.unrankedCount', { count: unrankedPlayerIds.length }),
+  );
+
+  return (
+    <ShareButton label={translate('ranking.share')}>
+      {pages.map(({ columns }, pageIndex) => (
+        <ShareCardFrame key={pageIndex} accessory={subtitle} date={date} details={details}>
+          <Row style={styles.heading}>
+            <SportHeading sportId={sportId} title={title} />
+            <AppText variant="caption" color="textSecondary">
+              {joinDetails(
+                pages.length > 1 &&
+                  translate('share.position', { number: pageIndex + 1, total: pages.length }),
+                isTable && formatSpeed(scores[0].speedKmh).unit,
+              )}
+            </AppText>
+          </Row>
+          {isTable ? (
+            <ShareTable columns={columns} density={density} />
+          ) : (
+            <SingleScore score={scores[0]} />
+          )}
+        </ShareCardFrame>
+      ))}
+    </ShareButton>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { justifyContent: 'space-between', marginTop: SPACING.sm },
+  singleScore: { gap: SPACING.sm },
+});

@@ -1,0 +1,28 @@
+import { useMemo } from 'react';
+
+import { useTodayIndex } from '@/hooks/useClock';
+import { useFocusedSummaries } from '@/hooks/useFocusedSummaries';
+import type { SportAndRange } from '@/hooks/useSportAndRangeParams';
+import { usePlayerStore } from '@/hooks/useStores';
+import {
+  createScoreFilter,
+  rankPlayers,
+  type PlayerRanking,
+  type ScoreFilter,
+} from '@/logic/stats/playerScores';
+
+/** Ranks every player on the phone. */
+export function usePlayerRanking({
+  sportId,
+  range,
+}: SportAndRange): PlayerRanking & { filter: ScoreFilter } {
+  const summaries = useFocusedSummaries();
+  const players = usePlayerStore((state) => state.players);
+  const todayIndex = useTodayIndex();
+
+  return useMemo(() => {
+    const filter = createScoreFilter(sportId, range, todayIndex);
+    const playerIds = players.map(({ id }) => id);
+    return { ...rankPlayers(summaries, playerIds, filter), filter };
+  }, [summaries, players, sportId, range, todayIndex]);
+}

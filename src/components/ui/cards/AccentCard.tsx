@@ -1,0 +1,31 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { PropsWithChildren, ReactNode } from 'react';
+
+import { createStylesHook, useColors } from '@/hooks/useTheme';
+import { BORDER_WIDTH, RADIUS, SPACING } from '@/theme/metrics';
+
+/** The gold-tinted card of a screen's headline figure. It has no vertical padding. */
+export function AccentCard({ children }: PropsWithChildren): ReactNode {
+  const colors = useColors();
+  const styles = useStyles();
+
+  return (
+    <LinearGradient
+      colors={[colors.accentSurface, colors.surface]}
+      start={[0, 0]}
+      end={[1, 1]}
+      style={styles.card}
+    >
+      {children}
+    </LinearGradient>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  card: {
+    paddingHorizontal: SPACING.md,
+    borderColor: colors.accentMuted,
+    borderRadius: RADIUS.md,
+    borderWidth: BORDER_WIDTH,
+  },
+}));

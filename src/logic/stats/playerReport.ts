@@ -1,0 +1,66 @@
+import { extent, greatest } from 'd3-array';
+import chunk from 'lodash/chunk';
+
+import { getSwingDayIndex, groupByPeriod, selectSwingsInRange, type DayRange } from './periods';
+import { getDayRange } from './progress';
+import type { SpeedChange } from './ranking';
+import { computeSpeedStats, selectRegularSwings, type SpeedStats } from './speedStats';
+import type { DailyBest } from './trend';
+import type { SwingSummary } from '../models/swing';
+
+/** A report of fewer days also charts the days before it, up to this many in all. */
+const MIN_CHART_DAY_COUNT = 6;
+
+/** Beyond this many days, each point is the best of several. */
+const MAX_CHART_POINT_COUNT = 30;
+
+export interface PlayerReport extends SpeedStats, Pick<SwingSummary, 'playerId' | 'sportId'> {
+  /** From the first to the last of the reported swings. */
+  period: DayRange;
+  change: SpeedChange | null;
+  /** Of regular swings, oldest first. None is later than `period`. */
+  dailyBests: DailyBest[];
+}
+
+function selectDailyBests(sportSwings: readonly SwingSummary[], period: DayRange): DailyBest[] {
+  const { lastDayIndex } = period;
+  const { firstDayIndex } = getDayRange(sportSwings, 'all', lastDayIndex);
+  const swings = selectSwingsInRange(sportSwings, { firstDayIndex, lastDayIndex });
+  const days = groupByPeriod(selectRegularSwings(swings), 'day');
+  const dailyBests = days
+    .filter(
+      (day, index) =>
+        day.firstDayIndex >= period.firstDayIndex || index >= days.length - MIN_CHART_DAY_COUNT,
+    )
+    .map((day) => ({
+      dayIndex: day.firstDayIndex,
+      bestKmh: computeSpeedStats(day.swings).bestKmh,
+    }));
+
+  return chunk(dailyBests, Math.ceil(dailyBests.length / MAX_CHART_POINT_COUNT)).flatMap(
+    (bucket) => greatest(bucket, (day) => day.bestKmh) ?? [],
+  );
+}
+
+/**
+ * Summarizes `reportedSwings`, which must be a non-empty subset of `sportSwings`. Those are one
+ * player's swings of one sport, in ascending `startedAtMs`.
+ */
+export function computePlayerReport(
+  reportedSwings: readonly SwingSummary[],
+  sportSwings: readonly SwingSummary[],
+  change: SpeedChange | null,
+): PlayerReport {
+  const [{ playerId, sportId }] = reportedSwings;
+  const [firstDayIndex = 0, lastDayIndex = 0] = extent(reportedSwings, getSwingDayIndex);
+  const period = { firstDayIndex, lastDayIndex };
+
+  return {
+    ...computeSpeedStats(reportedSwings),
+    playerId,
+    sportId,
+    period,
+    change,
+    dailyBests: selectDailyBests(sportSwings, period),
+  };
+}
