@@ -6,6 +6,9 @@ import type { ReactNode } from 'react';
 import { GripTopic } from '@/components/help/GripTopic';
 import { HelpItem } from '@/components/help/HelpItem';
 import { NotCountedTopic } from '@/components/help/NotCountedTopic';
+import { PathTopic } from '@/components/help/PathTopic';
+import { RadarTopic } from '@/components/help/RadarTopic';
+import { TempoTopic } from '@/components/help/TempoTopic';
 import { PHASES } from '@/components/swing/phases';
 import { TopicCard } from '@/components/ui/cards/TopicCard';
 import { Screen, ScreenScrollView } from '@/components/ui/screen/Screen';
@@ -25,6 +28,7 @@ export default function HelpScreen(): ReactNode {
           title={translate('help.speed.title')}
           description={translate('help.speed.body')}
         />
+        <RadarTopic />
         <TopicCard glyph={Activity} title={translate('help.phases.title')}>
           {PHASES.map(({ key, color }) => (
             <HelpItem
@@ -35,6 +39,8 @@ export default function HelpScreen(): ReactNode {
             />
           ))}
         </TopicCard>
+        <TempoTopic />
+        <PathTopic />
         <NotCountedTopic />
         <TopicCard
           glyph={ShieldCheck}

@@ -20,6 +20,7 @@ interface Point {
 
 interface DragOptions {
   offsetX: number;
+  offsetY?: number;
   /** The time between the press and the first move. */
   holdDurationMs?: number;
   /** `touch` needs Playwright's `hasTouch` option. */
@@ -102,15 +103,15 @@ async function dragTouch(
   await session.detach();
 }
 
-/** Drags horizontally from the centre of the element, and releases. */
+/** Drags from the centre of the element, and releases. */
 export async function dragElement(
   locator: Locator,
-  { offsetX, holdDurationMs = 0, pointerType = 'touch' }: DragOptions,
+  { offsetX, offsetY = 0, holdDurationMs = 0, pointerType = 'touch' }: DragOptions,
 ): Promise<void> {
   const { x, y } = await getPoint(locator);
   const path = Array.from({ length: DRAG_STEP_COUNT + 1 }, (_, stepIndex) => ({
     x: x + (offsetX * stepIndex) / DRAG_STEP_COUNT,
-    y,
+    y: y + (offsetY * stepIndex) / DRAG_STEP_COUNT,
   }));
   const dragPointer = pointerType === 'mouse' ? dragMouse : dragTouch;
   await dragPointer(locator.page(), path, holdDurationMs);

@@ -11,9 +11,11 @@ export interface Quantity {
   text: string;
 }
 
-interface QuantityParts {
+export interface QuantityParts {
   sign?: string;
   digits: string;
+  /** Follows the digits as part of the value, like a degree sign. */
+  suffix?: string;
   unit?: string;
 }
 
@@ -22,15 +24,17 @@ function isolateText(text: string, direction: LayoutDirection): string {
 }
 
 /**
- * In right-to-left text, bidirectional isolates keep the sign left of the digits, and keep a
+ * In right-to-left text, bidirectional isolates keep the sign, digits and suffix in order, and keep a
  * Latin-script unit from joining the Latin-script text next to it instead of its number.
  */
 export function createQuantity(
-  { sign = '', digits, unit = '' }: QuantityParts,
+  { sign = '', digits, suffix = '', unit = '' }: QuantityParts,
   direction: LayoutDirection,
 ): Quantity {
   const isRightToLeft = direction === 'rtl';
-  const value = isRightToLeft && sign !== '' ? isolateText(sign + digits, 'ltr') : sign + digits;
+  const expression = sign + digits + suffix;
+  const value =
+    isRightToLeft && expression !== digits ? isolateText(expression, 'ltr') : expression;
   const text = unit === '' ? value : value + NO_BREAK_SPACE + unit;
   return { value, unit, text: isRightToLeft ? isolateText(text, 'rtl') : text };
 }

@@ -1,6 +1,8 @@
 import type { SpeedUnit } from '@/logic/models/settings';
+import { MS_PER_S } from '@/logic/motion/physics';
 import {
   compareSpeeds,
+  convertFromKmh,
   roundToDisplayedSpeed,
   SPEED_FRACTION_DIGIT_COUNT,
   SPEED_RESOLUTION,
@@ -8,8 +10,11 @@ import {
 
 import type { LayoutDirection } from './languages';
 import type { FormatNumber } from './numberFormatter';
-import { createQuantity, type Quantity } from './quantity';
+import { createQuantity, type Quantity, type QuantityParts } from './quantity';
 import type { Translate } from './translator';
+
+const METERS_PER_FOOT = 0.3048;
+const RATIO_SEPARATOR = '\u00A0:\u00A0';
 
 export interface QuantityFormatters {
   formatSpeed: (speedKmh: number) => Quantity;
@@ -25,8 +30,17 @@ export interface QuantityFormatters {
   formatSpeedGap: (speedKmh: number, baselineKmh: number) => Quantity;
   /** With a plus-minus sign. */
   formatSpeedSpread: (spreadKmh: number) => Quantity;
+  /** For an estimate, whose fraction would claim too much precision. */
+  formatWholeSpeed: (speedKmh: number) => Quantity;
   formatAcceleration: (accelMs2: number) => Quantity;
   formatDuration: (durationMs: number) => Quantity;
+  formatSeconds: (durationMs: number) => Quantity;
+  /** In feet if the speed unit is mph. */
+  formatLength: (lengthM: number) => Quantity;
+  formatAngle: (angleDeg: number) => Quantity;
+  /** For example "2.9 : 1". */
+  formatRatio: (ratio: number) => Quantity;
+  formatRatioSpread: (spread: number) => Quantity;
   formatCount: (count: number) => Quantity;
   /** A whole number with a plus or minus sign. */
   formatStep: (step: number) => Quantity;
@@ -52,13 +66,23 @@ export function createQuantityFormatters({
 }: QuantityFormatterOptions): QuantityFormatters {
   const speedUnitLabel = translate(`units.${unit}`);
 
+  function formatDecimal(
+    value: number,
+    fractionDigitCount: number,
+    parts: Omit<QuantityParts, 'digits'>,
+  ): Quantity {
+    return createQuantity({ ...parts, digits: formatNumber(value, fractionDigitCount) }, direction);
+  }
+
   function formatWholeNumber(value: number, unitLabel = '', sign = ''): Quantity {
-    return createQuantity({ sign, digits: formatNumber(value), unit: unitLabel }, direction);
+    return formatDecimal(value, 0, { sign, unit: unitLabel });
   }
 
   function formatDisplayedSpeed(displayedSpeed: number, sign: string): Quantity {
-    const digits = formatNumber(displayedSpeed, SPEED_FRACTION_DIGIT_COUNT);
-    return createQuantity({ sign, digits, unit: speedUnitLabel }, direction);
+    return formatDecimal(displayedSpeed, SPEED_FRACTION_DIGIT_COUNT, {
+      sign,
+      unit: speedUnitLabel,
+    });
   }
 
   function formatSpeedMagnitude(speedKmh: number, sign = ''): Quantity {
@@ -91,8 +115,19 @@ export function createQuantityFormatters({
     },
     formatSpeedGap: (speedKmh, baselineKmh) => formatDisplayedGap(speedKmh, baselineKmh),
     formatSpeedSpread: (spreadKmh) => formatSpeedMagnitude(spreadKmh, '±'),
+    formatWholeSpeed: (speedKmh) =>
+      formatWholeNumber(convertFromKmh(speedKmh, unit), speedUnitLabel),
     formatAcceleration: (accelMs2) => formatWholeNumber(accelMs2, translate('units.ms2')),
     formatDuration: (durationMs) => formatWholeNumber(durationMs, translate('units.ms')),
+    formatSeconds: (durationMs) =>
+      formatDecimal(durationMs / MS_PER_S, 2, { unit: translate('units.secondSymbol') }),
+    formatLength: (lengthM) =>
+      unit === 'mph'
+        ? formatDecimal(lengthM / METERS_PER_FOOT, 1, { unit: translate('units.footSymbol') })
+        : formatDecimal(lengthM, 1, { unit: translate('units.meterSymbol') }),
+    formatAngle: (angleDeg) => formatDecimal(angleDeg, 0, { suffix: '°' }),
+    formatRatio: (ratio) => formatDecimal(ratio, 1, { suffix: RATIO_SEPARATOR + formatNumber(1) }),
+    formatRatioSpread: (spread) => formatDecimal(spread, 2, { sign: '±' }),
     formatCount: (count) => formatWholeNumber(count),
     formatStep: (step) => formatWholeNumber(Math.abs(step), '', getChangeSign(step)),
   };

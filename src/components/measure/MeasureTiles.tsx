@@ -10,6 +10,7 @@ import { useSwingStore } from '@/hooks/useStores';
 import { getPeriod, selectSwingsInRange } from '@/logic/stats/periods';
 import type { SessionStats } from '@/logic/stats/sessionStats';
 
+import { TempoTile } from '../tempo/TempoTile';
 import { StatTile } from '../ui/stats/StatTile';
 import { TileGrid } from '../ui/stats/TileGrid';
 
@@ -26,6 +27,7 @@ export function MeasureTiles({ sessionStats }: MeasureTilesProps): ReactNode {
 
 function SessionTiles({ sessionStats }: MeasureTilesProps): ReactNode {
   const { translate, formatOptionalSpeed, formatCount } = useLocalization();
+  const sportId = useSelectedSport();
 
   return (
     <TileGrid>
@@ -34,11 +36,15 @@ function SessionTiles({ sessionStats }: MeasureTilesProps): ReactNode {
         quantity={formatOptionalSpeed(sessionStats?.averageKmh)}
       />
       <RecordTile />
-      <StatTile
-        label={translate('measure.swings')}
-        quantity={formatCount(sessionStats?.swingCount ?? 0)}
-        color={sessionStats ? 'textPrimary' : 'textSecondary'}
-      />
+      {sportId === 'golf' ? (
+        <TempoTile tempo={sessionStats?.swings.at(-1)?.tempo} />
+      ) : (
+        <StatTile
+          label={translate('measure.swings')}
+          quantity={formatCount(sessionStats?.swingCount ?? 0)}
+          color={sessionStats ? 'textPrimary' : 'textSecondary'}
+        />
+      )}
     </TileGrid>
   );
 }

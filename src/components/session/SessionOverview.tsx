@@ -13,6 +13,7 @@ import { SessionChart } from './SessionChart';
 import { SessionStatRow } from './SessionStatRow';
 import { StrokeSidesCard } from './StrokeSidesCard';
 import { StorageNotice } from '../storage/StorageNotice';
+import { SessionTempoCard } from '../tempo/SessionTempoCard';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/cards/Card';
 import { Headline } from '../ui/stats/Headline';
@@ -68,6 +69,7 @@ export function SessionOverview({ stats }: { stats: SessionStats }): ReactNode {
           </AppText>
         )}
       </Card>
+      <SessionTempoCard swings={swings} />
       <StrokeSidesCard swings={swings} />
     </View>
   );

@@ -17,6 +17,7 @@ import { getTimeInZone } from '@/logic/time/timeZones';
 
 import { SettingsSection } from './SettingsSection';
 import { SwitchRow } from './SwitchRow';
+import { RadarSettingsRow } from '../radar/RadarSettingsRow';
 import { openCalibration } from '../shell/navigation';
 import { LinkRow, ListRow } from '../ui/cards/ListRow';
 import { SegmentedControl } from '../ui/inputs/SegmentedControl';
@@ -82,6 +83,7 @@ export function MeasuringSettings(): ReactNode {
         }
         onPress={openCalibration}
       />
+      <RadarSettingsRow />
     </SettingsSection>
   );
 }

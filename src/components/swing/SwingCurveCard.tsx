@@ -4,35 +4,67 @@ import { useLocalization } from '@/hooks/useLocalization';
 import { useRecord } from '@/hooks/useRecord';
 import { useSwing } from '@/hooks/useSwing';
 import { joinDetails } from '@/i18n/joinDetails';
-import type { Swing } from '@/logic/models/swing';
+import { hasPathAnalysis, type Swing } from '@/logic/models/swing';
 import { alignAtPeak } from '@/logic/stats/curveAlignment';
 
 import { PhaseDurations } from './PhaseDurations';
 import { CURVE_KINDS, SwingCurveChart, type CurveKind } from './SwingCurveChart';
+import { PathOmissionNotice } from '../path/PathOmissionNotice';
+import { PathViewer } from '../path/PathViewer';
 import { Card } from '../ui/cards/Card';
 import { Legend, LegendItem } from '../ui/charts/Legend';
 import { SegmentedControl } from '../ui/inputs/SegmentedControl';
 
-/** The acceleration or speed curve over the phases. The speed curve is compared with the record. */
+type Segment = CurveKind | 'path';
+
+interface SegmentProps {
+  swing: Swing;
+  /** The player's record, if that is another swing and the segment compares with it. */
+  recordSwing: Swing | null;
+}
+
+/** The acceleration curve, the speed curve or the path. The last two can show the record. */
 export function SwingCurveCard({ swing }: { swing: Swing }): ReactNode {
-  const { translate, formatSpeed } = useLocalization();
-  const [curveKind, setCurveKind] = useState<CurveKind>('acceleration');
+  const { translate } = useLocalization();
+  const [segment, setSegment] = useState<Segment>('acceleration');
   const recordId = useRecord(swing.sportId, swing.playerId)?.id ?? null;
-  const isCompared = curveKind === 'speed' && recordId !== swing.id;
+  const isCompared = segment !== 'acceleration' && recordId !== swing.id;
   const recordSwing = useSwing(isCompared ? recordId : null).swing;
-  const options = CURVE_KINDS.map((value) => ({
-    value,
-    label: translate(`swing.curves.${value}`),
-  }));
+  const segments: readonly Segment[] = hasPathAnalysis(swing)
+    ? [...CURVE_KINDS, 'path']
+    : CURVE_KINDS;
 
   return (
     <Card>
       <SegmentedControl
         accessibilityLabel={translate('swing.curve')}
-        options={options}
-        selectedValue={curveKind}
-        onSelect={setCurveKind}
+        options={segments.map((value) => ({ value, label: translate(`swing.curves.${value}`) }))}
+        selectedValue={segment}
+        onSelect={setSegment}
       />
+      {segment === 'path' ? (
+        <PathSegment swing={swing} recordSwing={recordSwing} />
+      ) : (
+        <CurveSegment swing={swing} recordSwing={recordSwing} curveKind={segment} />
+      )}
+    </Card>
+  );
+}
+
+function PathSegment({ swing, recordSwing }: SegmentProps): ReactNode {
+  if (swing.path) return <PathViewer swing={swing} path={swing.path} recordSwing={recordSwing} />;
+  return swing.pathOmissionReason && <PathOmissionNotice reason={swing.pathOmissionReason} />;
+}
+
+function CurveSegment({
+  swing,
+  recordSwing,
+  curveKind,
+}: SegmentProps & { curveKind: CurveKind }): ReactNode {
+  const { translate, formatSpeed } = useLocalization();
+
+  return (
+    <>
       <SwingCurveChart
         swing={swing}
         curveKind={curveKind}
@@ -52,6 +84,6 @@ export function SwingCurveCard({ swing }: { swing: Swing }): ReactNode {
         </Legend>
       )}
       <PhaseDurations phases={swing.phases} />
-    </Card>
+    </>
   );
 }

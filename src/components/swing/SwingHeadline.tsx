@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { useFastestOtherKmh } from '@/hooks/useFastestOtherKmh';
 import { useIsRecord } from '@/hooks/useIsRecord';
@@ -6,6 +7,7 @@ import { useLocalization } from '@/hooks/useLocalization';
 import { useSwingStore } from '@/hooks/useStores';
 import type { Swing } from '@/logic/models/swing';
 
+import { RadarEstimate } from '../radar/RadarEstimate';
 import { Headline } from '../ui/stats/Headline';
 import { RecordBadge } from '../ui/stats/RecordBadge';
 import { SpeedComparison } from '../ui/stats/SpeedComparison';
@@ -18,16 +20,23 @@ export function SwingHeadline({ swing }: { swing: Swing }): ReactNode {
   const fastestOtherKmh = useFastestOtherKmh(swing.id, swing.sportId, swing.playerId);
 
   return (
-    <Headline label={translate('swing.maxSpeed')} quantity={formatSpeed(swing.maxSpeedKmh)}>
-      {isRecord && <RecordBadge label={translate('common.record')} />}
-      {isHistoryLoaded && fastestOtherKmh !== undefined && (
-        <SpeedComparison
-          speedKmh={swing.maxSpeedKmh}
-          baselineKmh={fastestOtherKmh}
-          label={translate(isRecord ? 'swing.overNextBest' : 'swing.versusRecord')}
-          tieLabel={translate(isRecord ? 'swing.tiesNextBest' : 'swing.tiesRecord')}
-        />
-      )}
-    </Headline>
+    <View>
+      <Headline label={translate('swing.maxSpeed')} quantity={formatSpeed(swing.maxSpeedKmh)}>
+        {isRecord && <RecordBadge label={translate('common.record')} />}
+        {isHistoryLoaded && fastestOtherKmh !== undefined && (
+          <SpeedComparison
+            speedKmh={swing.maxSpeedKmh}
+            baselineKmh={fastestOtherKmh}
+            label={translate(isRecord ? 'swing.overNextBest' : 'swing.versusRecord')}
+            tieLabel={translate(isRecord ? 'swing.tiesNextBest' : 'swing.tiesRecord')}
+          />
+        )}
+      </Headline>
+      <RadarEstimate
+        speedKmh={swing.maxSpeedKmh}
+        sportId={swing.sportId}
+        playerId={swing.playerId}
+      />
+    </View>
   );
 }

@@ -52,6 +52,7 @@ function mergePlayer(
     ...preferred,
     name: preferred.name ?? backupPlayer.name ?? player.name,
     goalsKmh: { ...backupPlayer.goalsKmh, ...player.goalsKmh },
+    radarMatches: { ...backupPlayer.radarMatches, ...player.radarMatches },
     customWorkout: player.customWorkout ?? backupPlayer.customWorkout,
   };
 }

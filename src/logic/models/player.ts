@@ -20,6 +20,12 @@ export const PLAYER_COLORS = [
 ] as const;
 export type PlayerColor = (typeof PLAYER_COLORS)[number];
 
+/** A player's speed on a radar, and their average in Velarc at the time they entered it. */
+export interface RadarMatch {
+  radarKmh: number;
+  measuredKmh: number;
+}
+
 export interface Player {
   id: string;
   /** Null until the user enters one. */
@@ -28,6 +34,7 @@ export interface Player {
   handed: Handedness;
   /** Unrounded, so that a goal entered in mph converts back exactly. */
   goalsKmh: Partial<Record<SportId, number>>;
+  radarMatches: Partial<Record<SportId, RadarMatch>>;
   /** Absent until the player has set up their own workout. */
   customWorkout?: WorkoutVolume;
 }
@@ -35,7 +42,7 @@ export interface Player {
 export type PartialPlayer = Pick<Player, 'id'> & Partial<Player>;
 
 export function createPlayer(id: string): Player {
-  return { id, name: null, color: 'gold', handed: 'right', goalsKmh: {} };
+  return { id, name: null, color: 'gold', handed: 'right', goalsKmh: {}, radarMatches: {} };
 }
 
 export function completePlayer(player: PartialPlayer): Player {

@@ -66,6 +66,11 @@ export interface SwingMeasurement {
   tempo: SwingTempo | null;
 }
 
+/** False for a swing that was stored in a format without paths and tempo. */
+export function hasPathAnalysis({ path, pathOmissionReason }: SwingMeasurement): boolean {
+  return path !== null || pathOmissionReason !== null;
+}
+
 export type SetKind = 'regular' | 'warmUp' | 'nonDominant';
 
 /** The set of a workout, or the round of a contest, that a swing belongs to. */

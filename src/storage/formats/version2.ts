@@ -1,4 +1,5 @@
 // The current format. A value that is not listed here has its version 1 shape.
+import { pairs } from 'd3-array';
 import compact from 'lodash/compact';
 import { z } from 'zod';
 
@@ -8,16 +9,17 @@ const { countSchema, durationMsSchema, idSchema, ignoreInvalid, magnitudeSchema 
 
 const playerIdSchema = z.union([z.literal('first'), idSchema]);
 const utcOffsetMinutesSchema = z.int().min(-1080).max(1080);
-const tempoSchema = z.object({ backswingMs: durationMsSchema, downswingMs: durationMsSchema });
+const tempoSchema = z.object({ backswingMs: durationMsSchema, downswingMs: z.int().positive() });
 const setKindSchema = z.enum(['regular', 'warmUp', 'nonDominant']);
 const swingSetSchema = z.object({ index: countSchema, kind: setKindSchema });
 
 const pathSchema = z.object({
-  /** Each is `tMs`, then x, y and z in mm. */
+  /** Each is `tMs`, which ascends, then x, y and z in mm. */
   points: z
     .array(z.tuple([z.int(), z.int(), z.int(), z.int()]))
     .min(2)
-    .max(64),
+    .max(64)
+    .refine((points) => pairs(points).every(([[fromMs], [toMs]]) => fromMs < toMs)),
   planeTiltDeg: magnitudeSchema,
   lengthM: magnitudeSchema,
   maxHandSpeedKmh: magnitudeSchema,
@@ -78,6 +80,11 @@ export const sessionSchema = version1.sessionSchema.extend({
 });
 export type Session = z.infer<typeof sessionSchema>;
 
+const radarMatchSchema = z.object({
+  radarKmh: z.number().positive(),
+  measuredKmh: z.number().positive(),
+});
+
 const playerSchema = z.object({
   id: playerIdSchema,
   name: ignoreInvalid(z.string().nullable()),
@@ -86,6 +93,7 @@ const playerSchema = z.object({
   ),
   handed: ignoreInvalid(version1.handednessSchema),
   goalsKmh: ignoreInvalid(version1.goalsSchema),
+  radarMatches: ignoreInvalid(z.partialRecord(swingSchema.shape.sportId, radarMatchSchema)),
   customWorkout: ignoreInvalid(
     workoutSetSchema.omit({ kind: true }).extend({ setCount: z.int().min(1).max(100) }),
   ),

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useSelectedSport } from '@/hooks/useSelectedSport';
 import type { SwingSummary } from '@/logic/models/swing';
 import { TIGHT_SPACING } from '@/theme/metrics';
 
@@ -9,6 +10,7 @@ import { GAUGE_CENTER, getGaugeScale } from './gaugeGeometry';
 import { GaugeLegend } from './GaugeLegend';
 import { RecordBurst } from './RecordBurst';
 import { SpeedGauge } from './SpeedGauge';
+import { RadarEstimate } from '../../radar/RadarEstimate';
 import { layoutStyles } from '../../ui/layoutStyles';
 import { StatusLine } from '../StatusLine';
 
@@ -18,6 +20,7 @@ const MIN_GAUGE_HEIGHT = 112;
 /** Takes the screen's remaining height, and fits the gauge and its captions into it. */
 export function GaugePanel({ lastSwing }: { lastSwing: SwingSummary | undefined }): ReactNode {
   const { fontScale } = useWindowDimensions();
+  const sportId = useSelectedSport();
   const panel = useLayoutSize();
   const captions = useLayoutSize();
   const scale = getGaugeScale(panel.width, panel.height - captions.height);
@@ -30,6 +33,7 @@ export function GaugePanel({ lastSwing }: { lastSwing: SwingSummary | undefined 
       <View style={[StyleSheet.absoluteFill, layoutStyles.centered]}>
         {scale > 0 && <SpeedGauge lastSpeedKmh={lastSwing?.maxSpeedKmh ?? null} scale={scale} />}
         <View onLayout={captions.onLayout} style={styles.captions}>
+          <RadarEstimate speedKmh={lastSwing?.maxSpeedKmh} sportId={sportId} align="center" />
           <StatusLine />
           <GaugeLegend lastSwing={lastSwing} />
         </View>

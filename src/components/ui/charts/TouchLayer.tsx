@@ -6,12 +6,10 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { ChartTooltip, type PointDescription } from './ChartTooltip';
 import type { ChartPoint, Plot } from './plot';
 import { TapFilterContext } from '../Touchable';
+import { createHorizontalPan, createTap } from './gestures';
 
 /** The value stays after the finger lifts, because the finger can cover it. */
 const TOOLTIP_TIMEOUT_MS = 2500;
-
-/** A horizontal drag of this length scrubs the chart. A vertical one scrolls the screen. */
-const DRAG_THRESHOLD: [number, number] = [-8, 8];
 
 export interface TouchLayerProps {
   plot: Plot;
@@ -48,14 +46,11 @@ export function TouchLayer({
     if (isTap(touchStartMs)) onPointPress?.(findNearestIndex(x));
   }
 
-  const scrubGesture = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetX(DRAG_THRESHOLD)
-    .failOffsetY(DRAG_THRESHOLD)
+  const scrubGesture = createHorizontalPan()
     .onBegin(({ x }) => setTouch({ x, isReleased: false }))
     .onUpdate(({ x }) => setTouch({ x, isReleased: false }))
     .onFinalize(() => setTouch((lastTouch) => lastTouch && { ...lastTouch, isReleased: true }));
-  const tapGesture = Gesture.Tap().runOnJS(true).maxDistance(DRAG_THRESHOLD[1]).onStart(handleTap);
+  const tapGesture = createTap().onStart(handleTap);
 
   const selectedIndex = touch && findNearestIndex(touch.x);
 

@@ -1,0 +1,37 @@
+import Radar from 'lucide-react-native/icons/radar';
+import type { ReactNode } from 'react';
+
+import { useLocalization } from '@/hooks/useLocalization';
+import { useRadarMatch } from '@/hooks/useRadarMatch';
+import { joinDetails } from '@/i18n/joinDetails';
+import type { Swing } from '@/logic/models/swing';
+
+import { RadarEditor } from './RadarEditor';
+import { CardList } from '../ui/cards/CardList';
+import { LinkRow } from '../ui/cards/ListRow';
+import { Sheet } from '../ui/screen/Sheet';
+import { useSheet } from '../ui/screen/useSheet';
+
+/** Opens the radar match of the swing's player and sport. */
+export function SwingRadarLink({ swing: { sportId, playerId } }: { swing: Swing }): ReactNode {
+  const { translate } = useLocalization();
+  const match = useRadarMatch(sportId, playerId);
+  const { sheetProps, openSheet, closeSheet } = useSheet();
+  const title = translate('radar.title');
+
+  return (
+    <>
+      <CardList>
+        <LinkRow
+          glyph={Radar}
+          label={title}
+          description={translate(match ? 'radar.matched' : 'radar.prompt')}
+          onPress={openSheet}
+        />
+      </CardList>
+      <Sheet title={joinDetails(title, translate(`sports.${sportId}`))} {...sheetProps}>
+        <RadarEditor sportId={sportId} playerId={playerId} onDone={closeSheet} />
+      </Sheet>
+    </>
+  );
+}
