@@ -48,6 +48,7 @@ export default function RootLayout(): ReactNode {
               <Stack.Screen name="calibration" options={{ presentation: 'fullScreenModal' }} />
               <Stack.Screen name="swing/[id]" />
               <Stack.Screen name="session/[id]" />
+              <Stack.Screen name="player/[id]" />
               <Stack.Screen name="data" />
               <Stack.Screen name="help" />
               <Stack.Screen name="+not-found" />

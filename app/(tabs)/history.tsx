@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { HistoryList } from '@/components/history/HistoryList';
+import { PlayerSwitcher } from '@/components/players/PlayerSwitcher';
 import { openMeasure } from '@/components/shell/navigation';
 import { HistoryLoadGate } from '@/components/storage/HistoryLoadGate';
 import { StorageNotice } from '@/components/storage/StorageNotice';
@@ -11,6 +12,7 @@ import { Screen } from '@/components/ui/screen/Screen';
 import { ScreenHeader } from '@/components/ui/screen/ScreenHeader';
 import { SPORT_GLYPHS } from '@/components/ui/sportGlyphs';
 import { useLocalization } from '@/hooks/useLocalization';
+import { usePlayerId } from '@/hooks/useSelectedPlayer';
 import { useSessionExpansion, type SessionExpansion } from '@/hooks/useSessionExpansion';
 import { useSportOptions } from '@/hooks/useSportOptions';
 import { useSportSwings } from '@/hooks/useSportSwings';
@@ -19,17 +21,21 @@ import { SPACING } from '@/theme/metrics';
 
 export default function HistoryScreen(): ReactNode {
   const { translate } = useLocalization();
+  const playerId = usePlayerId();
   const hasSwings = useSportSwings(null).length > 0;
   // Kept here, because a change of filter and the empty state unmount the list.
   const expansion = useSessionExpansion();
 
   return (
     <Screen>
-      <ScreenHeader title={translate('tabs.history')} />
+      <ScreenHeader
+        title={translate('tabs.history')}
+        accessory={<PlayerSwitcher variant="pill" />}
+      />
       <HistoryLoadGate>
         <StorageNotice style={styles.notice} />
         {hasSwings ? (
-          <FilteredHistory expansion={expansion} />
+          <FilteredHistory key={playerId} expansion={expansion} />
         ) : (
           <EmptyState
             title={translate('history.empty')}

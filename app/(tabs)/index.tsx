@@ -5,22 +5,19 @@ import { ActivityPanel } from '@/components/measure/ActivityPanel';
 import { CalibrationBanner } from '@/components/measure/CalibrationBanner';
 import { GaugePanel } from '@/components/measure/gauge/GaugePanel';
 import { MeasureControls } from '@/components/measure/MeasureControls';
+import { MeasureHeader } from '@/components/measure/MeasureHeader';
 import { MeasureTiles } from '@/components/measure/MeasureTiles';
 import { SportChips } from '@/components/measure/SportChips';
 import { StorageNotice } from '@/components/storage/StorageNotice';
 import { FullBleed, Screen, ScreenScrollView } from '@/components/ui/screen/Screen';
-import { ScreenHeader } from '@/components/ui/screen/ScreenHeader';
-import { SourceControl } from '@/components/watch/SourceControl';
 import { useCurrentSession } from '@/hooks/useCurrentSession';
 import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
-import { useLocalization } from '@/hooks/useLocalization';
 import { useSelectedPlayer } from '@/hooks/useSelectedPlayer';
 import { useSelectedSport } from '@/hooks/useSelectedSport';
 import { useSessionStats } from '@/hooks/useSessionStats';
 import { SPACING } from '@/theme/metrics';
 
 export default function MeasureScreen(): ReactNode {
-  const { translate } = useLocalization();
   const styles = useIsCompactScreen() ? compactStyles : regularStyles;
   const sportId = useSelectedSport();
   const playerId = useSelectedPlayer().id;
@@ -30,7 +27,7 @@ export default function MeasureScreen(): ReactNode {
 
   return (
     <Screen>
-      <ScreenHeader title={translate('tabs.measure')} accessory={<SourceControl />} />
+      <MeasureHeader />
       <ScreenScrollView contentContainerStyle={styles.content}>
         <FullBleed>
           <SportChips />

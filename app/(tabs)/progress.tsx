@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { PlayerSwitcher } from '@/components/players/PlayerSwitcher';
 import { ProgressCharts } from '@/components/progress/ProgressCharts';
 import { RecordAndGoalCard } from '@/components/progress/RecordAndGoalCard';
 import { RecordCard } from '@/components/progress/RecordCard';
@@ -35,7 +36,10 @@ export default function ProgressScreen(): ReactNode {
 
   return (
     <Screen>
-      <ScreenHeader title={translate('tabs.progress')} />
+      <ScreenHeader
+        title={translate('tabs.progress')}
+        accessory={<PlayerSwitcher variant="pill" />}
+      />
       <HistoryLoadGate>
         <View style={styles.filter}>
           <SportFilter options={sportOptions} selectedValue={sportId} onSelect={selectSport} />

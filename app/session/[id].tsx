@@ -8,16 +8,20 @@ import { closeScreen } from '@/components/shell/navigation';
 import { HistoryLoadGate } from '@/components/storage/HistoryLoadGate';
 import { StorageNotice } from '@/components/storage/StorageNotice';
 import { EmptyState } from '@/components/ui/screen/EmptyState';
+import { LoadingState } from '@/components/ui/screen/LoadingState';
 import { Screen } from '@/components/ui/screen/Screen';
 import { BackHeader } from '@/components/ui/screen/ScreenHeader';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useSessionStats } from '@/hooks/useSessionStats';
+import { useCorrectionStore } from '@/hooks/useStores';
 import { SPACING } from '@/theme/metrics';
 
 export default function SessionScreen(): ReactNode {
   const { translate } = useLocalization();
   const { id } = useLocalSearchParams<{ id: string }>();
   const stats = useSessionStats(id);
+  // A moved session has no swings under `id` until the route receives its new id.
+  const isMoving = useCorrectionStore((state) => state.isWorking);
 
   return (
     <Screen>
@@ -28,12 +32,16 @@ export default function SessionScreen(): ReactNode {
           <BackHeader />
           <HistoryLoadGate>
             <StorageNotice style={styles.notice} />
-            <EmptyState
-              glyph={SearchX}
-              title={translate('session.missing')}
-              message={translate('session.missingHint')}
-              action={{ label: translate('common.goBack'), onPress: closeScreen }}
-            />
+            {isMoving ? (
+              <LoadingState />
+            ) : (
+              <EmptyState
+                glyph={SearchX}
+                title={translate('session.missing')}
+                message={translate('session.missingHint')}
+                action={{ label: translate('common.goBack'), onPress: closeScreen }}
+              />
+            )}
           </HistoryLoadGate>
         </>
       )}

@@ -19,7 +19,11 @@ export default function SwingScreen(): ReactNode {
 
   return (
     <Screen>
-      {status === 'ready' ? <SwingDetail key={swing.id} swing={swing} /> : <BackHeader />}
+      {status === 'ready' ? (
+        <SwingDetail key={swing.id} swing={swing} onMoved={retryRead} />
+      ) : (
+        <BackHeader />
+      )}
       {status === 'loading' && <LoadingState />}
       {status === 'missing' && (
         <EmptyState

@@ -21,9 +21,9 @@ const RIGHT_TO_LEFT_PATTERN = /[\u05D0-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
 const FIRST_STRONG_ISOLATE = '\u2068';
 const POP_DIRECTIONAL_ISOLATE = '\u2069';
 
-/** Returns the writing system whose fonts and line heights can set `text`. */
-export function detectWritingSystem(text: string): WritingSystem {
-  return SCRIPT_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0] ?? 'latin';
+/** Returns the writing system that `text` needs, or undefined if every one can set it. */
+export function detectWritingSystem(text: string): WritingSystem | undefined {
+  return SCRIPT_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0];
 }
 
 /** Keeps `text` from reordering its neighbours in a line of `direction`. */

@@ -4,6 +4,7 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useLocalization } from '@/hooks/useLocalization';
+import { useSessionTitle } from '@/hooks/useSessionTitle';
 import { createStylesHook } from '@/hooks/useTheme';
 import { joinDetails, joinSpokenDetails } from '@/i18n/joinDetails';
 import type { SwingSummary } from '@/logic/models/swing';
@@ -17,6 +18,7 @@ import { Icon } from '../ui/Icon';
 import { layoutStyles } from '../ui/layoutStyles';
 import { SPORT_GLYPHS } from '../ui/sportGlyphs';
 import { Touchable } from '../ui/Touchable';
+import { UserText } from '../ui/UserText';
 
 interface SessionHeaderProps {
   /** Never empty, and oldest first. */
@@ -34,7 +36,8 @@ export const SessionHeader = memo(function SessionHeader({
   const styles = useStyles();
   const { translate, formatDate, formatSpeed } = useLocalization();
   const { sessionId, sportId, startTime, swingCount, bestKmh } = summarizeSession(swings);
-  const sportName = translate(`sports.${sportId}`);
+  const title = useSessionTitle(sessionId);
+  const heading = title ?? translate(`sports.${sportId}`);
   const time = formatDate(startTime, 'time');
   const swingCountText = translate('common.swingCount', { count: swingCount });
   const best = formatSpeed(bestKmh);
@@ -44,6 +47,7 @@ export const SessionHeader = memo(function SessionHeader({
       <Touchable
         accessibilityLabel={joinSpokenDetails(
           translate(`session.title.${sportId}`),
+          title,
           swingCountText,
           translate('session.bestSpeed', { speed: best.text }),
           time,
@@ -55,7 +59,7 @@ export const SessionHeader = memo(function SessionHeader({
           <Icon glyph={SPORT_GLYPHS[sportId]} color="accentText" />
         </View>
         <View style={layoutStyles.shrink}>
-          <AppText variant="bodyStrong">{joinDetails(sportName, time)}</AppText>
+          <UserText variant="bodyStrong">{joinDetails(heading, time)}</UserText>
           <AppText variant="caption" color="textSecondary">
             {joinDetails(swingCountText, translate('session.bestSpeed', { speed: best.value }))}
           </AppText>
@@ -65,7 +69,7 @@ export const SessionHeader = memo(function SessionHeader({
       <Touchable
         accessibilityLabel={joinSpokenDetails(
           translate(isExpanded ? 'history.hideSwings' : 'history.showSwings'),
-          sportName,
+          heading,
           time,
         )}
         aria-expanded={isExpanded}

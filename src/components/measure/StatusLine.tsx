@@ -1,11 +1,15 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useLocalization } from '@/hooks/useLocalization';
 import { useMeasurementStatus, type MeasurementStatus } from '@/hooks/useMeasurementStatus';
+import { useHasSeveralPlayers } from '@/hooks/usePlayer';
+import { useSelectedPlayer } from '@/hooks/useSelectedPlayer';
 import { useMeasurementStore, useWatchStore } from '@/hooks/useStores';
 import { joinDetails } from '@/i18n/joinDetails';
 import type { ColorName } from '@/theme/colors';
 
+import { PlayerName } from '../players/PlayerName';
 import { Dot } from '../ui/Dot';
 import { layoutStyles } from '../ui/layoutStyles';
 import { LiveText } from '../ui/LiveText';
@@ -37,9 +41,16 @@ function useStatusText(): { text: string; color: ColorName } {
 /** Names the state of the measurement, under the reading. */
 export function StatusLine(): ReactNode {
   const { text, color } = useStatusText();
+  const player = useSelectedPlayer();
+  const hasSeveralPlayers = useHasSeveralPlayers();
+  const isMeasuring = useMeasurementStatus() === 'measuring';
 
   return (
     <Row style={layoutStyles.centered}>
+      {/* A toast can cover the name in the header. */}
+      {hasSeveralPlayers && isMeasuring && (
+        <PlayerName player={player} variant="captionStrong" style={styles.name} />
+      )}
       {color !== STATUS_COLORS.idle && <Dot color={color} />}
       <LiveText variant="captionStrong" color={color} align="center" style={layoutStyles.shrink}>
         {text}
@@ -47,3 +58,7 @@ export function StatusLine(): ReactNode {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  name: { maxWidth: '45%' },
+});

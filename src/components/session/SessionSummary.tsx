@@ -3,13 +3,16 @@ import { useMemo, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useDayFormatter } from '@/hooks/useDayFormatter';
+import { useOwnerName } from '@/hooks/useDisplayName';
 import { useLocalization } from '@/hooks/useLocalization';
+import { useSessionTitle } from '@/hooks/useSessionTitle';
 import { useSessionStore } from '@/hooks/useStores';
 import { joinDetails } from '@/i18n/joinDetails';
 import { computeSessionMinutes, type SessionStats } from '@/logic/stats/sessionStats';
 import { createBarScale } from '@/logic/stats/speedScales';
 import { SPACING } from '@/theme/metrics';
 
+import { SessionActions } from './SessionActions';
 import { SessionOverview } from './SessionOverview';
 import { SwingRow } from '../history/SwingRow';
 import { SessionShareCard } from '../share/SessionShareCard';
@@ -23,21 +26,28 @@ export function SessionSummary({ stats }: { stats: SessionStats }): ReactNode {
   const formatDay = useDayFormatter();
   const insets = useSafeAreaInsets();
   const session = useSessionStore((state) => state.sessionsById.get(stats.sessionId));
+  const title = useSessionTitle(stats.sessionId);
+  const ownerName = useOwnerName(stats.playerId);
   const getBarRatio = useMemo(() => createBarScale(stats.swings), [stats.swings]);
 
   return (
     <>
       <BackHeader
-        title={translate(`session.title.${stats.sportId}`)}
+        title={title ?? translate(`session.title.${stats.sportId}`)}
         subtitle={joinDetails(
+          ownerName,
+          title && translate(`sports.${stats.sportId}`),
           formatDay(stats.startTime),
           formatDate(stats.startTime, 'time'),
           translate('units.minutes', { minutes: computeSessionMinutes(stats, session) }),
         )}
         accessory={
-          <ShareButton label={translate('session.share')}>
-            <SessionShareCard stats={stats} />
-          </ShareButton>
+          <>
+            <ShareButton label={translate('session.share')}>
+              <SessionShareCard stats={stats} />
+            </ShareButton>
+            <SessionActions stats={stats} />
+          </>
         }
       />
       <FlashList

@@ -2,6 +2,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, type ScrollView } from 'react-native';
 
 import { useDayFormatter } from '@/hooks/useDayFormatter';
+import { useOwnerName } from '@/hooks/useDisplayName';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useSessionStats } from '@/hooks/useSessionStats';
 import { joinDetails } from '@/i18n/joinDetails';
@@ -10,10 +11,10 @@ import { hasStrokeSides } from '@/logic/stats/strokeSides';
 import { getLocalStartTime } from '@/logic/time/localTime';
 import { SPACING } from '@/theme/metrics';
 
-import { DeleteSwingButton } from './DeleteSwingButton';
 import { NoteField } from './NoteField';
 import { SpeedSourcesCard } from './SpeedSourcesCard';
 import { StrokeSideField } from './StrokeSideField';
+import { SwingActions } from './SwingActions';
 import { SwingCurveCard } from './SwingCurveCard';
 import { SwingHeadline } from './SwingHeadline';
 import { SessionLink } from '../session/SessionLink';
@@ -27,10 +28,16 @@ import { ScreenScrollView } from '../ui/screen/Screen';
 import { BackHeader } from '../ui/screen/ScreenHeader';
 import { StatRow } from '../ui/stats/StatRow';
 
-export function SwingDetail({ swing }: { swing: Swing }): ReactNode {
+interface SwingDetailProps {
+  swing: Swing;
+  onMoved: () => void;
+}
+
+export function SwingDetail({ swing, onMoved }: SwingDetailProps): ReactNode {
   const { translate, formatDate, formatSpeed, formatAcceleration, formatDuration } =
     useLocalization();
   const formatDay = useDayFormatter();
+  const ownerName = useOwnerName(swing.playerId);
   const sessionStats = useSessionStats(swing.sessionId);
   const scrollViewRef = useRef<ScrollView>(null);
   const [isEditingNote, setIsEditingNote] = useState(false);
@@ -46,6 +53,7 @@ export function SwingDetail({ swing }: { swing: Swing }): ReactNode {
       <BackHeader
         title={translate(`swing.title.${swing.sportId}`)}
         subtitle={joinDetails(
+          ownerName,
           formatDay(startTime),
           formatDate(startTime, 'time'),
           translate(`sources.${swing.source}`),
@@ -55,7 +63,7 @@ export function SwingDetail({ swing }: { swing: Swing }): ReactNode {
             <ShareButton label={translate('common.share')}>
               <SwingShareCard swing={swing} />
             </ShareButton>
-            <DeleteSwingButton swingId={swing.id} />
+            <SwingActions swing={swing} onMoved={onMoved} />
           </>
         }
       />

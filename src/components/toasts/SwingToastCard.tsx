@@ -3,18 +3,24 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 
+import { useOwnerName } from '@/hooks/useDisplayName';
 import { useFastestOtherKmh } from '@/hooks/useFastestOtherKmh';
 import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
 import { useIsRecord } from '@/hooks/useIsRecord';
 import { useLocalization } from '@/hooks/useLocalization';
+import { usePlayer } from '@/hooks/usePlayer';
 import { useRecord } from '@/hooks/useRecord';
+import { usePlayerId } from '@/hooks/useSelectedPlayer';
 import { useSelectedSport } from '@/hooks/useSelectedSport';
-import { useMeasurementStore, useWatchStore } from '@/hooks/useStores';
+import { useMeasurementStore, useSwingStore, useWatchStore } from '@/hooks/useStores';
 import { joinSpokenDetails } from '@/i18n/joinDetails';
+import type { Player } from '@/logic/models/player';
 import type { SwingToast } from '@/store/toasts/toastStore';
 import { SPACING, TRANSITION_DURATION_MS } from '@/theme/metrics';
 
 import { ToastSurface } from './ToastSurface';
+import { PlayerAvatar } from '../players/PlayerAvatar';
+import { PlayerName } from '../players/PlayerName';
 import { openSwing } from '../shell/navigation';
 import { AppText } from '../ui/AppText';
 import { Chevron } from '../ui/Chevron';
@@ -33,6 +39,14 @@ function usePreviousRecordKmh(swingId: string): number | undefined {
   return useRecord(sportId)?.id === swingId ? fastestOtherKmh : undefined;
 }
 
+/** A swing from the watch can arrive after another player has been selected. */
+function useSwingOwner(swingId: string): Player {
+  const ownerId = useSwingStore(
+    ({ summaries }) => summaries.findLast(({ id }) => id === swingId)?.playerId,
+  );
+  return usePlayer(usePlayerId(ownerId));
+}
+
 export function SwingToastCard({ toast }: { toast: SwingToast }): ReactNode {
   const { translate, formatSpeed, formatSpeedDifference } = useLocalization();
   const isCompact = useIsCompactScreen();
@@ -40,6 +54,8 @@ export function SwingToastCard({ toast }: { toast: SwingToast }): ReactNode {
   const watchStatus = useWatchStore((state) => state.status);
   const isRecord = useIsRecord(toast.swingId);
   const previousRecordKmh = usePreviousRecordKmh(toast.swingId);
+  const owner = useSwingOwner(toast.swingId);
+  const ownerName = useOwnerName(owner.id);
   const speed = formatSpeed(toast.maxSpeedKmh);
   const margin =
     previousRecordKmh === undefined
@@ -49,7 +65,16 @@ export function SwingToastCard({ toast }: { toast: SwingToast }): ReactNode {
     speed.text,
     isRecord && translate('measure.newRecord'),
     margin?.text,
+    ownerName,
   );
+  const caption =
+    ownerName !== undefined && !isWatchSource ? (
+      <PlayerName player={owner} />
+    ) : (
+      <AppText variant="label" color="textSecondary" style={layoutStyles.shrink}>
+        {translate(isWatchSource ? `watch.status.${watchStatus}` : 'swing.maxSpeed')}
+      </AppText>
+    );
 
   return (
     <ToastSurface announcement={label} borderColor={isRecord ? 'accent' : 'accentMuted'}>
@@ -60,7 +85,8 @@ export function SwingToastCard({ toast }: { toast: SwingToast }): ReactNode {
         style={styles.content}
       >
         <Row style={layoutStyles.fill}>
-          {/* The toast covers the header, which shows the link status. */}
+          {/* The toast covers the header, which shows the player and the link status. */}
+          {ownerName !== undefined && <PlayerAvatar player={owner} size="xs" />}
           {isWatchSource && (
             <Icon glyph={Watch} size="md" color={LINK_STATUS_COLORS[watchStatus]} />
           )}
@@ -72,9 +98,7 @@ export function SwingToastCard({ toast }: { toast: SwingToast }): ReactNode {
               <RecordBadge label={translate('measure.newRecord')} />
             </Animated.View>
           ) : (
-            <AppText variant="label" color="textSecondary" style={layoutStyles.shrink}>
-              {translate(isWatchSource ? `watch.status.${watchStatus}` : 'swing.maxSpeed')}
-            </AppText>
+            caption
           )}
           {isRecord && margin && (
             <AppText variant="captionStrong" color="success">

@@ -12,7 +12,7 @@ export interface UserTextProps extends ComponentProps<typeof AppText> {
 /** Sets text that contains a name or a title in a font that has its script. */
 export function UserText(textProps: UserTextProps): ReactNode {
   const localization = useLocalization();
-  const writingSystem = detectWritingSystem(textProps.children);
+  const writingSystem = detectWritingSystem(textProps.children) ?? localization.writingSystem;
 
   return (
     <LocalizationContext value={{ ...localization, writingSystem }}>

@@ -12,3 +12,9 @@ describe('joinDetails', () => {
     expect(joinDetails(first, second)).toBe(`${first}\u060C ${second}`);
   });
 });
+
+describe('joinDetails with a name', () => {
+  it('keeps the dot after an Arabic name in English text', () => {
+    expect(joinDetails('\u2068نور\u2069', 'Today')).toBe('\u2068نور\u2069 · Today');
+  });
+});

@@ -22,8 +22,13 @@ export function narrowSession(session: Session, swing: SwingSummary): Session {
   };
 }
 
+function isFreeSession(session: Session): boolean {
+  return session.workout === undefined;
+}
+
 function canMerge(first: Session, second: Session): boolean {
-  return first.movedFromId === second.id || second.movedFromId === first.id;
+  const isRelated = first.movedFromId === second.id || second.movedFromId === first.id;
+  return isRelated && isFreeSession(first) === isFreeSession(second);
 }
 
 /**

@@ -16,6 +16,7 @@ import { runWhenSaved } from '@/storage/writeQueue';
 import { moveSwings } from './swingMover';
 import { assertDataLoaded } from '../data/transferContext';
 import type { MeasurementStore } from '../measurement/measurementStore';
+import type { ModeStore } from '../modes/modeStore';
 import type { PlayerStore } from '../players/playerStore';
 import type { ToastStore } from '../toasts/toastStore';
 import type { UndoStore } from '../undo/undoStore';
@@ -44,6 +45,7 @@ interface CorrectionStoreDependencies {
   repositories: Repositories;
   playerStore: PlayerStore;
   measurementStore: MeasurementStore;
+  modeStore: ModeStore;
   watchStore: WatchStore;
   undoStore: UndoStore;
   toastStore: ToastStore;
@@ -54,6 +56,7 @@ export function createCorrectionStore({
   repositories,
   playerStore,
   measurementStore,
+  modeStore,
   watchStore,
   undoStore,
   toastStore,
@@ -78,6 +81,9 @@ export function createCorrectionStore({
 
   /** Stopping can save one last swing, so it precedes the selection of the swings. */
   function endRunningSession(isAffected: (session: Session) => boolean): void {
+    if (selectSessions(isAffected).some(({ workout }) => workout?.status === 'active')) {
+      modeStore.getState().activeMode?.endMode();
+    }
     const { source, session: phoneSession, stopMeasuring } = measurementStore.getState();
     const session = source === 'phone' ? phoneSession : watchStore.getState().session;
     if (session && session.state !== 'stopped' && isAffected(session)) stopMeasuring();
@@ -151,6 +157,7 @@ export function createCorrectionStore({
     const newOwner = newOwnerId === null ? null : getListedPlayer(newOwnerId);
     endRunningSession(isOwned);
     if (playerStore.getState().selectedPlayer.id === playerId) {
+      modeStore.getState().activeMode?.endMode();
       measurementStore.getState().selectPlayer(newOwnerId ?? FIRST_PLAYER_ID);
     }
     undoStore.getState().cancelUndo();

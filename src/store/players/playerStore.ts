@@ -19,7 +19,7 @@ interface Roster {
 interface PlayerActions {
   /** Returns the added players. Throws a `RangeError` beyond `MAX_PLAYER_COUNT`, and adds none. */
   addPlayers: (newPlayers: readonly NewPlayer[]) => Player[];
-  /** `getPatch` must be pure. Resolves to false if the first write fails. */
+  /** `getPatch` must be pure. Ignores a deleted player. Resolves to false if the first write fails. */
   updatePlayer: (
     playerId: string,
     getPatch: (player: Player) => Partial<Player>,
@@ -78,14 +78,16 @@ export function createPlayerStore({
     getRoster,
     {
       addPlayers,
-      updatePlayer: (playerId, getPatch) =>
-        profileRepository.updateValue((profile) => {
+      async updatePlayer(playerId, getPatch) {
+        if (!getRoster().players.some(({ id }) => id === playerId)) return true;
+        return profileRepository.updateValue((profile) => {
           const player = getPlayer(profile.players, playerId);
           return {
             ...profile,
             players: upsertPlayers(profile.players, [{ ...player, ...getPatch(player) }]),
           };
-        }),
+        });
+      },
     },
   );
 }

@@ -11,6 +11,7 @@ import { layoutStyles } from '../layoutStyles';
 import { Row } from '../Row';
 import { TextColumn } from '../TextColumn';
 import { Touchable } from '../Touchable';
+import { UserText } from '../UserText';
 
 export interface ListRowProps {
   glyph: Glyph;
@@ -35,9 +36,9 @@ export function ListRow({
         <TextColumn style={styles.labels}>
           <AppText color={isDestructive ? 'danger' : 'textPrimary'}>{label}</AppText>
           {description !== undefined && (
-            <AppText variant="caption" color="textSecondary">
+            <UserText variant="caption" color="textSecondary">
               {description}
-            </AppText>
+            </UserText>
           )}
         </TextColumn>
         {children}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type TextProps, type ViewProps } from 'react-native';
 
 import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/metrics';
@@ -8,6 +8,7 @@ import { closeScreen } from '../../shell/navigation';
 import { AppText } from '../AppText';
 import { layoutStyles } from '../layoutStyles';
 import { Row } from '../Row';
+import { UserText } from '../UserText';
 import { BackButton } from './BackButton';
 
 interface ScreenHeaderProps {
@@ -16,17 +17,32 @@ interface ScreenHeaderProps {
   accessory?: ReactNode;
 }
 
+/** The row of a `ScreenHeader`, for a header with other contents. */
+export function HeaderBar({ style, ...viewProps }: ViewProps): ReactNode {
+  const isCompact = useIsCompactScreen();
+  return (
+    <Row
+      isJustified
+      style={[styles.header, isCompact && styles.compactHeader, style]}
+      {...viewProps}
+    />
+  );
+}
+
+export function ScreenTitle(textProps: TextProps): ReactNode {
+  const isCompact = useIsCompactScreen();
+  return (
+    <AppText role="heading" variant={isCompact ? 'headerTitle' : 'screenTitle'} {...textProps} />
+  );
+}
+
 /** The header of a tab or a modal. */
 export function ScreenHeader({ title, accessory }: ScreenHeaderProps): ReactNode {
-  const isCompact = useIsCompactScreen();
-
   return (
-    <Row isJustified style={[styles.header, isCompact && styles.compactHeader]}>
-      <AppText role="heading" variant={isCompact ? 'headerTitle' : 'screenTitle'}>
-        {title}
-      </AppText>
+    <HeaderBar>
+      <ScreenTitle>{title}</ScreenTitle>
       {accessory}
-    </Row>
+    </HeaderBar>
   );
 }
 
@@ -43,14 +59,14 @@ export function BackHeader({ title, subtitle, accessory }: BackHeaderProps): Rea
       <BackButton onPress={closeScreen} />
       <View style={layoutStyles.fill}>
         {title !== undefined && (
-          <AppText role="heading" variant={isCompact ? 'sectionTitle' : 'headerTitle'}>
+          <UserText role="heading" variant={isCompact ? 'sectionTitle' : 'headerTitle'}>
             {title}
-          </AppText>
+          </UserText>
         )}
         {subtitle !== undefined && (
-          <AppText variant="caption" color="textSecondary">
+          <UserText variant="caption" color="textSecondary">
             {subtitle}
-          </AppText>
+          </UserText>
         )}
       </View>
       <Row>{accessory}</Row>
