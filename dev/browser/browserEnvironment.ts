@@ -27,7 +27,9 @@ async function applySeed(storage: KeyValueStorage, seed: LaunchSeed): Promise<vo
   const locale = createLocaleService();
   await seedStorage(storage, seed, locale);
   if (seed.demoSwingCount) {
-    await seedStorage(storage, createDemoHistory(seed.demoSwingCount, Date.now()));
+    const history = createDemoHistory(seed.demoSwingCount, Date.now());
+    const player = { ...history.player, ...seed.player };
+    await seedStorage(storage, { ...history, player }, locale);
   }
   if (seed.demoPlayerCount) {
     await seedStorage(storage, createDemoSquad(seed.demoPlayerCount, Date.now()), locale);

@@ -1,6 +1,6 @@
-import { cumsum, range } from 'd3-array';
+import { cumsum, mean, range } from 'd3-array';
 
-import { FIRST_PLAYER_ID } from '@/logic/models/player';
+import { FIRST_PLAYER_ID, type Player } from '@/logic/models/player';
 import type { Session } from '@/logic/models/session';
 import type { Swing } from '@/logic/models/swing';
 import { getUtcOffsetMinutes } from '@/logic/time/timeZones';
@@ -30,7 +30,10 @@ const NOTES = [
   'Shoulder getting tired.',
 ];
 
+const RADAR_SPEED_RATIO = 1.2;
+
 interface DemoHistory {
+  player: Pick<Player, 'radarMatches'>;
   sessions: Session[];
   swings: Swing[];
 }
@@ -80,6 +83,14 @@ function createSession(scheduledSession: ScheduledSession, swings: readonly Swin
   };
 }
 
+/** Matches the golf swings, if there are any. */
+function createRadarMatches(swings: readonly Swing[]): Player['radarMatches'] {
+  const golfSwings = swings.filter(({ sportId }) => sportId === 'golf');
+  const measuredKmh = mean(golfSwings, ({ maxSpeedKmh }) => maxSpeedKmh);
+  if (measuredKmh === undefined) return {};
+  return { golf: { measuredKmh, radarKmh: Math.round(measuredKmh * RADAR_SPEED_RATIO) } };
+}
+
 /**
  * Returns the history of an improving player up to `nowMs`, latest session first. Ids and speeds
  * depend only on `swingCount`, so importing the history twice adds nothing.
@@ -91,8 +102,12 @@ export function createDemoHistory(swingCount: number, nowMs: number): DemoHistor
   const swingsBySession = schedule.map((scheduledSession, index) =>
     createSessionSwings(scheduledSession, index, random, getMeasurement),
   );
+  const swings = swingsBySession.flat();
   return {
-    sessions: swingsBySession.map((swings, index) => createSession(schedule[index], swings)),
-    swings: swingsBySession.flat(),
+    player: { radarMatches: createRadarMatches(swings) },
+    sessions: swingsBySession.map((sessionSwings, index) =>
+      createSession(schedule[index], sessionSwings),
+    ),
+    swings,
   };
 }

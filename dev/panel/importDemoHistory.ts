@@ -1,3 +1,4 @@
+import { FIRST_PLAYER_ID } from '@/logic/models/player';
 import type { Stores } from '@/store/createStores';
 import { createDemoHistory } from '@dev/demo/demoHistory';
 
@@ -5,8 +6,15 @@ import { createDemoHistory } from '@dev/demo/demoHistory';
 export const DEMO_SWING_COUNT = 360;
 
 /** Rejects if a write fails. */
-export async function importDemoHistory({ sessionStore, swingStore }: Stores): Promise<void> {
-  const { sessions, swings } = createDemoHistory(DEMO_SWING_COUNT, Date.now());
+export async function importDemoHistory({
+  playerStore,
+  sessionStore,
+  swingStore,
+}: Stores): Promise<void> {
+  const { player, sessions, swings } = createDemoHistory(DEMO_SWING_COUNT, Date.now());
   await sessionStore.getState().importSessions(sessions);
   await swingStore.getState().importSwings(swings);
+  await playerStore.getState().updatePlayer(FIRST_PLAYER_ID, ({ radarMatches }) => ({
+    radarMatches: { ...player.radarMatches, ...radarMatches },
+  }));
 }

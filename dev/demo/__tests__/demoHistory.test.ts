@@ -7,7 +7,7 @@ import { roundTripValue } from '@dev/testing/roundTrip';
 import { createDemoHistory } from '../demoHistory';
 
 const NOW_MS = Date.parse('2026-03-14T09:00:00Z');
-const { swings, sessions } = createDemoHistory(300, NOW_MS);
+const { player, swings, sessions } = createDemoHistory(300, NOW_MS);
 
 it('creates the requested number of distinct swings', () => {
   expect(new Set(swings.map((swing) => swing.id)).size).toBe(300);
@@ -49,4 +49,16 @@ it('keeps the sum of the phases equal to the duration', () => {
   const phaseSumsMs = swings.map(({ phases }) => phases.prepMs + phases.accelMs + phases.followMs);
 
   expect(phaseSumsMs).toEqual(swings.map((swing) => swing.durationMs));
+});
+
+it('gives every swing a path', () => {
+  expect(swings.filter(({ path }) => path === null)).toHaveLength(0);
+});
+
+it('gives every golf swing a tempo', () => {
+  expect(swings.filter(({ sportId, tempo }) => sportId === 'golf' && !tempo)).toHaveLength(0);
+});
+
+it('matches a radar in golf', () => {
+  expect(Object.keys(player.radarMatches)).toEqual(['golf']);
 });

@@ -88,7 +88,7 @@ export function PathViewer({ swing, path, recordSwing }: PathViewerProps): React
             />
           )}
         </Row>
-        <GestureDetector gesture={orbitGesture} touchAction="pan-y">
+        <GestureDetector gesture={orbitGesture}>
           <View
             accessible
             role="img"

@@ -59,7 +59,7 @@ export function ReplayScrubber({ curve, sportId, replay }: ReplayScrubberProps):
   );
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
+    <GestureDetector gesture={gesture}>
       <View
         accessible
         role="slider"

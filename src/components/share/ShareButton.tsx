@@ -12,12 +12,14 @@ import { useSheet } from '../ui/screen/useSheet';
 
 interface ShareButtonProps {
   label: string;
+  /** Controls that change the card, shown above its preview. */
+  options?: ReactNode;
   /** One card for each image. */
   children: ReactNode;
 }
 
 /** A header action that opens a preview of `children`, and shares each as an image. */
-export function ShareButton({ label, children }: ShareButtonProps): ReactNode {
+export function ShareButton({ label, options, children }: ShareButtonProps): ReactNode {
   const { translate } = useLocalization();
   const { sheetProps, openSheet, closeSheet } = useSheet();
   const previewRef = useRef<View>(null);
@@ -41,6 +43,7 @@ export function ShareButton({ label, children }: ShareButtonProps): ReactNode {
     <>
       <HeaderAction isPrimary glyph={Share} accessibilityLabel={label} onPress={openFirstCard} />
       <Sheet title={title} {...sheetProps}>
+        {options}
         <ShareCardPreview ref={previewRef}>{cards[cardIndex]}</ShareCardPreview>
         <ShareControls
           previewRef={previewRef}

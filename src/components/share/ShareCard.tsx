@@ -12,7 +12,8 @@ import { QuantityText } from '../ui/stats/QuantityText';
 import { RecordBadge } from '../ui/stats/RecordBadge';
 
 interface ShareCardProps extends ShareCardHeadingProps {
-  speedLabel: string;
+  /** Omit it to leave more height to the figure. */
+  speedLabel?: string;
   speedKmh: number;
   isRecord: boolean;
   startTime: LocalTime;
@@ -43,9 +44,11 @@ export function ShareCard({
         <View style={styles.heading}>
           <ShareCardHeading {...headingProps} />
         </View>
-        <AppText variant="label" color="textSecondary">
-          {speedLabel}
-        </AppText>
+        {speedLabel !== undefined && (
+          <AppText variant="label" color="textSecondary">
+            {speedLabel}
+          </AppText>
+        )}
         <QuantityText quantity={formatSpeed(speedKmh)} variant="reading" color="accentText" />
       </View>
       {children}

@@ -17,10 +17,11 @@ import { StrokeSideField } from './StrokeSideField';
 import { SwingActions } from './SwingActions';
 import { SwingCurveCard } from './SwingCurveCard';
 import { SwingHeadline } from './SwingHeadline';
+import { SwingRadarLink } from '../radar/SwingRadarLink';
 import { SessionLink } from '../session/SessionLink';
-import { ShareButton } from '../share/ShareButton';
-import { SwingShareCard } from '../share/SwingShareCard';
+import { SwingShareButton } from '../share/SwingShareButton';
 import { StorageNotice } from '../storage/StorageNotice';
+import { SwingTempoCard } from '../tempo/SwingTempoCard';
 import { ToastSpacer } from '../toasts/ToastSpacer';
 import { Banner } from '../ui/cards/Banner';
 import { layoutStyles } from '../ui/layoutStyles';
@@ -60,9 +61,7 @@ export function SwingDetail({ swing, onMoved }: SwingDetailProps): ReactNode {
         )}
         accessory={
           <>
-            <ShareButton label={translate('common.share')}>
-              <SwingShareCard swing={swing} />
-            </ShareButton>
+            <SwingShareButton swing={swing} />
             <SwingActions swing={swing} onMoved={onMoved} />
           </>
         }
@@ -91,7 +90,9 @@ export function SwingDetail({ swing, onMoved }: SwingDetailProps): ReactNode {
           />
           {swing.isSaturated && <Banner message={translate('swing.saturated')} />}
           <SwingCurveCard swing={swing} />
+          <SwingTempoCard swing={swing} />
           <SpeedSourcesCard swing={swing} />
+          <SwingRadarLink swing={swing} />
           {sessionStats && <SessionLink stats={sessionStats} />}
           {hasStrokeSides(swing.sportId) && <StrokeSideField swing={swing} />}
           <NoteField swing={swing} onFocusChange={setIsEditingNote} />

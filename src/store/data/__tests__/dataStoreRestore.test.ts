@@ -19,6 +19,10 @@ import {
 
 const session = buildSession();
 const goalsKmh = { tennis: 96.56064, golf: 150 };
+const radarMatches = {
+  tennis: { radarKmh: 110, measuredKmh: 90 },
+  golf: { radarKmh: 185, measuredKmh: 138 },
+};
 const swings = [
   buildSwing({ startedAt: '2026-03-14T10:00:00.000Z', note: '新しいラケット 🎾\nمضرب' }),
   buildSwing({ startedAt: '2026-03-14T10:01:00.000Z', maxSpeedKmh: 95, strokeSide: 'backhand' }),
@@ -44,7 +48,7 @@ beforeAll(async () => {
     swings,
     sessions: [session],
     settings: { unit: 'mph', language: 'de', appearance: 'light' },
-    player: { goalsKmh, handed: 'left' },
+    player: { goalsKmh, radarMatches, handed: 'left' },
     calibration: buildCalibration(),
   });
 });
@@ -68,6 +72,10 @@ describe('a backup restored byte by byte into an empty install', () => {
 
   it('reproduces the goals', () => {
     expect(getSelectedPlayer(app).goalsKmh).toEqual(goalsKmh);
+  });
+
+  it('reproduces the radar matches', () => {
+    expect(getSelectedPlayer(app).radarMatches).toEqual(radarMatches);
   });
 
   it('reproduces the records', () => {
@@ -126,6 +134,18 @@ describe('merging', () => {
     await restoreBackup(app, backupText);
 
     expect(getSelectedPlayer(app).goalsKmh).toEqual({ tennis: 120, golf: 150 });
+  });
+
+  it('adds only the radar matches that the phone lacks', async () => {
+    const tennis = { radarKmh: 100, measuredKmh: 95 };
+    const app = await launchSeededApp({
+      swings: [swings[0]],
+      player: { radarMatches: { tennis } },
+    });
+
+    await restoreBackup(app, backupText);
+
+    expect(getSelectedPlayer(app).radarMatches).toEqual({ tennis, golf: radarMatches.golf });
   });
 
   it('keeps the preferences of a phone that has swings', async () => {
