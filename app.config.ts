@@ -2,6 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import type { ConfigContext, ExpoConfig } from 'expo/config';
+import mapValues from 'lodash/mapValues';
 import { z } from 'zod';
 
 import { version } from './package.json';
@@ -11,7 +12,11 @@ export const APP_ID = 'app.velarc';
 const BACKGROUND_COLOR = '#0C0B0A';
 const LOCALES_DIRECTORY = path.join(__dirname, 'src/i18n/locales');
 
-const localeFileSchema = z.object({ native: z.object({ motionUsage: z.string().min(1) }) });
+const nativeTextsSchema = z.object({
+  motionUsage: z.string().min(1),
+  photoUsage: z.string().min(1),
+});
+const localeFileSchema = z.object({ native: nativeTextsSchema });
 
 function listLanguageTags(): string[] {
   return readdirSync(LOCALES_DIRECTORY)
@@ -19,25 +24,29 @@ function listLanguageTags(): string[] {
     .map((fileName) => path.basename(fileName, '.json'));
 }
 
-function readMotionUsage(languageTag: string): string {
+/** Returns the permission texts of `languageTag`, by their Info.plist keys. */
+function readUsageTexts(languageTag: string): Record<string, string> {
   const filePath = path.join(LOCALES_DIRECTORY, `${languageTag}.json`);
   const result = localeFileSchema.safeParse(JSON.parse(readFileSync(filePath, 'utf8')));
-  if (!result.success) throw new Error(`${filePath} has no native.motionUsage string`);
-  return result.data.native.motionUsage;
+  if (!result.success) throw new Error(`${filePath} lacks native.motionUsage or native.photoUsage`);
+  const { motionUsage, photoUsage } = result.data.native;
+  // "Save Image" in the share sheet needs the second one.
+  return { NSMotionUsageDescription: motionUsage, NSPhotoLibraryAddUsageDescription: photoUsage };
 }
 
 function createNativeLocales(languageTags: string[]): ExpoConfig['locales'] {
   return Object.fromEntries(
     languageTags.map((languageTag) => {
       // Prebuild writes the value between double quotes in InfoPlist.strings without escaping it.
-      const motionUsage = readMotionUsage(languageTag).replace(/["\\]/g, '\\$&');
-      return [languageTag, { ios: { NSMotionUsageDescription: motionUsage } }];
+      const ios = mapValues(readUsageTexts(languageTag), (text) => text.replace(/["\\]/g, '\\$&'));
+      return [languageTag, { ios }];
     }),
   );
 }
 
 export default function createAppConfig({ projectRoot }: ConfigContext): ExpoConfig {
   const languageTags = listLanguageTags();
+  const englishUsageTexts = readUsageTexts('en');
   // Expo resolves paths from projectRoot, which is dev/ for the development entry.
   const repositoryRoot = path.relative(projectRoot, __dirname) || '.';
 
@@ -54,7 +63,7 @@ export default function createAppConfig({ projectRoot }: ConfigContext): ExpoCon
     ios: {
       bundleIdentifier: APP_ID,
       config: { usesNonExemptEncryption: false },
-      infoPlist: { RCTAsyncStorageExcludeFromBackup: true },
+      infoPlist: { ...englishUsageTexts, RCTAsyncStorageExcludeFromBackup: true },
     },
     android: {
       package: APP_ID,
@@ -76,7 +85,9 @@ export default function createAppConfig({ projectRoot }: ConfigContext): ExpoCon
     plugins: [
       // The generated /_sitemap route would list the source files in a release build.
       ['expo-router', { sitemap: false }],
-      ['expo-sensors', { motionPermission: readMotionUsage('en') }],
+      // iOS 27 stops an app at launch unless it adopts the scene life cycle.
+      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+      ['expo-sensors', { motionPermission: englishUsageTexts.NSMotionUsageDescription }],
       [
         'expo-localization',
         {
@@ -96,6 +107,7 @@ export default function createAppConfig({ projectRoot }: ConfigContext): ExpoCon
         },
       ],
       `${repositoryRoot}/plugins/withAsyncStorageDatabaseSize`,
+      `${repositoryRoot}/plugins/withDisplaySizeChanges`,
       `${repositoryRoot}/plugins/withOfflineReleaseManifest`,
       `${repositoryRoot}/plugins/withShakeToEditDisabled`,
     ],

@@ -89,6 +89,15 @@ describe.each([
     expect(activity.$['android:screenOrientation']).toBe('portrait');
   });
 
+  it.each(['fontScale', 'density', 'uiMode'])(
+    'keeps the Activity, and so the speech engine, when %s changes',
+    async (change) => {
+      const activity = AndroidConfig.Manifest.getMainActivityOrThrow(await readManifest('main'));
+
+      expect(activity.$['android:configChanges']?.split('|')).toContain(change);
+    },
+  );
+
   it('does not mirror the layout by device language', () => {
     expect(readAndroidFile('app/src/main/res/values/strings.xml')).toMatch(
       /name="ExpoLocalization_supportsRTL"[^>]*>false</,

@@ -6,7 +6,9 @@ import english from '@/i18n/locales/en.json';
 import { createTemporaryProject, deleteTemporaryProject, runPrebuild } from './temporaryProject';
 
 // The app has no Esperanto file, so this one stands for a language that is added later.
-const ADDED_LANGUAGE_FILE = { native: { motionUsage: 'Velarc mezuras "svingojn".' } };
+const ADDED_LANGUAGE_FILE = {
+  native: { motionUsage: 'Velarc mezuras "svingojn".', photoUsage: 'Konservi bildon.' },
+};
 
 describe('the iOS project', () => {
   let projectRoot: string;
@@ -40,6 +42,22 @@ describe('the iOS project', () => {
     );
   });
 
+  it('has the permission text for Save Image', () => {
+    expect(readInfoPlist()).toContain(
+      `<key>NSPhotoLibraryAddUsageDescription</key><string>${english.native.photoUsage}</string>`,
+    );
+  });
+
+  it('declares a scene delegate', () => {
+    expect(readInfoPlist()).toContain(
+      '<key>UISceneDelegateClassName</key><string>EXExpoAppSceneDelegate</string>',
+    );
+  });
+
+  it('leaves the start of React Native to the scene delegate', () => {
+    expect(readIosFile('AppDelegate.swift')).not.toContain('startReactNative');
+  });
+
   it('declares a localisation for each language file', () => {
     const expectedElements = listLanguageTags().map((tag) => `<string>${tag}</string>`);
 
@@ -48,16 +66,19 @@ describe('the iOS project', () => {
     );
   });
 
-  it('has a motion usage text for each language file', () => {
-    for (const languageTag of listLanguageTags()) {
-      expect(readIosFile(`Supporting/${languageTag}.lproj/InfoPlist.strings`)).toMatch(
-        /^NSMotionUsageDescription = ".+";$/,
-      );
-    }
-  });
+  it.each(['NSMotionUsageDescription', 'NSPhotoLibraryAddUsageDescription'])(
+    'has %s for each language file',
+    (key) => {
+      for (const languageTag of listLanguageTags()) {
+        expect(readIosFile(`Supporting/${languageTag}.lproj/InfoPlist.strings`)).toMatch(
+          new RegExp(`^${key} = ".+";$`, 'm'),
+        );
+      }
+    },
+  );
 
   it('escapes double quotes in a translated motion usage text', () => {
-    expect(readIosFile('Supporting/eo.lproj/InfoPlist.strings')).toBe(
+    expect(readIosFile('Supporting/eo.lproj/InfoPlist.strings')).toContain(
       String.raw`NSMotionUsageDescription = "Velarc mezuras \"svingojn\".";`,
     );
   });

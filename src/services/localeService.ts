@@ -1,5 +1,6 @@
 import { getCalendars, getLocales } from 'expo-localization';
 import memoize from 'lodash/memoize';
+import { Platform } from 'react-native';
 
 import { getUtcOffsetMinutes } from '@/logic/time/timeZones';
 
@@ -16,6 +17,16 @@ const isSupportedTimeZone = memoize((timeZone: string): boolean => {
   }
 });
 
+// On iOS, expo-localization takes a time pattern without `a` for a 24-hour one. The 12-hour patterns
+// of these locales have `B`, a flexible day period, in its place.
+const FLEXIBLE_DAY_PERIOD_TAG_PATTERN = /^(hi|zh-Hant|zh-TW)\b/;
+
+function getClockPreference(languageTag: string): boolean | null {
+  const { uses24hourClock } = getCalendars()[0];
+  const isUnreliable = Platform.OS === 'ios' && FLEXIBLE_DAY_PERIOD_TAG_PATTERN.test(languageTag);
+  return uses24hourClock && isUnreliable ? null : uses24hourClock;
+}
+
 export function createLocaleService(): LocaleService {
   return {
     // Not cached: Android changes these preferences without restarting the app.
@@ -24,7 +35,7 @@ export function createLocaleService(): LocaleService {
       return {
         languageTags: locales.map((locale) => locale.languageTag),
         regionCode: locales[0].regionCode,
-        is24HourClock: getCalendars()[0].uses24hourClock,
+        is24HourClock: getClockPreference(locales[0].languageTag),
       };
     },
     hasDecimalComma: () => getLocales()[0].decimalSeparator === ',',

@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import { createLocaleService } from '../localeService';
 import { waitForWarning } from './waitForWarning';
 
@@ -41,6 +43,17 @@ describe('createLocaleService', () => {
 
     expect(createLocaleService().hasDecimalComma()).toBe(expected);
   });
+
+  it.each(['hi-IN', 'zh-Hant-TW'])(
+    'ignores the 24-hour clock that only iOS always reports in %s',
+    (languageTag) => {
+      mockGetLocales.mockReturnValue([{ languageTag }]);
+
+      expect(createLocaleService().getDeviceLocale().is24HourClock).toBe(
+        Platform.OS === 'ios' ? null : true,
+      );
+    },
+  );
 
   it("takes the time zone from the device's calendar", () => {
     mockGetCalendars.mockReturnValue([{ timeZone: 'Europe/Berlin' }]);
