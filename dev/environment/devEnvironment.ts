@@ -6,6 +6,7 @@ import { createFakeWatch, type FakeWatch } from '@dev/watch/fakeWatch';
 import { createDevOptionsStore, type DevOptions, type DevOptionsStore } from './devOptions';
 import { createMotionPlayer, type MotionPlayer } from './motionPlayer';
 import { createPreviewShare, type PreviewShare } from './previewShare';
+import { createSampleRecorder, type SampleRecorder } from './sampleRecorder';
 import { addStorageFaults } from './storageFaults';
 import {
   createSwitchedMotionSource,
@@ -21,6 +22,7 @@ export interface DevEnvironment {
   motionPlayer: MotionPlayer;
   fakeWatch: FakeWatch;
   previewShare: PreviewShare;
+  sampleRecorder: SampleRecorder;
   /** Sends the app to the background and back. */
   interruptApp: () => void;
 }
@@ -49,15 +51,18 @@ export function createDevEnvironment(
   applyOptions(optionsStore.getState());
   optionsStore.subscribe(applyOptions);
 
+  const services: Services = {
+    ...hostServices,
+    motionSource: createSwitchedMotionSource(motionSource, fakeMotionSource, optionsStore),
+    storage: addStorageFaults(storage, optionsStore),
+    watchLink: fakeWatch.phoneLink,
+    appLifecycle: mergeAppLifecycles([appLifecycle, fakeAppLifecycle]),
+    share: createSwitchedShare(share, previewShare, optionsStore),
+  };
+
   return {
-    services: {
-      ...hostServices,
-      motionSource: createSwitchedMotionSource(motionSource, fakeMotionSource, optionsStore),
-      storage: addStorageFaults(storage, optionsStore),
-      watchLink: fakeWatch.phoneLink,
-      appLifecycle: mergeAppLifecycles([appLifecycle, fakeAppLifecycle]),
-      share: createSwitchedShare(share, previewShare, optionsStore),
-    },
+    services,
+    sampleRecorder: createSampleRecorder(services),
     optionsStore,
     fakeMotionSource,
     motionPlayer: createMotionPlayer(fakeMotionSource),

@@ -23,6 +23,7 @@ import { DevSection } from './DevSection';
 import { DevTile } from './DevTile';
 import { importDemoHistory } from './importDemoHistory';
 import { importDemoSquad } from './importDemoSquad';
+import { RecorderControls } from './RecorderControls';
 
 export const DEV_PANEL_TITLE = 'Dev tools';
 
@@ -113,6 +114,7 @@ export function DevControls({ environment, onAction }: DevControlsProps): ReactN
           />
         </Row>
       </DevSection>
+      <RecorderControls environment={environment} />
       <WatchDevControls fakeWatch={environment.fakeWatch} />
     </>
   );
