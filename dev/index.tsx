@@ -3,7 +3,6 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 
-import { NativeAppearance } from '@/components/shell/NativeAppearance';
 import { createDeviceServices } from '@/services/deviceServices';
 
 import { BrowserApp } from './browser/BrowserApp';
@@ -19,7 +18,6 @@ if (Platform.OS === 'web') {
   const environment = createDevEnvironment(createDeviceServices());
   registerRootComponent(() => (
     <DevApp environment={environment}>
-      <NativeAppearance />
       <DevPanelTab environment={environment} />
     </DevApp>
   ));

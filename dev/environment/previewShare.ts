@@ -20,6 +20,9 @@ export function createPreviewShare(shareFile: ShareService['shareFile']): Previe
     shareFile,
     isAvailable: () => Promise.resolve(true),
     async shareViewImage(view, size) {
+      // In a browser, a fractional height leaves a blank line in the capture.
+      const { style } = view as unknown as HTMLElement;
+      style.height = `${Math.ceil(parseFloat(style.height))}px`;
       const dataUri = await captureRef(view, {
         format: 'png',
         result: 'data-uri',

@@ -39,6 +39,7 @@ export function createFakeServices(overrides?: Partial<Services>): Services {
     appLifecycle: createFakeAppLifecycle(),
     haptics: createFakeHaptics(),
     keepAwake: createFakeKeepAwake(),
+    appearance: { setNativeAppearance: () => {} },
     locale: createFakeLocale(),
     speech: createFakeSpeech(),
     share: createFakeShare(),

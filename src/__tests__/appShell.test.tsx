@@ -163,3 +163,11 @@ if (Platform.OS === 'android') {
     });
   });
 }
+
+it('applies the stored appearance to the views that the system draws', async () => {
+  const appearance = { setNativeAppearance: jest.fn() };
+
+  await renderApp({ settings: { appearance: 'light' }, services: { appearance } });
+
+  expect(appearance.setNativeAppearance).toHaveBeenLastCalledWith('light');
+});

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { createAppearanceService } from './appearanceService';
 import { createAppLifecycle } from './appLifecycle';
 import { logError } from './errorLog';
 import { createFileService } from './fileService';
@@ -21,6 +22,7 @@ export function createDeviceServices(): Services {
     appLifecycle: createAppLifecycle(),
     haptics: createHapticsService(),
     keepAwake: createKeepAwakeService(),
+    appearance: createAppearanceService(),
     locale: createLocaleService(),
     speech: createSpeechService(),
     share: createShareService(),

@@ -1,6 +1,7 @@
 import type { View } from 'react-native';
 
 import type { DeviceLocale } from '@/logic/models/deviceLocale';
+import type { Settings } from '@/logic/models/settings';
 import type { MotionSample } from '@/logic/motion/types';
 import type { TimeZone } from '@/logic/time/timeZones';
 
@@ -55,6 +56,11 @@ export interface HapticsService {
 export interface KeepAwakeService {
   /** Keeps the screen on until the returned function is called. Locks are independent. */
   acquireWakeLock: () => () => void;
+}
+
+export interface AppearanceService {
+  /** Applies `appearance` to the views that the system draws, such as pickers and text menus. */
+  setNativeAppearance: (appearance: Settings['appearance']) => void;
 }
 
 export interface LocaleService {
@@ -124,6 +130,7 @@ export interface Services {
   appLifecycle: AppLifecycle;
   haptics: HapticsService;
   keepAwake: KeepAwakeService;
+  appearance: AppearanceService;
   locale: LocaleService;
   speech: SpeechService;
   share: ShareService;

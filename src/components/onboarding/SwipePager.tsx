@@ -59,7 +59,7 @@ export function SwipePager({ pageIndex, onPageChange, children }: SwipePagerProp
   }));
 
   return (
-    <GestureDetector gesture={swipeGesture} touchAction="pan-y">
+    <GestureDetector gesture={swipeGesture}>
       <View style={styles.viewport}>
         <Animated.View style={[styles.track, { width: width * (lastPageIndex + 1) }, trackStyle]}>
           {Children.map(children, (page, childIndex) => (

@@ -14,9 +14,6 @@ import { layoutStyles } from '../ui/layoutStyles';
 /** The sheet's padding, and the borders of the sheet and of the preview. */
 const PREVIEW_SIDE_INSET = SPACING.lg + 2 * BORDER_WIDTH;
 
-/** Gives the 4:5 card a whole height. A fractional one leaves a blank line in the capture. */
-const PREVIEW_WIDTH_STEP = 4;
-
 interface ShareCardPreviewProps {
   /** Receives the view to capture. */
   ref: Ref<View>;
@@ -28,12 +25,9 @@ interface ShareCardPreviewProps {
 export function ShareCardPreview({ ref, children }: ShareCardPreviewProps): ReactNode {
   const { surface } = useSurfaceStyles();
   const availableWidth = useSafeAreaFrame().width - 2 * PREVIEW_SIDE_INSET;
-  const width = Math.min(
-    availableWidth - (availableWidth % PREVIEW_WIDTH_STEP),
-    SHARE_CARD_SIZE.width,
-  );
+  const width = Math.min(availableWidth, SHARE_CARD_SIZE.width);
   const scale = width / SHARE_CARD_SIZE.width;
-  const previewSize = { width, height: Math.round(SHARE_CARD_SIZE.height * scale) };
+  const previewSize = { width, height: SHARE_CARD_SIZE.height * scale };
 
   return (
     <View style={[surface, styles.frame]}>

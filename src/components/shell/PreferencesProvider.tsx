@@ -1,4 +1,4 @@
-import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
@@ -15,9 +15,10 @@ import { layoutStyles } from '../ui/layoutStyles';
 
 /** Applies the language, layout direction, unit and colour scheme of the settings. */
 export function PreferencesProvider({ children }: PropsWithChildren): ReactNode {
+  const services = useServices();
   const { language, unit, appearance } = useSettingsStore((state) => state.settings);
 
-  const deviceLocale = useForegroundValue(useServices().locale.getDeviceLocale);
+  const deviceLocale = useForegroundValue(services.locale.getDeviceLocale);
   const localization = useMemo(
     () => createLocalization({ language, unit }, deviceLocale),
     [language, unit, deviceLocale],
@@ -25,6 +26,10 @@ export function PreferencesProvider({ children }: PropsWithChildren): ReactNode 
 
   const deviceColorScheme = useColorScheme() === 'light' ? 'light' : 'dark';
   const colorScheme = appearance === FOLLOW_DEVICE ? deviceColorScheme : appearance;
+
+  useEffect(() => {
+    services.appearance.setNativeAppearance(appearance);
+  }, [services, appearance]);
 
   const rootStyle = {
     direction: localization.direction,

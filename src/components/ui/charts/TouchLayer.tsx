@@ -55,7 +55,7 @@ export function TouchLayer({
   const selectedIndex = touch && findNearestIndex(touch.x);
 
   return (
-    <GestureDetector gesture={Gesture.Race(scrubGesture, tapGesture)} touchAction="pan-y">
+    <GestureDetector gesture={Gesture.Race(scrubGesture, tapGesture)}>
       <View
         collapsable={false}
         onTouchStart={() => setTouchStartMs(Date.now())}
