@@ -48,7 +48,9 @@ export default function RootLayout(): ReactNode {
               <Stack.Screen name="calibration" options={{ presentation: 'fullScreenModal' }} />
               <Stack.Screen name="swing/[id]" />
               <Stack.Screen name="session/[id]" />
+              <Stack.Screen name="players" />
               <Stack.Screen name="player/[id]" />
+              <Stack.Screen name="reports" />
               <Stack.Screen name="data" />
               <Stack.Screen name="help" />
               <Stack.Screen name="+not-found" />

@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 
 import { useTimeZone } from '@/hooks/useClock';
 import { useDayFormatter } from '@/hooks/useDayFormatter';
+import { useOwnerName } from '@/hooks/useDisplayName';
 import { useHandednessOptions } from '@/hooks/useHandednessOptions';
 import { useHasOfflineVoice } from '@/hooks/useHasOfflineVoice';
 import { useLocalization } from '@/hooks/useLocalization';
@@ -27,7 +28,8 @@ export function MeasuringSettings(): ReactNode {
   const formatDay = useDayFormatter();
   const settings = useSettingsStore((state) => state.settings);
   const updateSettings = useSettingsStore((state) => state.updateSettings);
-  const { handed } = useSelectedPlayer();
+  const { id: playerId, handed } = useSelectedPlayer();
+  const playerName = useOwnerName(playerId);
   const selectHandedness = useMeasurementStore((state) => state.selectHandedness);
   const timeZone = useTimeZone();
   const calibration = useCalibrationStore((state) => state.calibration);
@@ -50,7 +52,7 @@ export function MeasuringSettings(): ReactNode {
           onSelect={(unit) => updateSettings({ unit })}
         />
       </ListRow>
-      <ListRow glyph={Hand} label={translate('settings.handedness')}>
+      <ListRow glyph={Hand} label={translate('settings.handedness')} description={playerName}>
         <SegmentedControl
           isInline
           accessibilityLabel={translate('settings.handedness')}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useIsRecord } from '@/hooks/useIsRecord';
 import { useLocalization } from '@/hooks/useLocalization';
+import { useSessionTitle } from '@/hooks/useSessionTitle';
 import { joinDetails } from '@/i18n/joinDetails';
 import type { SessionStats } from '@/logic/stats/sessionStats';
 import { computeSpeedBuckets } from '@/logic/stats/speedBuckets';
@@ -18,6 +19,7 @@ const MAX_BAR_COUNT = 60;
 
 export function SessionShareCard({ stats }: { stats: SessionStats }): ReactNode {
   const { translate, formatSpeed } = useLocalization();
+  const title = useSessionTitle(stats.sessionId);
   const { sportId, swings, swingCount, bestSwingIndex } = stats;
   const isRecord = useIsRecord(swings[bestSwingIndex].id);
   const buckets = computeSpeedBuckets(swings, MAX_BAR_COUNT);
@@ -28,7 +30,7 @@ export function SessionShareCard({ stats }: { stats: SessionStats }): ReactNode 
     <ShareCard
       playerId={stats.playerId}
       sportId={sportId}
-      title={translate(`session.title.${sportId}`)}
+      title={title ?? translate(`session.title.${sportId}`)}
       speedLabel={translate('common.best')}
       speedKmh={stats.bestKmh}
       isRecord={isRecord}

@@ -9,11 +9,11 @@ import { createStylesHook } from '@/hooks/useTheme';
 import { BORDER_WIDTH, RADIUS, SPACING, TRANSITION_DURATION_MS } from '@/theme/metrics';
 
 import { SheetErrors } from '../../toasts/SheetErrors';
-import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { layoutStyles } from '../layoutStyles';
 import { Row } from '../Row';
 import { Touchable } from '../Touchable';
+import { UserText } from '../UserText';
 import { BackButton } from './BackButton';
 
 export interface SheetVisibilityProps {
@@ -82,9 +82,9 @@ export function Sheet({
         >
           <Row gap="lg" style={styles.header}>
             {onBack && <BackButton onPress={onBack} />}
-            <AppText role="heading" variant="sectionTitle" style={layoutStyles.fill}>
+            <UserText role="heading" variant="sectionTitle" style={layoutStyles.fill}>
               {title}
-            </AppText>
+            </UserText>
             <IconButton
               glyph={X}
               accessibilityLabel={translate('common.close')}
