@@ -3,10 +3,10 @@ import { difference, intersection, range } from 'd3-array';
 import { SPORT_IDS } from '@/logic/models/sport';
 import type { Swing } from '@/logic/models/swing';
 import { MAX_PAGE_ITEM_COUNT } from '@/storage/pagedCollection';
-import { type FakeStorage } from '@dev/fakes/fakeStorage';
 import { buildCalibration, buildSession, buildSwing } from '@dev/fixtures/builders';
 import { createRandom, type Random } from '@dev/simulator/random';
 
+import { relaunchAfterEachWrite, type InterruptedOperation } from './relaunchAfterEachWrite';
 import {
   expectIndexToMatchStorage,
   expectListToMatchStorage,
@@ -16,16 +16,11 @@ import {
   createBackupText,
   createSeededStorage,
   getListedIds,
-  launchApp,
-  relaunchApp,
   restoreBackup,
   type TestApp,
 } from './testApp';
 
-interface Scenario {
-  /** Completes before the operation starts. */
-  prepareApp?: (app: TestApp) => Promise<unknown>;
-  runOperation: (app: TestApp) => Promise<unknown>;
+interface Scenario extends InterruptedOperation {
   swingsBefore: Swing[];
   swingsAfter: Swing[];
 }
@@ -102,21 +97,6 @@ const SCENARIOS: Record<string, CreateScenario> = {
     };
   },
 };
-
-/** Stops the operation after 0, 1, 2, … writes. Only in the last relaunched app did it complete. */
-async function relaunchAfterEachWrite(seededStorage: FakeStorage, scenario: Scenario) {
-  const relaunchedApps: TestApp[] = [];
-  let isCompleted = false;
-  while (!isCompleted) {
-    const app = await launchApp({ storage: seededStorage.reopenStorage() });
-    await scenario.prepareApp?.(app);
-    app.storage.haltAfterWrites(relaunchedApps.length);
-    void scenario.runOperation(app).then(() => (isCompleted = true));
-    await jest.advanceTimersByTimeAsync(0);
-    relaunchedApps.push(await relaunchApp(app));
-  }
-  return relaunchedApps;
-}
 
 /** Identifies each swing together with the fields that an operation can change. */
 function getVersions(swings: Swing[]) {
