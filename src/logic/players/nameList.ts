@@ -37,22 +37,31 @@ const INLINE_NUMBERING_PATTERN = / (?=\p{Nd}{1,3}[.)] ?\p{L})/gu;
 /** Numbering only if every name has it, because a name can start with a number. */
 const BARE_NUMBER_PATTERN = /^\p{Nd}{1,3}[ -]/u;
 
+/** The conjunction in "Maya, Leo and Noor". */
+const CONJUNCTION_PATTERN = /(,[^,]*) (?:and|&) (?=[^,"]*$)/;
+
+const EMAIL_PATTERN = /\S+@\S+\.\S+/;
 const NAME_CHARACTER_PATTERN = /[\p{L}\p{So}]/u;
 const NUMBER_PATTERN = /^#?\p{Nd}+$/u;
 
 function parseCell(cell: string): string {
-  const text = normalizeLine(cell)
+  const text = normalizeLine(cell.replace(EMAIL_PATTERN, ''))
     .replace(BULLET_PATTERN, '')
     .replace(NUMBERING_PATTERN, '')
     .replace(BULLET_PATTERN, '');
   return text.replace(QUOTED_PATTERN, '$1').trim();
 }
 
+function splitCells(line: string): string[] {
+  const separatedLine = line
+    .replace(INLINE_NUMBERING_PATTERN, ',')
+    .replace(CONJUNCTION_PATTERN, '$1,');
+  return separatedLine.match(CELL_PATTERN) ?? [];
+}
+
 /** Omits numbers, dates and punctuation. A number on its own can be a player's shirt number. */
 function parseCells(line: string): string[] {
-  const cells = (line.replace(INLINE_NUMBERING_PATTERN, ',').match(CELL_PATTERN) ?? []).map(
-    parseCell,
-  );
+  const cells = splitCells(line).map(parseCell);
   if (NUMBER_PATTERN.test(line)) return cells;
   return cells.filter((cell) => NAME_CHARACTER_PATTERN.test(cell));
 }

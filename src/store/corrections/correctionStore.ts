@@ -167,6 +167,8 @@ export function createCorrectionStore({
     await (newOwner
       ? moveSwings(repositories, { swings, sessions, newOwner })
       : deleteSwings(swings));
+    // An overlapping deletion of a swing can have offered Undo again.
+    undoStore.getState().cancelUndo();
     const unreadableCount = selectSwings(isOwned).length;
     if (unreadableCount > 0) {
       throw new StorageReadError(`${unreadableCount} swings of ${playerId} are unreadable`);
