@@ -65,7 +65,8 @@ export function emitLayoutEvents(): void {
   for (const element of getHostElements().filter(({ props }) => props.onLayout)) {
     const isFlexible = StyleSheet.flatten(element.props.style)?.flex === 1;
     const layout = isFlexible ? FLEXIBLE_VIEW_LAYOUT : OTHER_VIEW_LAYOUT;
-    fireEvent(element, 'layout', { nativeEvent: { layout } });
+    // KeyboardAvoidingView calls `persist`.
+    fireEvent(element, 'layout', { nativeEvent: { layout }, persist: () => {} });
   }
 }
 

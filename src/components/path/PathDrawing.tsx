@@ -7,11 +7,15 @@ import { formatPolyline, formatTaperedLine } from '@/logic/pathView/svgPaths';
 
 import { PART_COLORS } from './pathParts';
 
+// Faint strokes of rising width stand in for a blur filter, which is slow on a phone.
+const HALO_WIDTHS = [10, 16, 22];
+const HALO_OPACITY = 0.035;
+
 /** The floor, the shadow and the line. It renders again only when `scene` changes. */
 export const PathDrawing = memo(function PathDrawing({ scene }: { scene: PathScene }): ReactNode {
   const colors = useColors();
   const glowId = useId();
-  const { viewport, floor, shadow, strips, referenceLine } = scene;
+  const { viewport, floor, shadow, parts, layers, referenceLine } = scene;
 
   return (
     <Svg {...viewport}>
@@ -28,8 +32,21 @@ export const PathDrawing = memo(function PathDrawing({ scene }: { scene: PathSce
         <Path d={formatPolyline(floor.arrow)} strokeOpacity={0.4} />
         <Path testID="path-shadow" d={formatPolyline(shadow)} strokeOpacity={0.3} strokeWidth={3} />
       </G>
-      {strips.map(({ part, points }, depthIndex) => (
-        <Path key={depthIndex} d={formatTaperedLine(points)} fill={colors[PART_COLORS[part]]} />
+      <G fill="none" strokeLinecap="round" strokeLinejoin="round" strokeOpacity={HALO_OPACITY}>
+        {parts.map(({ part, points }) => {
+          const pathData = formatPolyline(points);
+          return HALO_WIDTHS.map((width) => (
+            <Path
+              key={part + width}
+              d={pathData}
+              stroke={colors[PART_COLORS[part]]}
+              strokeWidth={width}
+            />
+          ));
+        })}
+      </G>
+      {layers.map(({ part, segments }, layerIndex) => (
+        <Path key={layerIndex} d={formatTaperedLine(segments)} fill={colors[PART_COLORS[part]]} />
       ))}
       {referenceLine.length > 0 && (
         <Path

@@ -125,25 +125,27 @@ export function PathViewer({ swing, path, recordSwing }: PathViewerProps): React
           />
         </Row>
       </View>
-      <Legend>
-        {curve.spans.map(({ part }) => (
-          <LegendItem
-            key={part}
-            color={PART_COLORS[part]}
-            label={translate(getPartLabelKey(part, swing.sportId))}
-          />
-        ))}
-        {recordSwing && referenceCurve && (
-          <LegendItem
-            color="textPrimary"
-            symbol="dashes"
-            label={joinDetails(
-              translate('common.record'),
-              formatSpeed(recordSwing.maxSpeedKmh).text,
-            )}
-          />
-        )}
-      </Legend>
+      <View style={styles.legend}>
+        <Legend>
+          {curve.spans.map(({ part }) => (
+            <LegendItem
+              key={part}
+              color={PART_COLORS[part]}
+              label={translate(getPartLabelKey(part, swing.sportId))}
+            />
+          ))}
+          {recordSwing && referenceCurve && (
+            <LegendItem
+              color="textPrimary"
+              symbol="dashes"
+              label={joinDetails(
+                translate('common.record'),
+                formatSpeed(recordSwing.maxSpeedKmh).text,
+              )}
+            />
+          )}
+        </Legend>
+      </View>
       <StatRow
         stats={[
           { label: translate('path.planeTilt'), quantity: tilt },
@@ -158,5 +160,6 @@ export function PathViewer({ swing, path, recordSwing }: PathViewerProps): React
 const styles = StyleSheet.create({
   figure: { aspectRatio: FIGURE_ASPECT_RATIO },
   controls: { flexWrap: 'wrap', justifyContent: 'center' },
+  legend: { alignItems: 'center', paddingBottom: SPACING.xs },
   playback: { flexDirection: 'row' },
 });

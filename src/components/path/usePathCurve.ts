@@ -1,7 +1,6 @@
 import { useMemo } from 'react';
 
-import { usePlayerStore } from '@/hooks/useStores';
-import { getPlayer } from '@/logic/models/player';
+import { usePlayer } from '@/hooks/usePlayer';
 import type { Swing, SwingPath } from '@/logic/models/swing';
 import {
   buildPathCurve,
@@ -14,7 +13,7 @@ export function usePathCurve(
   path: SwingPath,
   swing: Swing,
 ): { curve: PathCurve; bodySide: BodySide } {
-  const handedness = usePlayerStore(({ players }) => getPlayer(players, swing.playerId).handed);
+  const handedness = usePlayer(swing.playerId).handed;
 
   return useMemo(() => {
     const curve = buildPathCurve(path, swing);

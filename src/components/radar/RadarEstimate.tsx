@@ -28,11 +28,7 @@ export function RadarEstimate({
   if (match === undefined) return null;
 
   return (
-    <AppText
-      variant="caption"
-      color={speedKmh === undefined ? 'textSecondary' : 'textPrimary'}
-      align={align}
-    >
+    <AppText color={speedKmh === undefined ? 'textSecondary' : 'textPrimary'} align={align}>
       {speedKmh === undefined
         ? translate('radar.matched')
         : translate('radar.estimate', {

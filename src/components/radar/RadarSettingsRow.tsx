@@ -1,6 +1,7 @@
 import Radar from 'lucide-react-native/icons/radar';
 import { useState, type ReactNode } from 'react';
 
+import { useOwnerName } from '@/hooks/useDisplayName';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useSelectedPlayer } from '@/hooks/useSelectedPlayer';
 import { useSelectedSport } from '@/hooks/useSelectedSport';
@@ -17,6 +18,7 @@ import { useSheet } from '../ui/screen/useSheet';
 export function RadarSettingsRow(): ReactNode {
   const { translate } = useLocalization();
   const player = useSelectedPlayer();
+  const ownerName = useOwnerName(player.id);
   const selectedSportId = useSelectedSport();
   const sportOptions = useSportOptions();
   const [sportId, setSportId] = useState(selectedSportId);
@@ -36,10 +38,11 @@ export function RadarSettingsRow(): ReactNode {
       <LinkRow
         glyph={Radar}
         label={title}
+        description={ownerName}
         value={joinDetails(...matchedSportNames)}
         onPress={openSelectedSport}
       />
-      <Sheet title={title} {...sheetProps}>
+      <Sheet title={joinDetails(title, ownerName)} {...sheetProps}>
         <SportFilter options={sportOptions} selectedValue={sportId} onSelect={setSportId} />
         <RadarEditor sportId={sportId} playerId={player.id} onDone={closeSheet} />
       </Sheet>

@@ -1,6 +1,7 @@
 import Radar from 'lucide-react-native/icons/radar';
 import type { ReactNode } from 'react';
 
+import { useOwnerName } from '@/hooks/useDisplayName';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useRadarMatch } from '@/hooks/useRadarMatch';
 import { joinDetails } from '@/i18n/joinDetails';
@@ -16,6 +17,7 @@ import { useSheet } from '../ui/screen/useSheet';
 export function SwingRadarLink({ swing: { sportId, playerId } }: { swing: Swing }): ReactNode {
   const { translate } = useLocalization();
   const match = useRadarMatch(sportId, playerId);
+  const ownerName = useOwnerName(playerId);
   const { sheetProps, openSheet, closeSheet } = useSheet();
   const title = translate('radar.title');
 
@@ -29,7 +31,7 @@ export function SwingRadarLink({ swing: { sportId, playerId } }: { swing: Swing 
           onPress={openSheet}
         />
       </CardList>
-      <Sheet title={joinDetails(title, translate(`sports.${sportId}`))} {...sheetProps}>
+      <Sheet title={joinDetails(title, translate(`sports.${sportId}`), ownerName)} {...sheetProps}>
         <RadarEditor sportId={sportId} playerId={playerId} onDone={closeSheet} />
       </Sheet>
     </>

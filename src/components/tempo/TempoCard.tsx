@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useLocalization } from '@/hooks/useLocalization';
 import type { SwingTempo } from '@/logic/models/swing';
@@ -8,6 +9,7 @@ import { PartBar } from '../path/PartBar';
 import { PART_COLORS } from '../path/pathParts';
 import { Card } from '../ui/cards/Card';
 import { LegendValue } from '../ui/charts/Legend';
+import { LEFT_TO_RIGHT_STYLE } from '../ui/layoutStyles';
 import { Row } from '../ui/Row';
 import { QuantityText } from '../ui/stats/QuantityText';
 
@@ -26,26 +28,32 @@ export function TempoCard({ title, ratio, tempo, children }: TempoCardProps): Re
 
   return (
     <Card title={title} accessory={<QuantityText quantity={formatRatio(ratio)} />}>
-      <PartBar
-        height={SPACING.sm}
-        spans={[
-          { part: 'backswing', startMs: -backswingMs, endMs: 0 },
-          { part: 'forwardSwing', startMs: 0, endMs: downswingMs },
-        ]}
-      />
-      <Row isJustified>
-        <LegendValue
-          color={PART_COLORS.backswing}
-          label={translate('path.parts.backswing')}
-          quantity={formatSeconds(backswingMs)}
+      <View style={[LEFT_TO_RIGHT_STYLE, styles.timeline]}>
+        <PartBar
+          height={SPACING.sm}
+          spans={[
+            { part: 'backswing', startMs: -backswingMs, endMs: 0 },
+            { part: 'forwardSwing', startMs: 0, endMs: downswingMs },
+          ]}
         />
-        <LegendValue
-          color={PART_COLORS.forwardSwing}
-          label={translate('path.parts.downswing')}
-          quantity={formatSeconds(downswingMs)}
-        />
-        {children}
-      </Row>
+        <Row isJustified>
+          <LegendValue
+            color={PART_COLORS.backswing}
+            label={translate('path.parts.backswing')}
+            quantity={formatSeconds(backswingMs)}
+          />
+          <LegendValue
+            color={PART_COLORS.forwardSwing}
+            label={translate('path.parts.downswing')}
+            quantity={formatSeconds(downswingMs)}
+          />
+          {children}
+        </Row>
+      </View>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  timeline: { gap: SPACING.sm },
+});

@@ -6,7 +6,7 @@ const VIEWPOINTS = ['faceOn', 'downTheLine', 'above'] as const;
 export type Viewpoint = (typeof VIEWPOINTS)[number];
 
 /** High enough to show the floor, and low enough to keep the tilt of the swing's plane. */
-const SIDE_ELEVATION_DEG = 16;
+const SIDE_ELEVATION_DEG = 10;
 const MIN_ELEVATION_DEG = 4;
 const MAX_ELEVATION_DEG = 90;
 

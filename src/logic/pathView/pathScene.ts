@@ -1,8 +1,9 @@
-import { max, mean, range, sort } from 'd3-array';
+import { max } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
 
 import type { Camera } from './camera';
-import type { PartSpan, PathCurve, PathPart } from './pathCurve';
+import { buildLineLayers, type LineLayer, type LinePart, type LinePoint } from './lineLayers';
+import type { PathCurve } from './pathCurve';
 import {
   buildCircle,
   computeSceneBounds,
@@ -16,9 +17,6 @@ import {
 /** In screen points, at rest and at the path's top speed. */
 const LINE_WIDTH_RANGE = [2, 11];
 
-/** Strips are sorted by depth as a whole. Shorter ones sort more exactly, but add SVG elements. */
-const STRIP_SEGMENT_COUNT = 10;
-
 const FLOOR_RING_RADIUS_RATIOS = [1, 2 / 3, 1 / 3];
 
 /** An arrow along +x as one polyline, in floor radii from the floor's centre. */
@@ -29,17 +27,6 @@ const ARROW_OFFSETS = [
   [1, 0],
   [0.86, -0.09],
 ];
-
-export interface LinePoint extends ScreenPoint {
-  tMs: number;
-  width: number;
-}
-
-/** A short piece of the line, within one part of the swing. */
-export interface LineStrip {
-  part: PathPart;
-  points: LinePoint[];
-}
 
 interface Floor {
   /** The outermost comes first. */
@@ -56,8 +43,10 @@ export interface PathScene {
   line: LinePoint[];
   /** The point on the floor below each point of `line`. */
   shadow: ScreenPoint[];
-  /** `line` in drawing order, the farthest first. */
-  strips: LineStrip[];
+  /** `line`, divided into the parts of the swing. */
+  parts: LinePart[];
+  /** The segments of `line`, in drawing order. */
+  layers: LineLayer[];
   /** Empty without a reference curve. */
   referenceLine: ScreenPoint[];
 }
@@ -84,18 +73,9 @@ function projectFloor(bounds: SceneBounds, projectPosition: Projection): Floor {
 function projectLine({ points }: PathCurve, projectPosition: Projection): LinePoint[] {
   const getWidth = scaleLinear([0, max(points, ({ speedMps }) => speedMps) ?? 0], LINE_WIDTH_RANGE);
   return points.map(({ tMs, position, speedMps }) => {
-    const { x, y, scale } = projectPosition(position);
-    return { x, y, scale, tMs, width: getWidth(speedMps) * scale };
+    const { x, y, depthM, scale } = projectPosition(position);
+    return { x, y, depthM, scale, tMs, width: getWidth(speedMps) * scale };
   });
-}
-
-/** Adjacent strips share a point. */
-function splitIntoStrips(line: LinePoint[], { part, startMs, endMs }: PartSpan): LineStrip[] {
-  const points = line.filter(({ tMs }) => tMs >= startMs && tMs <= endMs);
-  return range(0, points.length - 1, STRIP_SEGMENT_COUNT).map((startIndex) => ({
-    part,
-    points: points.slice(startIndex, startIndex + STRIP_SEGMENT_COUNT + 1),
-  }));
 }
 
 export function buildPathScene({
@@ -109,14 +89,18 @@ export function buildPathScene({
   const bounds = computeSceneBounds([...positions, ...referencePositions]);
   const projectPosition = createProjection(bounds, camera, viewport);
   const line = projectLine(curve, projectPosition);
-  const strips = curve.spans.flatMap((span) => splitIntoStrips(line, span));
+  const parts = curve.spans.map(({ part, startMs, endMs }) => ({
+    part,
+    points: line.filter(({ tMs }) => tMs >= startMs && tMs <= endMs),
+  }));
 
   return {
     viewport,
     floor: projectFloor(bounds, projectPosition),
     line,
     shadow: positions.map(([x, y]) => projectPosition([x, y, bounds.floorZM])),
-    strips: sort(strips, ({ points }) => mean(points, ({ scale }) => scale)),
+    parts,
+    layers: buildLineLayers(parts),
     referenceLine: referencePositions.map(projectPosition),
   };
 }

@@ -8,11 +8,11 @@ import { createVector } from '../motion/vectors';
 /** Keeps the scale finite for a path without horizontal extent. */
 const MIN_RADIUS_M = 0.1;
 /** The floor's true height is unknown. It is drawn this many radii below the lowest point. */
-const FLOOR_GAP_RATIO = 0.3;
+const FLOOR_GAP_RATIO = 0.38;
 /** In half diagonals of the bounds. A nearer camera distorts the path. */
 const CAMERA_DISTANCE_RATIO = 5;
 /** In screen points. Leaves room for the width of the line and for the hand marker. */
-const VIEWPORT_PADDING = 8;
+const VIEWPORT_PADDING = 10;
 const CIRCLE_SEGMENT_COUNT = 48;
 
 /** An upright cylinder that stands on the floor and contains the paths. */
@@ -31,6 +31,8 @@ export interface Viewport {
 export interface ScreenPoint {
   x: number;
   y: number;
+  /** The distance from the camera, along its axis. */
+  depthM: number;
   /** The magnification by perspective: 1 at the centre of the scene, and more when nearer. */
   scale: number;
 }
@@ -109,6 +111,7 @@ export function createProjection(
     return {
       x: viewport.width / 2 + (x - center[0]) * pointsPerM,
       y: viewport.height / 2 - (y - center[1]) * pointsPerM,
+      depthM: distanceM / scale,
       scale,
     };
   };

@@ -1,6 +1,4 @@
-import { pairs } from 'd3-array';
-
-import type { LinePoint } from './pathScene';
+import type { LinePoint, LineSegment } from './lineLayers';
 import type { ScreenPoint } from './projection';
 
 /** Two decimals are below one pixel, and keep the strings that the native side parses short. */
@@ -25,9 +23,11 @@ function formatCap({ x, y, width }: LinePoint, angleRad: number): string {
  * Returns the outline of a line of varying width, to be filled. Each segment has its own round
  * caps, because a single outline crosses itself where the line points at the camera.
  */
-export function formatTaperedLine(points: readonly LinePoint[]): string {
-  return pairs(points, (from, to) => {
-    const angleRad = Math.atan2(to.y - from.y, to.x - from.x);
-    return `M${formatCap(from, angleRad + Math.PI)}L${formatCap(to, angleRad)}Z`;
-  }).join('');
+export function formatTaperedLine(segments: readonly LineSegment[]): string {
+  return segments
+    .map(([from, to]) => {
+      const angleRad = Math.atan2(to.y - from.y, to.x - from.x);
+      return `M${formatCap(from, angleRad + Math.PI)}L${formatCap(to, angleRad)}Z`;
+    })
+    .join('');
 }

@@ -4,8 +4,9 @@ import { buildArcPath } from '@dev/fixtures/arcPath';
 import { buildSwing } from '@dev/fixtures/builders';
 
 import { getViewpointCamera, orbitCamera, type Camera } from '../camera';
+import type { LinePoint } from '../lineLayers';
 import { buildPathCurve } from '../pathCurve';
-import { buildPathScene, type LinePoint, type PathScene } from '../pathScene';
+import { buildPathScene, type PathScene } from '../pathScene';
 import type { ScreenPoint } from '../projection';
 
 const [START_MS, PEAK_MS, END_MS] = [-300, 240, 400];
@@ -55,9 +56,9 @@ describe.each([
   });
 
   it('draws the backswing over the follow-through when down the line', () => {
-    const { strips } = buildScene(getViewpointCamera('downTheLine', bodySide), path);
+    const { layers } = buildScene(getViewpointCamera('downTheLine', bodySide), path);
 
-    expect([strips[0].part, strips.at(-1)?.part]).toEqual(['followThrough', 'backswing']);
+    expect([layers[0].part, layers.at(-1)?.part]).toEqual(['followThrough', 'backswing']);
   });
 });
 
