@@ -3,14 +3,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { PlayerSwitcher } from '@/components/players/PlayerSwitcher';
 import { ProgressCharts } from '@/components/progress/ProgressCharts';
+import { RangeControl } from '@/components/progress/RangeControl';
 import { RecordAndGoalCard } from '@/components/progress/RecordAndGoalCard';
 import { RecordCard } from '@/components/progress/RecordCard';
+import { useProgressLink } from '@/components/progress/useProgressLink';
 import { useProgressSport } from '@/components/progress/useProgressSport';
 import { HistoryLoadGate } from '@/components/storage/HistoryLoadGate';
 import { StorageNotice } from '@/components/storage/StorageNotice';
 import { ToastSpacer } from '@/components/toasts/ToastSpacer';
 import { AppText } from '@/components/ui/AppText';
-import { SegmentedControl } from '@/components/ui/inputs/SegmentedControl';
 import { SportFilter } from '@/components/ui/inputs/SportFilter';
 import { Screen, ScreenScrollView } from '@/components/ui/screen/Screen';
 import { ScreenHeader } from '@/components/ui/screen/ScreenHeader';
@@ -18,7 +19,7 @@ import { TileGrid } from '@/components/ui/stats/TileGrid';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useSportOptions } from '@/hooks/useSportOptions';
 import { SPORT_IDS } from '@/logic/models/sport';
-import { PROGRESS_RANGES, RANGE_DAY_COUNTS, type ProgressRange } from '@/logic/stats/progress';
+import type { ProgressRange } from '@/logic/stats/progress';
 import { SPACING } from '@/theme/metrics';
 
 export default function ProgressScreen(): ReactNode {
@@ -26,13 +27,10 @@ export default function ProgressScreen(): ReactNode {
   const sportOptions = useSportOptions();
   const [sportId, selectSport] = useProgressSport();
   const [range, setRange] = useState<ProgressRange>('week');
-  const rangeOptions = PROGRESS_RANGES.map((value) => ({
-    value,
-    label:
-      value === 'all'
-        ? translate('progress.ranges.all')
-        : translate('progress.ranges.days', { count: RANGE_DAY_COUNTS[value] }),
-  }));
+  useProgressLink((selection) => {
+    selectSport(selection.sportId);
+    setRange(selection.range);
+  });
 
   return (
     <Screen>
@@ -47,12 +45,7 @@ export default function ProgressScreen(): ReactNode {
         <ScreenScrollView>
           <StorageNotice />
           <RecordAndGoalCard sportId={sportId} />
-          <SegmentedControl
-            accessibilityLabel={translate('progress.range')}
-            options={rangeOptions}
-            selectedValue={range}
-            onSelect={setRange}
-          />
+          <RangeControl range={range} onSelect={setRange} />
           <ProgressCharts sportId={sportId} range={range} />
           <AppText role="heading" variant="sectionTitle">
             {translate('progress.records')}

@@ -28,6 +28,8 @@ export const MAIN_SCREEN_URLS = {
   settings: '/settings',
   swing: `/swing/${MAIN_SCREEN_SWINGS[0].id}`,
   session: `/session/${MAIN_SCREEN_SWINGS[0].sessionId}`,
+  players: '/players',
+  reports: '/reports',
   calibration: '/calibration',
   data: '/data',
   help: '/help',

@@ -56,6 +56,7 @@ export const TEXT_VARIANTS = {
   button: { font: SANS_BOLD, fontSize: 16, lineHeight: 22, maxScale: 1.6 },
   reading: { font: NUMERIC, fontSize: 84, lineHeight: 92, maxScale: 1 },
   metric: { font: NUMERIC, fontSize: 56, lineHeight: 64, maxScale: 1 },
+  valueLarge: { font: NUMERIC, fontSize: 40, lineHeight: 48, maxScale: 1 },
   value: { font: NUMERIC, fontSize: 24, lineHeight: 30, maxScale: 1.6 },
   valueSmall: { font: NUMERIC, fontSize: 19, lineHeight: 24, maxScale: 1.8 },
 } satisfies Record<string, TextVariantDefinition>;

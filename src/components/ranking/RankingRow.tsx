@@ -17,6 +17,8 @@ import { QuantityText } from '../ui/stats/QuantityText';
 import { TextColumn } from '../ui/TextColumn';
 import { Touchable } from '../ui/Touchable';
 
+const NO_RANK = '–';
+
 /** Fits three digits. */
 const RANK_WIDTH = 28;
 
@@ -67,7 +69,7 @@ export function RankingRow({
         align="center"
         style={styles.rank}
       >
-        {score && formatNumber(score.rank)}
+        {score ? formatNumber(score.rank) : NO_RANK}
       </AppText>
       <PlayerAvatar player={player} />
       <Row isJustified style={[layoutStyles.fill, styles.details]}>
@@ -94,12 +96,13 @@ export function RankingRow({
       </Row>
     </>
   );
-  if (!onPress)
+  if (!onPress) {
     return (
       <View accessible style={styles.row}>
         {content}
       </View>
     );
+  }
 
   return (
     <Touchable

@@ -1,38 +1,23 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useLocalization } from '@/hooks/useLocalization';
-import { usePlayer } from '@/hooks/usePlayer';
 import { joinDetails } from '@/i18n/joinDetails';
 import type { RankedScore } from '@/logic/stats/ranking';
 import type { LocalTime } from '@/logic/time/localTime';
 import { SPACING } from '@/theme/metrics';
 
+import { ShareScores } from './ShareScores';
 import { ShareTable } from './ShareTable';
 import { layOutTable } from './tableLayout';
-import { PlayerAvatar } from '../players/PlayerAvatar';
-import { PlayerName } from '../players/PlayerName';
 import { ShareButton } from '../share/ShareButton';
 import { ShareCardFrame } from '../share/ShareCardFrame';
 import { SportHeading, type SportHeadingProps } from '../share/ShareCardHeading';
 import { AppText } from '../ui/AppText';
-import { layoutStyles } from '../ui/layoutStyles';
 import { Row } from '../ui/Row';
-import { QuantityText } from '../ui/stats/QuantityText';
 
-/** Replaces a table of one row, which would leave the card almost empty. */
-function SingleScore({ score }: { score: RankedScore }): ReactNode {
-  const { formatSpeed } = useLocalization();
-  const player = usePlayer(score.playerId);
-
-  return (
-    <View style={[layoutStyles.fill, layoutStyles.centered, styles.singleScore]}>
-      <PlayerAvatar player={player} size="xl" />
-      <PlayerName player={player} variant="headerTitle" align="center" numberOfLines={3} />
-      <QuantityText quantity={formatSpeed(score.speedKmh)} variant="metric" color="accentText" />
-    </View>
-  );
-}
+/** A shorter table would leave the card almost empty. */
+const MIN_TABLE_ROW_COUNT = 3;
 
 interface RankingShareButtonProps extends SportHeadingProps {
   /** A few words opposite the wordmark. */
@@ -56,7 +41,7 @@ export function RankingShareButton({
   if (scores.length === 0) return null;
 
   const { density, pages } = layOutTable(scores);
-  const isTable = scores.length > 1;
+  const isTable = scores.length >= MIN_TABLE_ROW_COUNT;
   const details = joinDetails(
     translate('ranking.playerCount', { count: scores.length + unrankedPlayerIds.length }),
     unrankedPlayerIds.length > 0 &&
@@ -73,14 +58,14 @@ export function RankingShareButton({
               {joinDetails(
                 pages.length > 1 &&
                   translate('share.position', { number: pageIndex + 1, total: pages.length }),
-                isTable && formatSpeed(scores[0].speedKmh).unit,
+                formatSpeed(scores[0].speedKmh).unit,
               )}
             </AppText>
           </Row>
           {isTable ? (
             <ShareTable columns={columns} density={density} />
           ) : (
-            <SingleScore score={scores[0]} />
+            <ShareScores scores={scores} />
           )}
         </ShareCardFrame>
       ))}
@@ -90,5 +75,4 @@ export function RankingShareButton({
 
 const styles = StyleSheet.create({
   heading: { justifyContent: 'space-between', marginTop: SPACING.sm },
-  singleScore: { gap: SPACING.sm },
 });

@@ -4,24 +4,40 @@ import { View } from 'react-native';
 import { useLocalization } from '@/hooks/useLocalization';
 import { usePlayer } from '@/hooks/usePlayer';
 import { createStylesHook } from '@/hooks/useTheme';
-import { isImprovement, type RankedScore } from '@/logic/stats/ranking';
+import type { RankedScore } from '@/logic/stats/ranking';
 import { BORDER_WIDTH, SPACING } from '@/theme/metrics';
 
+import { ChangeText } from './ChangeText';
+import { SharedName } from './SharedName';
 import type { TableDensity } from './tableLayout';
 import { PlayerAvatar } from '../players/PlayerAvatar';
-import { PlayerName } from '../players/PlayerName';
 import { AppText } from '../ui/AppText';
 import { layoutStyles } from '../ui/layoutStyles';
 import { Row } from '../ui/Row';
 
 const ROW_LAYOUTS = {
-  spacious: { gap: 'md', rankWidth: 12, nameVariant: 'bodyStrong', speedVariant: 'value' },
-  regular: { gap: 'sm', rankWidth: 18, nameVariant: 'captionStrong', speedVariant: 'bodyStrong' },
-  compact: { gap: 'xs', rankWidth: 22, nameVariant: 'unit', speedVariant: 'iconLabel' },
+  spacious: {
+    gap: 'md',
+    rankWidth: 12,
+    speedWidth: 48,
+    nameVariant: 'bodyStrong',
+    speedVariant: 'valueSmall',
+  },
+  regular: {
+    gap: 'sm',
+    rankWidth: 18,
+    speedWidth: 44,
+    nameVariant: 'captionStrong',
+    speedVariant: 'bodyStrong',
+  },
+  compact: {
+    gap: 'xs',
+    rankWidth: 20,
+    speedWidth: 24,
+    nameVariant: 'unit',
+    speedVariant: 'iconLabel',
+  },
 } as const;
-
-/** A shorter table keeps the row height of this many rows. */
-const MIN_ROW_COUNT = 4;
 
 function ShareTableRow({
   score,
@@ -30,10 +46,10 @@ function ShareTableRow({
   score: RankedScore;
   density: TableDensity;
 }): ReactNode {
-  const { formatNumber, formatSpeed, formatSpeedDifference } = useLocalization();
+  const { formatNumber, formatSpeed } = useLocalization();
   const { playerId, rank, speedKmh, change } = score;
   const player = usePlayer(playerId);
-  const { gap, rankWidth, nameVariant, speedVariant } = ROW_LAYOUTS[density];
+  const { gap, rankWidth, speedWidth, nameVariant, speedVariant } = ROW_LAYOUTS[density];
   const isSpacious = density === 'spacious';
 
   return (
@@ -46,20 +62,20 @@ function ShareTableRow({
         {formatNumber(rank)}
       </AppText>
       {isSpacious && <PlayerAvatar player={player} size="sm" />}
-      <PlayerName
-        player={player}
-        variant={nameVariant}
-        numberOfLines={isSpacious ? 2 : 1}
-        style={layoutStyles.fill}
-      />
-      {change && density !== 'compact' && (
-        <AppText variant="caption" color={isImprovement(change) ? 'success' : 'textSecondary'}>
-          {formatSpeedDifference(change.speedKmh, change.baselineKmh).value}
+      <View style={layoutStyles.fill}>
+        <SharedName player={player} variant={nameVariant} numberOfLines={isSpacious ? 2 : 1} />
+      </View>
+      {change && density === 'regular' && <ChangeText change={change} variant="caption" />}
+      <View style={{ minWidth: speedWidth }}>
+        <AppText
+          variant={speedVariant}
+          color={rank === 1 ? 'accentText' : 'textPrimary'}
+          align="end"
+        >
+          {formatSpeed(speedKmh).value}
         </AppText>
-      )}
-      <AppText variant={speedVariant} color={rank === 1 ? 'accentText' : 'textPrimary'}>
-        {formatSpeed(speedKmh).value}
-      </AppText>
+        {change && isSpacious && <ChangeText change={change} variant="unit" align="end" />}
+      </View>
     </Row>
   );
 }
@@ -73,12 +89,15 @@ interface ShareTableProps {
 /** Fills the free height of a share card. The rows divide that height, so none is cut off. */
 export function ShareTable({ columns, density }: ShareTableProps): ReactNode {
   const styles = useStyles();
-  const rowHeight = `${100 / Math.max(columns[0].length, MIN_ROW_COUNT)}%` as const;
+  const rowHeight = `${100 / columns[0].length}%` as const;
 
   return (
     <View style={styles.table}>
-      {columns.map((scores) => (
-        <View key={scores[0].playerId} style={layoutStyles.fill}>
+      {columns.map((scores, columnIndex) => (
+        <View
+          key={columnIndex}
+          style={[layoutStyles.fill, columnIndex > 0 && styles.dividedColumn]}
+        >
           {scores.map((score) => (
             <View
               key={score.playerId}
@@ -98,7 +117,12 @@ export function ShareTable({ columns, density }: ShareTableProps): ReactNode {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  table: { flex: 1, flexDirection: 'row', gap: SPACING.lg, marginVertical: SPACING.sm },
+  table: { flex: 1, flexDirection: 'row', gap: SPACING.sm, marginVertical: SPACING.sm },
+  dividedColumn: {
+    paddingStart: SPACING.sm,
+    borderStartWidth: BORDER_WIDTH,
+    borderColor: colors.border,
+  },
   row: { justifyContent: 'center' },
   dividedRow: { borderTopWidth: BORDER_WIDTH, borderColor: colors.border },
 }));

@@ -5,11 +5,11 @@ import { useLocalization } from '@/hooks/useLocalization';
 import { joinDetails } from '@/i18n/joinDetails';
 import { isolateUserText } from '@/i18n/userTextScript';
 import type { PlayerReport } from '@/logic/stats/playerReport';
-import { isImprovement } from '@/logic/stats/ranking';
 import { getDayIndex, getDayStart } from '@/logic/time/localTime';
 import { SPACING } from '@/theme/metrics';
 
 import { ReportChart } from './ReportChart';
+import { ChangeText } from '../ranking/ChangeText';
 import { ShareCardFrame } from '../share/ShareCardFrame';
 import { ShareCardHeading } from '../share/ShareCardHeading';
 import { AppText } from '../ui/AppText';
@@ -30,8 +30,7 @@ interface ReportCardProps {
 }
 
 export function ReportCard({ report, title, comment }: ReportCardProps): ReactNode {
-  const { translate, direction, formatDate, formatSpeed, formatSpeedDifference } =
-    useLocalization();
+  const { translate, direction, formatDate, formatSpeed } = useLocalization();
   const { playerId, sportId, period, swingCount, averageKmh, change, dailyBests } = report;
 
   // "Today" and "Yesterday" would be wrong by the time that the image is read.
@@ -65,19 +64,16 @@ export function ReportCard({ report, title, comment }: ReportCardProps): ReactNo
           />
           {change && (
             <View style={layoutStyles.fill}>
-              <AppText
-                variant="value"
-                color={isImprovement(change) ? 'success' : 'textSecondary'}
-                align="end"
-              >
-                {formatSpeedDifference(change.speedKmh, change.baselineKmh).value}
-              </AppText>
+              <ChangeText change={change} variant="value" align="end" />
               <AppText variant="caption" color="textSecondary" align="end">
                 {translate('report.since', { date: formatDay(getDayIndex(change.baselineTime)) })}
               </AppText>
             </View>
           )}
         </Row>
+        {!change && dailyBests.length === 1 && (
+          <AppText color="textSecondary">{translate('progress.firstDay')}</AppText>
+        )}
       </View>
       {dailyBests.length > 0 && <ReportChart days={dailyBests} formatDay={formatDay} />}
       {comment !== '' && (

@@ -16,6 +16,7 @@ import { ShareCardPreview } from '../share/ShareCardPreview';
 import { ShareControls } from '../share/ShareControls';
 import { closeScreen } from '../shell/navigation';
 import { HistoryLoadGate } from '../storage/HistoryLoadGate';
+import { StorageNotice } from '../storage/StorageNotice';
 import { LabelledField } from '../swing/LabelledField';
 import { TextField } from '../ui/inputs/TextField';
 import { layoutStyles } from '../ui/layoutStyles';
@@ -81,6 +82,7 @@ function ReportSteps({
           onLayout={scrollToComment}
           onContentSizeChange={scrollToComment}
         >
+          <StorageNotice />
           <ShareCardPreview ref={previewRef}>
             <ReportCard report={report} title={title} comment={normalizeLine(comment)} />
           </ShareCardPreview>
