@@ -7,7 +7,7 @@ import { defineScene } from './defineScene';
 import { REGULAR_PLAYER, SQUAD } from './seeds';
 import { pressButton, scrollToEnd, selectOption } from '../../e2e/support/steps';
 
-const [maya] = createDemoPlayers(1);
+const [maya, ...laterPlayers] = createDemoPlayers(SQUAD.demoPlayerCount);
 const MAYA_SELECTED = { ...SQUAD, selectedPlayerId: maya.id };
 const EDITOR = { ...SQUAD, url: `/player/${maya.id}` };
 
@@ -59,7 +59,7 @@ defineScene('roster-progress', ({ app }) => app.openApp({ ...MAYA_SELECTED, url:
 for (const [name, seed] of Object.entries({
   alone: REGULAR_PLAYER,
   family: FAMILY,
-  squad: MAYA_SELECTED,
+  squad: { ...SQUAD, selectedPlayerId: laterPlayers[7].id },
 })) {
   defineScene(`roster-switch-${name}`, async ({ app, page }) => {
     await app.openApp(seed);

@@ -1,24 +1,33 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useHasSeveralPlayers } from '@/hooks/usePlayer';
 
 import { PlayerSwitcher } from '../players/PlayerSwitcher';
-import { HeaderBar, ScreenTitle } from '../ui/screen/ScreenHeader';
+import { AppText } from '../ui/AppText';
+import { HeaderBar } from '../ui/screen/ScreenHeader';
 import { SourceControl } from '../watch/SourceControl';
 
 /** With several players, the selected one's name replaces the title. */
 export function MeasureHeader(): ReactNode {
   const { translate } = useLocalization();
   const hasSeveralPlayers = useHasSeveralPlayers();
+  const isCompact = useIsCompactScreen();
   const isTextEnlarged = useWindowDimensions().fontScale > 1;
 
   return (
     <HeaderBar style={!isTextEnlarged && styles.singleLine}>
       <PlayerSwitcher variant="title" />
       {!hasSeveralPlayers && (
-        <ScreenTitle style={styles.title}>{translate('tabs.measure')}</ScreenTitle>
+        <AppText
+          role="heading"
+          variant={isCompact ? 'sectionTitle' : 'headerTitle'}
+          style={styles.title}
+        >
+          {translate('tabs.measure')}
+        </AppText>
       )}
       <SourceControl />
     </HeaderBar>

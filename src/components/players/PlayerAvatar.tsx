@@ -1,7 +1,7 @@
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { countGraphemes } from 'unicode-segmenter/grapheme';
+import { collectGraphemes } from 'unicode-segmenter/grapheme';
 
 import { usePlayerColors } from '@/hooks/usePlayerColors';
 import type { Player } from '@/logic/models/player';
@@ -20,8 +20,8 @@ interface PlayerAvatarProps {
 /** A player's initials in a ring of their colour. It is decorative, and has no label. */
 export function PlayerAvatar({ player, size = 'md' }: PlayerAvatarProps): ReactNode {
   const { foreground, background } = usePlayerColors(player.color);
-  const { diameter, ringWidth, fontSize } = AVATAR_SIZES[size];
-  const initials = getInitials(player.name ?? '');
+  const { diameter, ringWidth, fontSize, maxInitialCount } = AVATAR_SIZES[size];
+  const initials = collectGraphemes(getInitials(player.name ?? '')).slice(0, maxInitialCount);
   const ringStyle = {
     width: diameter,
     height: diameter,
@@ -32,17 +32,17 @@ export function PlayerAvatar({ player, size = 'md' }: PlayerAvatarProps): ReactN
   };
   const initialsStyle = {
     color: foreground,
-    fontSize: fontSize * (countGraphemes(initials) > 1 ? TWO_INITIALS_FONT_SCALE : 1),
+    fontSize: fontSize * (initials.length > 1 ? TWO_INITIALS_FONT_SCALE : 1),
     lineHeight: diameter - 2 * ringWidth,
   };
 
   return (
     <View aria-hidden style={[layoutStyles.centered, ringStyle]}>
-      {initials === '' ? (
+      {initials.length === 0 ? (
         <UserRound size={diameter / 2} color={foreground} />
       ) : (
         <UserText variant="button" align="center" allowFontScaling={false} style={initialsStyle}>
-          {initials}
+          {initials.join('')}
         </UserText>
       )}
     </View>

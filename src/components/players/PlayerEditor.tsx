@@ -1,5 +1,4 @@
 import Hand from 'lucide-react-native/icons/hand';
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 
@@ -12,10 +11,9 @@ import { useMeasurementStore, usePlayerStore } from '@/hooks/useStores';
 import { FIRST_PLAYER_ID, type Player } from '@/logic/models/player';
 import type { Handedness } from '@/logic/models/settings';
 import { MAX_NAME_LENGTH } from '@/logic/players/playerNames';
-import { SPACING } from '@/theme/metrics';
 
 import { ColorChoice } from './ColorChoice';
-import { DeletePlayerForm } from './DeletePlayerForm';
+import { DeletePlayerButton } from './DeletePlayerButton';
 import { HandednessControl } from './HandednessControl';
 import { PlayerAvatar } from './PlayerAvatar';
 import { closeScreen } from '../shell/navigation';
@@ -27,37 +25,13 @@ import { CardList } from '../ui/cards/CardList';
 import { ListRow } from '../ui/cards/ListRow';
 import { CountedTextField } from '../ui/inputs/CountedTextField';
 import { layoutStyles } from '../ui/layoutStyles';
-import { HeaderAction } from '../ui/screen/HeaderAction';
-import { ScreenScrollView } from '../ui/screen/Screen';
+import { ScreenFooter, ScreenScrollView } from '../ui/screen/Screen';
 import { BackHeader } from '../ui/screen/ScreenHeader';
-import { Sheet } from '../ui/screen/Sheet';
-import { useSheet } from '../ui/screen/useSheet';
 
 interface PlayerEditorProps {
   player: Player;
   /** A null `newOwnerId` deletes the swings too. */
   onDelete: (newOwnerId: string | null) => void;
-}
-
-function DeletePlayerButton({ player, onDelete }: PlayerEditorProps): ReactNode {
-  const { translate } = useLocalization();
-  const { sheetProps, openSheet, closeSheet } = useSheet();
-
-  return (
-    <>
-      <HeaderAction
-        glyph={Trash2}
-        accessibilityLabel={translate('common.delete')}
-        onPress={openSheet}
-      />
-      <Sheet title={translate('player.delete.title')} {...sheetProps}>
-        <DeletePlayerForm
-          player={player}
-          onConfirm={(newOwnerId) => closeSheet(() => onDelete(newOwnerId))}
-        />
-      </Sheet>
-    </>
-  );
 }
 
 /** Every change applies without a Save button, as in Settings. */
@@ -86,7 +60,7 @@ export function PlayerEditor({ player, onDelete }: PlayerEditorProps): ReactNode
         }
       />
       <KeyboardAvoidingView behavior="padding" style={layoutStyles.fill}>
-        <ScreenScrollView hasBottomInset>
+        <ScreenScrollView>
           <StorageNotice />
           <View style={[layoutStyles.centered, styles.avatar]}>
             <PlayerAvatar player={{ ...player, name }} size={isCompact ? 'xl' : 'hero'} />
@@ -121,14 +95,15 @@ export function PlayerEditor({ player, onDelete }: PlayerEditorProps): ReactNode
               />
             </ListRow>
           </CardList>
+          <ToastSpacer />
+        </ScreenScrollView>
+        <ScreenFooter>
           <Button
             label={translate('common.done')}
             isDisabled={error !== null}
             onPress={closeScreen}
-            style={styles.done}
           />
-          <ToastSpacer />
-        </ScreenScrollView>
+        </ScreenFooter>
       </KeyboardAvoidingView>
     </>
   );
@@ -136,5 +111,4 @@ export function PlayerEditor({ player, onDelete }: PlayerEditorProps): ReactNode
 
 const styles = StyleSheet.create({
   avatar: { flexGrow: 1 },
-  done: { marginTop: SPACING.xs },
 });

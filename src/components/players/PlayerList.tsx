@@ -9,6 +9,8 @@ interface PlayerListProps {
   players: readonly Player[];
   /** Returns an element with a key. */
   renderRow: (player: Player) => ReactElement;
+  /** The list opens at this player's row. */
+  revealedId?: string;
   /** As a fraction of the screen's height. */
   maxHeightRatio?: number;
 }
@@ -17,6 +19,7 @@ interface PlayerListProps {
 export function PlayerList({
   players,
   renderRow,
+  revealedId,
   maxHeightRatio = 0.5,
 }: PlayerListProps): ReactNode {
   const search = usePlayerSearch(players);
@@ -25,7 +28,10 @@ export function PlayerList({
     <>
       <PlayerSearchField search={search} />
       {search.matches.length > 0 ? (
-        <ScrollingCardList maxHeightRatio={maxHeightRatio}>
+        <ScrollingCardList
+          maxHeightRatio={maxHeightRatio}
+          revealedIndex={search.matches.findIndex(({ id }) => id === revealedId)}
+        >
           {search.matches.map(renderRow)}
         </ScrollingCardList>
       ) : (

@@ -48,6 +48,7 @@ export function SwitchPlayerOptions({
       )}
       <PlayerList
         players={players}
+        revealedId={selectedPlayerId}
         renderRow={(player) => (
           <PlayerRow
             key={player.id}

@@ -17,6 +17,8 @@ const BOTTOM_BAR_HEIGHTS: Partial<Record<string, number>> = {
   '(tabs)': TAB_BAR_HEIGHT,
   calibration: FOOTER_HEIGHT,
   onboarding: FOOTER_HEIGHT,
+  player: FOOTER_HEIGHT,
+  players: FOOTER_HEIGHT,
 };
 
 function renderToast(toast: Toast): ReactNode {
