@@ -17,9 +17,9 @@ const MAX_KNOCK_ROTATION_RAD = 1.8;
 const MIN_PEAK_WIDTH_FRACTION = 0.55;
 /** A stroke speeds up once and slows once, which gives about 0.5. Three shakes give under 1/6. */
 const MIN_SPEED_GAIN_FRACTION = 1 / 6;
-/** The long arc of a serve gains as little. It makes from a quarter to one and a half turns. */
+/** A serve or a drive gains as little on its long arc, of a quarter of a turn to two turns. */
 const MIN_LONG_ARC_RAD = Math.PI / 2;
-const MAX_LONG_ARC_RAD = 3 * Math.PI;
+const MAX_LONG_ARC_RAD = 4 * Math.PI;
 /** More than a waggle or a change of grip, and less than a short backswing. */
 const MIN_BACKSWING_RAD = 1;
 
