@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { PLAYER_COLORS } from '@/logic/models/player';
 import { MS_PER_DAY } from '@/logic/timeUnits';
-import { buildPlayer, buildSwing } from '@dev/fixtures/builders';
+import { buildId, buildPlayer, buildSwing } from '@dev/fixtures/builders';
 
 import { defineScene } from './defineScene';
 import { REGULAR_PLAYER, SQUAD } from './seeds';
@@ -110,6 +110,33 @@ defineScene('report-arabic', async ({ app, page }) => {
 defineScene('report-empty', ({ app }) => app.openApp({ url: '/reports' }));
 
 defineScene('named-swing-share', async ({ app, page }) => {
-  await app.openApp({ ...LONG_NAMES, url: `/swing/${LONG_NAMES.swings[0].id}` });
+  await app.openApp({
+    ...SQUAD,
+    url: `/swing/${buildId('demoSwing0-0')}`,
+    player: { name: LONG_NAME_PLAYERS[0].name },
+  });
   await pressButton(page, 'Share');
+});
+
+defineScene('report-image', async ({ app, page }) => {
+  await app.openApp({ ...SQUAD, url: '/reports?range=month' });
+  await typeComment(page, 'Much looser arm this month. Keep turning early.');
+  await pressButton(page, 'Share image');
+  await page.getByRole('img', { name: 'Shared image' }).waitFor();
+});
+
+defineScene('report-discard', async ({ app, page }) => {
+  await app.openApp({ ...SQUAD, url });
+  await pressButton(page, 'Player reports');
+  await typeComment(page, 'Keep turning early.');
+  await pressButton(page, 'Back');
+});
+
+defineScene('named-session-share', async ({ app, page }) => {
+  await app.openApp({
+    ...SQUAD,
+    url: `/session/${buildId('demoSession0')}`,
+    player: { name: 'Alex' },
+  });
+  await pressButton(page, 'Share session');
 });
