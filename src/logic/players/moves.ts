@@ -45,6 +45,7 @@ export function getTargetSession(
   return {
     ...related,
     title: related.title ?? session.title,
+    workout: related.workout ?? session.workout,
     startedAt: session.startedAt < related.startedAt ? session.startedAt : related.startedAt,
   };
 }
