@@ -139,10 +139,15 @@ describe('a clipped accelerometer', () => {
     expect(computeRelativeError(repairSamples(samples).peakAccelMs2, 48)).toBeLessThan(0.02);
   });
 
-  it('reads at most four times the limit', () => {
-    const samples = clipAccel(recordTurn(createBell(60, 120), 0.15));
+  it.each([
+    { rangeG: 2, expectedG: 8 },
+    { rangeG: 8, expectedG: 16 },
+  ])('reads at most $expectedG g with a range of $rangeG g', ({ rangeG, expectedG }) => {
+    const samples = recordTurn(createBell(60, 120), 0.15).map((sample) =>
+      clipSample(sample, ACCEL_AXES, rangeG * GRAVITY_MS2),
+    );
 
-    expect(repairSamples(samples).peakAccelMs2).toBeCloseTo(4 * ACCEL_LIMIT_MS2);
+    expect(repairSamples(samples).peakAccelMs2).toBeCloseTo(expectedG * GRAVITY_MS2);
   });
 
   it('keeps the readings of a plateau that lasts to the end of the stream', () => {

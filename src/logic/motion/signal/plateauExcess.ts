@@ -1,4 +1,4 @@
-import { MS_PER_S } from '../physics';
+import { GRAVITY_MS2, MS_PER_S } from '../physics';
 import type { MotionSample } from '../types';
 import {
   computeFlankSlopes,
@@ -14,11 +14,15 @@ import type { SensorAxis } from './samples';
 const MIN_WRIST_RADIUS_M = 0.13;
 const MAX_WRIST_RADIUS_M = 0.16;
 /** A longer peak moves more of the arm, so its radius grows by this much with each second. */
-const RADIUS_GROWTH_MPS = 0.45;
+const RADIUS_GROWTH_MPS = 0.5;
+/** Beyond this, a faster rotation is mostly a roll of the forearm, which has little radius. */
+const MAX_CENTRIPETAL_EXCESS_MS2 = 6 * GRAVITY_MS2;
 /** A roll about the device's own axis has no radius, and may still exceed the limit by this much. */
 const MAX_UNEXPLAINED_GYRO_FRACTION = 0.05;
 /** A straight push has no rotation, and may still exceed the limit by this much. */
 const MAX_UNEXPLAINED_ACCEL_FRACTION = 0.3;
+/** Few strokes reach more on one axis, so a higher estimate would mostly set false records. */
+const HARD_STROKE_ACCEL_MS2 = 16 * GRAVITY_MS2;
 /** The joints of an arm turn less than this in one peak. A plateau that covers more is a spin. */
 const MAX_PEAK_ROTATION_RAD = 1.5 * Math.PI;
 
@@ -54,23 +58,30 @@ function computeCentripetalExcess(plateau: Plateau): ExcessCurve {
   });
 }
 
+/** Returns the height of the half sine that spans the plateau with the mean slope of its flanks. */
+function computeHalfSineExcess(plateau: Plateau): number {
+  const [slopeBefore, slopeAfter] = computeFlankSlopes(plateau);
+  return (((slopeBefore + slopeAfter) / 2) * plateau.durationMs) / Math.PI;
+}
+
 /**
  * The acceleration continues its flanks, but no higher than a half sine with their slope or than
  * the rotation can explain. It rises at least as much as the rotation requires.
  */
 export function estimateAccelExcess(plateau: Plateau): ExcessCurve {
-  const { axis, limit, samples, durationMs } = plateau;
-  const [slopeBefore, slopeAfter] = computeFlankSlopes(plateau);
-  const halfSineExcess = (((slopeBefore + slopeAfter) / 2) * durationMs) / Math.PI;
-  const squaredRates = samples.map((sample) => computeSquaredTurnRate(sample, axis));
-  const maxExcess = Math.max(
-    Math.max(...squaredRates) * MIN_WRIST_RADIUS_M,
-    Math.abs(limit) * MAX_UNEXPLAINED_ACCEL_FRACTION,
+  const limitMs2 = Math.abs(plateau.limit);
+  const squaredRates = plateau.samples.map((sample) =>
+    computeSquaredTurnRate(sample, plateau.axis),
   );
-  return computeUpperEnvelope(
-    limitPeak(interpolateFlanks(plateau), Math.min(halfSineExcess, maxExcess)),
-    computeCentripetalExcess(plateau),
+  const explainedExcess = Math.max(...squaredRates) * MIN_WRIST_RADIUS_M;
+  const unexplainedExcess = limitMs2 * MAX_UNEXPLAINED_ACCEL_FRACTION;
+  const maxExcess = Math.max(explainedExcess, unexplainedExcess);
+  const curve = computeUpperEnvelope(
+    limitPeak(interpolateFlanks(plateau), Math.min(computeHalfSineExcess(plateau), maxExcess)),
+    limitPeak(computeCentripetalExcess(plateau), MAX_CENTRIPETAL_EXCESS_MS2),
   );
+  const hardStrokeExcess = Math.max(HARD_STROKE_ACCEL_MS2 - limitMs2, unexplainedExcess);
+  return curve.map((excess) => Math.min(excess, hardStrokeExcess));
 }
 
 /**
