@@ -17,6 +17,7 @@ export async function readStorage(storage: KeyValueStorage): Promise<Required<St
     otherPlayers: players.slice(1),
     selectedPlayerId,
     calibration: calibrationRepository.state.getState().value,
+    contests: [...repositories.contestRepository.state.getState().itemsById.values()],
     sessions: [...sessionRepository.state.getState().itemsById.values()],
     swings,
   };

@@ -1,6 +1,7 @@
 import compact from 'lodash/compact';
 
 import type { Calibration } from '@/logic/models/calibration';
+import type { Contest } from '@/logic/models/contest';
 import { FIRST_PLAYER_ID, type Player } from '@/logic/models/player';
 import { completeProfile } from '@/logic/models/profile';
 import type { Session } from '@/logic/models/session';
@@ -19,6 +20,7 @@ export interface StorageSeed {
   selectedPlayerId?: string;
   swings?: readonly Swing[];
   sessions?: readonly Session[];
+  contests?: readonly Contest[];
   calibration?: Calibration | null;
 }
 
@@ -47,6 +49,7 @@ export async function seedStorage(
     selectedPlayerId,
     swings,
     sessions,
+    contests,
     calibration,
   } = seed;
   const repositories = openRepositories(storage, locale);
@@ -58,6 +61,7 @@ export async function seedStorage(
     );
   }
   if (calibration) await repositories.calibrationRepository.updateValue(() => calibration);
+  if (contests) await repositories.contestRepository.saveItems(contests);
   if (sessions) await repositories.sessionRepository.saveItems(sessions);
   if (swings) await repositories.swingRepository.importSwings(swings);
 }

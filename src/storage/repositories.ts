@@ -1,6 +1,7 @@
 import difference from 'lodash/difference';
 
 import type { Calibration } from '@/logic/models/calibration';
+import type { Contest } from '@/logic/models/contest';
 import { completeProfile, createProfile, type Profile } from '@/logic/models/profile';
 import { interruptIfMeasuring, type Session } from '@/logic/models/session';
 import { createDefaultSettings } from '@/logic/models/settings';
@@ -13,6 +14,7 @@ import type { LocaleService, Services } from '@/services/types';
 import { createCollectionRepository, type CollectionRepository } from './collectionRepository';
 import {
   CALIBRATION_FORMAT,
+  CONTEST_FORMAT,
   DELIVERY_RECORD_FORMAT,
   LINK_STATE_FORMAT,
   PROFILE_FORMAT,
@@ -22,6 +24,7 @@ import type { ItemFormat } from './formats/format';
 import { createStorageContext, type Repository } from './repository';
 import {
   CALIBRATION_KEY,
+  CONTESTS_KEY_PREFIX,
   DELIVERY_RECORD_KEY,
   LINK_STATE_KEY,
   PROFILE_KEY,
@@ -37,6 +40,7 @@ export interface Repositories {
   profileRepository: ValueRepository<Profile>;
   calibrationRepository: ValueRepository<Calibration | null>;
   sessionRepository: CollectionRepository<Session>;
+  contestRepository: CollectionRepository<Contest>;
   swingRepository: SwingRepository;
   linkStateRepository: ValueRepository<LinkState | null>;
   deliveryRepository: ValueRepository<DeliveryRecord>;
@@ -96,6 +100,10 @@ export function createRepositories(
     sessionRepository: createCollectionRepository(context, {
       keyPrefix: SESSIONS_KEY_PREFIX,
       itemFormat: STORED_SESSION_FORMAT,
+    }),
+    contestRepository: createCollectionRepository(context, {
+      keyPrefix: CONTESTS_KEY_PREFIX,
+      itemFormat: CONTEST_FORMAT,
     }),
     swingRepository: createSwingRepository(context),
     linkStateRepository: createValueRepository(context, {

@@ -9,6 +9,7 @@ export const SWING_KEY_PREFIX = 'swing:';
 /** Each is followed by a page number. */
 export const SWING_INDEX_KEY_PREFIX = 'swingIndex:';
 export const SESSIONS_KEY_PREFIX = 'sessions:';
+export const CONTESTS_KEY_PREFIX = 'contests:';
 
 /** In the watch's storage. */
 export const WATCH_SETTINGS_KEY = 'watchSettings';

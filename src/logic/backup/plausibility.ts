@@ -1,3 +1,4 @@
+import type { Contest } from '../models/contest';
 import type { Session } from '../models/session';
 import type { Swing } from '../models/swing';
 import { SPORT_PROFILES } from '../motion/sportProfiles';
@@ -8,6 +9,10 @@ const MAX_TIME_MS = Date.UTC(2100, 0);
 function isPlausibleTimestamp(timestamp: string): boolean {
   const timeMs = Date.parse(timestamp);
   return timeMs >= 0 && timeMs < MAX_TIME_MS;
+}
+
+export function isPlausibleContest({ startedAt }: Contest): boolean {
+  return isPlausibleTimestamp(startedAt);
 }
 
 export function isPlausibleSession({ startedAt, endedAt }: Session): boolean {

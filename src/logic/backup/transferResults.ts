@@ -4,7 +4,7 @@ export type TransferKind = 'csv' | 'backup' | 'restore';
 
 export interface ExportCounts {
   swingCount: number;
-  /** The stored swings and sessions that could not be read, and so are not in the file. */
+  /** The stored swings, sessions and contests that could not be read, and so are not in the file. */
   unreadableCount: number;
 }
 

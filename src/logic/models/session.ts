@@ -22,6 +22,8 @@ export interface Session {
   state: 'idle' | 'measuring' | 'stopped' | 'interrupted';
   /** Absent for free swings. */
   workout?: Workout;
+  /** The contest that the swings count in. It can have been deleted. */
+  contestId?: string;
 }
 
 export function createSession(

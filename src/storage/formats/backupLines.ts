@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { ExportCounts } from '@/logic/backup/transferResults';
+import type { Contest } from '@/logic/models/contest';
 import type { PartialProfile } from '@/logic/models/profile';
 import type { Session } from '@/logic/models/session';
 import type { Swing } from '@/logic/models/swing';
@@ -15,9 +16,10 @@ import * as version2 from './version2';
 /** A line after the header. `counts` is the last, so a file without it is truncated. */
 export type BackupEntry =
   | { type: 'profile'; profile: PartialProfile }
+  | { type: 'contest'; contest: Contest }
   | { type: 'session'; session: Session }
   | { type: 'swing'; swing: Swing }
-  | ({ type: 'counts'; sessionCount: number } & ExportCounts);
+  | ({ type: 'counts'; contestCount: number; sessionCount: number } & ExportCounts);
 
 const HEADER_TYPE = 'velarcBackup';
 

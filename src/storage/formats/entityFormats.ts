@@ -1,4 +1,7 @@
+import { z } from 'zod';
+
 import type { Calibration } from '@/logic/models/calibration';
+import type { Contest } from '@/logic/models/contest';
 import type { PartialProfile } from '@/logic/models/profile';
 import type { Session } from '@/logic/models/session';
 import type { SwingSummary } from '@/logic/models/swing';
@@ -40,6 +43,15 @@ export const SESSION_FORMAT = createFormat({
   schema: version2.sessionSchema,
   unpackData: (session): Session => session,
   packValue: (session) => session,
+});
+
+export const CONTEST_FORMAT = createFormat({
+  // Version 1 has no contests.
+  version1Schema: z.never(),
+  migrateData: (contest) => contest,
+  schema: version2.contestSchema,
+  unpackData: (contest): Contest => contest,
+  packValue: (contest) => contest,
 });
 
 export const PROFILE_FORMAT = createFormat({

@@ -61,6 +61,6 @@ export function migrateBackupEntry(
     case 'swing':
       return { ...entry, swing: migrateSwing(entry.swing, timeZone) };
     case 'counts':
-      return entry;
+      return { ...entry, contestCount: 0 };
   }
 }

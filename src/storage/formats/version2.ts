@@ -77,6 +77,7 @@ export const sessionSchema = version1.sessionSchema.extend({
   movedFromId: idSchema.optional(),
   playerId: playerIdSchema,
   workout: ignoreInvalid(workoutSchema),
+  contestId: idSchema.optional(),
 });
 export type Session = z.infer<typeof sessionSchema>;
 
@@ -84,6 +85,28 @@ const radarMatchSchema = z.object({
   radarKmh: z.number().positive(),
   measuredKmh: z.number().positive(),
 });
+
+const turnSchema = z.object({
+  playerId: playerIdSchema,
+  roundIndex: countSchema,
+  isDeferred: z.boolean().optional(),
+});
+
+export const contestSchema = z
+  .object({
+    id: idSchema,
+    playerIds: z.array(playerIdSchema).max(40),
+    sportId: version1.sportIdSchema,
+    roundCount: z.int().min(1).max(10),
+    turnSwingCount: z.int().min(1).max(10),
+    scoring: z.enum(['best', 'average']),
+    startedAt: version1.timestampSchema,
+    utcOffsetMinutes: utcOffsetMinutesSchema,
+    status: z.enum(['active', 'completed', 'endedEarly']),
+    pendingTurns: z.array(turnSchema),
+    discardedSwingIds: z.array(idSchema),
+  })
+  .refine(({ status, pendingTurns }) => status !== 'active' || pendingTurns.length > 0);
 
 const playerSchema = z.object({
   id: playerIdSchema,
@@ -125,8 +148,9 @@ export type OutboxRecord = z.infer<typeof outboxRecordSchema>;
 
 export const backupEntrySchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('profile'), profile: profileSchema }),
+  z.object({ type: z.literal('contest'), contest: contestSchema }),
   z.object({ type: z.literal('session'), session: sessionSchema }),
   z.object({ type: z.literal('swing'), swing: swingSchema }),
-  version1.backupCountsSchema,
+  version1.backupCountsSchema.extend({ contestCount: countSchema.default(0) }),
 ]);
 export type BackupEntry = z.infer<typeof backupEntrySchema>;

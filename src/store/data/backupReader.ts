@@ -1,6 +1,11 @@
 import { createLineDecoder } from '@/logic/backup/lineDecoder';
-import { isPlausibleSession, isPlausibleSwing } from '@/logic/backup/plausibility';
+import {
+  isPlausibleContest,
+  isPlausibleSession,
+  isPlausibleSwing,
+} from '@/logic/backup/plausibility';
 import { BackupFileError, MAX_BACKUP_SIZE_GB } from '@/logic/backup/transferResults';
+import type { Contest } from '@/logic/models/contest';
 import type { PartialProfile } from '@/logic/models/profile';
 import type { Session } from '@/logic/models/session';
 import type { Swing } from '@/logic/models/swing';
@@ -19,10 +24,11 @@ const BYTES_PER_GB = 1_000_000_000;
 /** The entries of consecutive lines of a backup. */
 export interface BackupBatch {
   profile: PartialProfile | null;
+  contests: Contest[];
   sessions: Session[];
   swings: Swing[];
   unreadableCount: number;
-  /** The number of sessions and swings in the whole file, if the batch has the `counts` entry. */
+  /** The file's number of contests, sessions and swings, if the batch has the `counts` entry. */
   declaredItemCount: number | null;
 }
 
@@ -32,12 +38,15 @@ type ReadBatch = () => Promise<BackupBatch | null>;
 function addLine(batch: BackupBatch, line: string, origin: DataOrigin): void {
   const entry = parseBackupEntry(line, origin);
   if (entry?.type === 'profile') batch.profile = entry.profile;
-  else if (entry?.type === 'session' && isPlausibleSession(entry.session))
+  else if (entry?.type === 'contest' && isPlausibleContest(entry.contest)) {
+    batch.contests.push(entry.contest);
+  } else if (entry?.type === 'session' && isPlausibleSession(entry.session)) {
     batch.sessions.push(entry.session);
-  else if (entry?.type === 'swing' && isPlausibleSwing(entry.swing)) batch.swings.push(entry.swing);
-  else if (entry?.type === 'counts')
-    batch.declaredItemCount = entry.sessionCount + entry.swingCount;
-  else if (containsBackupHeader(line)) throw new BackupFileError('joinedFiles');
+  } else if (entry?.type === 'swing' && isPlausibleSwing(entry.swing)) {
+    batch.swings.push(entry.swing);
+  } else if (entry?.type === 'counts') {
+    batch.declaredItemCount = entry.contestCount + entry.sessionCount + entry.swingCount;
+  } else if (containsBackupHeader(line)) throw new BackupFileError('joinedFiles');
   else batch.unreadableCount += 1;
 }
 
@@ -80,6 +89,7 @@ export async function openBackup(
 
     const batch: BackupBatch = {
       profile: null,
+      contests: [],
       sessions: [],
       swings: [],
       unreadableCount: 0,

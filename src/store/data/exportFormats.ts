@@ -84,13 +84,18 @@ function countUnreadableSessions({ sessionRepository, swingRepository }: Reposit
 }
 
 async function writeBackup(writer: FileWriter, context: TransferContext): Promise<ExportCounts> {
-  const { profileRepository, sessionRepository, swingRepository } = context.repositories;
+  const { contestRepository, profileRepository, sessionRepository, swingRepository } =
+    context.repositories;
   // Listed before the sessions are read, so that a swing saved meanwhile has its session.
   const swingIds = await swingRepository.listSwingIds();
   const profile = profileRepository.state.getState().value;
+  const contests = [...contestRepository.state.getState().itemsById.values()];
   const sessions = [...sessionRepository.state.getState().itemsById.values()];
 
   await writer.appendText(BACKUP_HEADER_LINE + formatBackupLines([{ type: 'profile', profile }]));
+  await writer.appendText(
+    formatBackupLines(contests.map((contest) => ({ type: 'contest', contest }))),
+  );
   for (const batch of chunk(sessions, EXPORT_BATCH_ITEM_COUNT)) {
     await writer.appendText(
       formatBackupLines(batch.map((session) => ({ type: 'session', session }))),
@@ -99,9 +104,12 @@ async function writeBackup(writer: FileWriter, context: TransferContext): Promis
   const counts = await appendSwings(writer, context, swingIds, (swings) =>
     formatBackupLines(swings.map((swing) => ({ type: 'swing', swing }))),
   );
-  counts.unreadableCount += countUnreadableSessions(context.repositories);
+  counts.unreadableCount +=
+    countUnreadableSessions(context.repositories) + contestRepository.countUnreadable();
   await writer.appendText(
-    formatBackupLines([{ type: 'counts', sessionCount: sessions.length, ...counts }]),
+    formatBackupLines([
+      { type: 'counts', contestCount: contests.length, sessionCount: sessions.length, ...counts },
+    ]),
   );
   return counts;
 }
