@@ -40,6 +40,7 @@ interface TextVariantDefinition {
 }
 
 export const TEXT_VARIANTS = {
+  heroTitle: { font: SERIF, fontSize: 56, lineHeight: 66, maxScale: 1 },
   screenTitle: { font: SERIF, fontSize: 36, lineHeight: 44, maxScale: 1.25 },
   headerTitle: { font: SERIF, fontSize: 28, lineHeight: 34, maxScale: 1.4 },
   sectionTitle: { font: SERIF, fontSize: 24, lineHeight: 28, maxScale: 1.6 },

@@ -19,6 +19,8 @@ import { Touchable } from '../ui/Touchable';
 
 interface PlayerRowProps {
   player: Player;
+  /** Defaults to the player's handedness. */
+  caption?: string;
   isSelected: boolean;
   onPress: () => void;
   /** A separate control at the trailing edge. */
@@ -26,18 +28,24 @@ interface PlayerRowProps {
 }
 
 /** One option in a choice of players. */
-export function PlayerRow({ player, isSelected, onPress, accessory }: PlayerRowProps): ReactNode {
+export function PlayerRow({
+  player,
+  caption,
+  isSelected,
+  onPress,
+  accessory,
+}: PlayerRowProps): ReactNode {
   const styles = useStyles();
   const { translate } = useLocalization();
   const getDisplayName = useDisplayName();
-  const handedness = translate(`player.hands.${player.handed}`);
+  const details = caption ?? translate(`player.hands.${player.handed}`);
 
   return (
     <Row style={[styles.row, isSelected && styles.selectedRow]}>
       <Touchable
         role="radio"
         aria-checked={isSelected}
-        accessibilityLabel={joinSpokenDetails(getDisplayName(player), handedness)}
+        accessibilityLabel={joinSpokenDetails(getDisplayName(player), details)}
         onPress={onPress}
         style={styles.option}
       >
@@ -45,7 +53,7 @@ export function PlayerRow({ player, isSelected, onPress, accessory }: PlayerRowP
         <View style={layoutStyles.fill}>
           <PlayerName player={player} numberOfLines={2} />
           <AppText variant="caption" color="textSecondary">
-            {handedness}
+            {details}
           </AppText>
         </View>
         {isSelected && <Icon glyph={CircleCheck} color="accentText" />}

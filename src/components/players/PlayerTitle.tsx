@@ -6,13 +6,16 @@ import type { Player } from '@/logic/models/player';
 
 import { PlayerName } from './PlayerName';
 
-/** In Latin letters. A CJK character is as wide as two. */
 const MAX_LARGE_NAME_WIDTH = 18;
+
+/** In Latin letters. A CJK character is as wide as two. */
+export function estimateNameWidth(name: string): number {
+  return countGraphemes(name) * (detectWritingSystem(name) === 'cjk' ? 2 : 1);
+}
 
 /** A player's name as the title of a card. A long name is set smaller, to fit in two lines. */
 export function PlayerTitle({ player }: { player: Player }): ReactNode {
-  const name = player.name ?? '';
-  const nameWidth = countGraphemes(name) * (detectWritingSystem(name) === 'cjk' ? 2 : 1);
+  const nameWidth = estimateNameWidth(player.name ?? '');
 
   return (
     <PlayerName

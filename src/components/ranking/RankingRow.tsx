@@ -14,6 +14,7 @@ import { AppText } from '../ui/AppText';
 import { layoutStyles } from '../ui/layoutStyles';
 import { Row } from '../ui/Row';
 import { QuantityText } from '../ui/stats/QuantityText';
+import { RecordBadge } from '../ui/stats/RecordBadge';
 import { TextColumn } from '../ui/TextColumn';
 import { Touchable } from '../ui/Touchable';
 
@@ -40,8 +41,7 @@ interface RankingRowProps {
   score?: RankedScore;
   /** Replaces the line under the name. */
   caption?: string;
-  /** Shown after the name, such as a `RecordBadge`. */
-  accessory?: ReactNode;
+  hasNewRecord?: boolean;
   onPress?: () => void;
 }
 
@@ -50,7 +50,7 @@ export function RankingRow({
   playerId,
   score,
   caption,
-  accessory,
+  hasNewRecord,
   onPress,
 }: RankingRowProps): ReactNode {
   const { translate, formatNumber, formatSpeed } = useLocalization();
@@ -74,13 +74,13 @@ export function RankingRow({
       <PlayerAvatar player={player} />
       <Row isJustified style={[layoutStyles.fill, styles.details]}>
         <TextColumn>
-          <Row>
+          <Row style={styles.name}>
             <PlayerName
               player={player}
               color={score ? 'textPrimary' : 'textSecondary'}
               numberOfLines={2}
             />
-            {accessory}
+            {hasNewRecord && <RecordBadge label={translate('common.record')} />}
           </Row>
           <AppText variant="caption" color={hasImproved ? 'success' : 'textSecondary'}>
             {caption ?? scoreCaption}
@@ -111,6 +111,7 @@ export function RankingRow({
         getDisplayName(player),
         speed?.text,
         caption ?? scoreCaption,
+        hasNewRecord && translate('measure.newRecord'),
       )}
       onPress={onPress}
       style={styles.row}
@@ -128,5 +129,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   rank: { minWidth: RANK_WIDTH, marginHorizontal: SPACING.xs },
+  name: { flexWrap: 'wrap' },
   details: { marginStart: SPACING.md },
 });

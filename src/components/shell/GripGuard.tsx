@@ -1,12 +1,41 @@
-import { useCallback, useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { useIsFocused } from 'expo-router';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import { BackHandler, Platform, View, type GestureResponderEvent } from 'react-native';
 
 import { useMeasurementStore, useStores } from '@/hooks/useStores';
+import type { MeasurementStore } from '@/store/measurement/measurementStore';
 
 import { layoutStyles } from '../ui/layoutStyles';
 import { TapFilterContext } from '../ui/Touchable';
 
 const MAX_TAP_DURATION_MS = 500;
+
+function isBackGestureUnintended(measurementStore: MeasurementStore): boolean {
+  return measurementStore.getState().hasSwungSince(Date.now() - MAX_TAP_DURATION_MS);
+}
+
+/** While the calling screen is focused, Android's back button calls `onPress` instead of leaving. */
+export function useBackPress(onPress: () => void): void {
+  const { measurementStore } = useStores();
+  const isFocused = useIsFocused();
+  const handlePress = useEffectEvent(onPress);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android' || !isFocused) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      if (!isBackGestureUnintended(measurementStore)) handlePress();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [measurementStore, isFocused]);
+}
 
 /**
  * Keeps the hand that grips the phone from operating it. While the phone measures, controls ignore
@@ -38,7 +67,7 @@ export function GripGuard({ children }: PropsWithChildren): ReactNode {
   useEffect(() => {
     if (Platform.OS !== 'android' || !isMeasuring) return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () =>
-      measurementStore.getState().hasSwungSince(Date.now() - MAX_TAP_DURATION_MS),
+      isBackGestureUnintended(measurementStore),
     );
     return () => subscription.remove();
   }, [measurementStore, isMeasuring]);

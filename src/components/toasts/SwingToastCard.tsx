@@ -9,7 +9,6 @@ import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
 import { useIsRecord } from '@/hooks/useIsRecord';
 import { useLocalization } from '@/hooks/useLocalization';
 import { usePlayer } from '@/hooks/usePlayer';
-import { useRecord } from '@/hooks/useRecord';
 import { usePlayerId } from '@/hooks/useSelectedPlayer';
 import { useSelectedSport } from '@/hooks/useSelectedSport';
 import { useMeasurementStore, useSwingStore, useWatchStore } from '@/hooks/useStores';
@@ -32,11 +31,13 @@ import { RecordBadge } from '../ui/stats/RecordBadge';
 import { Touchable } from '../ui/Touchable';
 import { LINK_STATUS_COLORS } from '../watch/linkStatusColors';
 
-/** Returns the best speed of the selected sport without `swingId`, if that swing is its record. */
+/** If `swingId` is a record, returns its player's best speed in that sport without it. */
 function usePreviousRecordKmh(swingId: string): number | undefined {
-  const sportId = useSelectedSport();
-  const fastestOtherKmh = useFastestOtherKmh(swingId, sportId);
-  return useRecord(sportId)?.id === swingId ? fastestOtherKmh : undefined;
+  const selectedSportId = useSelectedSport();
+  const record = useSwingStore(({ records }) => records.find(({ id }) => id === swingId));
+  const sportId = record?.sportId ?? selectedSportId;
+  const fastestOtherKmh = useFastestOtherKmh(swingId, sportId, record?.playerId);
+  return record && fastestOtherKmh;
 }
 
 /** A swing from the watch can arrive after another player has been selected. */

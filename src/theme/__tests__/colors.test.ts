@@ -9,6 +9,8 @@ const TEXT_COLORS: ColorName[] = [
   'textPrimary',
   'textSecondary',
   'accentText',
+  'silver',
+  'bronze',
   'success',
   'danger',
 ];

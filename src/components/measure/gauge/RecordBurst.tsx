@@ -1,75 +1,15 @@
-import { range } from 'd3-array';
-import { useEffect, type ReactNode } from 'react';
-import { View } from 'react-native';
-import Animated, {
-  Easing,
-  interpolate,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import type { ReactNode } from 'react';
 
-import { useRecord } from '@/hooks/useRecord';
-import { useSelectedSport } from '@/hooks/useSelectedSport';
-import { useToastStore } from '@/hooks/useStores';
-import { createStylesHook } from '@/hooks/useTheme';
-import { RADIUS } from '@/theme/metrics';
+import { useSwingStore, useToastStore } from '@/hooks/useStores';
 
-import { layoutStyles } from '../../ui/layoutStyles';
-
-const BURST_ANIMATION = { duration: 700, easing: Easing.out(Easing.cubic) };
-const PARTICLE_ANGLES_DEG = range(0, 360, 20);
-
-interface RecordBurstProps {
-  radius: number;
-}
+import { ParticleBurst } from '../../ui/ParticleBurst';
 
 /** Celebrates a new record once, as its toast appears. */
-export function RecordBurst({ radius }: RecordBurstProps): ReactNode {
-  const sportId = useSelectedSport();
-  const recordId = useRecord(sportId)?.id;
-  const isNewRecord = useToastStore((state) =>
-    state.toasts.some((toast) => toast.kind === 'swing' && toast.swingId === recordId),
+export function RecordBurst({ radius }: { radius: number }): ReactNode {
+  const swingId = useToastStore(
+    ({ toasts }) => toasts.find((toast) => toast.kind === 'swing')?.swingId,
   );
+  const isNewRecord = useSwingStore(({ records }) => records.some(({ id }) => id === swingId));
 
-  return isNewRecord && <Particles key={recordId} radius={radius} />;
+  return isNewRecord && <ParticleBurst key={swingId} radius={radius} />;
 }
-
-/** With reduced motion the animation jumps to its end, where the particles are transparent. */
-function Particles({ radius }: RecordBurstProps): ReactNode {
-  const styles = useStyles();
-  const progress = useSharedValue(0);
-  useEffect(() => progress.set(withTiming(1, BURST_ANIMATION)), [progress]);
-
-  const animatedStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(progress.get(), [0, 0.6, 1], [0, 1, 0]),
-    transform: [{ scale: interpolate(progress.get(), [0, 1], [0.4, 1.05]) }],
-  }));
-
-  return (
-    <Animated.View style={[layoutStyles.overlay, layoutStyles.centered, animatedStyle]}>
-      {PARTICLE_ANGLES_DEG.map((angleDeg, particleIndex) => {
-        const distance = particleIndex % 2 === 0 ? radius : radius * 0.8;
-        return (
-          <View
-            key={angleDeg}
-            style={[
-              styles.particle,
-              { transform: [{ rotate: `${angleDeg}deg` }, { translateY: -distance }] },
-            ]}
-          />
-        );
-      })}
-    </Animated.View>
-  );
-}
-
-const useStyles = createStylesHook((colors) => ({
-  particle: {
-    position: 'absolute',
-    width: 4,
-    height: 16,
-    borderRadius: RADIUS.full,
-    backgroundColor: colors.accent,
-  },
-}));
