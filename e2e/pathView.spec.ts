@@ -61,6 +61,24 @@ test('a drag on the slider moves the hand back along the path', async ({ page })
   await expect.poll(getHandX).toBeLessThan(peakX - 50);
 });
 
+test('a replay of 700 ms lasts four times as long', async ({ page }) => {
+  const startMs = Date.now();
+
+  await pressButton(page, 'Replay in slow motion');
+
+  await expect(page.getByRole('slider')).toHaveAttribute('aria-valuenow', '700');
+  expect(Date.now() - startMs).toBeGreaterThan(2800);
+});
+
+test('a replay can be paused before its end', async ({ page }) => {
+  await pressButton(page, 'Replay in slow motion');
+
+  await getButton(page, 'Pause the replay').press('Enter');
+
+  await expect(getButton(page, 'Replay in slow motion')).toBeVisible();
+  await expect(page.getByRole('slider')).not.toHaveAttribute('aria-valuetext', /Follow-through/);
+});
+
 test('a replay does not redraw the SVG', async ({ page }) => {
   const redrawCount = await countRedraws(page, async () => {
     await pressButton(page, 'Replay in slow motion');

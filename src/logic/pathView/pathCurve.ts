@@ -8,9 +8,6 @@ import { createCubicSpline } from '../motion/cubicSpline';
 import type { TimeSpan } from '../motion/motionFrames';
 import { MS_PER_S } from '../motion/physics';
 
-/** With a smaller mean sideways offset, as in an overhead stroke, the arc has no clear side. */
-const MIN_SIDE_OFFSET_M = 0.05;
-
 export type PathPart = 'backswing' | 'forwardSwing' | 'followThrough';
 
 /** As seen along the direction of the swing. */
@@ -81,12 +78,16 @@ export function findPartAt({ spans }: PathCurve, timeMs: number): PathPart {
 
 /**
  * Returns the side of the path on which the player stands. The hand curves around the body, so the
- * result also holds for a backhand and for a swing on the non-dominant side.
+ * result also holds for a backhand and for a swing on the non-dominant side. An overhead stroke
+ * curves downward instead, and is played from the forehand's stance.
  */
 export function findBodySide({ points }: PathCurve, handedness: Handedness): BodySide {
+  // Offsets are from the origin, where the hand moves fastest horizontally.
   const swingPoints = points.filter(({ tMs }) => tMs >= 0);
   const leftOffsetM = mean(swingPoints, ({ position }) => position[1]) ?? 0;
-  const isLeft =
-    Math.abs(leftOffsetM) < MIN_SIDE_OFFSET_M ? handedness === 'right' : leftOffsetM > 0;
+  const isOverhead = [points[0], points[points.length - 1]].every(
+    ({ position }) => -position[2] > Math.abs(leftOffsetM),
+  );
+  const isLeft = isOverhead ? handedness === 'right' : leftOffsetM > 0;
   return isLeft ? 'left' : 'right';
 }

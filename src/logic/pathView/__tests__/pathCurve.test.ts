@@ -45,6 +45,7 @@ it.each([
 it.each([
   ['forehand', 'right', 20, 'left'],
   ['backhand', 'right', 160, 'right'],
+  ['steep backhand', 'right', 95, 'right'],
   ['overhead stroke', 'right', 270, 'left'],
   ['forehand', 'left', 160, 'right'],
   ['backhand', 'left', 20, 'left'],
