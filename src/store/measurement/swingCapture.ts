@@ -44,13 +44,23 @@ export function startSwingCapture({
   let latestSampleMs = -Infinity;
   let isStopped = false;
 
+  /** Callbacks wait here until the pipeline returns: one can stop it, and it is not re-entrant. */
+  const pendingCallbacks: (() => void)[] = [];
+
   const pipeline = createMotionPipeline({
     ...pipelineOptions,
-    onLowSampleRate: () => onFault('lowSampleRate'),
-    onSwing: (swing) => onSwing({ ...swing, startMs: swing.startMs + clockOffsetMs }),
+    onLowSampleRate: () => pendingCallbacks.push(() => onFault('lowSampleRate')),
+    onSwing: (swing) =>
+      pendingCallbacks.push(() => onSwing({ ...swing, startMs: swing.startMs + clockOffsetMs })),
     onRejection: (rejection) =>
-      onRejection({ ...rejection, startMs: rejection.startMs + clockOffsetMs }),
+      pendingCallbacks.push(() =>
+        onRejection({ ...rejection, startMs: rejection.startMs + clockOffsetMs }),
+      ),
   });
+
+  function runPendingCallbacks(): void {
+    while (pendingCallbacks.length > 0) pendingCallbacks.shift()?.();
+  }
 
   const watchdog = startSampleWatchdog(() => onFault('sensorsStalled'));
 
@@ -59,7 +69,7 @@ export function startSwingCapture({
     if (Number.isFinite(sample.t)) latestSampleMs = sample.t + clockOffsetMs;
     watchdog.recordSample();
     pipeline.pushSample(sample);
-    // A pipeline callback can stop the capture.
+    runPendingCallbacks();
     if (isStopped) return;
     const isSwinging = pipeline.isSwingInProgress();
     if (isSwinging) lastSwingMotionMs = Date.now();
@@ -74,6 +84,7 @@ export function startSwingCapture({
       unsubscribe();
       watchdog.stopWatchdog();
       pipeline.flushPendingSwing();
+      runPendingCallbacks();
     },
   };
 }
