@@ -2,14 +2,15 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { useSelectedPlayer } from '@/hooks/useSelectedPlayer';
-import { useMeasurementStore } from '@/hooks/useStores';
+import { useMeasurementStore, useWorkoutStore } from '@/hooks/useStores';
 
 import type { DevEnvironment } from './devEnvironment';
+import { drawWorkoutStroke } from './workoutStrokes';
 
 /** Longer than a simulated swing, with time to read its result. */
 const SWING_INTERVAL_MS = 4500;
 
-/** Plays swings of the selected sport while the phone measures. Calibration gets a still phone. */
+/** Plays swings while the phone measures, and follows a workout's sets and rests. */
 export function useAutoplay({
   optionsStore,
   fakeMotionSource,
@@ -23,17 +24,21 @@ export function useAutoplay({
     session?.state === 'measuring' ? session.sportId : null,
   );
   const handedness = useSelectedPlayer().handed;
+  const workout = useWorkoutStore((state) => state.activeWorkout?.workout);
 
   useEffect(() => {
-    if (!isEnabled || sportId === null) return;
+    if (!isEnabled || sportId === null || workout?.rest) return;
     const swingOptions = { sportId, handedness };
 
     function playSwingIfIdle(): void {
-      if (!fakeMotionSource.isPlaying()) motionPlayer.playRandomSwing(swingOptions);
+      if (fakeMotionSource.isPlaying()) return;
+      if (!workout) motionPlayer.playRandomSwing(swingOptions);
+      else
+        motionPlayer.playSwing(drawWorkoutStroke(workout, { ...swingOptions, seed: Date.now() }));
     }
 
     playSwingIfIdle();
     const timer = setInterval(playSwingIfIdle, SWING_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [isEnabled, sportId, handedness, fakeMotionSource, motionPlayer]);
+  }, [isEnabled, sportId, handedness, workout, fakeMotionSource, motionPlayer]);
 }

@@ -5,8 +5,9 @@ import { useSessionStore } from './useStores';
 
 /** Returns undefined for a session that is named only by its sport. */
 export function useSessionTitle(sessionId: string): string | undefined {
-  const { direction } = useLocalization();
+  const { translate, direction } = useLocalization();
   const session = useSessionStore((state) => state.sessionsById.get(sessionId));
 
-  return session?.title ? isolateUserText(session.title, direction) : undefined;
+  if (session?.title) return isolateUserText(session.title, direction);
+  return session?.workout && translate(`workout.kinds.${session.workout.plan.kind}`);
 }

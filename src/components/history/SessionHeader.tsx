@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { useLocalization } from '@/hooks/useLocalization';
 import { useSessionTitle } from '@/hooks/useSessionTitle';
+import { useSessionWorkout } from '@/hooks/useSessionWorkout';
 import { createStylesHook } from '@/hooks/useTheme';
 import { joinDetails, joinSpokenDetails } from '@/i18n/joinDetails';
 import type { SwingSummary } from '@/logic/models/swing';
@@ -19,6 +20,7 @@ import { layoutStyles } from '../ui/layoutStyles';
 import { SPORT_GLYPHS } from '../ui/sportGlyphs';
 import { Touchable } from '../ui/Touchable';
 import { UserText } from '../ui/UserText';
+import { WORKOUT_GLYPHS } from '../workout/workoutGlyphs';
 
 interface SessionHeaderProps {
   /** Never empty, and oldest first. */
@@ -37,6 +39,8 @@ export const SessionHeader = memo(function SessionHeader({
   const { translate, formatDate, formatSpeed } = useLocalization();
   const { sessionId, sportId, startTime, swingCount, bestKmh } = summarizeSession(swings);
   const title = useSessionTitle(sessionId);
+  const workout = useSessionWorkout(sessionId);
+  const glyph = workout ? WORKOUT_GLYPHS[workout.plan.kind] : SPORT_GLYPHS[sportId];
   const heading = title ?? translate(`sports.${sportId}`);
   const time = formatDate(startTime, 'time');
   const swingCountText = translate('common.swingCount', { count: swingCount });
@@ -56,7 +60,7 @@ export const SessionHeader = memo(function SessionHeader({
         style={styles.link}
       >
         <View style={styles.glyph}>
-          <Icon glyph={SPORT_GLYPHS[sportId]} color="accentText" />
+          <Icon glyph={glyph} color="accentText" />
         </View>
         <View style={layoutStyles.shrink}>
           <UserText variant="bodyStrong">{joinDetails(heading, time)}</UserText>

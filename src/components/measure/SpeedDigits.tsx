@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type TextStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useLocalization } from '@/hooks/useLocalization';
 import { SPEED_FRACTION_DIGIT_COUNT } from '@/logic/speedUnits';
 import type { ColorName } from '@/theme/colors';
-import { getTextStyle, TEXT_VARIANTS } from '@/theme/typography';
 
-import { AppText } from '../ui/AppText';
+import { ReadingText } from './ReadingText';
 import { LEFT_TO_RIGHT_STYLE } from '../ui/layoutStyles';
 
 /** The decimal separator and the digits after it. */
@@ -23,40 +22,30 @@ interface SpeedDigitsProps {
 
 /** The digits of the large reading, with a smaller fraction. */
 export function SpeedDigits({ speedKmh, color, scale }: SpeedDigitsProps): ReactNode {
-  const { formatNumber, formatSpeed, writingSystem } = useLocalization();
-
-  function getSizeStyle(textScale: number): TextStyle {
-    const { fontSize, lineHeight } = TEXT_VARIANTS.reading;
-    const { letterSpacing = 0 } = getTextStyle('reading', writingSystem);
-    return {
-      fontSize: fontSize * textScale,
-      lineHeight: lineHeight * textScale,
-      letterSpacing: letterSpacing * textScale,
-    };
-  }
+  const { formatNumber, formatSpeed } = useLocalization();
 
   if (speedKmh === null) {
     return (
-      <AppText variant="reading" color="textSecondary" align="center" style={getSizeStyle(scale)}>
+      <ReadingText color="textSecondary" align="center" scale={scale}>
         {formatNumber(0)}
-      </AppText>
+      </ReadingText>
     );
   }
 
   const { value } = formatSpeed(speedKmh);
   return (
     <View role="img" accessibilityLabel={value} style={[LEFT_TO_RIGHT_STYLE, styles.digits]}>
-      <AppText aria-hidden variant="reading" color={color} style={getSizeStyle(scale)}>
+      <ReadingText aria-hidden color={color} scale={scale}>
         {value.slice(0, -FRACTION_LENGTH)}
-      </AppText>
-      <AppText
+      </ReadingText>
+      <ReadingText
         aria-hidden
-        variant="reading"
+
         color={color}
-        style={getSizeStyle(scale * FRACTION_SCALE)}
+        scale={scale * FRACTION_SCALE}
       >
         {value.slice(-FRACTION_LENGTH)}
-      </AppText>
+      </ReadingText>
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import type { FormatNumber } from '@/i18n/numberFormatter';
 import type { Translate } from '@/i18n/translator';
 import type { SportId } from '@/logic/models/sport';
-import type { WorkoutPlan } from '@/logic/models/workout';
+import type { Workout, WorkoutPlan } from '@/logic/models/workout';
 import { MS_PER_S } from '@/logic/motion/physics';
 import { MS_PER_MINUTE } from '@/logic/timeUnits';
 import { estimateWorkoutMinutes, hasBothSides } from '@/logic/workouts/workoutPlans';
@@ -34,4 +34,10 @@ export function describePlan(plan: WorkoutPlan, sportId: SportId, translate: Tra
     describeSets(plan, translate),
     translate('units.minutes', { minutes: estimateWorkoutMinutes(plan, sportId) }),
   ];
+}
+
+/** Returns null for a workout of a single set. */
+export function describeProgress({ plan, setIndex }: Workout, translate: Translate): string | null {
+  const count = plan.sets.length;
+  return count === 1 ? null : translate('workout.setsDone', { done: setIndex, count });
 }

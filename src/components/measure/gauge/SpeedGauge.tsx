@@ -1,6 +1,5 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { useGoalKmh } from '@/hooks/useGoalKmh';
 import { useLocalization } from '@/hooks/useLocalization';
@@ -14,11 +13,9 @@ import { getGaugeMaximum } from '@/logic/gaugeRange';
 import { convertFromKmh } from '@/logic/speedUnits';
 
 import { GaugeArc } from './GaugeArc';
-import { GaugeDial } from './GaugeDial';
-import { GAUGE_SIZE } from './gaugeGeometry';
+import { GaugeFace } from './GaugeFace';
 import { GaugeMarkers } from './GaugeMarkers';
 import { GaugeTexts } from './GaugeTexts';
-import { LEFT_TO_RIGHT_STYLE } from '../../ui/layoutStyles';
 
 interface SpeedGaugeProps {
   /** The max speed of the session's last swing. */
@@ -50,16 +47,10 @@ export function SpeedGauge({ lastSpeedKmh, scale }: SpeedGaugeProps): ReactNode 
   }
 
   return (
-    <View
-      accessible
-      role="img"
+    <GaugeFace
       accessibilityLabel={joinSpokenDetails(label, formatSpeed(speedKmh ?? 0).text)}
-      style={[
-        LEFT_TO_RIGHT_STYLE,
-        { width: GAUGE_SIZE.width * scale, height: GAUGE_SIZE.height * scale },
-      ]}
+      scale={scale}
     >
-      <GaugeDial scale={scale} />
       <GaugeArc
         ratio={getRatio(speedKmh ?? 0)}
         startColor={colors.accentDeep}
@@ -73,6 +64,6 @@ export function SpeedGauge({ lastSpeedKmh, scale }: SpeedGaugeProps): ReactNode 
         scale={scale}
       />
       <GaugeTexts label={label} speedKmh={speedKmh} maximum={maximum} scale={scale} />
-    </View>
+    </GaugeFace>
   );
 }

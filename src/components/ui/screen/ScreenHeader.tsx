@@ -46,17 +46,29 @@ export function ScreenHeader({ title, accessory }: ScreenHeaderProps): ReactNode
   );
 }
 
-interface BackHeaderProps extends Partial<ScreenHeaderProps> {
+interface SubtitledHeaderProps extends Partial<ScreenHeaderProps> {
   subtitle?: string;
+  /** Shown before the title. */
+  leading?: ReactNode;
 }
 
 /** The header of a pushed screen. */
-export function BackHeader({ title, subtitle, accessory }: BackHeaderProps): ReactNode {
+export function BackHeader(props: Omit<SubtitledHeaderProps, 'leading'>): ReactNode {
+  return <SubtitledHeader leading={<BackButton onPress={closeScreen} />} {...props} />;
+}
+
+/** A header with a smaller title, which leaves room for a second line. */
+export function SubtitledHeader({
+  leading,
+  title,
+  subtitle,
+  accessory,
+}: SubtitledHeaderProps): ReactNode {
   const isCompact = useIsCompactScreen();
 
   return (
-    <Row gap="md" style={[styles.header, styles.backHeader]}>
-      <BackButton onPress={closeScreen} />
+    <Row gap="md" style={[styles.header, styles.subtitledHeader]}>
+      {leading}
       <View style={layoutStyles.fill}>
         {title !== undefined && (
           <UserText role="heading" variant={isCompact ? 'sectionTitle' : 'headerTitle'}>
@@ -82,5 +94,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
   },
   compactHeader: { minHeight: MIN_TOUCH_SIZE + SPACING.sm },
-  backHeader: { paddingBottom: SPACING.sm },
+  subtitledHeader: { paddingBottom: SPACING.sm },
 });

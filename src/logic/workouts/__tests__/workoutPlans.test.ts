@@ -1,0 +1,34 @@
+import { SPORT_IDS } from '../../models/sport';
+import {
+  createSpeedSetsPlan,
+  createSpeedTestPlan,
+  createWorkoutPlan,
+  estimateWorkoutMinutes,
+  hasBothSides,
+  isSideChange,
+} from '../workoutPlans';
+
+it('plans a speed test as a warm-up and five swings at full effort', () => {
+  expect(createSpeedTestPlan().sets).toMatchObject([
+    { kind: 'warmUp' },
+    { kind: 'regular', swingCount: 5 },
+  ]);
+});
+
+it('plans speed sets on both sides only in baseball and golf', () => {
+  const sportIds = SPORT_IDS.filter((sportId) => hasBothSides(createSpeedSetsPlan(sportId)));
+
+  expect(sportIds).toEqual(['baseball', 'golf']);
+});
+
+it('changes sides both to and from a non-dominant set', () => {
+  const plan = createSpeedSetsPlan('golf');
+
+  expect([0, 1, 2].map((setIndex) => isSideChange(plan, setIndex))).toEqual([false, true, true]);
+});
+
+it('leaves the rest after the last set out of the length', () => {
+  const plan = createWorkoutPlan('custom', 'golf', { setCount: 2, swingCount: 1, restMs: 300_000 });
+
+  expect(estimateWorkoutMinutes(plan, 'golf')).toBe(6);
+});
