@@ -3,7 +3,13 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import { createDemoPlayers } from '@dev/demo/demoPlayers';
 import { createFakeStorage } from '@dev/fakes/fakeStorage';
 import { renderApp } from '@dev/testing/renderApp';
-import { captureSharedView, getButton, pressButton, selectOption } from '@dev/testing/screenSteps';
+import {
+  captureSharedView,
+  getButton,
+  getHeading,
+  pressButton,
+  selectOption,
+} from '@dev/testing/screenSteps';
 import { resetClock } from '@dev/testing/testClock';
 
 import { buildPlayerSwing, SQUAD_SEED } from './squadSeed';
@@ -30,7 +36,7 @@ it('opens from Settings', async () => {
 
   await pressButton('Players');
 
-  expect(screen).toHavePathname(url);
+  expect(getHeading('Players')).toBeOnTheScreen();
 });
 
 describe('the ranking', () => {

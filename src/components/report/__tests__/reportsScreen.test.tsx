@@ -6,6 +6,7 @@ import {
   captureSharedView,
   emitLayoutEvents,
   getButton,
+  getHeading,
   pressButton,
 } from '@dev/testing/screenSteps';
 import { resetClock } from '@dev/testing/testClock';
@@ -113,7 +114,7 @@ describe('a comment', () => {
     await pressButton('Back');
     await pressButton('Discard');
 
-    expect(screen).toHavePathname('/players');
+    expect(getHeading('Players')).toBeOnTheScreen();
   });
 
   it('needs no confirmation to leave once it is shared', async () => {
@@ -123,6 +124,6 @@ describe('a comment', () => {
 
     await pressButton('Back');
 
-    expect(screen).toHavePathname('/players');
+    expect(getHeading('Players')).toBeOnTheScreen();
   });
 });
