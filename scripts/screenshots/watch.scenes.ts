@@ -129,3 +129,18 @@ defineScene('watch-no-answer', async ({ app, page }) => {
   await pressButton(page, 'Start');
   await page.getByText(/didn’t answer/).waitFor();
 });
+
+defineScene('watch-stopping', async ({ app, page }) => {
+  await pairWatch(app, page);
+  await startOnWatch(page);
+  await page.getByRole('button', { name: 'Stop' }).waitFor();
+  await app.setWatchTransportState('unreachable');
+  await pressButton(page, 'Stop');
+});
+
+defineScene('watch-unsaved', async ({ app, page }) => {
+  const watchFace = await openBothFaces(app, page);
+  await app.setDevOptions({ isWriteFailing: true, isAutoplayEnabled: true });
+  await startOnWatch(page);
+  await watchFace.getByText(/to send$/).waitFor();
+});

@@ -8,6 +8,7 @@ import { createDefaultSettings } from '@/logic/models/settings';
 import { getRegionSpeedUnit } from '@/logic/speedUnits';
 import type { DeliveryRecord } from '@/logic/watch/delivery';
 import type { LinkState } from '@/logic/watch/linkState';
+import type { SelectionLog } from '@/logic/watch/selectionLog';
 import { createId } from '@/services/createId';
 import type { LocaleService, Services } from '@/services/types';
 
@@ -18,6 +19,7 @@ import {
   DELIVERY_RECORD_FORMAT,
   LINK_STATE_FORMAT,
   PROFILE_FORMAT,
+  SELECTION_LOG_FORMAT,
   SESSION_FORMAT,
 } from './formats/entityFormats';
 import type { ItemFormat } from './formats/format';
@@ -28,6 +30,7 @@ import {
   DELIVERY_RECORD_KEY,
   LINK_STATE_KEY,
   PROFILE_KEY,
+  SELECTION_LOG_KEY,
   SESSIONS_KEY_PREFIX,
   SWING_INDEX_KEY_PREFIX,
 } from './storageKeys';
@@ -43,6 +46,7 @@ export interface Repositories {
   contestRepository: CollectionRepository<Contest>;
   swingRepository: SwingRepository;
   linkStateRepository: ValueRepository<LinkState | null>;
+  selectionLogRepository: ValueRepository<SelectionLog>;
   deliveryRepository: ValueRepository<DeliveryRecord>;
   /** The repositories above, except that of the watch's deliveries. */
   userRepositories: readonly Repository[];
@@ -106,6 +110,11 @@ export function createRepositories(
       itemFormat: CONTEST_FORMAT,
     }),
     swingRepository: createSwingRepository(context),
+    selectionLogRepository: createValueRepository(context, {
+      key: SELECTION_LOG_KEY,
+      format: SELECTION_LOG_FORMAT,
+      applyDefaults: (stored) => stored ?? { sport: null, players: [] },
+    }),
     linkStateRepository: createValueRepository(context, {
       key: LINK_STATE_KEY,
       format: LINK_STATE_FORMAT,

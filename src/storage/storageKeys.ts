@@ -1,6 +1,7 @@
 export const PROFILE_KEY = 'settings';
 export const CALIBRATION_KEY = 'calibration';
 export const LINK_STATE_KEY = 'watchLink';
+export const SELECTION_LOG_KEY = 'watchSelections';
 export const DELIVERY_RECORD_KEY = 'watchDeliveries';
 
 /** Followed by the swing's id. */

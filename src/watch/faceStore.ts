@@ -20,6 +20,8 @@ export interface FaceState {
   isLastStrokeRejected: boolean;
   isPhoneConnected: boolean;
   queuedSwingCount: number;
+  /** True if an entry has had no acknowledgement for a whole ping interval. */
+  isDeliveryStalled: boolean;
 }
 
 export type FaceStore = StoreApi<FaceState>;
@@ -37,6 +39,7 @@ export function createFaceStore(
     isLastStrokeRejected: false,
     isPhoneConnected: false,
     queuedSwingCount: 0,
+    isDeliveryStalled: false,
   }));
 
   settingsRepository.state.subscribe(({ value }) => store.setState({ settings: value }));

@@ -71,6 +71,7 @@ export async function launchWatchController(
   const liveSpeedStore = createLiveSpeedStore();
   let sportSelectedAtMs = 0;
   let executedCommandId: string | null = null;
+  let repeatedEntryId: string | undefined;
   let unsentPoints: SpeedPoint[] = [];
 
   function getSettings(): WatchSettings {
@@ -90,13 +91,15 @@ export async function launchWatchController(
   }
 
   function sendPing(): void {
-    const { error, session } = faceStore.getState();
+    const { error } = faceStore.getState();
+    const { session, endReason } = sessionController.state.getState();
     const sentAtMs = services.getTimeMs();
     endpoint.sendMessage({
       type: 'ping',
       sentAtMs,
       error,
       session,
+      endReason,
       sport: getSportSelection(),
       executedCommandId,
     });
@@ -139,8 +142,9 @@ export async function launchWatchController(
         liveSpeedStore.getState().clearSpeeds();
         unsentPoints = [];
         // The phone stores a session with its first swing, so it has none to end otherwise.
-        if (event.session.swingCount > 0)
+        if (event.session.swingCount > 0) {
           enqueueEntry({ id: createId(), session: event.session, swing: null });
+        }
         // A command that stops a session sends its own ping, after it has started any next one.
         if (event.reason !== 'stop') sendPing();
         break;
@@ -153,7 +157,12 @@ export async function launchWatchController(
       const error = services.getWorkoutError();
       const { sportId, playerId, handed: handedness } = getSettings();
       faceStore.setState({ error });
-      if (error === 'none') sessionController.startSession({ sportId, playerId, handedness });
+      const { session: lastSession } = sessionController.state.getState();
+      const isResumed =
+        lastSession && isMatch(lastSession, { state: 'interrupted', sportId, playerId });
+      const session = isResumed ? lastSession : undefined;
+      if (error === 'none')
+        sessionController.startSession({ sportId, playerId, handedness, session });
     }
     sendPing();
   }
@@ -213,8 +222,14 @@ export async function launchWatchController(
 
   function repeatState(): void {
     // Clears or updates a reported error. Only a blocked Start reports a new one.
-    if (faceStore.getState().error !== 'none')
+    if (faceStore.getState().error !== 'none') {
       faceStore.setState({ error: services.getWorkoutError() });
+    }
+    const oldestEntryId = outbox.getEntries().at(0)?.id;
+    faceStore.setState({
+      isDeliveryStalled: oldestEntryId !== undefined && oldestEntryId === repeatedEntryId,
+    });
+    repeatedEntryId = oldestEntryId;
     sendPing();
     sendOutbox();
     void writeQueue.flushWrites();

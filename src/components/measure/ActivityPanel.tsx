@@ -47,6 +47,9 @@ function SessionNotice({ sessionStats }: ActivityPanelProps): ReactNode {
   const status = useMeasurementStatus();
   const interruption = useMeasurementStore((state) => state.interruption);
   const hasTimedOut = useMeasurementStore((state) => state.hasTimedOut);
+  const isWatchClosed = useMeasurementStore(
+    (state) => state.source === 'watch' && state.interruption === 'background',
+  );
   const summaryAction = sessionStats
     ? { label: translate('measure.summary'), onPress: () => openSession(sessionStats.sessionId) }
     : undefined;
@@ -66,7 +69,7 @@ function SessionNotice({ sessionStats }: ActivityPanelProps): ReactNode {
       <Banner
         glyph={CirclePause}
         title={translate('measure.interruption.title')}
-        message={translate(`measure.interruption.${interruption}`)}
+        message={translate(isWatchClosed ? 'watch.closed' : `measure.interruption.${interruption}`)}
         action={summaryAction}
         style={styles.notice}
       />

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 
 import { useLocalization } from '@/hooks/useLocalization';
 import { useMeasurementStatus } from '@/hooks/useMeasurementStatus';
-import { useMeasurementStore } from '@/hooks/useStores';
+import { useMeasurementStore, useWatchStore } from '@/hooks/useStores';
 import { useColors } from '@/hooks/useTheme';
 import { ICON_SIZE } from '@/theme/metrics';
 
@@ -30,6 +30,23 @@ export function MeasureControls(): ReactNode {
   const status = useMeasurementStatus();
   const startMeasuring = useMeasurementStore((state) => state.startMeasuring);
   const stopMeasuring = useMeasurementStore((state) => state.stopMeasuring);
+  const isWatchSource = useMeasurementStore((state) => state.source === 'watch');
+  const pendingAction = useWatchStore((state) => state.pendingAction);
+
+  if (isWatchSource && pendingAction !== null) {
+    return (
+      <ControlBar>
+        <SpeechButton />
+        <Button
+          isDisabled
+          variant="secondary"
+          label={translate(`watch.pending.${pendingAction}`)}
+          onPress={stopMeasuring}
+          style={layoutStyles.fill}
+        />
+      </ControlBar>
+    );
+  }
 
   return (
     <ControlBar>

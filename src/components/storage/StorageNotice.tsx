@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useLocalization } from '@/hooks/useLocalization';
-import { useStorageStore } from '@/hooks/useStores';
+import { useStorageStore, useWatchStore } from '@/hooks/useStores';
 
 import { Banner, type BannerProps } from '../ui/cards/Banner';
 
@@ -11,12 +11,14 @@ export function StorageNotice({ style }: Pick<BannerProps, 'style'>): ReactNode 
   const hasUnsavedChanges = useStorageStore((state) => state.hasUnsavedChanges);
   const hasUnloadedData = useStorageStore((state) => state.hasUnloadedData);
   const retryStorage = useStorageStore((state) => state.retryStorage);
-  if (!hasUnsavedChanges && !hasUnloadedData) return null;
+  const isWatchSaveFailing = useWatchStore((state) => state.isSaveFailing);
+  if (!hasUnsavedChanges && !hasUnloadedData && !isWatchSaveFailing) return null;
 
+  const unsavedMessageKey = isWatchSaveFailing ? 'watch.saveFailed' : 'storage.unsavedChanges';
   return (
     <Banner
       tone="error"
-      message={translate(hasUnloadedData ? 'storage.unloadedData' : 'storage.unsavedChanges')}
+      message={translate(hasUnloadedData ? 'storage.unloadedData' : unsavedMessageKey)}
       action={{ label: translate('common.retry'), onPress: retryStorage }}
       style={style}
     />

@@ -40,6 +40,7 @@ export function WatchStatusSheet(sheetProps: SheetVisibilityProps): ReactNode {
   const { translate } = useLocalization();
   const status = useWatchStore((state) => state.status);
   const error = useWatchStore((state) => state.error);
+  const isSaveFailing = useWatchStore((state) => state.isSaveFailing);
 
   return (
     <Sheet {...sheetProps} title={translate('watch.title')}>
@@ -53,7 +54,9 @@ export function WatchStatusSheet(sheetProps: SheetVisibilityProps): ReactNode {
       {isWorkoutError(error) ? (
         <WatchFixSteps error={error} />
       ) : (
-        <AppText align="center">{translate(`watch.explanation.${status}`)}</AppText>
+        <AppText align="center">
+          {translate(isSaveFailing ? 'watch.saveFailed' : `watch.explanation.${status}`)}
+        </AppText>
       )}
       <Button
         variant="secondary"

@@ -27,7 +27,7 @@ export interface DeliveryRecord {
   deliveredIds: string[];
   /** The swings whose write has started and is not known to have succeeded. */
   pendingSwingIds: string[];
-  /** The Unix time at which the user last deleted all data, or 0. */
+  /** The Unix time at which the user last deleted all data, or 0 if it is unknown. */
   discardBeforeMs: number;
 }
 
@@ -47,9 +47,6 @@ export function markDelivered(record: DeliveryRecord, entryIds: readonly string[
 export function isDiscarded(
   { swing, session }: OutboxEntry,
   { discardBeforeMs }: DeliveryRecord,
-  nowMs: number,
 ): boolean {
-  // A future `discardBeforeMs` means that the clock was set back. It would discard new swings.
-  if (discardBeforeMs > nowMs) return false;
   return Date.parse((swing ?? session).startedAt) < discardBeforeMs;
 }

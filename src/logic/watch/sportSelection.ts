@@ -3,7 +3,7 @@ import type { SportId } from '../models/sport';
 /** A last-writer-wins register that the phone and the watch repeat to each other. */
 export interface SportSelection {
   sportId: SportId;
-  /** On the phone's clock. 0 if the user has not selected a sport since launch. */
+  /** On the phone's clock. 0 if the time of the selection is unknown. */
   selectedAtMs: number;
 }
 

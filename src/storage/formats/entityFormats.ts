@@ -7,6 +7,7 @@ import type { Session } from '@/logic/models/session';
 import type { SwingSummary } from '@/logic/models/swing';
 import type { DeliveryRecord, OutboxRecord } from '@/logic/watch/delivery';
 import type { LinkState } from '@/logic/watch/linkState';
+import type { SelectionLog } from '@/logic/watch/selectionLog';
 import type { WatchSettings } from '@/logic/watch/watchSettings';
 
 import { createFormat, createUnversionedFormat } from './format';
@@ -77,4 +78,7 @@ export const DELIVERY_RECORD_FORMAT = createUnversionedFormat<DeliveryRecord>(
 );
 export const WATCH_SETTINGS_FORMAT = createUnversionedFormat<Partial<WatchSettings>>(
   version2.watchSettingsSchema.partial(),
+);
+export const SELECTION_LOG_FORMAT = createUnversionedFormat<SelectionLog>(
+  version2.selectionLogSchema,
 );

@@ -136,6 +136,11 @@ export const watchSettingsSchema = version1.watchSettingsSchema.extend({
   utcOffsetMinutes: utcOffsetMinutesSchema,
 });
 
+export const selectionLogSchema = z.object({
+  sport: z.object({ sportId: version1.sportIdSchema, selectedAtMs: z.number() }).nullable(),
+  players: z.array(z.object({ playerId: playerIdSchema, selectedAtMs: z.number() })),
+});
+
 export const outboxEntrySchema = z.object({
   id: idSchema,
   session: sessionSchema,

@@ -15,6 +15,9 @@ const pingSchema = z.object({
   error: z.enum(WATCH_ERRORS),
   /** The running session, or the latest one since the watch app launched. */
   session: sessionSchema.nullable(),
+  endReason: z
+    .enum(['stop', 'idleTimeout', 'background', 'sensorsStalled', 'lowSampleRate'])
+    .nullable(),
   sport: sportSelectionSchema,
   executedCommandId: idSchema.nullable(),
 });

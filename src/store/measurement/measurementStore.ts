@@ -5,24 +5,31 @@ import { getPlayer } from '@/logic/models/player';
 import type { Session } from '@/logic/models/session';
 import type { Handedness } from '@/logic/models/settings';
 import type { SportId } from '@/logic/models/sport';
+import { isWorkoutError, LINK_TIMEOUT_MS } from '@/logic/watch/linkState';
 import type { Services } from '@/services/types';
 import type { Repositories } from '@/storage/repositories';
 
-import { isInterruption, type Interruption, type SessionController } from './sessionController';
+import {
+  isInterruption,
+  type EndReason,
+  type Interruption,
+  type SessionController,
+} from './sessionController';
 import type { CalibrationStore } from '../calibration/calibrationStore';
 import type { ModeStore } from '../modes/modeStore';
 import type { PlayerStore } from '../players/playerStore';
 import type { SettingsStore } from '../settings/settingsStore';
-import type { WatchStore } from '../watch/watchStore';
+import type { ToastStore } from '../toasts/toastStore';
+import type { WatchState, WatchStore } from '../watch/watchStore';
 
 export interface MeasurementState {
   source: SensorSource;
   sensorAvailability: 'checking' | 'available' | 'unavailable';
   /** The phone's running session, or its latest one since launch. */
   session: Session | null;
-  /** The reason that `session` was interrupted. */
+  /** The reason that the session of `source` was interrupted. */
   interruption: Interruption | null;
-  /** True if the idle timeout stopped `session`. */
+  /** True if the idle timeout stopped the session of `source`. */
   hasTimedOut: boolean;
   checkSensors: () => Promise<void>;
   /** Starts a session of the selected sport and player on `source`, or continues an interrupted one. */
@@ -58,6 +65,7 @@ interface MeasurementStoreDependencies {
   calibrationStore: CalibrationStore;
   watchStore: WatchStore;
   modeStore: ModeStore;
+  toastStore: ToastStore;
 }
 
 export function createMeasurementStore({
@@ -69,11 +77,16 @@ export function createMeasurementStore({
   calibrationStore,
   watchStore,
   modeStore,
+  toastStore,
 }: MeasurementStoreDependencies): MeasurementStore {
   const { guardChange } = modeStore.getState();
   let isBlocked = false;
 
   return createStore<MeasurementState>((set, get) => {
+    function isPhoneMeasuring(): boolean {
+      return get().session?.state === 'measuring';
+    }
+
     function startSession(continuedSession?: Session): void {
       const { players, selectedPlayer } = playerStore.getState();
       const playerId = continuedSession?.playerId ?? selectedPlayer.id;
@@ -95,33 +108,57 @@ export function createMeasurementStore({
     function changeSelection(storeSelection: () => Promise<boolean>): void {
       guardChange(() => {
         void storeSelection();
-        if (get().session?.state === 'measuring') startSession();
+        if (isPhoneMeasuring()) startSession();
         else sessionController.endSession('stop');
         watchStore.getState().sendSelection();
+      });
+    }
+
+    function setEndReason(endReason: EndReason | null): void {
+      set({
+        interruption: isInterruption(endReason) ? endReason : null,
+        hasTimedOut: endReason === 'idleTimeout',
       });
     }
 
     function switchSource(source: SensorSource): void {
       if (source === get().source) return;
       get().stopMeasuring();
-      set({ source, hasTimedOut: false });
+      set({ source });
+      setEndReason(null);
+    }
+
+    /** Only one source measures at a time. A session that the watch was left in does not take over. */
+    function handleWatchStart(watchSession: Session): void {
+      const isRecent = Date.now() - Date.parse(watchSession.startedAt) <= LINK_TIMEOUT_MS;
+      const isPhoneKept = modeStore.getState().activeMode || (isPhoneMeasuring() && !isRecent);
+      if (isPhoneKept) watchStore.getState().requestStop();
+      else switchSource('watch');
+    }
+
+    function handleWatchChange(watch: WatchState, previous: WatchState): void {
+      if (watch.status !== previous.status) {
+        if (watch.status === 'notPaired') switchSource('phone');
+        if (watch.status === 'connected' && isPhoneMeasuring()) watch.confirmSport();
+      }
+      if (watch.session?.state === 'measuring' && previous.session?.state !== 'measuring') {
+        handleWatchStart(watch.session);
+      }
+      if (watch.endReason !== previous.endReason && get().source === 'watch')
+        setEndReason(watch.endReason);
+      // While the phone measures, the live chart takes the place of the error card.
+      if (watch.error !== previous.error && isWorkoutError(watch.error) && isPhoneMeasuring()) {
+        toastStore
+          .getState()
+          .showMessage({ messageKey: `watch.errors.${watch.error}.message`, tone: 'error' });
+      }
     }
 
     sessionController.state.subscribe(({ session, endReason }) => {
-      set({
-        session,
-        interruption: isInterruption(endReason) ? endReason : null,
-        hasTimedOut: endReason === 'idleTimeout',
-      });
+      set({ session });
+      if (get().source === 'phone') setEndReason(endReason);
     });
-
-    watchStore.subscribe(({ session }, { session: previousSession }) => {
-      const hasWatchStarted = session?.state === 'measuring' && session.id !== previousSession?.id;
-      if (!hasWatchStarted) return;
-      // Only one source measures at a time, and a workout or a contest needs the phone.
-      if (modeStore.getState().activeMode) watchStore.getState().requestStop();
-      else switchSource('watch');
-    });
+    watchStore.subscribe(handleWatchChange);
 
     return {
       source: 'phone',

@@ -1,5 +1,6 @@
 import type { SportId } from '@/logic/models/sport';
 import { LINK_TIMEOUT_MS } from '@/logic/watch/linkState';
+import { appendPlayerSelection, type SelectionLog } from '@/logic/watch/selectionLog';
 import {
   createNextSelection,
   mergeSelections,
@@ -8,75 +9,114 @@ import {
 import type { WatchPreferences } from '@/logic/watch/watchSettings';
 import { createId } from '@/services/createId';
 import type { PingMessage, ReplyMessage, WatchCommand } from '@/storage/formats/watchMessages';
+import type { ValueRepository } from '@/storage/valueRepository';
+
+export type CommandAction = WatchCommand['action'];
 
 interface RemoteControlDependencies {
+  selectionLogRepository: ValueRepository<SelectionLog>;
   getPreferences: () => WatchPreferences;
   getSportId: () => SportId;
+  /** Offers the watch's sport to the phone, which can keep its own. */
   selectSport: (sportId: SportId) => void;
   sendMessage: (reply: ReplyMessage) => void;
-  onCommandTimeout: (action: WatchCommand['action']) => void;
+  onPendingActionChange: (action: CommandAction | null) => void;
+  onCommandTimeout: (action: CommandAction) => void;
 }
 
 /** Repeats the settings, the sport and the unconfirmed command in the reply to every ping. */
 export interface RemoteControl {
-  /** Takes the current sport as one that the user has not selected since launch. */
-  resetSelection: () => void;
-  /** Sends the sport and the preferences without waiting for the next ping. */
-  sendSelection: () => void;
   replyToPing: (ping: PingMessage) => void;
+  /** Takes the current sport as one that was selected at an unknown time. */
+  resetSelection: () => void;
+  /** Logs a changed sport or player, and sends the preferences without waiting for a ping. */
+  sendSelection: () => void;
+  /** Logs the current sport as selected now, which supersedes the watch's earlier selections. */
+  confirmSport: () => void;
   /** Replaces the unconfirmed command, if any. */
-  sendCommand: (action: WatchCommand['action']) => void;
+  sendCommand: (action: CommandAction) => void;
   cancelCommand: () => void;
 }
 
-export function createRemoteControl(dependencies: RemoteControlDependencies): RemoteControl {
-  const { getPreferences, getSportId, selectSport, sendMessage, onCommandTimeout } = dependencies;
+export function createRemoteControl({
+  selectionLogRepository,
+  getPreferences,
+  getSportId,
+  selectSport,
+  sendMessage,
+  onPendingActionChange,
+  onCommandTimeout,
+}: RemoteControlDependencies): RemoteControl {
   let pingTimes: Pick<ReplyMessage, 'pingSentAtMs' | 'pingReceivedAtMs'> | null = null;
-  let sport: SportSelection = { sportId: getSportId(), selectedAtMs: 0 };
+  let launchSportId = getSportId();
   let command: WatchCommand | null = null;
   let commandTimer: ReturnType<typeof setTimeout> | undefined;
 
+  function getLog(): SelectionLog {
+    return selectionLogRepository.state.getState().value;
+  }
+
+  function getSportSelection(): SportSelection {
+    return getLog().sport ?? { sportId: launchSportId, selectedAtMs: 0 };
+  }
+
+  function logSportSelection(sport: SportSelection): void {
+    void selectionLogRepository.updateValue((log) => ({ ...log, sport }));
+  }
+
   function sendReply(): void {
     if (pingTimes === null) return;
-    const preferences = getPreferences();
-    sendMessage({ type: 'reply', ...pingTimes, preferences, sport, command });
+    sendMessage({
+      type: 'reply',
+      ...pingTimes,
+      preferences: getPreferences(),
+      sport: getSportSelection(),
+      command,
+    });
   }
 
-  function updateSelection(): void {
-    if (getSportId() !== sport.sportId)
-      sport = createNextSelection(sport, getSportId(), Date.now());
+  function confirmSport(): void {
+    logSportSelection(createNextSelection(getSportSelection(), getSportId(), Date.now()));
   }
 
-  function cancelCommand(): void {
+  function sendSelection(): void {
+    const selection = { playerId: getPreferences().playerId, selectedAtMs: Date.now() };
+    if (selection.playerId !== getLog().players.at(-1)?.playerId) {
+      void selectionLogRepository.updateValue((log) => appendPlayerSelection(log, selection));
+    }
+    if (getSportId() !== getSportSelection().sportId) confirmSport();
+    sendReply();
+  }
+
+  function setCommand(newCommand: WatchCommand | null): void {
     clearTimeout(commandTimer);
-    command = null;
+    command = newCommand;
+    onPendingActionChange(command?.action ?? null);
   }
 
   return {
     resetSelection() {
-      sport = { sportId: getSportId(), selectedAtMs: 0 };
+      launchSportId = getSportId();
     },
-    sendSelection() {
-      updateSelection();
-      sendReply();
-    },
+    confirmSport,
+    sendSelection,
     replyToPing(ping) {
       pingTimes = { pingSentAtMs: ping.sentAtMs, pingReceivedAtMs: Date.now() };
-      if (ping.executedCommandId === command?.id) cancelCommand();
-      updateSelection();
-      sport = mergeSelections({ phone: sport, watch: ping.sport });
-      selectSport(sport.sportId);
-      sendReply();
+      if (ping.executedCommandId === command?.id) setCommand(null);
+      if (mergeSelections({ phone: getSportSelection(), watch: ping.sport }) === ping.sport) {
+        logSportSelection(ping.sport);
+        selectSport(ping.sport.sportId);
+      }
+      sendSelection();
     },
     sendCommand(action) {
-      cancelCommand();
-      command = { id: createId(), action, expiresAtMs: Date.now() + LINK_TIMEOUT_MS };
+      setCommand({ id: createId(), action, expiresAtMs: Date.now() + LINK_TIMEOUT_MS });
       commandTimer = setTimeout(() => {
-        cancelCommand();
+        setCommand(null);
         onCommandTimeout(action);
       }, LINK_TIMEOUT_MS);
       sendReply();
     },
-    cancelCommand,
+    cancelCommand: () => setCommand(null),
   };
 }

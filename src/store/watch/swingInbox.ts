@@ -1,6 +1,8 @@
 import compact from 'lodash/compact';
 import pLimit from 'p-limit';
 
+import { getPlayer } from '@/logic/models/player';
+import { correctStrokeSide } from '@/logic/players/moves';
 import {
   isDiscarded,
   markDelivered,
@@ -8,20 +10,23 @@ import {
   type DeliveryRecord,
   type OutboxEntry,
 } from '@/logic/watch/delivery';
+import { getSessionOwnerId } from '@/logic/watch/selectionLog';
 import type { Services, Unsubscribe } from '@/services/types';
 import { unpackOutboxEntry } from '@/storage/formats/packing';
 import type { BatchMessage } from '@/storage/formats/watchMessages';
 import type { Repositories } from '@/storage/repositories';
 import { assertLoaded, assertWritten } from '@/storage/repository';
-import { DELIVERY_RECORD_KEY, SESSIONS_KEY_PREFIX } from '@/storage/storageKeys';
+import { DELIVERY_RECORD_KEY, SELECTION_LOG_KEY, SESSIONS_KEY_PREFIX } from '@/storage/storageKeys';
 
 import { createArrivalNotifier, type ArrivalNotifierDependencies } from './arrivalNotifier';
+import type { PlayerStore } from '../players/playerStore';
 import type { SessionStore } from '../sessions/sessionStore';
 
 export interface SwingInboxDependencies extends ArrivalNotifierDependencies {
   services: Pick<Services, 'reportError'>;
   repositories: Repositories;
   sessionStore: SessionStore;
+  playerStore: PlayerStore;
 }
 
 /** Saves each of the watch's outbox entries exactly once. */
@@ -30,14 +35,17 @@ export interface SwingInbox {
   openInbox: () => Unsubscribe;
   /** Resolves to true if the watch can remove the batch's entries from its outbox. */
   receiveBatch: (batch: BatchMessage) => Promise<boolean>;
+  /** Call regularly. Forgets the time of a deletion once the clock has been set back past it. */
+  checkClock: () => void;
   /** Waits for the batches in progress. */
   discardEntriesBefore: (timeMs: number) => Promise<void>;
 }
 
 export function createSwingInbox(dependencies: SwingInboxDependencies): SwingInbox {
-  const { services, sessionStore } = dependencies;
-  const { deliveryRepository, sessionRepository, swingRepository } = dependencies.repositories;
-  const notifier = createArrivalNotifier(dependencies);
+  const { services, sessionStore, playerStore, toastStore } = dependencies;
+  const { deliveryRepository, selectionLogRepository, sessionRepository, swingRepository } =
+    dependencies.repositories;
+  const reportArrival = createArrivalNotifier(dependencies);
   // A batch takes several writes, and its retransmission must see the result of all of them.
   const runExclusively = pLimit(1);
 
@@ -51,14 +59,15 @@ export function createSwingInbox(dependencies: SwingInboxDependencies): SwingInb
     const listedIds = getRecord().pendingSwingIds.filter((id) =>
       summaries.findLast((swing) => swing.id === id),
     );
-    if (listedIds.length > 0)
+    if (listedIds.length > 0) {
       void deliveryRepository.updateValue((record) => markDelivered(record, listedIds));
+    }
   }
 
   function selectNewEntries(entries: readonly OutboxEntry[]): OutboxEntry[] {
     const { sessionsById } = sessionStore.getState();
     const record = getRecord();
-    const keptEntries = entries.filter((entry) => !isDiscarded(entry, record, Date.now()));
+    const keptEntries = entries.filter((entry) => !isDiscarded(entry, record));
 
     // A session can continue past the deletion of all data, and its later swings store it again.
     function isEndOfKeptSession({ swing, session: { id } }: OutboxEntry): boolean {
@@ -71,10 +80,42 @@ export function createSwingInbox(dependencies: SwingInboxDependencies): SwingInb
       .filter((entry) => keptEntries.includes(entry) || isEndOfKeptSession(entry));
   }
 
+  function checkClock(): void {
+    if (getRecord().discardBeforeMs <= Date.now()) return;
+    void deliveryRepository.updateValue((record) => ({ ...record, discardBeforeMs: 0 }));
+  }
+
+  /** A watch out of range measures for the player that the phone last sent. */
+  function assignOwner({ id, session, swing }: OutboxEntry): OutboxEntry {
+    const { players } = playerStore.getState();
+    const playerId =
+      sessionStore.getState().sessionsById.get(session.id)?.playerId ??
+      getSessionOwnerId(selectionLogRepository.state.getState().value, session);
+    const sideEdit =
+      swing &&
+      correctStrokeSide(swing, getPlayer(players, swing.playerId), getPlayer(players, playerId));
+    const ownerEdit = playerId === session.playerId ? {} : { ...sideEdit, playerId };
+    return { id, session: { ...session, playerId }, swing: swing && { ...swing, ...ownerEdit } };
+  }
+
+  function reportDiscardedSwings(entries: readonly OutboxEntry[]): void {
+    const record = getRecord();
+    const hasDiscardedSwing = entries.some(
+      (entry) =>
+        entry.swing && isDiscarded(entry, record) && !record.deliveredIds.includes(entry.id),
+    );
+    if (hasDiscardedSwing)
+      toastStore.getState().showMessage({ messageKey: 'watch.swingsDiscarded' });
+  }
+
   async function saveBatch(batch: BatchMessage): Promise<void> {
     await assertLoaded(deliveryRepository, DELIVERY_RECORD_KEY);
     await assertLoaded(sessionRepository, SESSIONS_KEY_PREFIX);
-    const entries = selectNewEntries(batch.entries.map(unpackOutboxEntry));
+    await assertLoaded(selectionLogRepository, SELECTION_LOG_KEY);
+    checkClock();
+    const receivedEntries = batch.entries.map(unpackOutboxEntry);
+    reportDiscardedSwings(receivedEntries);
+    const entries = selectNewEntries(receivedEntries).map(assignOwner);
     if (entries.length === 0) return;
     const sessions = entries.map((entry) => entry.session);
     const swings = compact(entries.map((entry) => entry.swing));
@@ -97,7 +138,7 @@ export function createSwingInbox(dependencies: SwingInboxDependencies): SwingInb
         entries.map((entry) => entry.id),
       ),
     );
-    notifier.reportSavedSwings(swings, batch.hasMoreEntries);
+    reportArrival(swings, batch.hasMoreEntries);
   }
 
   return {
@@ -105,13 +146,13 @@ export function createSwingInbox(dependencies: SwingInboxDependencies): SwingInb
       void deliveryRepository.loadData().then(confirmListedSwings);
       return swingRepository.state.subscribe(confirmListedSwings);
     },
+    checkClock,
     async receiveBatch(batch) {
       try {
         await runExclusively(() => saveBatch(batch));
         return true;
       } catch (error) {
         services.reportError(error);
-        notifier.reportFailure();
         return false;
       }
     },

@@ -1,3 +1,5 @@
+import isMatch from 'lodash/isMatch';
+import pick from 'lodash/pick';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
@@ -12,14 +14,14 @@ import {
   type BatchMessage,
   type PhoneMessage,
   type PingMessage,
-  type WatchCommand,
   type WatchMessage,
 } from '@/storage/formats/watchMessages';
 
 import { createLinkEndpoint } from './linkEndpoint';
-import { createRemoteControl } from './remoteControl';
+import { createRemoteControl, type CommandAction } from './remoteControl';
 import { createSwingInbox, type SwingInboxDependencies } from './swingInbox';
 import type { LiveSpeedStore } from '../liveSpeed/liveSpeedStore';
+import type { EndReason } from '../measurement/sessionController';
 import type { PlayerStore } from '../players/playerStore';
 import type { SettingsStore } from '../settings/settingsStore';
 
@@ -27,6 +29,12 @@ import type { SettingsStore } from '../settings/settingsStore';
 export interface WatchState extends LinkState {
   /** The watch's running or latest session. It stays `measuring` while the link is down. */
   session: Session | null;
+  /** Why `session` ended, if the watch has said so. */
+  endReason: EndReason | null;
+  /** The command that the watch has not confirmed yet. */
+  pendingAction: CommandAction | null;
+  /** True from a batch that could not be saved until one is. Its swings wait on the watch. */
+  isSaveFailing: boolean;
   /** Call at launch, after the settings have loaded. */
   openLink: () => Unsubscribe;
   /** `session` changes when the watch confirms. A toast reports a command that times out. */
@@ -34,6 +42,8 @@ export interface WatchState extends LinkState {
   requestStop: () => void;
   /** Sends the selected sport and player without waiting for the next ping. */
   sendSelection: () => void;
+  /** Makes the phone's sport supersede what the watch has selected so far. */
+  confirmSport: () => void;
   /** Drops every swing that started before now and arrives later. Await it before deleting all data. */
   discardEarlierSwings: () => Promise<void>;
 }
@@ -60,9 +70,11 @@ function getRunningSessionId(session: Session | null): string | null {
 export function createWatchStore(dependencies: WatchStoreDependencies): WatchStore {
   const { settingsStore, playerStore, sessionStore, liveSpeedStore, toastStore } = dependencies;
   const { watchLink, locale } = dependencies.services;
-  const { linkStateRepository } = dependencies.repositories;
+  const { linkStateRepository, selectionLogRepository } = dependencies.repositories;
   const endpoint = createLinkEndpoint<PhoneMessage, WatchMessage>(watchLink, watchMessageSchema);
   const inbox = createSwingInbox(dependencies);
+  /** The session that the phone ended while the link was down. */
+  let abandonedSessionId: string | null = null;
 
   function getPreferences(): WatchPreferences {
     const { unit, language } = settingsStore.getState().settings;
@@ -78,16 +90,19 @@ export function createWatchStore(dependencies: WatchStoreDependencies): WatchSto
       ({ id, source, state }) =>
         source === 'watch' && state === 'measuring' && id !== currentSession?.id,
     );
-    if (orphanedSessions.length > 0)
+    if (orphanedSessions.length > 0) {
       void saveMeasuredSessions(orphanedSessions.map(interruptIfMeasuring));
+    }
   }
 
   return createStore<WatchState>((set, get) => {
     const remoteControl = createRemoteControl({
+      selectionLogRepository,
       getPreferences,
       getSportId: () => settingsStore.getState().settings.defaultSport,
       selectSport: dependencies.selectSport,
       sendMessage: endpoint.sendMessage,
+      onPendingActionChange: (pendingAction) => set({ pendingAction }),
       onCommandTimeout: handleCommandTimeout,
     });
 
@@ -110,6 +125,7 @@ export function createWatchStore(dependencies: WatchStoreDependencies): WatchSto
 
     /** Ends the session on the phone only. The watch is stopped when it reports the session again. */
     function interruptSession(): void {
+      abandonedSessionId = getRunningSessionId(get().session) ?? abandonedSessionId;
       set(({ session }) => ({ session: session && interruptIfMeasuring(session) }));
     }
 
@@ -121,32 +137,36 @@ export function createWatchStore(dependencies: WatchStoreDependencies): WatchSto
       if (status === 'notPaired') {
         updateLinkState({ status, lastMessageAt: null, error: null });
         interruptSession();
+        set({ isSaveFailing: false });
       } else {
         updateLinkState({ status });
       }
     }
 
-    function handleCommandTimeout(action: WatchCommand['action']): void {
+    function handleCommandTimeout(action: CommandAction): void {
       if (action === 'stop' && get().session?.state !== 'measuring') return;
       toastStore.getState().showMessage({ messageKey: 'watch.noAnswer', tone: 'error' });
       interruptSession();
     }
 
-    function applySession(session: Session | null): void {
+    function applySession({ session, endReason }: PingMessage): void {
       const knownSession = get().session;
       const runningSessionId = getRunningSessionId(session);
-      if (runningSessionId === knownSession?.id && knownSession.state !== 'measuring') {
-        // The phone ended this session while the link was down.
+      if (runningSessionId !== null && runningSessionId === abandonedSessionId) {
         remoteControl.sendCommand('stop');
         return;
       }
-      if (runningSessionId !== getRunningSessionId(knownSession))
+      if (runningSessionId !== getRunningSessionId(knownSession)) {
         liveSpeedStore.getState().clearSpeeds();
-      if (!shallow(session, knownSession)) set({ session });
+      }
+      if (shallow(session, knownSession)) return;
+      // A watch app that was killed while it measured reports no session.
+      const isSessionLost = session === null && knownSession?.state === 'measuring';
+      set({ session, endReason: isSessionLost ? 'background' : endReason });
     }
 
     function handlePing(ping: PingMessage): void {
-      applySession(ping.session);
+      applySession(ping);
       updateLinkState({ error: ping.error });
       interruptOrphanedSessions(ping.session);
       remoteControl.replyToPing(ping);
@@ -154,7 +174,9 @@ export function createWatchStore(dependencies: WatchStoreDependencies): WatchSto
 
     /** An unsaved batch gets no acknowledgement, so the watch retransmits it. */
     async function handleBatch(batch: BatchMessage): Promise<void> {
-      if (!(await inbox.receiveBatch(batch))) return;
+      const isSaved = await inbox.receiveBatch(batch);
+      set({ isSaveFailing: !isSaved });
+      if (!isSaved) return;
       endpoint.sendMessage({
         type: 'acknowledgement',
         entryIds: batch.entries.map(({ id }) => id),
@@ -180,22 +202,31 @@ export function createWatchStore(dependencies: WatchStoreDependencies): WatchSto
       }
     }
 
+    function sendSelection(): void {
+      if (get().status !== 'notPaired') remoteControl.sendSelection();
+    }
+
     function openLink(): Unsubscribe {
       void restoreLastMessageTime();
       remoteControl.resetSelection();
+      const stopSendingSettings = settingsStore.subscribe(({ settings }, previous) => {
+        if (!isMatch(settings, pick(previous.settings, 'unit', 'language'))) sendSelection();
+      });
       const closeInbox = inbox.openInbox();
       const stopListening = endpoint.startListening({
         onMessage: handleMessage,
         onTimeout: markDisconnected,
       });
-      // `WatchLink` has no event for pairing and unpairing.
-      const pairingTimer = setInterval(() => {
+      // Pairing, unpairing and a change of the clock have no event.
+      const pollTimer = setInterval(() => {
+        inbox.checkClock();
         if (get().status !== 'connected') markDisconnected();
       }, PING_INTERVAL_MS);
 
       return () => {
-        clearInterval(pairingTimer);
+        clearInterval(pollTimer);
         stopListening();
+        stopSendingSettings();
         closeInbox();
         remoteControl.cancelCommand();
       };
@@ -206,10 +237,18 @@ export function createWatchStore(dependencies: WatchStoreDependencies): WatchSto
       lastMessageAt: null,
       error: null,
       session: null,
+      endReason: null,
+      pendingAction: null,
+      isSaveFailing: false,
       openLink,
-      requestStart: () => remoteControl.sendCommand('start'),
+      requestStart() {
+        abandonedSessionId = null;
+        remoteControl.confirmSport();
+        remoteControl.sendCommand('start');
+      },
       requestStop: () => remoteControl.sendCommand('stop'),
-      sendSelection: remoteControl.sendSelection,
+      sendSelection,
+      confirmSport: remoteControl.confirmSport,
       async discardEarlierSwings() {
         // Without a watch nothing can arrive, so no record of the deletion needs to stay in storage.
         if (get().status !== 'notPaired') await inbox.discardEntriesBefore(Date.now());

@@ -138,6 +138,31 @@ describe('Stop', () => {
     expect(getSessionStates(devices)).toEqual({ phone: 'interrupted', watch: 'measuring' });
   });
 
+  it('is pending until the watch answers', async () => {
+    const { phone, transport } = await startSession();
+    transport.setState('unreachable');
+
+    phone.getWatchState().requestStop();
+
+    expect(phone.getWatchState().pendingAction).toBe('stop');
+  });
+
+  it.each([0, 60_000])(
+    'is withdrawn by a Start %i ms before the end of the outage',
+    async (delayMs) => {
+      const devices = await startSession();
+      devices.transport.setState('unreachable');
+      devices.phone.getWatchState().requestStop();
+      await advanceTime(10_000);
+      devices.phone.getWatchState().requestStart();
+      await advanceTime(delayMs);
+
+      await devices.reconnectLink();
+
+      expect(getSessionStates(devices)).toEqual({ phone: 'measuring', watch: 'measuring' });
+    },
+  );
+
   it('reaches the watch after an outage', async () => {
     const devices = await startSession();
     devices.transport.setState('unreachable');

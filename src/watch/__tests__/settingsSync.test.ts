@@ -50,6 +50,19 @@ describe('a sport change', () => {
     expect(getSportIds(devices)).toEqual({ phone: 'baseball', watch: 'baseball' });
   });
 
+  it('on the phone during an outage survives a restart of the phone', async () => {
+    const devices = await startSession();
+    devices.watch.stopMeasuring();
+    devices.transport.setState('unreachable');
+    devices.phone.measurementStore.getState().selectSport('golf');
+    await advanceTime();
+    await devices.restartPhone();
+
+    await devices.reconnectLink();
+
+    expect(getSportIds(devices)).toEqual({ phone: 'golf', watch: 'golf' });
+  });
+
   it('on both ends during an outage resolves to the later one', async () => {
     const devices = await connectDevices();
     devices.transport.setState('unreachable');

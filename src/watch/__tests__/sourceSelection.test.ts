@@ -14,6 +14,29 @@ describe('the source', () => {
     });
   });
 
+  it("keeps the phone's session when a watch that was left measuring reconnects", async () => {
+    const { phone, watch, transport, reconnectLink } = await connectDevices();
+    transport.setState('unreachable');
+    watch.selectSport('golf');
+    watch.startMeasuring();
+    await advanceTime(60_000);
+    phone.measurementStore.getState().startMeasuring();
+    const { session } = phone.measurementStore.getState();
+
+    await reconnectLink();
+
+    expect(phone.measurementStore.getState()).toMatchObject({ source: 'phone', session });
+  });
+
+  it('returns to the phone when the watch is unpaired', async () => {
+    const { phone, transport } = await startSession();
+
+    transport.setState('notPaired');
+    await advanceTime(10_000);
+
+    expect(phone.measurementStore.getState().source).toBe('phone');
+  });
+
   it('stays a measuring watch when a setting changes during onboarding', async () => {
     const { phone } = await startSession();
 

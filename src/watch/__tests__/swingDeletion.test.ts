@@ -132,6 +132,30 @@ describe('deleting all data', () => {
     expect(phone.getSwingIds()).toEqual([laterSwing.id]);
   });
 
+  it('keeps the swings that arrive hours after the clock was corrected', async () => {
+    const { phone, watch, transport, reconnectLink } = await connectDevices();
+    transport.setState('unreachable');
+    jest.setSystemTime(Date.now() + HOUR_MS);
+    await phone.dataStore.getState().deleteAllData();
+    jest.setSystemTime(Date.now() - HOUR_MS);
+    range(50).forEach(() => watch.recordSwing());
+    await advanceTime(10_000);
+
+    jest.setSystemTime(Date.now() + 2 * HOUR_MS);
+    await reconnectLink();
+
+    expect(phone.getSwingIds()).toHaveLength(50);
+  });
+
+  it('says that it has discarded queued swings', async () => {
+    const { phone, reconnectLink } = await queueSwing();
+    await phone.dataStore.getState().deleteAllData();
+
+    await reconnectLink();
+
+    expect(phone.shownToasts).toMatchObject([{ messageKey: 'watch.swingsDiscarded' }]);
+  });
+
   it('succeeds on a full disk', async () => {
     const { phone } = await queueSwing();
     phone.storage.failWrites();

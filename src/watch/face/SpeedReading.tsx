@@ -20,7 +20,7 @@ function getStatusText(state: FaceState, translate: Translate): string | null {
   const { session, isLastStrokeRejected, isPhoneConnected, queuedSwingCount } = state;
   if (isLastStrokeRejected) return translate('watch.face.notCounted');
   if (session?.state === 'interrupted') return translate('measure.status.interrupted');
-  if (!isPhoneConnected && queuedSwingCount > 0) {
+  if ((!isPhoneConnected || state.isDeliveryStalled) && queuedSwingCount > 0) {
     return translate('watch.face.queuedSwings', { count: queuedSwingCount });
   }
   if (session !== null && session.swingCount > 0) {
