@@ -20,6 +20,7 @@ function createStoreHook<State>(getStore: (stores: Stores) => StoreApi<State>): 
 }
 
 export const useCalibrationStore = createStoreHook((stores) => stores.calibrationStore);
+export const useContestStore = createStoreHook((stores) => stores.contestStore);
 export const useCorrectionStore = createStoreHook((stores) => stores.correctionStore);
 export const useDataStore = createStoreHook((stores) => stores.dataStore);
 export const useLiveSpeedStore = createStoreHook((stores) => stores.liveSpeedStore);

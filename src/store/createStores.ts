@@ -2,6 +2,7 @@ import type { Services } from '@/services/types';
 import { createRepositories } from '@/storage/repositories';
 
 import { createCalibrationStore, type CalibrationStore } from './calibration/calibrationStore';
+import { createContestStore, type ContestStore } from './contests/contestStore';
 import { createCorrectionStore, type CorrectionStore } from './corrections/correctionStore';
 import { createDataStore, type DataStore } from './data/dataStore';
 import { createLiveSpeedStore, type LiveSpeedStore } from './liveSpeed/liveSpeedStore';
@@ -35,6 +36,7 @@ export interface Stores {
   modeStore: ModeStore;
   measurementStore: MeasurementStore;
   workoutStore: WorkoutStore;
+  contestStore: ContestStore;
   dataStore: DataStore;
   correctionStore: CorrectionStore;
 }
@@ -76,8 +78,22 @@ export function createStores(services: Services): Stores {
     watchStore,
   });
   const workoutStore = createWorkoutStore({ ...dependencies, sessionController, measurementStore });
-  const dataStore = createDataStore({ ...dependencies, watchStore, measurementStore });
+  const contestStore = createContestStore({ ...dependencies, sessionController, measurementStore });
+  const dataStore = createDataStore({
+    ...dependencies,
+    contestStore,
+    watchStore,
+    measurementStore,
+  });
   const correctionStore = createCorrectionStore({ ...dependencies, watchStore, measurementStore });
 
-  return { ...baseStores, watchStore, measurementStore, workoutStore, dataStore, correctionStore };
+  return {
+    ...baseStores,
+    watchStore,
+    measurementStore,
+    workoutStore,
+    contestStore,
+    dataStore,
+    correctionStore,
+  };
 }

@@ -10,15 +10,16 @@ export function correctStrokeSide(swing: Swing, owner: Player, newOwner: Player)
   return { strokeSide: mirrorStrokeSide(swing.strokeSide), strokeSideBasis: newOwner.handed };
 }
 
-/** Returns `session` as if it were an untitled free session of `swing` alone. */
+/** Returns `session` as if it had only `swing`, and no title or workout. */
 export function narrowSession(session: Session, swing: SwingSummary): Session {
-  const { id, playerId, sportId, source, movedFromId } = session;
+  const { id, playerId, sportId, source, movedFromId, contestId } = session;
   const startedAt = new Date(swing.startedAtMs).toISOString();
   return {
     ...createSession({ id, playerId, sportId, source, startedAt }),
     endedAt: startedAt,
     swingCount: 1,
     movedFromId,
+    contestId,
   };
 }
 
@@ -27,13 +28,14 @@ function isFreeSession(session: Session): boolean {
 }
 
 function canMerge(first: Session, second: Session): boolean {
+  if (first.contestId || second.contestId) return first.contestId === second.contestId;
   const isRelated = first.movedFromId === second.id || second.movedFromId === first.id;
   return isRelated && isFreeSession(first) === isFreeSession(second);
 }
 
 /**
  * Returns the session that receives the swings of `session`. That is the one of `playerSessions`
- * that an earlier move split from it or that it was split from, or else a copy with `newIdentity`.
+ * that is in the same contest or related to it by an earlier move, or else a copy with `newIdentity`.
  */
 export function getTargetSession(
   session: Session,

@@ -28,7 +28,7 @@ import type { WatchStore } from '../watch/watchStore';
  */
 export interface CorrectionState {
   isWorking: boolean;
-  /** Moves the swing to a free session of `playerId`, and resolves to that session's id. */
+  /** The swing leaves its workout, and stays in its contest. Resolves to its new session's id. */
   moveSwing: (swingId: string, playerId: string) => Promise<string | null>;
   /** Ends the session if it is running. Resolves to the id that it has under `playerId`. */
   moveSession: (sessionId: string, playerId: string) => Promise<string | null>;
@@ -112,7 +112,7 @@ export function createCorrectionStore({
       swings: [swing],
       sessions: compact([session && narrowSession(session, swing)]),
       newOwner: getListedPlayer(playerId),
-      isSetCleared: true,
+      isSetCleared: session?.contestId === undefined,
     });
     showMessage({ messageKey: 'player.move.moved', count: 1 });
     return targetIds.get(swing.sessionId) ?? null;
@@ -143,6 +143,12 @@ export function createCorrectionStore({
     }
   }
 
+  /** Unlike `selectPlayer`, it does not end a contest, which is independent of the selection. */
+  function replaceSelectedPlayer(selectedPlayerId: string): void {
+    void profileRepository.updateValue((profile) => ({ ...profile, selectedPlayerId }));
+    watchStore.getState().sendSelection();
+  }
+
   /** The profile changes last, so that an interrupted deletion leaves the rest under its name. */
   async function deletePlayer(playerId: string, newOwnerId: string | null): Promise<true> {
     if (playerId === FIRST_PLAYER_ID) throw new RangeError(`playerId must not be ${playerId}`);
@@ -157,8 +163,7 @@ export function createCorrectionStore({
     const newOwner = newOwnerId === null ? null : getListedPlayer(newOwnerId);
     endRunningSession(isOwned);
     if (playerStore.getState().selectedPlayer.id === playerId) {
-      modeStore.getState().activeMode?.endMode();
-      measurementStore.getState().selectPlayer(newOwnerId ?? FIRST_PLAYER_ID);
+      replaceSelectedPlayer(newOwnerId ?? FIRST_PLAYER_ID);
     }
     undoStore.getState().cancelUndo();
 

@@ -14,7 +14,7 @@ export interface SwingMove {
   /** The sessions of `swings`, as far as they are stored. */
   sessions: readonly Session[];
   newOwner: Player;
-  /** True if the swings leave their workout's set or their contest's round. */
+  /** True if the swings leave their workout's set. */
   isSetCleared?: boolean;
 }
 

@@ -21,6 +21,7 @@ import {
 } from './exportFormats';
 import { restoreFile, type IdentityAnswer } from './restoreFile';
 import { assertDataLoaded, type TransferContext } from './transferContext';
+import type { ContestStore } from '../contests/contestStore';
 import type { MeasurementStore } from '../measurement/measurementStore';
 import type { SessionStore } from '../sessions/sessionStore';
 import type { ToastStore } from '../toasts/toastStore';
@@ -52,6 +53,7 @@ export type DataStore = StoreApi<DataState>;
 interface DataStoreDependencies {
   services: Pick<Services, 'files' | 'share' | 'keepAwake' | 'locale' | 'reportError'>;
   repositories: Repositories;
+  contestStore: ContestStore;
   sessionStore: SessionStore;
   undoStore: UndoStore;
   measurementStore: MeasurementStore;
@@ -69,6 +71,7 @@ function classifyError(error: unknown, kind: TransferKind): TransferFailure {
 export function createDataStore({
   services: { files, share, keepAwake, locale, reportError },
   repositories,
+  contestStore,
   sessionStore,
   undoStore,
   measurementStore,
@@ -143,7 +146,7 @@ export function createDataStore({
       try {
         return await runExclusively(() =>
           runWithProgress('restore', (context) =>
-            restoreFile(file, { ...context, sessionStore, askIdentity }),
+            restoreFile(file, { ...context, contestStore, sessionStore, askIdentity }),
           ),
         );
       } finally {

@@ -12,15 +12,17 @@ import { completeProfile, type PartialProfile } from '@/logic/models/profile';
 import { interruptIfMeasuring } from '@/logic/models/session';
 import type { PickedFile } from '@/services/types';
 import { assertWritten } from '@/storage/repository';
-import { PROFILE_KEY, SESSIONS_KEY_PREFIX } from '@/storage/storageKeys';
+import { CONTESTS_KEY_PREFIX, PROFILE_KEY, SESSIONS_KEY_PREFIX } from '@/storage/storageKeys';
 
 import { openBackup, type BackupBatch } from './backupReader';
 import type { TransferContext } from './transferContext';
+import type { ContestStore } from '../contests/contestStore';
 import type { SessionStore } from '../sessions/sessionStore';
 
 export type IdentityAnswer = 'samePerson' | 'otherPerson' | 'cancel';
 
 interface RestoreContext extends TransferContext {
+  contestStore: ContestStore;
   sessionStore: SessionStore;
   /** Asks whether the backup's first player, named `backupPlayerName`, is this phone's. */
   askIdentity: (backupPlayerName: string | null) => Promise<IdentityAnswer>;
@@ -49,15 +51,20 @@ async function planMerge(
 
 /** Resolves to the number of swings added. */
 async function mergeBatch(
-  { profile: backupProfile, sessions, swings }: BackupBatch,
+  { profile: backupProfile, contests, sessions, swings }: BackupBatch,
   plan: MergePlan,
-  { repositories: { profileRepository, swingRepository }, sessionStore }: RestoreContext,
+  {
+    repositories: { profileRepository, swingRepository },
+    contestStore,
+    sessionStore,
+  }: RestoreContext,
 ): Promise<number> {
+  function getLocalPlayerId(backupPlayerId: string): string {
+    return mapPlayerId(backupPlayerId, profileRepository.state.getState().value, plan);
+  }
+
   function assignPlayer<Item extends { playerId: string }>(item: Item): Item {
-    return {
-      ...item,
-      playerId: mapPlayerId(item.playerId, profileRepository.state.getState().value, plan),
-    };
+    return { ...item, playerId: getLocalPlayerId(item.playerId) };
   }
 
   if (backupProfile) {
@@ -65,6 +72,13 @@ async function mergeBatch(
       profileRepository.updateValue((profile) => mergeProfile(profile, backupProfile, plan)),
       PROFILE_KEY,
     );
+  }
+  if (contests.length > 0) {
+    const localContests = contests.map((contest) => ({
+      ...contest,
+      playerIds: uniq(contest.playerIds.map(getLocalPlayerId)),
+    }));
+    await assertWritten(contestStore.getState().importContests(localContests), CONTESTS_KEY_PREFIX);
   }
   if (sessions.length > 0) {
     // A session that was running during the backup cannot continue after a restore.
@@ -93,7 +107,8 @@ export async function restoreFile(
     counts.addedCount += addedCount;
     counts.existingCount += batch.swings.length - addedCount;
     counts.unreadableCount += batch.unreadableCount;
-    foundItemCount += batch.sessions.length + batch.swings.length + batch.unreadableCount;
+    foundItemCount +=
+      batch.contests.length + batch.sessions.length + batch.swings.length + batch.unreadableCount;
     declaredItemCount ??= batch.declaredItemCount;
   }
 
