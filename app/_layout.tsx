@@ -51,6 +51,10 @@ export default function RootLayout(): ReactNode {
               <Stack.Screen name="players" />
               <Stack.Screen name="player/[id]" />
               <Stack.Screen name="reports" />
+              <Stack.Screen name="contest/new" />
+              <Stack.Screen name="contest/[id]" />
+              <Stack.Screen name="contest/reports" />
+              <Stack.Screen name="contest/past" />
               <Stack.Screen name="data" />
               <Stack.Screen name="help" />
               <Stack.Screen name="+not-found" />

@@ -1,8 +1,11 @@
 import FileChartLine from 'lucide-react-native/icons/file-chart-line';
+import Podium from 'lucide-react-native/icons/podium';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { openContestSetup } from '@/components/contest/navigation';
+import { PastContestsLink } from '@/components/contest/PastContestsLink';
 import { AddPlayersSheet } from '@/components/players/AddPlayersSheet';
 import { RangeControl, useRangeFormatter } from '@/components/progress/RangeControl';
 import { openReports } from '@/components/ranking/navigation';
@@ -13,6 +16,7 @@ import { usePlayerRanking } from '@/components/ranking/usePlayerRanking';
 import { HistoryLoadGate } from '@/components/storage/HistoryLoadGate';
 import { StorageNotice } from '@/components/storage/StorageNotice';
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { SportFilter } from '@/components/ui/inputs/SportFilter';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { HeaderAction } from '@/components/ui/screen/HeaderAction';
@@ -85,18 +89,27 @@ export default function PlayersScreen(): ReactNode {
               <>
                 <StorageNotice />
                 <RangeControl range={range} onSelect={setRange} />
+                <PastContestsLink />
               </>
             }
             onPlayerPress={openPlayerLinks}
           />
         </View>
         <ScreenFooter>
-          <Button
-            variant={playerCount === 1 ? 'primary' : 'secondary'}
-            glyph={UserRoundPlus}
-            label={translate('player.add.title')}
-            onPress={addSheet.openSheet}
-          />
+          <ButtonRow>
+            <Button
+              variant={playerCount === 1 ? 'primary' : 'secondary'}
+              glyph={UserRoundPlus}
+              label={translate('player.add.title')}
+              onPress={addSheet.openSheet}
+            />
+            <Button
+              variant={playerCount === 1 ? 'secondary' : 'primary'}
+              glyph={Podium}
+              label={translate('contest.new')}
+              onPress={openContestSetup}
+            />
+          </ButtonRow>
         </ScreenFooter>
       </HistoryLoadGate>
       <PlayerLinksSheet

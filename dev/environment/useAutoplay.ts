@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import { useSelectedPlayer } from '@/hooks/useSelectedPlayer';
-import { useMeasurementStore, useWorkoutStore } from '@/hooks/useStores';
+import { useMeasuredSelection } from '@/hooks/useMeasuredSelection';
+import { useContestStore, useMeasurementStore, useWorkoutStore } from '@/hooks/useStores';
 
 import type { DevEnvironment } from './devEnvironment';
 import { drawWorkoutStroke } from './workoutStrokes';
@@ -10,7 +10,7 @@ import { drawWorkoutStroke } from './workoutStrokes';
 /** Longer than a simulated swing, with time to read its result. */
 const SWING_INTERVAL_MS = 4500;
 
-/** Plays swings while the phone measures, and follows a workout's sets and rests. */
+/** Plays swings while the phone measures, and follows a workout's sets and a contest's turns. */
 export function useAutoplay({
   optionsStore,
   fakeMotionSource,
@@ -23,22 +23,26 @@ export function useAutoplay({
   const sportId = useMeasurementStore(({ session }) =>
     session?.state === 'measuring' ? session.sportId : null,
   );
-  const handedness = useSelectedPlayer().handed;
+  const handedness = useMeasuredSelection().player.handed;
   const workout = useWorkoutStore((state) => state.activeWorkout?.workout);
+  const isBetweenTurns = useContestStore(
+    ({ activeContest, phase }) => activeContest !== null && phase !== 'measuring',
+  );
 
   useEffect(() => {
-    if (!isEnabled || sportId === null || workout?.rest) return;
+    if (!isEnabled || sportId === null || workout?.rest || isBetweenTurns) return;
     const swingOptions = { sportId, handedness };
 
     function playSwingIfIdle(): void {
       if (fakeMotionSource.isPlaying()) return;
       if (!workout) motionPlayer.playRandomSwing(swingOptions);
-      else
+      else {
         motionPlayer.playSwing(drawWorkoutStroke(workout, { ...swingOptions, seed: Date.now() }));
+      }
     }
 
     playSwingIfIdle();
     const timer = setInterval(playSwingIfIdle, SWING_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [isEnabled, sportId, handedness, workout, fakeMotionSource, motionPlayer]);
+  }, [isEnabled, sportId, handedness, workout, isBetweenTurns, fakeMotionSource, motionPlayer]);
 }

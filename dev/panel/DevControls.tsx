@@ -4,6 +4,7 @@ import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Hand from 'lucide-react-native/icons/hand';
 import PhoneIncoming from 'lucide-react-native/icons/phone-incoming';
+import Podium from 'lucide-react-native/icons/podium';
 import Repeat from 'lucide-react-native/icons/repeat';
 import SaveOff from 'lucide-react-native/icons/save-off';
 import UsersRound from 'lucide-react-native/icons/users-round';
@@ -13,8 +14,8 @@ import { Platform } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Row } from '@/components/ui/Row';
-import { useSelectedPlayer } from '@/hooks/useSelectedPlayer';
-import { useSettingsStore, useStores } from '@/hooks/useStores';
+import { useMeasuredSelection } from '@/hooks/useMeasuredSelection';
+import { useStores } from '@/hooks/useStores';
 import type { DevEnvironmentProps } from '@dev/environment/devEnvironment';
 import type { DevOptions } from '@dev/environment/devOptions';
 import { WatchDevControls } from '@dev/watch/WatchDevControls';
@@ -22,7 +23,7 @@ import { WatchDevControls } from '@dev/watch/WatchDevControls';
 import { DevSection } from './DevSection';
 import { DevTile } from './DevTile';
 import { importDemoHistory } from './importDemoHistory';
-import { importDemoSquad } from './importDemoSquad';
+import { importDemoContests, importDemoSquad } from './importDemoSquad';
 import { RecorderControls } from './RecorderControls';
 
 export const DEV_PANEL_TITLE = 'Dev tools';
@@ -36,8 +37,7 @@ export function DevControls({ environment, onAction }: DevControlsProps): ReactN
   const { optionsStore, motionPlayer, interruptApp } = environment;
   const options = useStore(optionsStore);
   const stores = useStores();
-  const { handed } = useSelectedPlayer();
-  const { defaultSport } = useSettingsStore((state) => state.settings);
+  const { player, sportId } = useMeasuredSelection();
 
   function getButtonProps(runAction: () => void): { onPress: () => void } {
     return {
@@ -56,7 +56,7 @@ export function DevControls({ environment, onAction }: DevControlsProps): ReactN
   }
 
   function playSwing(): void {
-    motionPlayer.playRandomSwing({ sportId: defaultSport, handedness: handed });
+    motionPlayer.playRandomSwing({ sportId, handedness: player.handed });
   }
 
   const hasRealSensors = !options.isSimulated;
@@ -111,6 +111,11 @@ export function DevControls({ environment, onAction }: DevControlsProps): ReactN
             glyph={UsersRound}
             label="Seed squad"
             {...getButtonProps(() => void importDemoSquad(stores))}
+          />
+          <DevTile
+            glyph={Podium}
+            label="Seed contests"
+            {...getButtonProps(() => void importDemoContests(stores))}
           />
         </Row>
       </DevSection>

@@ -1,5 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import Podium from 'lucide-react-native/icons/podium';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -13,6 +14,8 @@ import { summarizeSession } from '@/logic/stats/sessionStats';
 import { BORDER_WIDTH, RADIUS, SPACING, TIGHT_SPACING } from '@/theme/metrics';
 
 import { SessionSparkline } from './SessionSparkline';
+import { openContestResult } from '../contest/navigation';
+import { useSessionStanding } from '../contest/useSessionStanding';
 import { openSession } from '../shell/navigation';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
@@ -29,7 +32,7 @@ interface SessionHeaderProps {
   onExpandedChange: (sessionId: string, isExpanded: boolean) => void;
 }
 
-/** Opens the session's summary. Its trailing button shows or hides the swings under it. */
+/** Opens the session's summary or its contest. The trailing button shows or hides its swings. */
 export const SessionHeader = memo(function SessionHeader({
   swings,
   isExpanded,
@@ -40,6 +43,10 @@ export const SessionHeader = memo(function SessionHeader({
   const { sessionId, sportId, startTime, swingCount, bestKmh } = summarizeSession(swings);
   const title = useSessionTitle(sessionId);
   const workout = useSessionWorkout(sessionId);
+  const standing = useSessionStanding(sessionId);
+  const rankText =
+    standing &&
+    translate('contest.rankOf', { rank: standing.rank, total: standing.rankedPlayerCount });
   const glyph = workout ? WORKOUT_GLYPHS[workout.plan.kind] : SPORT_GLYPHS[sportId];
   const heading = title ?? translate(`sports.${sportId}`);
   const time = formatDate(startTime, 'time');
@@ -52,18 +59,19 @@ export const SessionHeader = memo(function SessionHeader({
         accessibilityLabel={joinSpokenDetails(
           translate(`session.title.${sportId}`),
           title,
+          rankText,
           swingCountText,
           translate('session.bestSpeed', { speed: best.text }),
           time,
         )}
-        onPress={() => openSession(sessionId)}
+        onPress={() => (standing ? openContestResult(standing.contestId) : openSession(sessionId))}
         style={styles.link}
       >
         <View style={styles.glyph}>
-          <Icon glyph={glyph} color="accentText" />
+          <Icon glyph={standing ? Podium : glyph} color="accentText" />
         </View>
         <View style={layoutStyles.shrink}>
-          <UserText variant="bodyStrong">{joinDetails(heading, time)}</UserText>
+          <UserText variant="bodyStrong">{joinDetails(heading, rankText ?? time)}</UserText>
           <AppText variant="caption" color="textSecondary">
             {joinDetails(swingCountText, translate('session.bestSpeed', { speed: best.value }))}
           </AppText>

@@ -1,4 +1,5 @@
 import InfinityGlyph from 'lucide-react-native/icons/infinity';
+import Podium from 'lucide-react-native/icons/podium';
 import { useState, type ReactNode } from 'react';
 
 import { useLocalization } from '@/hooks/useLocalization';
@@ -9,6 +10,7 @@ import { WORKOUT_KINDS, type WorkoutKind } from '@/logic/models/workout';
 import { createWorkoutPlan } from '@/logic/workouts/workoutPlans';
 
 import { ModeRow } from './ModeRow';
+import { openContestSetup } from '../contest/navigation';
 import { AppText } from '../ui/AppText';
 import { CardList } from '../ui/cards/CardList';
 import { Sheet, type SheetVisibilityProps } from '../ui/screen/Sheet';
@@ -63,6 +65,12 @@ export function ModeSheet({ closeSheet, onDismiss, ...sheetProps }: ModeSheetPro
           details={[translate('modes.freeHint')]}
           isSelected
           onPress={() => closeSheet()}
+        />
+        <ModeRow
+          glyph={Podium}
+          title={translate('contest.name')}
+          details={[translate('contest.hint')]}
+          onPress={() => closeSheet(openContestSetup)}
         />
       </CardList>
       <AppText role="heading" variant="label" color="textSecondary">

@@ -7,7 +7,7 @@ import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useNameDraft } from '@/hooks/useNameDraft';
 import { usePlayerId } from '@/hooks/useSelectedPlayer';
-import { useMeasurementStore, usePlayerStore } from '@/hooks/useStores';
+import { useMeasurementStore, usePlayerStore, useContestStore } from '@/hooks/useStores';
 import { FIRST_PLAYER_ID, type Player } from '@/logic/models/player';
 import type { Handedness } from '@/logic/models/settings';
 import { MAX_NAME_LENGTH } from '@/logic/players/playerNames';
@@ -40,12 +40,14 @@ export function PlayerEditor({ player, onDelete }: PlayerEditorProps): ReactNode
   const isCompact = useIsCompactScreen();
   const getDisplayName = useDisplayName();
   const isSelected = usePlayerId() === player.id;
+  const hasActiveContest = useContestStore((state) => state.activeContest !== null);
   const updatePlayer = usePlayerStore((state) => state.updatePlayer);
   const selectHandedness = useMeasurementStore((state) => state.selectHandedness);
   const { text, name, error, changeText, saveDraft } = useNameDraft(player);
 
   function saveHandedness(handed: Handedness): void {
-    if (isSelected) selectHandedness(handed);
+    // `selectHandedness` would end a contest, which reads the handedness at each turn's start.
+    if (isSelected && !hasActiveContest) selectHandedness(handed);
     else void updatePlayer(player.id, () => ({ handed }));
   }
 

@@ -16,6 +16,7 @@ const FOOTER_HEIGHT = BUTTON_HEIGHT + SPACING.lg;
 const BOTTOM_BAR_HEIGHTS: Partial<Record<string, number>> = {
   '(tabs)': TAB_BAR_HEIGHT,
   calibration: FOOTER_HEIGHT,
+  contest: FOOTER_HEIGHT,
   onboarding: FOOTER_HEIGHT,
   player: FOOTER_HEIGHT,
   players: FOOTER_HEIGHT,

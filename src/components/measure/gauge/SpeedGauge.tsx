@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 
 import { useGoalKmh } from '@/hooks/useGoalKmh';
 import { useLocalization } from '@/hooks/useLocalization';
+import { useMeasuredSelection } from '@/hooks/useMeasuredSelection';
 import { useRecord } from '@/hooks/useRecord';
-import { useSelectedSport } from '@/hooks/useSelectedSport';
 import { useStores } from '@/hooks/useStores';
 import { useStrokeSpeedKmh } from '@/hooks/useStrokeSpeedKmh';
 import { useColors } from '@/hooks/useTheme';
@@ -28,9 +28,9 @@ interface SpeedGaugeProps {
 export function SpeedGauge({ lastSpeedKmh, scale }: SpeedGaugeProps): ReactNode {
   const colors = useColors();
   const { translate, formatSpeed, unit } = useLocalization();
-  const sportId = useSelectedSport();
-  const recordKmh = useRecord(sportId)?.maxSpeedKmh;
-  const goalKmh = useGoalKmh(sportId);
+  const { player, sportId } = useMeasuredSelection();
+  const recordKmh = useRecord(sportId, player.id)?.maxSpeedKmh;
+  const goalKmh = useGoalKmh(sportId, player.id);
   const strokeSpeedKmh = useStrokeSpeedKmh({
     liveSpeedStore: useStores().liveSpeedStore,
     lastSpeedKmh,

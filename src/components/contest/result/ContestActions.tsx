@@ -1,0 +1,79 @@
+import compact from 'lodash/compact';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ReactNode } from 'react';
+
+import { useLocalization } from '@/hooks/useLocalization';
+import { useStores } from '@/hooks/useStores';
+import { selectContestSwings } from '@/logic/contests/contestSwings';
+import type { Contest } from '@/logic/models/contest';
+
+import { closeScreen } from '../../shell/navigation';
+import { AppText } from '../../ui/AppText';
+import { Button } from '../../ui/Button';
+import { ActionMenu } from '../../ui/screen/ActionMenu';
+import { Sheet } from '../../ui/screen/Sheet';
+import { useSheet } from '../../ui/screen/useSheet';
+import { openActiveContest } from '../navigation';
+import { RedoSheet } from '../RedoSheet';
+import { useContestHistory } from '../useContestHistory';
+
+interface ContestActionsProps {
+  contest: Contest;
+  /** True if the contest has just ended, so that its last turn can still be redone. */
+  isNew: boolean;
+}
+
+/** The menu of an ended contest. */
+export function ContestActions({ contest, isNew }: ContestActionsProps): ReactNode {
+  const { translate } = useLocalization();
+  const { reopenContest, deleteContest } = useStores().contestStore.getState();
+  const swings = selectContestSwings(contest, useContestHistory());
+  const redoSheet = useSheet();
+  const deleteSheet = useSheet();
+  const canRedo = isNew && swings.length > 0;
+
+  function handleDelete(): void {
+    closeScreen();
+    void deleteContest(contest.id);
+  }
+
+  return (
+    <>
+      <ActionMenu
+        title={translate(`contest.title.${contest.sportId}`)}
+        actions={compact([
+          canRedo && {
+            glyph: Undo2,
+            label: translate('contest.redo.open'),
+            onPress: redoSheet.openSheet,
+          },
+          {
+            glyph: Trash2,
+            label: translate('contest.delete.open'),
+            isDestructive: true,
+            onPress: deleteSheet.openSheet,
+          },
+        ])}
+      />
+      <RedoSheet
+        swings={swings}
+        onConfirm={() => redoSheet.closeSheet(() => reopenContest(contest, openActiveContest))}
+        {...redoSheet.sheetProps}
+      />
+      <Sheet title={translate('contest.delete.title')} {...deleteSheet.sheetProps}>
+        <AppText color="textSecondary">{translate('contest.delete.hint')}</AppText>
+        <Button
+          variant="danger"
+          label={translate('common.delete')}
+          onPress={() => deleteSheet.closeSheet(handleDelete)}
+        />
+        <Button
+          variant="secondary"
+          label={translate('common.cancel')}
+          onPress={deleteSheet.sheetProps.onClose}
+        />
+      </Sheet>
+    </>
+  );
+}

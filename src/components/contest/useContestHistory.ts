@@ -1,0 +1,36 @@
+import { useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+
+import { useFocusedSummaries } from '@/hooks/useFocusedSummaries';
+import { useContestStore, usePlayerStore, useSessionStore } from '@/hooks/useStores';
+import {
+  computeContestResult,
+  type ContestHistory,
+  type ContestResult,
+} from '@/logic/contests/contestResult';
+
+export function useContestHistory(): ContestHistory {
+  const summaries = useFocusedSummaries();
+  const sessionsById = useSessionStore((state) => state.sessionsById);
+  const contestsById = useContestStore((state) => state.contestsById);
+
+  return useMemo(
+    () => ({ summaries, sessionsById, contestsById }),
+    [summaries, sessionsById, contestsById],
+  );
+}
+
+export function useRosterIds(): string[] {
+  return usePlayerStore(useShallow(({ players }) => players.map(({ id }) => id)));
+}
+
+/** Returns undefined for an unknown `contestId`. */
+export function useContestResult(contestId: string): ContestResult | undefined {
+  const history = useContestHistory();
+  const rosterIds = useRosterIds();
+
+  return useMemo(() => {
+    const contest = history.contestsById.get(contestId);
+    return contest && computeContestResult(contest, history, rosterIds);
+  }, [contestId, history, rosterIds]);
+}
