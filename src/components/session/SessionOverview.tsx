@@ -12,6 +12,7 @@ import { SPACING } from '@/theme/metrics';
 import { SessionChart } from './SessionChart';
 import { SessionStatRow } from './SessionStatRow';
 import { StrokeSidesCard } from './StrokeSidesCard';
+import { InsightCards } from '../insights/InsightCards';
 import { StorageNotice } from '../storage/StorageNotice';
 import { SessionTempoCard } from '../tempo/SessionTempoCard';
 import { AppText } from '../ui/AppText';
@@ -69,6 +70,7 @@ export function SessionOverview({ stats }: { stats: SessionStats }): ReactNode {
           </AppText>
         )}
       </Card>
+      <InsightCards stats={stats} />
       <SessionTempoCard swings={swings} />
       <StrokeSidesCard swings={swings} />
     </View>

@@ -24,6 +24,8 @@ export interface Session {
   workout?: Workout;
   /** The contest that the swings count in. It can have been deleted. */
   contestId?: string;
+  /** True once a drop in speed has led to the suggestion of a rest. */
+  isRestSuggested?: boolean;
 }
 
 export function createSession(

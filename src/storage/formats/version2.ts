@@ -77,6 +77,7 @@ export const sessionSchema = version1.sessionSchema.extend({
   movedFromId: idSchema.optional(),
   playerId: playerIdSchema,
   workout: ignoreInvalid(workoutSchema),
+  isRestSuggested: z.boolean().optional(),
   contestId: idSchema.optional(),
 });
 export type Session = z.infer<typeof sessionSchema>;
@@ -117,6 +118,7 @@ const playerSchema = z.object({
   handed: ignoreInvalid(version1.handednessSchema),
   goalsKmh: ignoreInvalid(version1.goalsSchema),
   radarMatches: ignoreInvalid(z.partialRecord(swingSchema.shape.sportId, radarMatchSchema)),
+  programmeIds: ignoreInvalid(z.partialRecord(swingSchema.shape.sportId, idSchema)),
   customWorkout: ignoreInvalid(
     workoutSetSchema.omit({ kind: true }).extend({ setCount: z.int().min(1).max(100) }),
   ),

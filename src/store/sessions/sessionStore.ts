@@ -16,6 +16,7 @@ export interface SessionState {
   importSessions: (sessions: readonly Session[]) => Promise<boolean>;
   /** An empty `title` removes it. Does nothing for an unknown `sessionId`. */
   setSessionTitle: (sessionId: string, title: string) => Promise<boolean>;
+  markRestSuggested: (sessionId: string) => Promise<boolean>;
 }
 
 export type SessionStore = StoreApi<SessionState>;
@@ -47,14 +48,18 @@ export function createSessionStore({ sessionRepository }: Repositories): Session
       : [];
   }
 
+  function updateSession(sessionId: string, patch: Partial<Session>): Promise<boolean> {
+    const session = state.getState().itemsById.get(sessionId);
+    return saveItems(session ? [{ ...session, ...patch }] : []);
+  }
+
   return createMirrorStore([state], () => ({ sessionsById: state.getState().itemsById }), {
     saveMeasuredSessions: (sessions: readonly Session[]) =>
       saveItems(sessions.map(mergeMeasuredFields)),
     importSessions: (sessions: readonly Session[]) =>
       saveItems(sessions.flatMap(mergeImportedSession)),
-    setSessionTitle(sessionId: string, title: string) {
-      const session = state.getState().itemsById.get(sessionId);
-      return saveItems(session ? [{ ...session, title: title || undefined }] : []);
-    },
+    setSessionTitle: (sessionId: string, title: string) =>
+      updateSession(sessionId, { title: title || undefined }),
+    markRestSuggested: (sessionId: string) => updateSession(sessionId, { isRestSuggested: true }),
   });
 }
