@@ -3,6 +3,8 @@ import TimerOff from 'lucide-react-native/icons/timer-off';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useCurrentSession } from '@/hooks/useCurrentSession';
+import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useMeasurementStatus } from '@/hooks/useMeasurementStatus';
 import { useSelectedSport } from '@/hooks/useSelectedSport';
@@ -13,6 +15,9 @@ import { isWorkoutError } from '@/logic/watch/linkState';
 import { IDLE_TIMEOUT_MINUTES } from '@/store/measurement/sessionController';
 
 import { ActivityCard } from './ActivityCard';
+import { openProgramme } from '../programme/navigation';
+import { ProgrammeCard } from '../programme/ProgrammeCard';
+import { useProgrammeId } from '../programme/useProgramme';
 import { SessionLink } from '../session/SessionLink';
 import { openSession } from '../shell/navigation';
 import { Banner } from '../ui/cards/Banner';
@@ -22,21 +27,29 @@ interface ActivityPanelProps {
   sessionStats: SessionStats | null;
 }
 
-/** The charts or, between sessions, the notices that replace them. */
+/** The charts or, between sessions, the notices and the programme that replace them. */
 export function ActivityPanel({ sessionStats }: ActivityPanelProps): ReactNode {
   const status = useMeasurementStatus();
   const sportSwings = useSportSwings(useSelectedSport());
   const hasWatchError = useWatchStore(({ error }) => isWorkoutError(error));
   const hasTimedOut = useMeasurementStore((state) => state.hasTimedOut);
-  const hasNotice = hasWatchError || hasTimedOut || status !== 'idle' || sessionStats !== null;
+  const isCompact = useIsCompactScreen();
+  const programmeCard = useProgrammeId() !== undefined && (
+    <ProgrammeCard variant="next" onPress={openProgramme} />
+  );
+  const isProgrammeSession = useCurrentSession()?.workout?.plan.programme !== undefined;
+  const hasProblem = hasWatchError || hasTimedOut || status !== 'idle';
+
   if (status === 'measuring') return <ActivityCard swings={sessionStats?.swings ?? []} />;
-  if (!hasNotice) return <ActivityCard swings={sportSwings} />;
+  if (!hasProblem && !sessionStats) return programmeCard || <ActivityCard swings={sportSwings} />;
+  if (!hasProblem && programmeCard && isProgrammeSession) return programmeCard;
 
   // A watch error can outlast many phone sessions, so it does not replace their notices.
   return (
     <>
       <WatchErrorCard />
       <SessionNotice sessionStats={sessionStats} />
+      {!hasProblem && !isCompact && programmeCard}
     </>
   );
 }

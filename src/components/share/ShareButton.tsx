@@ -6,20 +6,28 @@ import { useLocalization } from '@/hooks/useLocalization';
 
 import { ShareCardPreview } from './ShareCardPreview';
 import { ShareControls } from './ShareControls';
+import { Button } from '../ui/Button';
 import { HeaderAction } from '../ui/screen/HeaderAction';
 import { Sheet } from '../ui/screen/Sheet';
 import { useSheet } from '../ui/screen/useSheet';
 
 interface ShareButtonProps {
   label: string;
+  /** An icon in a screen's header, or a screen's main button. */
+  variant?: 'header' | 'footer';
   /** Controls that change the card, shown above its preview. */
   options?: ReactNode;
   /** One card for each image. */
   children: ReactNode;
 }
 
-/** A header action that opens a preview of `children`, and shares each as an image. */
-export function ShareButton({ label, options, children }: ShareButtonProps): ReactNode {
+/** A button that opens a preview of `children`, and shares each as an image. */
+export function ShareButton({
+  label,
+  variant = 'header',
+  options,
+  children,
+}: ShareButtonProps): ReactNode {
   const { translate } = useLocalization();
   const { sheetProps, openSheet, closeSheet } = useSheet();
   const previewRef = useRef<View>(null);
@@ -41,7 +49,11 @@ export function ShareButton({ label, options, children }: ShareButtonProps): Rea
 
   return (
     <>
-      <HeaderAction isPrimary glyph={Share} accessibilityLabel={label} onPress={openFirstCard} />
+      {variant === 'header' ? (
+        <HeaderAction isPrimary glyph={Share} accessibilityLabel={label} onPress={openFirstCard} />
+      ) : (
+        <Button glyph={Share} label={label} onPress={openFirstCard} />
+      )}
       <Sheet title={title} {...sheetProps}>
         {options}
         <ShareCardPreview ref={previewRef}>{cards[cardIndex]}</ShareCardPreview>

@@ -53,6 +53,7 @@ function mergePlayer(
     name: preferred.name ?? backupPlayer.name ?? player.name,
     goalsKmh: { ...backupPlayer.goalsKmh, ...player.goalsKmh },
     radarMatches: { ...backupPlayer.radarMatches, ...player.radarMatches },
+    programmeIds: { ...backupPlayer.programmeIds, ...player.programmeIds },
     customWorkout: player.customWorkout ?? backupPlayer.customWorkout,
   };
 }

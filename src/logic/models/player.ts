@@ -35,6 +35,8 @@ export interface Player {
   /** Unrounded, so that a goal entered in mph converts back exactly. */
   goalsKmh: Partial<Record<SportId, number>>;
   radarMatches: Partial<Record<SportId, RadarMatch>>;
+  /** The Speed builder that the player has started. Its progress is derived from the sessions. */
+  programmeIds: Partial<Record<SportId, string>>;
   /** Absent until the player has set up their own workout. */
   customWorkout?: WorkoutVolume;
 }
@@ -42,7 +44,15 @@ export interface Player {
 export type PartialPlayer = Pick<Player, 'id'> & Partial<Player>;
 
 export function createPlayer(id: string): Player {
-  return { id, name: null, color: 'gold', handed: 'right', goalsKmh: {}, radarMatches: {} };
+  return {
+    id,
+    name: null,
+    color: 'gold',
+    handed: 'right',
+    goalsKmh: {},
+    radarMatches: {},
+    programmeIds: {},
+  };
 }
 
 export function completePlayer(player: PartialPlayer): Player {

@@ -1,9 +1,11 @@
 import difference from 'lodash/difference';
+import omit from 'lodash/omit';
 import uniq from 'lodash/uniq';
 import type { StoreApi } from 'zustand/vanilla';
 
 import { createPlayer, getPlayer, type Player } from '@/logic/models/player';
 import { upsertPlayers } from '@/logic/models/profile';
+import type { SportId } from '@/logic/models/sport';
 import { getNextColors, MAX_PLAYER_COUNT, type NewPlayer } from '@/logic/players/roster';
 import { createId } from '@/services/createId';
 import type { Repositories } from '@/storage/repositories';
@@ -24,6 +26,10 @@ interface PlayerActions {
     playerId: string,
     getPatch: (player: Player) => Partial<Player>,
   ) => Promise<boolean>;
+  /** Replaces the player's programme in `sportId`, if there is one. Keeps its sessions. */
+  startProgramme: (playerId: string, sportId: SportId) => Promise<boolean>;
+  /** Keeps the programme's sessions. */
+  leaveProgramme: (playerId: string, sportId: SportId) => Promise<boolean>;
 }
 
 export type PlayerState = Roster & PlayerActions;
@@ -73,21 +79,36 @@ export function createPlayerStore({
     return addedPlayers;
   }
 
+  async function updatePlayer(
+    playerId: string,
+    getPatch: (player: Player) => Partial<Player>,
+  ): Promise<boolean> {
+    if (!getRoster().players.some(({ id }) => id === playerId)) return true;
+    return profileRepository.updateValue((profile) => {
+      const player = getPlayer(profile.players, playerId);
+      return {
+        ...profile,
+        players: upsertPlayers(profile.players, [{ ...player, ...getPatch(player) }]),
+      };
+    });
+  }
+
   return createMirrorStore<Roster, PlayerActions>(
     [profileRepository.state, swingRepository.state],
     getRoster,
     {
       addPlayers,
-      async updatePlayer(playerId, getPatch) {
-        if (!getRoster().players.some(({ id }) => id === playerId)) return true;
-        return profileRepository.updateValue((profile) => {
-          const player = getPlayer(profile.players, playerId);
-          return {
-            ...profile,
-            players: upsertPlayers(profile.players, [{ ...player, ...getPatch(player) }]),
-          };
-        });
+      updatePlayer,
+      startProgramme(playerId, sportId) {
+        const programmeId = createId();
+        return updatePlayer(playerId, ({ programmeIds }) => ({
+          programmeIds: { ...programmeIds, [sportId]: programmeId },
+        }));
       },
+      leaveProgramme: (playerId, sportId) =>
+        updatePlayer(playerId, ({ programmeIds }) => ({
+          programmeIds: omit(programmeIds, sportId),
+        })),
     },
   );
 }

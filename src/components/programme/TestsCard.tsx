@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+
+import { useLocalization } from '@/hooks/useLocalization';
+import { TEST_NAMES } from '@/logic/programme/programmePlans';
+import type { ProgrammeProgress } from '@/logic/programme/programmeProgress';
+import { compareSpeeds } from '@/logic/speedUnits';
+
+import { TestChart } from './TestChart';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/cards/Card';
+import { StatRow } from '../ui/stats/StatRow';
+
+export function TestsCard({ progress }: { progress: ProgrammeProgress }): ReactNode {
+  const { translate, formatOptionalSpeed, unit } = useLocalization();
+  const { tests, change } = progress;
+  const isSlower = change !== null && compareSpeeds(change.speedKmh, change.baselineKmh) < 0;
+
+  return (
+    <Card title={translate('programme.tests.title')} accessory={translate(`units.${unit}`)}>
+      {tests.length > 0 && <TestChart tests={tests} />}
+      <StatRow
+        stats={TEST_NAMES.map((name) => ({
+          label: translate(`programme.tests.${name}`),
+          quantity: formatOptionalSpeed(tests.find((test) => test.name === name)?.speedKmh),
+        }))}
+      />
+      <AppText variant="caption" color="textSecondary" align="center">
+        {translate(isSlower ? 'programme.slowerHint' : 'programme.tests.hint')}
+      </AppText>
+    </Card>
+  );
+}

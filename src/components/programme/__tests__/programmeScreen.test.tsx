@@ -1,0 +1,134 @@
+import { screen, within } from '@testing-library/react-native';
+
+import { buildPlayer } from '@dev/fixtures/builders';
+import { buildProgrammeSeed } from '@dev/fixtures/programmeBuilders';
+import { renderApp } from '@dev/testing/renderApp';
+import {
+  captureSharedView,
+  getButton,
+  getHeading,
+  pressButton,
+  selectOption,
+} from '@dev/testing/screenSteps';
+import { resetClock } from '@dev/testing/testClock';
+
+function renderProgramme(...parameters: Parameters<typeof buildProgrammeSeed>) {
+  return renderApp({ ...buildProgrammeSeed(...parameters), url: '/programme' });
+}
+
+beforeEach(resetClock);
+
+describe('Measure', () => {
+  it.each([
+    [0, 'Done for today'],
+    [1, 'Rest day'],
+    [2, 'Workout 2 is due today'],
+  ])('%i days after a workout, shows "%s"', async (daysSinceLastWorkout, status) => {
+    await renderApp(buildProgrammeSeed(7, { daysSinceLastWorkout }));
+
+    expect(getButton(`Speed builder, Week 3 of 6, ${status}`)).toBeOnTheScreen();
+  });
+
+  it('does not show the programme of another sport', async () => {
+    await renderApp(buildProgrammeSeed(1));
+
+    await selectOption('Golf');
+
+    expect(screen.queryByText('Speed builder')).toBeNull();
+  });
+
+  it('does not show the programme of another player', async () => {
+    const player = buildPlayer();
+
+    await renderApp({
+      ...buildProgrammeSeed(1),
+      otherPlayers: [player],
+      selectedPlayerId: player.id,
+    });
+
+    expect(screen.queryByText('Speed builder')).toBeNull();
+  });
+});
+
+describe('the mode sheet', () => {
+  it('leads to a new programme, whose first workout is due', async () => {
+    await renderApp();
+
+    await pressButton('Free swings');
+    await pressButton(/^Speed builder/);
+    await pressButton('Start the programme');
+
+    expect(screen.getByText('Workout 1 is due today')).toBeOnTheScreen();
+  });
+
+  it('shows the change since the first test', async () => {
+    await renderApp(buildProgrammeSeed(9));
+
+    await pressButton('Free swings');
+
+    expect(getButton(/\+4\.0.km\/h since your first test/)).toBeOnTheScreen();
+  });
+});
+
+describe('the programme screen', () => {
+  it.each([
+    [0, 0.5, 'Workouts done, 0'],
+    [1, 0.5, 'First test, 80.0 km/h'],
+    [9, 0.5, 'Since the first test, +4.0 km/h'],
+    [9, -0.5, 'Since the first test, −4.0 km/h'],
+  ])(
+    'after %i workouts with steps of %d km/h, shows "%s"',
+    async (doneCount, speedStepKmh, label) => {
+      await renderProgramme(doneCount, { speedStepKmh });
+
+      expect(screen.getAllByRole('group')[0]).toHaveAccessibleName(label);
+    },
+  );
+
+  it('starts the next workout on Measure, even on a rest day', async () => {
+    await renderApp(buildProgrammeSeed(1, { daysSinceLastWorkout: 1 }));
+    await pressButton(/^Speed builder/);
+
+    await pressButton('Train anyway');
+    await pressButton('Start workout');
+
+    expect(getButton('End workout')).toBeOnTheScreen();
+  });
+
+  it('opens the session of a completed workout', async () => {
+    await renderProgramme(2);
+
+    await pressButton(/^Speed sets, Done/);
+
+    expect(screen.getByLabelText('Best of 15 swings, 80.5 km/h')).toBeOnTheScreen();
+  });
+
+  it('ends with a card to share', async () => {
+    const { services } = await renderProgramme(18);
+
+    const card = within(await captureSharedView(services, 'Share your result'));
+
+    expect(card.getByText('+8.5')).toBeOnTheScreen();
+  });
+
+  it('restarts after a confirmation', async () => {
+    await renderProgramme(4);
+
+    await pressButton('More actions');
+    await pressButton('Restart programme');
+    expect(getHeading('Restart the programme?')).toBeOnTheScreen();
+    await pressButton('Restart programme');
+
+    expect(screen.getByText('0 of 18 workouts')).toBeOnTheScreen();
+  });
+
+  it('returns to the introduction when the programme is left', async () => {
+    await renderProgramme(4);
+
+    await pressButton('More actions');
+    await pressButton('Leave programme');
+    await pressButton('Leave programme');
+
+    expect(getButton('Start the programme')).toBeOnTheScreen();
+  });
+});
