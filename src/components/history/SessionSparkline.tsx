@@ -7,6 +7,7 @@ import Svg from 'react-native-svg';
 import type { SwingSummary } from '@/logic/models/swing';
 import { computeSpeedBuckets } from '@/logic/stats/speedBuckets';
 import { computeSpeedAxis } from '@/logic/stats/speedScales';
+import { selectRegularSwings } from '@/logic/stats/speedStats';
 
 import { AreaCurve, PointMarker } from '../ui/charts/Curves';
 import type { PlotPoint } from '../ui/charts/plot';
@@ -21,9 +22,11 @@ const LINE_CAP_INSET = 2;
 
 /** The course of a session's speeds. It scales down when the text beside it needs the width. */
 export function SessionSparkline({ swings }: { swings: readonly SwingSummary[] }): ReactNode {
-  const buckets = computeSpeedBuckets(swings, MAX_POINT_COUNT);
+  const regularSwings = selectRegularSwings(swings);
+  const drawnSwings = regularSwings.length > 0 ? regularSwings : swings;
+  const buckets = computeSpeedBuckets(drawnSwings, MAX_POINT_COUNT);
   const xScale = scaleLinear([0, buckets.length - 1], [LINE_CAP_INSET, WIDTH - LINE_CAP_INSET]);
-  const yScale = scaleLinear(computeSpeedAxis(swings), [HEIGHT, 0]);
+  const yScale = scaleLinear(computeSpeedAxis(drawnSwings), [HEIGHT, 0]);
   const points = buckets.map<PlotPoint>(({ averageKmh }, bucketIndex) => [
     xScale(bucketIndex),
     yScale(averageKmh),

@@ -21,6 +21,7 @@ import { SPORT_GLYPHS } from '../ui/sportGlyphs';
 import { SpeedBar } from '../ui/stats/SpeedBar';
 import { TextColumn } from '../ui/TextColumn';
 import { Touchable } from '../ui/Touchable';
+import { getSetKindMark } from '../workout/setKindMarks';
 
 /** At the default text size. They fit the widest usual values, so that the bars of a list align. */
 const MIN_COLUMN_WIDTHS = { speed: 54, bar: 80, time: 60 };
@@ -52,12 +53,15 @@ export function SwingRow({
   const speed = formatSpeed(swing.maxSpeedKmh);
   const duration = formatDuration(swing.durationMs).text;
   const strokeSide = swing.strokeSide && translate(`strokeSides.${swing.strokeSide}`);
+  const mark = getSetKindMark(swing);
+  const setKind = mark && translate(mark.labelKey);
   const unsavedText = isUnsaved && translate('history.unsaved');
-  const caption = joinDetails(strokeSide, unsavedText);
+  const caption = joinDetails(setKind, strokeSide, unsavedText);
   const accessibilityLabel = joinSpokenDetails(
     translate(`sports.${swing.sportId}`),
     speed.text,
     isRecord && translate('common.record'),
+    setKind,
     strokeSide,
     formatDate(startTime, 'timeWithSeconds'),
     duration,

@@ -10,6 +10,7 @@ import type { SpeedBucket } from '@/logic/stats/speedBuckets';
 
 import { LineCurve, PointMarker } from '../ui/charts/Curves';
 import type { Plot, PlotPoint } from '../ui/charts/plot';
+import { getSetKindMark } from '../workout/setKindMarks';
 
 const MARKER_RADII = { swing: 4.5, bestRing: 10, bestCenter: 5 };
 const BAND_OPACITY = 0.45;
@@ -53,7 +54,12 @@ export function SessionSeries({ plot, stats, buckets }: SessionSeriesProps): Rea
         <>
           <LineCurve points={points} interpolation={curveLinear} color="accentMuted" />
           {points.map((point, swingIndex) => (
-            <PointMarker key={swingIndex} point={point} radius={MARKER_RADII.swing} />
+            <PointMarker
+              key={swingIndex}
+              point={point}
+              color={getSetKindMark(stats.swings[swingIndex])?.color}
+              radius={MARKER_RADII.swing}
+            />
           ))}
         </>
       )}

@@ -10,6 +10,7 @@ import { useSessionStore } from '@/hooks/useStores';
 import { joinDetails } from '@/i18n/joinDetails';
 import { computeSessionMinutes, type SessionStats } from '@/logic/stats/sessionStats';
 import { createBarScale } from '@/logic/stats/speedScales';
+import { computeSetResults } from '@/logic/workouts/setResults';
 import { SPACING } from '@/theme/metrics';
 
 import { SessionActions } from './SessionActions';
@@ -20,6 +21,7 @@ import { ShareButton } from '../share/ShareButton';
 import { ToastSpacer } from '../toasts/ToastSpacer';
 import { CardSegment } from '../ui/cards/CardSegment';
 import { BackHeader } from '../ui/screen/ScreenHeader';
+import { SetHeading } from '../workout/SetHeading';
 
 export function SessionSummary({ stats }: { stats: SessionStats }): ReactNode {
   const { translate, formatDate } = useLocalization();
@@ -29,6 +31,13 @@ export function SessionSummary({ stats }: { stats: SessionStats }): ReactNode {
   const title = useSessionTitle(stats.sessionId);
   const ownerName = useOwnerName(stats.playerId);
   const getBarRatio = useMemo(() => createBarScale(stats.swings), [stats.swings]);
+  const plan = session?.workout?.plan;
+  const setResults = plan ? computeSetResults(plan, stats.swings) : [];
+
+  function renderSetHeading(swingIndex: number): ReactNode {
+    const result = setResults.find(({ firstSwingIndex }) => firstSwingIndex === swingIndex);
+    return plan && result && <SetHeading plan={plan} result={result} />;
+  }
 
   return (
     <>
@@ -56,6 +65,7 @@ export function SessionSummary({ stats }: { stats: SessionStats }): ReactNode {
         keyExtractor={(swing) => swing.id}
         renderItem={({ item: swing, index }) => (
           <CardSegment isFirst={index === 0} isLast={index === stats.swingCount - 1}>
+            {renderSetHeading(index)}
             <SwingRow
               swing={swing}
               barRatio={getBarRatio(swing.maxSpeedKmh)}

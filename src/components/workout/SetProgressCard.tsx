@@ -39,7 +39,7 @@ export function SetProgressCard({ workout, stats }: SetProgressCardProps): React
   const visibleSetCount = VISIBLE_SET_COUNTS[useIsCompactScreen() ? 'compact' : 'regular'];
   const startIndex = Math.max(workout.setIndex + 1 - visibleSetCount, 0);
   const endIndex = Math.min(startIndex + visibleSetCount, workout.plan.sets.length);
-  const results = computeSetResults(stats?.swings ?? []);
+  const results = computeSetResults(workout.plan, stats?.swings ?? []);
 
   return (
     <View>

@@ -3,7 +3,7 @@ import { deviation, min } from 'd3-array';
 import { findFastestSwing } from './records';
 import { computeSpeedStats, selectRegularSwings, type SpeedStats } from './speedStats';
 import type { Session } from '../models/session';
-import type { SwingSummary } from '../models/swing';
+import { isRegularSwing, type SwingSummary } from '../models/swing';
 import { getLocalStartTime, type LocalTime } from '../time/localTime';
 import { MS_PER_MINUTE } from '../timeUnits';
 
@@ -49,18 +49,23 @@ export function computeSessionStats(
 }
 
 /**
- * Returns the same player's previous session of the same sport, or null if there is none.
- * `summaries` must be in ascending `startedAtMs`.
+ * Returns the same player's previous session of the same sport, or null if there is none. For a
+ * workout, that is the previous workout of the same kind. A session without regular swings is
+ * skipped. `summaries` must be in ascending `startedAtMs`.
  */
 export function findPreviousSession(
   summaries: readonly SwingSummary[],
-  { playerId, sportId, swings }: SessionStats,
+  { sessionId, playerId, sportId, swings }: SessionStats,
+  sessionsById: ReadonlyMap<string, Session> = new Map(),
 ): SessionStats | null {
+  const workoutKind = sessionsById.get(sessionId)?.workout?.plan.kind;
   const previousSwing = summaries.findLast(
     (swing) =>
       swing.playerId === playerId &&
       swing.sportId === sportId &&
-      swing.startedAtMs < swings[0].startedAtMs,
+      swing.startedAtMs < swings[0].startedAtMs &&
+      isRegularSwing(swing) &&
+      (!workoutKind || sessionsById.get(swing.sessionId)?.workout?.plan.kind === workoutKind),
   );
   return previousSwing ? computeSessionStats(summaries, previousSwing.sessionId) : null;
 }

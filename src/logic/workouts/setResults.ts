@@ -1,6 +1,5 @@
-import { groups } from 'd3-array';
-
 import type { SetKind, SwingSummary } from '../models/swing';
+import type { WorkoutPlan } from '../models/workout';
 import { computeGroupStats, type GroupStats } from '../stats/speedStats';
 
 export interface SetResult extends GroupStats {
@@ -18,17 +17,20 @@ export interface SideResult extends GroupStats {
   side: keyof typeof SET_KINDS_BY_SIDE;
 }
 
-/** `swings` are those of one session, oldest first. Omits a set without swings. */
-export function computeSetResults(swings: readonly SwingSummary[]): SetResult[] {
-  return groups(swings, ({ set }) => set?.index).flatMap(([setIndex, setSwings]) =>
-    setIndex === undefined
-      ? []
-      : {
-          ...computeGroupStats(setSwings),
-          setIndex,
-          firstSwingIndex: swings.indexOf(setSwings[0]),
-        },
-  );
+/** `swings` are those of the workout's session, oldest first. Omits a set without swings. */
+export function computeSetResults(
+  { sets }: WorkoutPlan,
+  swings: readonly SwingSummary[],
+): SetResult[] {
+  return sets.flatMap((_set, setIndex) => {
+    const setSwings = swings.filter(({ set }) => set?.index === setIndex);
+    if (setSwings.length === 0) return [];
+    return {
+      ...computeGroupStats(setSwings),
+      setIndex,
+      firstSwingIndex: swings.indexOf(setSwings[0]),
+    };
+  });
 }
 
 /** Returns the usual and the other side, without the warm-up. Empty unless both have swings. */
