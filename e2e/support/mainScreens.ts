@@ -1,3 +1,4 @@
+import { FIRST_PLAYER_ID } from '@/logic/models/player';
 import { SPORT_IDS } from '@/logic/models/sport';
 import { MS_PER_DAY } from '@/logic/timeUnits';
 import { buildId, buildSwing } from '@dev/fixtures/builders';
@@ -29,6 +30,7 @@ export const MAIN_SCREEN_URLS = {
   swing: `/swing/${MAIN_SCREEN_SWINGS[0].id}`,
   session: `/session/${MAIN_SCREEN_SWINGS[0].sessionId}`,
   players: '/players',
+  playerEditor: `/player/${FIRST_PLAYER_ID}`,
   reports: '/reports',
   calibration: '/calibration',
   data: '/data',

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useCurrentSession } from '@/hooks/useCurrentSession';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useMeasurementStatus, type MeasurementStatus } from '@/hooks/useMeasurementStatus';
-import { useHasSeveralPlayers } from '@/hooks/usePlayer';
-import { useSelectedPlayer } from '@/hooks/useSelectedPlayer';
+import { useHasSeveralPlayers, usePlayer } from '@/hooks/usePlayer';
+import { usePlayerId } from '@/hooks/useSelectedPlayer';
 import { useMeasurementStore, useWatchStore } from '@/hooks/useStores';
 import { joinDetails } from '@/i18n/joinDetails';
 import type { ColorName } from '@/theme/colors';
@@ -41,7 +42,8 @@ function useStatusText(): { text: string; color: ColorName } {
 /** Names the state of the measurement, under the reading. */
 export function StatusLine(): ReactNode {
   const { text, color } = useStatusText();
-  const player = useSelectedPlayer();
+  const playerId = usePlayerId(useCurrentSession()?.playerId);
+  const player = usePlayer(playerId);
   const hasSeveralPlayers = useHasSeveralPlayers();
   const isMeasuring = useMeasurementStatus() === 'measuring';
 
