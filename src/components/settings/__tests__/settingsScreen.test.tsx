@@ -4,7 +4,7 @@ import arabic from '@/i18n/locales/ar.json';
 import german from '@/i18n/locales/de.json';
 import { COLOR_PALETTES } from '@/theme/colors';
 import { createFakeSpeech } from '@dev/fakes/fakeSpeech';
-import { buildCalibration, buildSwing } from '@dev/fixtures/builders';
+import { buildCalibration, buildPlayer, buildSwing } from '@dev/fixtures/builders';
 import { readStorage } from '@dev/testing/readStorage';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
 import {
@@ -21,7 +21,6 @@ const url = '/settings';
 describe('the preferences', () => {
   it.each([
     ['radio', 'mph', { unit: 'mph' }],
-    ['radio', 'Left', { handed: 'left' }],
     ['switch', 'Vibrate on each swing', { isHapticsEnabled: false }],
     ['switch', 'Say my speed', { isSpeechEnabled: true }],
   ])('store a press of the %s "%s"', async (role, name, expectedSettings) => {
@@ -30,6 +29,18 @@ describe('the preferences', () => {
     await pressControl(role, name);
 
     expect((await readStorage(services.storage)).settings).toMatchObject(expectedSettings);
+  });
+
+  it('store the handedness for the selected player only', async () => {
+    const maya = buildPlayer();
+    const { services } = await renderApp({ url, otherPlayers: [maya], selectedPlayerId: maya.id });
+
+    await selectOption('Left');
+
+    expect(await readStorage(services.storage)).toMatchObject({
+      player: { handed: 'right' },
+      otherPlayers: [{ handed: 'left' }],
+    });
   });
 
   it('convert the speeds of a tab that is already mounted', async () => {

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type TextProps, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/metrics';
@@ -29,18 +29,15 @@ export function HeaderBar({ style, ...viewProps }: ViewProps): ReactNode {
   );
 }
 
-export function ScreenTitle(textProps: TextProps): ReactNode {
-  const isCompact = useIsCompactScreen();
-  return (
-    <AppText role="heading" variant={isCompact ? 'headerTitle' : 'screenTitle'} {...textProps} />
-  );
-}
-
 /** The header of a tab or a modal. */
 export function ScreenHeader({ title, accessory }: ScreenHeaderProps): ReactNode {
+  const isCompact = useIsCompactScreen();
+
   return (
     <HeaderBar>
-      <ScreenTitle>{title}</ScreenTitle>
+      <AppText role="heading" variant={isCompact ? 'headerTitle' : 'screenTitle'}>
+        {title}
+      </AppText>
       {accessory}
     </HeaderBar>
   );
