@@ -1,6 +1,6 @@
 import FileChartLine from 'lucide-react-native/icons/file-chart-line';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, type ScrollView, type View } from 'react-native';
+import { KeyboardAvoidingView, type ScrollView, type View } from 'react-native';
 
 import { useDisplayName } from '@/hooks/useDisplayName';
 import { useLocalization } from '@/hooks/useLocalization';
@@ -17,8 +17,7 @@ import { ShareControls } from '../share/ShareControls';
 import { closeScreen } from '../shell/navigation';
 import { HistoryLoadGate } from '../storage/HistoryLoadGate';
 import { StorageNotice } from '../storage/StorageNotice';
-import { LabelledField } from '../swing/LabelledField';
-import { TextField } from '../ui/inputs/TextField';
+import { CountedTextField } from '../swing/CountedTextField';
 import { layoutStyles } from '../ui/layoutStyles';
 import { EmptyState } from '../ui/screen/EmptyState';
 import { ScreenFooter, ScreenScrollView } from '../ui/screen/Screen';
@@ -43,7 +42,7 @@ function ReportSteps({
   title,
   getReport,
 }: ReportStepperProps): ReactNode {
-  const { translate, formatNumber } = useLocalization();
+  const { translate } = useLocalization();
   const getDisplayName = useDisplayName();
   const [requestedId, setRequestedId] = useState(initialPlayerId ?? playerIds[0]);
   const playerIndex = Math.max(playerIds.indexOf(requestedId), 0);
@@ -86,26 +85,17 @@ function ReportSteps({
           <ShareCardPreview ref={previewRef}>
             <ReportCard report={report} title={title} comment={normalizeLine(comment)} />
           </ShareCardPreview>
-          <LabelledField
+          <CountedTextField
+            // A reused field would commit a pending autocorrection to the next player's comment.
+            key={playerId}
             label={translate('report.comment')}
-            caption={`${formatNumber(comment.length)} / ${formatNumber(MAX_COMMENT_LENGTH)}`}
-          >
-            <TextField
-              // A reused field would commit a pending autocorrection to the next player's comment.
-              key={playerId}
-              accessibilityLabel={translate('report.comment')}
-              placeholder={translate('report.commentPlaceholder')}
-              value={comment}
-              maxLength={MAX_COMMENT_LENGTH}
-              multiline
-              returnKeyType="done"
-              submitBehavior="blurAndSubmit"
-              onChangeText={changeComment}
-              onFocus={() => setIsEditing(true)}
-              onBlur={() => setIsEditing(false)}
-              style={styles.field}
-            />
-          </LabelledField>
+            placeholder={translate('report.commentPlaceholder')}
+            value={comment}
+            maxLength={MAX_COMMENT_LENGTH}
+            onChangeText={changeComment}
+            onFocus={() => setIsEditing(true)}
+            onBlur={() => setIsEditing(false)}
+          />
         </ScreenScrollView>
         <ScreenFooter>
           <ShareControls
@@ -144,7 +134,3 @@ export function ReportStepper(props: ReportStepperProps): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  field: { textAlignVertical: 'top' },
-});

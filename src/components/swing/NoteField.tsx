@@ -5,8 +5,7 @@ import { useLocalization } from '@/hooks/useLocalization';
 import { useNoteDraft } from '@/hooks/useNoteDraft';
 import { MAX_NOTE_LENGTH, type Swing } from '@/logic/models/swing';
 
-import { LabelledField } from './LabelledField';
-import { TextField } from '../ui/inputs/TextField';
+import { CountedTextField } from './CountedTextField';
 
 interface NoteFieldProps {
   swing: Swing;
@@ -14,9 +13,8 @@ interface NoteFieldProps {
 }
 
 export function NoteField({ swing, onFocusChange }: NoteFieldProps): ReactNode {
-  const { translate, formatNumber } = useLocalization();
+  const { translate } = useLocalization();
   const { text, changeText, saveDraft } = useNoteDraft(swing);
-  const counter = `${formatNumber(text.length)} / ${formatNumber(MAX_NOTE_LENGTH)}`;
 
   function handleBlur(): void {
     saveDraft();
@@ -24,25 +22,20 @@ export function NoteField({ swing, onFocusChange }: NoteFieldProps): ReactNode {
   }
 
   return (
-    <LabelledField label={translate('swing.note')} caption={counter}>
-      <TextField
-        accessibilityLabel={translate('swing.note')}
-        placeholder={translate('swing.notePlaceholder')}
-        value={text}
-        maxLength={MAX_NOTE_LENGTH}
-        multiline
-        returnKeyType="done"
-        submitBehavior="blurAndSubmit"
-        onChangeText={changeText}
-        onFocus={() => onFocusChange(true)}
-        onBlur={handleBlur}
-        style={styles.field}
-      />
-    </LabelledField>
+    <CountedTextField
+      label={translate('swing.note')}
+      placeholder={translate('swing.notePlaceholder')}
+      value={text}
+      maxLength={MAX_NOTE_LENGTH}
+      onChangeText={changeText}
+      onFocus={() => onFocusChange(true)}
+      onBlur={handleBlur}
+      style={styles.field}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   // The maximum keeps the whole field above the keyboard of a small phone.
-  field: { minHeight: 88, maxHeight: 150, textAlignVertical: 'top' },
+  field: { minHeight: 88, maxHeight: 150 },
 });

@@ -20,6 +20,7 @@ const BOTTOM_BAR_HEIGHTS: Partial<Record<string, number>> = {
   onboarding: FOOTER_HEIGHT,
   player: FOOTER_HEIGHT,
   players: FOOTER_HEIGHT,
+  reports: FOOTER_HEIGHT,
 };
 
 function renderToast(toast: Toast): ReactNode {
