@@ -55,6 +55,7 @@ export default function RootLayout(): ReactNode {
               <Stack.Screen name="contest/[id]" />
               <Stack.Screen name="contest/reports" />
               <Stack.Screen name="contest/past" />
+              <Stack.Screen name="programme" />
               <Stack.Screen name="data" />
               <Stack.Screen name="help" />
               <Stack.Screen name="+not-found" />

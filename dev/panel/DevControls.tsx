@@ -1,4 +1,5 @@
 import Activity from 'lucide-react-native/icons/activity';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import DatabaseZap from 'lucide-react-native/icons/database-zap';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Gauge from 'lucide-react-native/icons/gauge';
@@ -111,6 +112,11 @@ export function DevControls({ environment, onAction }: DevControlsProps): ReactN
             glyph={UsersRound}
             label="Seed squad"
             {...getButtonProps(() => void importDemoSquad(stores))}
+          />
+          <DevTile
+            glyph={CalendarCheck}
+            label="Seed builder"
+            {...getButtonProps(() => void importDemoProgramme(stores))}
           />
           <DevTile
             glyph={Podium}

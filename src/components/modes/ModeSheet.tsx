@@ -11,6 +11,8 @@ import { createWorkoutPlan } from '@/logic/workouts/workoutPlans';
 
 import { ModeRow } from './ModeRow';
 import { openContestSetup } from '../contest/navigation';
+import { openProgramme } from '../programme/navigation';
+import { ProgrammeCard } from '../programme/ProgrammeCard';
 import { AppText } from '../ui/AppText';
 import { CardList } from '../ui/cards/CardList';
 import { Sheet, type SheetVisibilityProps } from '../ui/screen/Sheet';
@@ -91,6 +93,7 @@ export function ModeSheet({ closeSheet, onDismiss, ...sheetProps }: ModeSheetPro
           />
         ))}
       </CardList>
+      <ProgrammeCard variant="result" onPress={() => closeSheet(openProgramme)} />
     </Sheet>
   );
 }
