@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { buildArcPath } from '@dev/fixtures/arcPath';
 import { buildSwing } from '@dev/fixtures/builders';
 
 import { tapControl } from './support/gestures';
@@ -18,7 +19,7 @@ const CONTROL_SELECTOR = [
   ...FORM_TAG_NAMES,
 ].join(',');
 
-const swing = buildSwing({ startedAt: new Date().toISOString() });
+const swing = buildSwing({ startedAt: new Date().toISOString(), path: buildArcPath() });
 const swingUrl = `/swing/${swing.id}`;
 
 type Screen = [
@@ -38,6 +39,7 @@ const SCREENS: Screen[] = [
   ['Calibration', '/calibration', [], 'Calibrate'],
   ['History', '/history', [], 'Tennis session'],
   ['Swing Detail', swingUrl, [], 'Session summary'],
+  ['the path view', swingUrl, ['Path'], 'Replay in slow motion'],
   ['the share preview', swingUrl, ['Share'], 'Share image'],
   ['the delete confirmation', swingUrl, ['Delete'], 'Cancel'],
   ['the Undo toast', swingUrl, ['Delete', 'Delete swing'], 'Undo'],

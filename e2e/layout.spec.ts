@@ -1,4 +1,6 @@
 import { LANGUAGE_TAGS } from '@/i18n/languages';
+import { buildArcPath } from '@dev/fixtures/arcPath';
+import { buildSwing } from '@dev/fixtures/builders';
 
 import { tapControl } from './support/gestures';
 import { MAIN_SCREEN_GOALS_KMH, MAIN_SCREEN_SWINGS, MAIN_SCREEN_URLS } from './support/mainScreens';
@@ -8,12 +10,19 @@ import { SMALL_PHONE_VIEWPORT } from './support/viewports';
 
 test.use({ viewport: SMALL_PHONE_VIEWPORT });
 
+const radarMatches = { tennis: { radarKmh: 160, measuredKmh: 130 } };
+const golfSwing = buildSwing({
+  sportId: 'golf',
+  path: buildArcPath(),
+  tempo: { backswingMs: 900, downswingMs: 300 },
+});
+
 for (const language of LANGUAGE_TAGS) {
   test(`the main screens have no overflowing text in ${language}`, async ({ app, page }) => {
     await app.openApp({
-      swings: MAIN_SCREEN_SWINGS,
+      swings: [...MAIN_SCREEN_SWINGS, golfSwing],
       settings: { language },
-      player: { goalsKmh: MAIN_SCREEN_GOALS_KMH },
+      player: { goalsKmh: MAIN_SCREEN_GOALS_KMH, radarMatches },
     });
 
     for (const url of Object.values(MAIN_SCREEN_URLS)) {
@@ -21,6 +30,11 @@ for (const language of LANGUAGE_TAGS) {
 
       expect.soft(await findOverflowingTexts(page), url).toEqual([]);
     }
+
+    await app.openRoute(`/swing/${golfSwing.id}`);
+    await tapControl(page.getByRole('radio').last());
+    await page.getByRole('slider').waitFor();
+    expect.soft(await findOverflowingTexts(page), 'path').toEqual([]);
   });
 
   test(`onboarding has no overflowing text in ${language}`, async ({ app, page }) => {

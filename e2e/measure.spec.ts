@@ -45,12 +45,14 @@ test('measures, reviews and shares a swing offline without a request', async ({ 
   expect(requestedUrls).toEqual([]);
 });
 
+const RADAR_SEED = { player: { radarMatches: { tennis: { radarKmh: 120, measuredKmh: 100 } } } };
+
 for (const viewport of [SMALL_PHONE_VIEWPORT, LARGE_PHONE_VIEWPORT, { width: 430, height: 932 }]) {
-  test.describe(`at ${viewport.width} × ${viewport.height}, with the calibration banner`, () => {
+  test.describe(`at ${viewport.width} × ${viewport.height}, with the calibration banner and a radar match`, () => {
     test.use({ viewport });
 
     test('fits without scrolling before Start', async ({ app, page }) => {
-      await app.openApp();
+      await app.openApp(RADAR_SEED);
 
       await expect(page.getByRole('img', { name: /^Live speed/ })).toBeInViewport({ ratio: 1 });
       expect(await getScrollRange(page)).toBe(0);
@@ -60,7 +62,7 @@ for (const viewport of [SMALL_PHONE_VIEWPORT, LARGE_PHONE_VIEWPORT, { width: 430
       app,
       page,
     }) => {
-      await app.openApp();
+      await app.openApp(RADAR_SEED);
 
       await pressButton(page, 'Start');
       await app.playSwing({ speedKmh: 108 });
@@ -71,7 +73,7 @@ for (const viewport of [SMALL_PHONE_VIEWPORT, LARGE_PHONE_VIEWPORT, { width: 430
     });
 
     test('fits without scrolling after an interruption', async ({ app, page }) => {
-      await app.openApp();
+      await app.openApp(RADAR_SEED);
       await pressButton(page, 'Start');
       await app.playSwing({ speedKmh: 108 });
 

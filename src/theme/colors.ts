@@ -24,6 +24,8 @@ const darkColors = {
   phasePreparation: '#6FB1F2',
   phaseAcceleration: '#F5C23E',
   phaseFollowThrough: '#5CC48C',
+  /** For a wide line, where the light theme's `phaseAcceleration` looks brown. */
+  pathForwardSwing: '#F5C23E',
   switchThumb: '#FFFFFF',
   scrim: 'rgba(0, 0, 0, 0.66)',
   shadow: 'rgba(0, 0, 0, 0.5)',
@@ -55,6 +57,7 @@ const lightColors: ColorPalette = {
   phasePreparation: '#1F6BB5',
   phaseAcceleration: '#8A5C06',
   phaseFollowThrough: '#1E7448',
+  pathForwardSwing: '#C4880A',
   scrim: 'rgba(34, 29, 20, 0.45)',
   shadow: 'rgba(90, 70, 20, 0.2)',
 };

@@ -3,13 +3,9 @@ import Svg, { Defs, G, Path, RadialGradient, Rect, Stop } from 'react-native-svg
 
 import { useColors } from '@/hooks/useTheme';
 import type { PathScene } from '@/logic/pathView/pathScene';
-import { formatPolyline, formatTaperedLine } from '@/logic/pathView/svgPaths';
+import { formatHalo, formatPolyline, formatTaperedLine } from '@/logic/pathView/svgPaths';
 
 import { PART_COLORS } from './pathParts';
-
-// Faint strokes of rising width stand in for a blur filter, which is slow on a phone.
-const HALO_WIDTHS = [10, 16, 22];
-const HALO_OPACITY = 0.035;
 
 /** The floor, the shadow and the line. It renders again only when `scene` changes. */
 export const PathDrawing = memo(function PathDrawing({ scene }: { scene: PathScene }): ReactNode {
@@ -32,19 +28,14 @@ export const PathDrawing = memo(function PathDrawing({ scene }: { scene: PathSce
         <Path d={formatPolyline(floor.arrow)} strokeOpacity={0.4} />
         <Path testID="path-shadow" d={formatPolyline(shadow)} strokeOpacity={0.3} strokeWidth={3} />
       </G>
-      <G fill="none" strokeLinecap="round" strokeLinejoin="round" strokeOpacity={HALO_OPACITY}>
-        {parts.map(({ part, points }) => {
-          const pathData = formatPolyline(points);
-          return HALO_WIDTHS.map((width) => (
-            <Path
-              key={part + width}
-              d={pathData}
-              stroke={colors[PART_COLORS[part]]}
-              strokeWidth={width}
-            />
-          ));
-        })}
-      </G>
+      {parts.map(({ part, points }) => (
+        <Path
+          key={part}
+          d={formatHalo(points)}
+          fill={colors[PART_COLORS[part]]}
+          fillOpacity={0.11}
+        />
+      ))}
       {layers.map(({ part, segments }, layerIndex) => (
         <Path key={layerIndex} d={formatTaperedLine(segments)} fill={colors[PART_COLORS[part]]} />
       ))}

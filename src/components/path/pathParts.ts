@@ -5,7 +5,7 @@ import type { ColorName } from '@/theme/colors';
 
 export const PART_COLORS: Record<PathPart, ColorName> = {
   backswing: 'phasePreparation',
-  forwardSwing: 'phaseAcceleration',
+  forwardSwing: 'pathForwardSwing',
   followThrough: 'phaseFollowThrough',
 };
 

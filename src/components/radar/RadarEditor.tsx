@@ -11,6 +11,7 @@ import { MIN_BASELINE_SWING_COUNT, selectBaselineSwings } from '@/logic/radar/ra
 import { computeGroupStats } from '@/logic/stats/speedStats';
 
 import { RadarForm } from './RadarForm';
+import { HistoryLoadGate } from '../storage/HistoryLoadGate';
 import { StorageNotice } from '../storage/StorageNotice';
 import { AppText } from '../ui/AppText';
 import { Banner } from '../ui/cards/Banner';
@@ -38,19 +39,21 @@ export function RadarEditor({ sportId, playerId, onDone }: RadarEditorProps): Re
   return (
     <>
       <StorageNotice />
-      {missingSwingCount > 0 ? (
-        <Banner
-          title={translate('radar.missingSwings', { count: missingSwingCount })}
-          message={translate('radar.missingSwingsHint')}
-        />
-      ) : (
-        <RadarForm
-          key={sportId}
-          measuredKmh={averageKmh}
-          swingCount={swingCount}
-          onSubmit={saveMatch}
-        />
-      )}
+      <HistoryLoadGate>
+        {missingSwingCount > 0 ? (
+          <Banner
+            title={translate('radar.missingSwings', { count: missingSwingCount })}
+            message={translate('radar.missingSwingsHint')}
+          />
+        ) : (
+          <RadarForm
+            key={sportId}
+            measuredKmh={averageKmh}
+            swingCount={swingCount}
+            onSubmit={saveMatch}
+          />
+        )}
+      </HistoryLoadGate>
       {match && (
         <Banner
           tone="success"

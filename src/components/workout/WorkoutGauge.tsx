@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useLocalization } from '@/hooks/useLocalization';
+import { useSelectedSport } from '@/hooks/useSelectedSport';
 import { useMeasurementStore, useWorkoutStore } from '@/hooks/useStores';
 import type { SwingSummary } from '@/logic/models/swing';
 import type { Workout } from '@/logic/models/workout';
@@ -15,6 +16,7 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/metrics';
 import { RestGauge } from './RestGauge';
 import { GaugeFrame } from '../measure/gauge/GaugeFrame';
 import { SpeedGauge } from '../measure/gauge/SpeedGauge';
+import { RadarEstimate } from '../radar/RadarEstimate';
 import { AppText } from '../ui/AppText';
 import { useSurfaceStyles } from '../ui/cards/useSurfaceStyles';
 import { layoutStyles } from '../ui/layoutStyles';
@@ -32,6 +34,8 @@ interface WorkoutGaugeProps {
 /** The speed or the rest's countdown, above what the player should do next. */
 export function WorkoutGauge(props: WorkoutGaugeProps): ReactNode {
   const { workout, swings } = props;
+  const sportId = useSelectedSport();
+  const lastSpeedKmh = swings.at(-1)?.maxSpeedKmh;
 
   return (
     <GaugeFrame
@@ -39,10 +43,15 @@ export function WorkoutGauge(props: WorkoutGaugeProps): ReactNode {
         workout.rest ? (
           <RestGauge rest={workout.rest} scale={scale} />
         ) : (
-          <SpeedGauge lastSpeedKmh={swings.at(-1)?.maxSpeedKmh ?? null} scale={scale} />
+          <SpeedGauge lastSpeedKmh={lastSpeedKmh ?? null} scale={scale} />
         )
       }
     >
+      <RadarEstimate
+        speedKmh={workout.rest ? undefined : lastSpeedKmh}
+        sportId={sportId}
+        align="center"
+      />
       <PhasePrompt {...props} />
     </GaugeFrame>
   );

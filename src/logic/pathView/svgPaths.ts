@@ -1,5 +1,11 @@
+import { pairs } from 'd3-array';
+
 import type { LinePoint, LineSegment } from './lineLayers';
 import type { ScreenPoint } from './projection';
+
+const HALO_WIDTH_RATIO = 1.9;
+/** The halo is faint, so a coarser outline looks the same. */
+const HALO_POINT_STEP = 3;
 
 /** Two decimals are below one pixel, and keep the strings that the native side parses short. */
 function formatPair(x: number, y: number): string {
@@ -30,4 +36,12 @@ export function formatTaperedLine(segments: readonly LineSegment[]): string {
       return `M${formatCap(from, angleRad + Math.PI)}L${formatCap(to, angleRad)}Z`;
     })
     .join('');
+}
+
+/** Returns the outline of a glow around a line. A blur filter would be slow on a phone. */
+export function formatHalo(points: readonly LinePoint[]): string {
+  const haloPoints = points
+    .filter((_, index) => index % HALO_POINT_STEP === 0 || index === points.length - 1)
+    .map((point) => ({ ...point, width: point.width * HALO_WIDTH_RATIO }));
+  return formatTaperedLine(pairs(haloPoints));
 }

@@ -21,6 +21,8 @@ const PAUSE_TOLERANCE_RAD_S = 0.2;
 const SEARCH_STEP_MS = 2;
 /** A smaller rotation is a waggle. */
 const MIN_BACKSWING_ANGLE_RAD = 45 * RAD_PER_DEG;
+/** A quarter of a tour player's downswing. The tempo ratio divides by this duration. */
+const MIN_DOWNSWING_MS = 50;
 
 /** Returns the rotation rate about the swing's axis at each frame. A backswing is positive. */
 function computeBackwardRates(frames: readonly MotionFrame[], peakMs: number): number[] {
@@ -89,6 +91,7 @@ export function findBackswing(history: readonly MotionFrame[], peakMs: number): 
   if (startMs === null) return null;
 
   const backswing = { startMs, endMs: findTopMs(frames, frames[reversalIndex].timeMs) };
+  if (peakMs - backswing.endMs < MIN_DOWNSWING_MS) return null;
   return computeAngleRad(frames, backswing) >= MIN_BACKSWING_ANGLE_RAD ? backswing : null;
 }
 
