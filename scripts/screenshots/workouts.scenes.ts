@@ -8,7 +8,11 @@ import {
   createWorkoutPlan,
 } from '@/logic/workouts/workoutPlans';
 import { buildCalibration } from '@dev/fixtures/builders';
-import { buildWorkoutSeed } from '@dev/fixtures/workoutBuilders';
+import {
+  buildWorkoutSeed,
+  type WorkoutSeed,
+  type WorkoutSeedOptions,
+} from '@dev/fixtures/workoutBuilders';
 
 import { defineScene } from './defineScene';
 import type { AppDriver } from '../../e2e/support/appDriver';
@@ -29,7 +33,7 @@ const SET_SPEEDS_KMH = [
   [106.4, 107.9, 105.2],
 ];
 
-function buildGolfWorkout(overrides: Partial<Parameters<typeof buildWorkoutSeed>[0]>) {
+function buildGolfWorkout(overrides: Partial<WorkoutSeedOptions>): WorkoutSeed {
   return buildWorkoutSeed({
     sportId: 'golf',
     plan: createSpeedSetsPlan('golf'),
