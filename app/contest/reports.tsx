@@ -15,7 +15,8 @@ export default function ContestReportsScreen(): ReactNode {
   const { translate } = useLocalization();
   const { contestId } = useLocalSearchParams<{ contestId: string }>();
   const summaries = useFocusedSummaries();
-  const result = useContestResult(contestId);
+  // A report shows its change beside the best speed, whatever the contest's scoring.
+  const result = useContestResult(contestId, 'best');
 
   const getReport = useCallback(
     (playerId: string) => {

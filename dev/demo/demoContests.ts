@@ -33,8 +33,8 @@ const TURN_SWING_COUNT = 3;
 const MIN_CURRENT_LEVEL = 0.35;
 const MAX_CURRENT_LEVEL = 0.8;
 const MIN_DAILY_IMPROVEMENT = -0.001;
-const MAX_DAILY_IMPROVEMENT = 0.003;
-const SWING_VARIATION = 0.12;
+const MAX_DAILY_IMPROVEMENT = 0.012;
+const SWING_VARIATION = 0.2;
 
 function drawSpeedsKmh(
   { ageDays, sportId, roundCount }: DemoContest,
@@ -42,12 +42,14 @@ function drawSpeedsKmh(
 ): number[] {
   const { minSpeedKmh, maxSpeedKmh } = SPORT_TECHNIQUES[sportId];
   const random = createRandom(playerIndex);
+  const swingRandom = createRandom(playerIndex * ageDays);
   const level =
     random.drawUniform(MIN_CURRENT_LEVEL, MAX_CURRENT_LEVEL) -
     ageDays * random.drawUniform(MIN_DAILY_IMPROVEMENT, MAX_DAILY_IMPROVEMENT);
   return range(roundCount * TURN_SWING_COUNT).map(
     () =>
-      minSpeedKmh + (maxSpeedKmh - minSpeedKmh) * (level + random.drawUniform(0, SWING_VARIATION)),
+      minSpeedKmh +
+      (maxSpeedKmh - minSpeedKmh) * (level + swingRandom.drawUniform(0, SWING_VARIATION)),
   );
 }
 

@@ -3,13 +3,12 @@ import { range } from 'd3-array';
 import type { Player } from '@/logic/models/player';
 import { MS_PER_MINUTE } from '@/logic/timeUnits';
 import { createDemoContests } from '@dev/demo/demoContests';
-import { createDemoPlayers } from '@dev/demo/demoPlayers';
-import { buildContestSeed, type ContestSeedOptions } from '@dev/fixtures/contestBuilders';
+import { buildSquadContestSeed, type ContestSeedOptions } from '@dev/fixtures/contestBuilders';
 import type { StorageSeed } from '@dev/testing/seedStorage';
 
 import { defineScene } from './defineScene';
 import { SQUAD } from './seeds';
-import { pressButton, scrollToEnd } from '../../e2e/support/steps';
+import { getButton, pressButton, scrollToEnd } from '../../e2e/support/steps';
 
 const DEMO = createDemoContests(Date.now());
 const DEMO_RESULT = { ...DEMO, url: `/contest/${DEMO.contests[0].id}` };
@@ -21,14 +20,9 @@ function buildScene(
   options: ContestSeedOptions = {},
   playerOverrides: Partial<Player> = {},
 ): StorageSeed & { url: string } {
-  const otherPlayers = createDemoPlayers(speedsKmh.length).map((player) => ({
-    ...player,
-    ...playerOverrides,
-  }));
-  const seed = buildContestSeed(
-    Object.fromEntries(otherPlayers.map(({ id }, index) => [id, speedsKmh[index]])),
-    { startedAt: new Date(Date.now() - 30 * MS_PER_MINUTE).toISOString(), ...options },
-  );
+  const startedAt = new Date(Date.now() - 30 * MS_PER_MINUTE).toISOString();
+  const seed = buildSquadContestSeed(speedsKmh, { startedAt, ...options });
+  const otherPlayers = seed.otherPlayers.map((player) => ({ ...player, ...playerOverrides }));
   return { ...seed, otherPlayers, url: options.isActive ? '/' : `/contest/${seed.contests[0].id}` };
 }
 
@@ -142,3 +136,14 @@ for (const [name, url] of Object.entries({
 })) {
   defineScene(`contest-${name}`, ({ app }) => app.openApp({ ...DEMO, url }));
 }
+
+defineScene('contest-delete', async ({ app, page }) => {
+  await app.openApp(DEMO_RESULT);
+  await pressButton(page, 'More actions');
+  await pressButton(page, 'Delete contest');
+  await getButton(page, 'Cancel').waitFor();
+});
+
+defineScene('contest-past-empty', ({ app }) => app.openApp({ url: '/contest/past' }));
+
+defineScene('contest-missing', ({ app }) => app.openApp({ url: '/contest/unknown' }));

@@ -8,6 +8,7 @@ import {
   type ContestHistory,
   type ContestResult,
 } from '@/logic/contests/contestResult';
+import type { ScoringMethod } from '@/logic/models/contest';
 
 export function useContestHistory(): ContestHistory {
   const summaries = useFocusedSummaries();
@@ -24,13 +25,21 @@ export function useRosterIds(): string[] {
   return usePlayerStore(useShallow(({ players }) => players.map(({ id }) => id)));
 }
 
-/** Returns undefined for an unknown `contestId`. */
-export function useContestResult(contestId: string): ContestResult | undefined {
+/** Returns undefined for an unknown `contestId`. `scoring` defaults to that of the contest. */
+export function useContestResult(
+  contestId: string,
+  scoring?: ScoringMethod,
+): ContestResult | undefined {
   const history = useContestHistory();
   const rosterIds = useRosterIds();
 
   return useMemo(() => {
     const contest = history.contestsById.get(contestId);
-    return contest && computeContestResult(contest, history, rosterIds);
-  }, [contestId, history, rosterIds]);
+    if (!contest) return undefined;
+    return computeContestResult(
+      { ...contest, scoring: scoring ?? contest.scoring },
+      history,
+      rosterIds,
+    );
+  }, [contestId, scoring, history, rosterIds]);
 }

@@ -11,6 +11,7 @@ import { GlyphTile } from '../ui/GlyphTile';
 import { Icon, type Glyph } from '../ui/Icon';
 import { layoutStyles } from '../ui/layoutStyles';
 import { Touchable } from '../ui/Touchable';
+import { UserText } from '../ui/UserText';
 
 interface ModeRowProps {
   glyph: Glyph;
@@ -23,7 +24,7 @@ interface ModeRowProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** One entry of the mode sheet. */
+/** One entry of the mode sheet, or of the past contests. */
 export function ModeRow({
   glyph,
   title,
@@ -41,7 +42,7 @@ export function ModeRow({
     >
       <GlyphTile glyph={glyph} />
       <View style={layoutStyles.fill}>
-        <AppText variant="bodyStrong">{title}</AppText>
+        <UserText variant="bodyStrong">{title}</UserText>
         <AppText variant="caption" color="textSecondary">
           {joinDetails(...details)}
         </AppText>

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useDisplayName } from '@/hooks/useDisplayName';
 import { useLocalization } from '@/hooks/useLocalization';
 import { usePlayerStore } from '@/hooks/useStores';
-import { joinDetails } from '@/i18n/joinDetails';
 import { computeStandings } from '@/logic/contests/standings';
 import { getPlayer } from '@/logic/models/player';
 
@@ -24,11 +23,9 @@ export function SpeedToBeat({ contest, swings }: ActiveContestProps): ReactNode 
 
   if (!rivalStanding) {
     return (
-      <Card>
-        <AppText variant="bodyStrong" color="accentText" align="center">
-          {translate('contest.handover.noRival')}
-        </AppText>
-      </Card>
+      <AppText variant="bodyStrong" color="accentText" align="center">
+        {translate('contest.handover.noRival')}
+      </AppText>
     );
   }
 
@@ -38,10 +35,8 @@ export function SpeedToBeat({ contest, swings }: ActiveContestProps): ReactNode 
       <StatRow
         stats={[
           {
-            label: joinDetails(
-              translate(isLeading ? 'contest.handover.closest' : 'contest.handover.toBeat'),
-              getDisplayName(getPlayer(players, rivalStanding.playerId)),
-            ),
+            label: translate(isLeading ? 'contest.handover.closest' : 'contest.handover.toBeat'),
+            playerName: getDisplayName(getPlayer(players, rivalStanding.playerId)),
             quantity: formatSpeed(rivalStanding.speedKmh),
             color: isLeading ? 'textPrimary' : 'accentText',
           },

@@ -1,11 +1,8 @@
 import Pause from 'lucide-react-native/icons/pause';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { useLocalization } from '@/hooks/useLocalization';
-import { usePlayer } from '@/hooks/usePlayer';
 import { useContestStore } from '@/hooks/useStores';
-import { joinDetails } from '@/i18n/joinDetails';
 import { computeStandings } from '@/logic/contests/standings';
 import { countRemainingSwings, selectTurnSwings } from '@/logic/contests/turns';
 
@@ -16,8 +13,6 @@ import { GaugeFrame } from '../../measure/gauge/GaugeFrame';
 import { SpeedGauge } from '../../measure/gauge/SpeedGauge';
 import { MeasureScrollView } from '../../measure/MeasureScrollView';
 import { SpeechButton } from '../../measure/SpeechButton';
-import { PlayerAvatar } from '../../players/PlayerAvatar';
-import { PlayerTitle } from '../../players/PlayerTitle';
 import { StorageNotice } from '../../storage/StorageNotice';
 import { Button } from '../../ui/Button';
 import { layoutStyles } from '../../ui/layoutStyles';
@@ -31,7 +26,6 @@ export function TurnView({ contest, swings }: ActiveContestProps): ReactNode {
   const isMeasuring = useContestStore((state) => state.phase === 'measuring');
   const pauseTurn = useContestStore((state) => state.pauseTurn);
   const [turn] = contest.pendingTurns;
-  const player = usePlayer(turn.playerId);
   const turnSwings = selectTurnSwings(swings, turn);
   const lastSpeedKmh = turnSwings.at(-1)?.maxSpeedKmh ?? null;
   const count = countRemainingSwings(contest, swings, turn);
@@ -39,24 +33,13 @@ export function TurnView({ contest, swings }: ActiveContestProps): ReactNode {
   return (
     <>
       <MeasureScrollView>
-        <Row style={styles.player}>
-          <PlayerAvatar player={player} />
-          <PlayerTitle player={player} />
-        </Row>
         <StorageNotice />
         <GaugeFrame
           renderGauge={(scale) => <SpeedGauge lastSpeedKmh={lastSpeedKmh} scale={scale} />}
         >
-          <LiveText
-            variant="bodyStrong"
-            color={isMeasuring ? 'success' : 'accentText'}
-            align="center"
-          >
+          <LiveText variant="button" color={isMeasuring ? 'success' : 'accentText'} align="center">
             {isMeasuring
-              ? joinDetails(
-                  translate('measure.status.measuring'),
-                  translate('workout.swingsLeft', { count }),
-                )
+              ? translate('workout.swingsLeft', { count })
               : translate('contest.turn.done')}
           </LiveText>
         </GaugeFrame>
@@ -82,7 +65,3 @@ export function TurnView({ contest, swings }: ActiveContestProps): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  player: { justifyContent: 'center' },
-});

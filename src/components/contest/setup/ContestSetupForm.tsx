@@ -1,5 +1,5 @@
 import Podium from 'lucide-react-native/icons/podium';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 
 import { useLocalization } from '@/hooks/useLocalization';
 import { useSportOptions } from '@/hooks/useSportOptions';
@@ -25,9 +25,19 @@ export function ContestSetupForm({ initialSetup }: { initialSetup: ContestSetup 
   const hasSensors = useHasSensors();
   const startContest = useContestStore((state) => state.startContest);
   const [setup, setSetup] = useState(initialSetup);
+  // The button keeps its label while the screen closes, so it accepts both halves of a double tap.
+  const hasStartedRef = useRef(false);
 
   function updateSetup(patch: Partial<ContestSetup>): void {
     setSetup({ ...setup, ...patch });
+  }
+
+  function handleStart(): void {
+    if (hasStartedRef.current) return;
+    startContest(setup, () => {
+      hasStartedRef.current = true;
+      openActiveContest();
+    });
   }
 
   return (
@@ -74,7 +84,7 @@ export function ContestSetupForm({ initialSetup }: { initialSetup: ContestSetup 
           glyph={Podium}
           label={translate('contest.setup.start')}
           isDisabled={!hasSensors || setup.playerIds.length < MIN_CONTESTANT_COUNT}
-          onPress={() => startContest(setup, openActiveContest)}
+          onPress={handleStart}
         />
       </ScreenFooter>
     </>

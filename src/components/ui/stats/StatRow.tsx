@@ -3,11 +3,12 @@ import { View } from 'react-native';
 
 import { useLocalization } from '@/hooks/useLocalization';
 import { createStylesHook } from '@/hooks/useTheme';
-import { joinSpokenDetails } from '@/i18n/joinDetails';
+import { joinDetails, joinSpokenDetails } from '@/i18n/joinDetails';
 import type { Quantity } from '@/i18n/quantity';
 import type { ColorName } from '@/theme/colors';
 import { BORDER_WIDTH, SPACING, TIGHT_SPACING } from '@/theme/metrics';
 
+import { UserText } from '../UserText';
 import { QuantityText } from './QuantityText';
 import { AppText } from '../AppText';
 import { TextColumn } from '../TextColumn';
@@ -20,8 +21,20 @@ const MAX_LARGE_CHARACTER_COUNT = 9;
 
 export interface Stat {
   label: string;
+  /** Shown after `label`. */
+  playerName?: string;
   quantity: Quantity | undefined;
   color?: ColorName;
+}
+
+function StatLabel({ label, playerName }: Pick<Stat, 'label' | 'playerName'>): ReactNode {
+  const TextComponent = playerName === undefined ? AppText : UserText;
+
+  return (
+    <TextComponent variant="unit" color="textSecondary" align="center">
+      {joinDetails(label, playerName)}
+    </TextComponent>
+  );
 }
 
 /** Secondary figures in columns between hairlines. With large system text, the columns wrap. */
@@ -35,7 +48,7 @@ export function StatRow({ stats }: { stats: Stat[] }): ReactNode {
 
   return (
     <View style={styles.row}>
-      {stats.map(({ label, quantity, color }) => (
+      {stats.map(({ label, playerName, quantity, color }) => (
         <TextColumn
           key={label}
           minWidth={MIN_COLUMN_WIDTH}
@@ -43,6 +56,7 @@ export function StatRow({ stats }: { stats: Stat[] }): ReactNode {
           role="group"
           accessibilityLabel={joinSpokenDetails(
             label,
+            playerName,
             quantity?.text ?? translate('common.noValue'),
           )}
           style={styles.column}
@@ -52,9 +66,7 @@ export function StatRow({ stats }: { stats: Stat[] }): ReactNode {
             variant={hasLongQuantity ? 'valueSmall' : 'value'}
             color={color}
           />
-          <AppText variant="unit" color="textSecondary" align="center">
-            {label}
-          </AppText>
+          <StatLabel label={label} playerName={playerName} />
         </TextColumn>
       ))}
     </View>

@@ -9,7 +9,8 @@ import { recordMotion } from '@dev/simulator/sensorModel';
 import { createSwing } from '@dev/simulator/swings';
 import type { StorageSeed } from '@dev/testing/seedStorage';
 
-import { launchSeededApp, relaunchApp, type TestApp } from '../../__tests__/testApp';
+import { launchSeededApp, type TestApp } from '../../__tests__/testApp';
+import { advanceTime, killAndRelaunch } from '../../workouts/__tests__/workoutApp';
 
 export const MAYA = buildPlayer({ id: buildId('maya'), name: 'Maya' });
 export const LEO = buildPlayer({ id: buildId('leo'), name: 'Leo', handed: 'left' });
@@ -28,12 +29,6 @@ const recordSwing = memoize((speedKmh: number) =>
   recordMotion(createSwing({ sportId: 'tennis', strokeType: 'forehand', speedKmh })),
 );
 
-/** Faster than the asynchronous version, which awaits each of the 100 samples of a second. */
-export async function advanceTime(durationMs: number) {
-  jest.advanceTimersByTime(durationMs);
-  await jest.advanceTimersByTimeAsync(0);
-}
-
 export async function launchNewContest(setup: Partial<ContestSetup> = {}, seed: StorageSeed = {}) {
   const app = await launchSeededApp({ otherPlayers: PLAYERS, ...seed });
   app.contestStore.getState().startContest({ ...SETUP, ...setup });
@@ -50,13 +45,9 @@ export function buildRunningContest(
   return { ...buildContestSeed(speedsKmh, { ...rules, ...options }), otherPlayers: PLAYERS };
 }
 
-/** Stops the timers of `app`, and launches a new process on its storage. */
+/** Resolves once the new process has reconciled its contest with the stored swings. */
 export async function restartApp(app: TestApp) {
-  const nowMs = Date.now();
-  // Clearing the timers also resets the fake clock.
-  jest.clearAllTimers();
-  jest.setSystemTime(nowMs);
-  const relaunchedApp = await relaunchApp(app);
+  const relaunchedApp = await killAndRelaunch(app);
   await advanceTime(0);
   return relaunchedApp;
 }

@@ -2,7 +2,6 @@ import { FIRST_PLAYER_ID } from '@/logic/models/player';
 import { buildSwing } from '@dev/fixtures/builders';
 
 import {
-  advanceTime,
   buildRunningContest,
   getCountedSpeeds,
   getCurrentTurn,
@@ -17,6 +16,7 @@ import {
   launchSeededApp,
   restoreBackup,
 } from '../../__tests__/testApp';
+import { advanceTime } from '../../workouts/__tests__/workoutApp';
 
 const SPEEDS_KMH = { [FIRST_PLAYER_ID]: [80, 81], [LEO.id]: [90, 91] };
 const RUNNING_CONTEST = buildRunningContest(SPEEDS_KMH);

@@ -1,5 +1,4 @@
 import {
-  advanceTime,
   buildRunningContest,
   getCountedSpeeds,
   getCurrentTurn,
@@ -12,6 +11,7 @@ import {
   startTurn,
 } from './contestApp';
 import { getListedIds, getSessions, launchSeededApp } from '../../__tests__/testApp';
+import { advanceTime } from '../../workouts/__tests__/workoutApp';
 
 /** After the first round. */
 const SEED = buildRunningContest({ [MAYA.id]: [80, 95], [LEO.id]: [90, 91] });

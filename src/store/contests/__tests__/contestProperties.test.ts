@@ -5,7 +5,6 @@ import { createRandom, type Random } from '@dev/simulator/random';
 import { readStorage } from '@dev/testing/readStorage';
 
 import {
-  advanceTime,
   getCurrentTurn,
   getLatestContest,
   getPhase,
@@ -18,6 +17,7 @@ import {
   startTurn,
 } from './contestApp';
 import { getListedIds, getSessions, type TestApp } from '../../__tests__/testApp';
+import { advanceTime } from '../../workouts/__tests__/workoutApp';
 
 const SEED_COUNT = 30;
 const MAX_STEP_COUNT = 50;
@@ -96,7 +96,7 @@ async function simulateOtherEvent(simulation: Simulation) {
     skipTurn,
     pauseTurn,
     app.appLifecycle.enterBackground,
-    () => advanceTime(3000),
+    () => advanceTime(4000),
     () => addContestants([NOOR.id]),
     () => selectNextPlayer(random.drawItem(PLAYERS).id),
   ]);

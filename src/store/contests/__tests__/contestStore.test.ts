@@ -3,7 +3,6 @@ import { createSpeedTestPlan } from '@/logic/workouts/workoutPlans';
 import { buildSwing } from '@dev/fixtures/builders';
 
 import {
-  advanceTime,
   buildRunningContest,
   getCountedSpeeds,
   getCurrentTurn,
@@ -32,6 +31,7 @@ import {
   startApp,
   type TestApp,
 } from '../../__tests__/testApp';
+import { advanceTime } from '../../workouts/__tests__/workoutApp';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
