@@ -24,6 +24,7 @@ import { WatchDevControls } from '@dev/watch/WatchDevControls';
 import { DevSection } from './DevSection';
 import { DevTile } from './DevTile';
 import { importDemoHistory } from './importDemoHistory';
+import { importDemoProgramme } from './importDemoProgramme';
 import { importDemoContests, importDemoSquad } from './importDemoSquad';
 import { RecorderControls } from './RecorderControls';
 
