@@ -1,13 +1,15 @@
 import { pairs, range } from 'd3-array';
 
+import { clipSample } from '@dev/simulator/clipping';
 import { computeGroundTruth } from '@dev/simulator/groundTruth';
-import type { Pulse } from '@dev/simulator/pulses';
+import { recordPulses, type Pulse } from '@dev/simulator/pulses';
 import { replaySamples } from '@dev/simulator/replaySamples';
 import { recordMotion } from '@dev/simulator/sensorModel';
 import { createRally, createSwing } from '@dev/simulator/swings';
 
 import { FIRM_PULSE, replayMotion, replayPulses, surroundWithRest } from './scenarios';
 import { SPORT_IDS } from '../../models/sport';
+import { ACCEL_AXES } from '../signal/samples';
 
 const WEAK_PULSE: Pulse = {
   startMs: 2000,
@@ -123,11 +125,12 @@ describe('a backswing above the trigger', () => {
   });
 
   it('is superseded by a stroke whose peak is clipped at 4 g', () => {
-    const swing = createSwing({ sportId: 'golf', speedKmh: 110, backswingPeakAccelMs2: 45 });
+    const samples = recordPulses([
+      { startMs: 2000, durationMs: 500, peakAccelMs2: -38, peakYawRateRadS: -0.5 },
+      { startMs: 3000, durationMs: 700, peakAccelMs2: 150, peakYawRateRadS: 1 },
+    ]).map((sample) => clipSample(sample, ACCEL_AXES, 4 * 9.81));
 
-    const { swings } = replayMotion(surroundWithRest(swing), 'golf', { accelRangeMs2: 39.24 });
-
-    expect(swings).toHaveLength(1);
+    expect(replaySamples(samples, { sportId: 'golf' }).swings).toHaveLength(1);
   });
 
   it.each(SPORT_IDS)('does not delay a %s stroke that has had its backswing', (sportId) => {

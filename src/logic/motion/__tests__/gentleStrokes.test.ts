@@ -70,6 +70,12 @@ describe('a full arc under the trigger', () => {
     expect(getReasons(result)).toEqual(['tooGentle', 'tooGentle']);
   });
 
+  it('is not reported when a gap cuts it just before the stream ends', () => {
+    const samples = recordPulses([GENTLE_PULSE]).filter(({ t }) => t < 2750 || t === 3000);
+
+    expect(getReasons(replaySamples(samples, { sportId: 'tennis' }))).toEqual([]);
+  });
+
   it('is reported when the stream ends just after it', () => {
     const samples = recordPulses([GENTLE_PULSE]).filter(({ t }) => t < 2800);
 

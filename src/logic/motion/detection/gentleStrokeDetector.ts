@@ -13,6 +13,8 @@ const RECOVERY_TIMEOUT_MS = 2000;
 
 export interface GentleStrokeDetector {
   processLatestFrame: (frames: readonly MotionFrame[]) => void;
+  /** Drops the arc in progress and the pending one without a report. */
+  discardArcs: () => void;
   /** Ignores the arcs around `timeMs`, at which a stroke above the trigger or a gap occurred. */
   ignoreArcsAround: (timeMs: number) => void;
   endStream: (frames: readonly MotionFrame[]) => void;
@@ -31,9 +33,13 @@ export function createGentleStrokeDetector(
   let pending: SwingCandidate | null = null;
   let ignoredUntilMs = -Infinity;
 
-  function ignoreArcsAround(timeMs: number): void {
+  function discardArcs(): void {
     segmenter.closeStroke();
     pending = null;
+  }
+
+  function ignoreArcsAround(timeMs: number): void {
+    discardArcs();
     ignoredUntilMs = timeMs + RECOVERY_TIMEOUT_MS;
   }
 
@@ -63,5 +69,5 @@ export function createGentleStrokeDetector(
     reportPending();
   }
 
-  return { processLatestFrame, ignoreArcsAround, endStream };
+  return { processLatestFrame, discardArcs, ignoreArcsAround, endStream };
 }

@@ -76,12 +76,15 @@ export function createSwingDetector(options: MotionPipelineOptions): SwingDetect
 
     if (isUnreliable || segmenter.getOpenStroke()) {
       gentleStrokeDetector.ignoreArcsAround(frame.timeMs);
-    } else gentleStrokeDetector.processLatestFrame(frames);
+    } else {
+      gentleStrokeDetector.processLatestFrame(frames);
+    }
   }
 
   function markGap(): void {
     submitStroke(segmenter.closeStroke());
     arbiter.rejectPendingAtGap();
+    gentleStrokeDetector.discardArcs();
     frames = [];
     isAfterGap = true;
   }
