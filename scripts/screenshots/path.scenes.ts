@@ -79,3 +79,10 @@ defineScene('path-share', async ({ app, page }) => {
 defineScene('tempo-session', ({ app }) =>
   app.openApp({ swings: golfSwings, url: `/session/${recordSwing.sessionId}` }),
 );
+
+defineScene('help-tempo-and-path', async ({ app, page }) => {
+  await app.openApp({ url: '/help' });
+  await page
+    .getByRole('heading', { name: 'Golf tempo' })
+    .evaluate((heading) => heading.scrollIntoView());
+});

@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { useLocalization } from '@/hooks/useLocalization';
-import { joinDetails, joinSpokenDetails } from '@/i18n/joinDetails';
+import { joinSpokenDetails } from '@/i18n/joinDetails';
 import type { Swing, SwingPath } from '@/logic/models/swing';
 import { buildPathCurve } from '@/logic/pathView/pathCurve';
 import { SPACING } from '@/theme/metrics';
@@ -19,6 +19,7 @@ import { ReplayScrubber } from './ReplayScrubber';
 import { useCamera } from './useCamera';
 import { usePathCurve } from './usePathCurve';
 import { useReplay } from './useReplay';
+import { RecordLegendItem } from '../swing/RecordLegendItem';
 import { AppText } from '../ui/AppText';
 import { createHorizontalPan } from '../ui/charts/gestures';
 import { Legend, LegendItem } from '../ui/charts/Legend';
@@ -135,14 +136,7 @@ export function PathViewer({ swing, path, recordSwing }: PathViewerProps): React
             />
           ))}
           {recordSwing && referenceCurve && (
-            <LegendItem
-              color="textPrimary"
-              symbol="dashes"
-              label={joinDetails(
-                translate('common.record'),
-                formatSpeed(recordSwing.maxSpeedKmh).text,
-              )}
-            />
+            <RecordLegendItem speedKmh={recordSwing.maxSpeedKmh} color="textPrimary" />
           )}
         </Legend>
       </View>

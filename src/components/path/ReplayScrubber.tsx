@@ -62,7 +62,8 @@ export function ReplayScrubber({ curve, sportId, replay }: ReplayScrubberProps):
     <GestureDetector gesture={gesture}>
       <View
         accessible
-        role="slider"
+        // React Native does not map `role="slider"` to the adjustable trait of iOS.
+        accessibilityRole="adjustable"
         accessibilityLabel={translate('path.position')}
         aria-valuemin={0}
         aria-valuemax={endMs - startMs}

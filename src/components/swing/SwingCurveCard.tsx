@@ -3,11 +3,11 @@ import { useState, type ReactNode } from 'react';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useRecord } from '@/hooks/useRecord';
 import { useSwing } from '@/hooks/useSwing';
-import { joinDetails } from '@/i18n/joinDetails';
 import { hasPathAnalysis, type Swing } from '@/logic/models/swing';
 import { alignAtPeak } from '@/logic/stats/curveAlignment';
 
 import { PhaseDurations } from './PhaseDurations';
+import { RecordLegendItem } from './RecordLegendItem';
 import { CURVE_KINDS, SwingCurveChart, type CurveKind } from './SwingCurveChart';
 import { PathOmissionNotice } from '../path/PathOmissionNotice';
 import { PathViewer } from '../path/PathViewer';
@@ -61,7 +61,7 @@ function CurveSegment({
   recordSwing,
   curveKind,
 }: SegmentProps & { curveKind: CurveKind }): ReactNode {
-  const { translate, formatSpeed } = useLocalization();
+  const { translate } = useLocalization();
 
   return (
     <>
@@ -73,14 +73,7 @@ function CurveSegment({
       {recordSwing && (
         <Legend>
           <LegendItem color="textPrimary" symbol="line" label={translate('swing.thisSwing')} />
-          <LegendItem
-            color="accentText"
-            symbol="dashes"
-            label={joinDetails(
-              translate('common.record'),
-              formatSpeed(recordSwing.maxSpeedKmh).text,
-            )}
-          />
+          <RecordLegendItem speedKmh={recordSwing.maxSpeedKmh} color="accentText" />
         </Legend>
       )}
       <PhaseDurations phases={swing.phases} />

@@ -88,17 +88,21 @@ describe('the replay', () => {
   it('starts paused at peak speed', async () => {
     await renderPathView();
 
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: /Forward swing, 0\.54/ });
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({
+      text: /Forward swing, 0\.54/,
+    });
   });
 
   it('moves by a tenth for a screen reader', async () => {
     await renderPathView();
 
-    fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+    fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
       nativeEvent: { actionName: 'increment' },
     });
 
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: /Follow-through, 0\.61/ });
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({
+      text: /Follow-through, 0\.61/,
+    });
   });
 });
 
