@@ -4,6 +4,7 @@ import { quat, vec3, type ReadonlyQuat, type ReadonlyVec3 } from 'gl-matrix';
 import type { SensorOffsets } from '@/logic/models/calibration';
 import { GRAVITY_MS2 } from '@/logic/motion/physics';
 import type { MotionSample } from '@/logic/motion/types';
+import { rotateByInverse } from '@/logic/motion/vectors';
 
 import { computeKinematics } from './kinematics';
 import { REST_POSE, type Trajectory } from './motion';
@@ -51,10 +52,6 @@ function applyErrors(exact: ReadonlyVec3, errors: SensorErrors, random: Random):
     const value = exact[axisIndex] + axisBias + random.drawNormal(noise);
     return Math.min(limit, Math.max(-limit, value));
   });
-}
-
-function rotateByInverse(vector: ReadonlyVec3, rotation: ReadonlyQuat): ReadonlyVec3 {
-  return vec3.transformQuat([0, 0, 0], vector, quat.conjugate([0, 0, 0, 1], rotation));
 }
 
 function readSample(

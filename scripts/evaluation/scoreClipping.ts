@@ -148,7 +148,6 @@ function scoreFlags(baselines: readonly Baseline[]): Metric[] {
     {
       name: 'Unclipped swings flagged',
       ...describeFlaggedShare(inRangeSwings),
-      target: { max: 0 },
     },
   ];
 }

@@ -1,8 +1,9 @@
 import { mean } from 'd3-array';
-import { quat, vec3, type ReadonlyQuat, type ReadonlyVec3 } from 'gl-matrix';
+import { vec3, type ReadonlyQuat, type ReadonlyVec3 } from 'gl-matrix';
 
 import { RAD_PER_DEG } from '@/logic/motion/physics';
 import { createOrientationFilter } from '@/logic/motion/signal/orientationFilter';
+import { rotateByInverse } from '@/logic/motion/vectors';
 
 import { createMadgwickFilter, type OrientationEstimator } from './madgwickFilter';
 import type { OrientationRecording, ReferenceRow } from './recordings';
@@ -10,7 +11,7 @@ import type { Metric } from '../cli/metrics';
 
 /** Returns the world's vertical in the device frame, which does not depend on the heading. */
 function computeUpDirection(orientation: ReadonlyQuat): ReadonlyVec3 {
-  return vec3.transformQuat([0, 0, 0], [0, 0, 1], quat.conjugate([0, 0, 0, 1], orientation));
+  return rotateByInverse([0, 0, 1], orientation);
 }
 
 function isScoredRow({ movement, qw, qx, qy, qz }: ReferenceRow): boolean {

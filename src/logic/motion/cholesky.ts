@@ -1,6 +1,5 @@
 export type Matrix = readonly (readonly number[])[];
 
-/** Sums over the indexes of `left`, so `right` may be longer. */
 export function computeDotProduct(left: readonly number[], right: readonly number[]): number {
   let product = 0;
   for (let index = 0; index < left.length; index++) product += left[index] * right[index];
@@ -9,10 +8,13 @@ export function computeDotProduct(left: readonly number[], right: readonly numbe
 
 /** Solves L x = `values`. */
 export function substituteForward(lower: Matrix, values: readonly number[]): number[] {
-  const solution: number[] = [];
-  lower.forEach((row, index) => {
-    solution.push((values[index] - computeDotProduct(solution, row)) / row[index]);
-  });
+  const solution = [...values];
+  for (let index = 0; index < lower.length; index++) {
+    const row = lower[index];
+    let remainder = values[index];
+    for (let column = 0; column < index; column++) remainder -= row[column] * solution[column];
+    solution[index] = remainder / row[index];
+  }
   return solution;
 }
 
@@ -20,20 +22,23 @@ export function substituteForward(lower: Matrix, values: readonly number[]): num
 export function substituteBackward(lower: Matrix, values: readonly number[]): number[] {
   const solution = [...values];
   for (let index = lower.length - 1; index >= 0; index--) {
-    const row = lower[index];
-    solution[index] /= row[index];
-    for (let column = 0; column < index; column++) {
-      solution[column] -= row[column] * solution[index];
+    let remainder = values[index];
+    for (let rowIndex = lower.length - 1; rowIndex > index; rowIndex--) {
+      remainder -= lower[rowIndex][index] * solution[rowIndex];
     }
+    solution[index] = remainder / lower[index][index];
   }
   return solution;
 }
 
-/** Returns the rows of the lower triangular L for which L Lᵀ is the positive definite `matrix`. */
+/**
+ * Returns the rows of the lower triangular L for which L Lᵀ is the positive definite `matrix`.
+ * Reads only the lower triangle of `matrix`.
+ */
 export function factorizeMatrix(matrix: Matrix): Matrix {
   const lower: number[][] = [];
   matrix.forEach((matrixRow, index) => {
-    const row = substituteForward(lower, matrixRow);
+    const row = substituteForward(lower, matrixRow.slice(0, index));
     row.push(Math.sqrt(matrixRow[index] - computeDotProduct(row, row)));
     lower.push(row);
   });

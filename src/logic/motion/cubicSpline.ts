@@ -6,10 +6,10 @@ interface SplineOptions {
 }
 
 /** Solves the tridiagonal system for the second derivative at each knot, 0 at both ends. */
-function solveCurvatures(timesMs: readonly number[], values: readonly number[]): number[] {
+function solveCurvatures(timesMs: readonly number[], values: readonly number[]): Float64Array {
   const lastIndex = timesMs.length - 1;
-  const curvatures = [0];
-  const upperFactors = [0];
+  const curvatures = new Float64Array(timesMs.length);
+  const upperFactors = new Float64Array(timesMs.length);
   for (let index = 1; index < lastIndex; index++) {
     const beforeMs = timesMs[index] - timesMs[index - 1];
     const afterMs = timesMs[index + 1] - timesMs[index];
@@ -20,7 +20,6 @@ function solveCurvatures(timesMs: readonly number[], values: readonly number[]):
     upperFactors[index] = afterMs / pivot;
     curvatures[index] = (6 * slopeChange - beforeMs * curvatures[index - 1]) / pivot;
   }
-  curvatures[lastIndex] = 0;
   for (let index = lastIndex - 1; index > 0; index--) {
     curvatures[index] -= upperFactors[index] * curvatures[index + 1];
   }

@@ -1,8 +1,5 @@
 import { bisector } from 'd3-array';
-import { vec3, type ReadonlyQuat, type ReadonlyVec3 } from 'gl-matrix';
-
-import { MS_PER_S } from './physics';
-import type { MotionSample } from './types';
+import type { ReadonlyQuat, ReadonlyVec3 } from 'gl-matrix';
 
 /** One sample in the world frame, whose z axis points up. */
 export interface MotionFrame {
@@ -18,8 +15,8 @@ export interface MotionFrame {
   angularVelocity: ReadonlyVec3;
   angularSpeedRadS: number;
   isSaturated: boolean;
-  /** The repaired and calibrated readings, in the device frame. */
-  sample: MotionSample;
+  /** The integral of `linearAccel` in m/s. It drifts, so only nearby frames are comparable. */
+  rawVelocity: ReadonlyVec3;
   /** The rotation from the device frame to the world frame. */
   orientation: ReadonlyQuat;
   /** The rotation from the gyro-integrated frame to the world frame. */
@@ -50,33 +47,19 @@ export function sliceFrames(
   return frames.slice(findFrameIndex(frames, startMs), timeBisector.right(frames, endMs));
 }
 
-/** Returns the running integral of `field` at each frame: velocity in m/s or rotation in rad. */
-export function integrateFrames(
-  frames: readonly MotionFrame[],
-  field: VectorField,
-): ReadonlyVec3[] {
-  let x = 0;
-  let y = 0;
-  let z = 0;
-  return frames.map((frame, index) => {
-    const previous = index > 0 ? frames[index - 1] : frame;
-    const halfIntervalS = (frame.timeMs - previous.timeMs) / MS_PER_S / 2;
-    const from = previous[field];
-    const to = frame[field];
-    x += (from[0] + to[0]) * halfIntervalS;
-    y += (from[1] + to[1]) * halfIntervalS;
-    z += (from[2] + to[2]) * halfIntervalS;
-    return [x, y, z];
-  });
-}
-
 export function computeMeanVector(
   frames: readonly MotionFrame[],
   field: VectorField,
 ): ReadonlyVec3 {
-  const meanVector: vec3 = [0, 0, 0];
+  const weight = 1 / frames.length;
+  let x = 0;
+  let y = 0;
+  let z = 0;
   for (const frame of frames) {
-    vec3.scaleAndAdd(meanVector, meanVector, frame[field], 1 / frames.length);
+    const vector = frame[field];
+    x += vector[0] * weight;
+    y += vector[1] * weight;
+    z += vector[2] * weight;
   }
-  return meanVector;
+  return [x, y, z];
 }

@@ -124,7 +124,8 @@ export function createSampleMerger(onSample: (sample: MotionSample) => void): Sa
     if (hasSampleInInterval && isGap(previousGyroReading, gyroReadings[nextIndex])) return;
 
     const gyro = interpolateReading(gyroReadings, nextIndex, t);
-    gyroReadings.splice(0, Math.max(0, nextIndex - 2));
+    // The cubic of a later sample needs at most two of the readings before this one.
+    for (let count = nextIndex; count > 2; count--) gyroReadings.shift();
     lastSampleTimeMs = t;
     onSample({ t, ax: x, ay: y, az: z, gx: gyro.x, gy: gyro.y, gz: gyro.z });
   }

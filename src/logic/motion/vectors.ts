@@ -9,6 +9,10 @@ export function rotateVector(vector: ReadonlyVec3, rotation: ReadonlyQuat): Read
   return vec3.transformQuat([0, 0, 0], vector, rotation);
 }
 
+export function rotateByInverse(vector: ReadonlyVec3, rotation: ReadonlyQuat): ReadonlyVec3 {
+  return rotateVector(vector, quat.conjugate([0, 0, 0, 1], rotation));
+}
+
 /** Returns the rotation that applies `inner` first and `outer` second. */
 export function composeRotations(outer: ReadonlyQuat, inner: ReadonlyQuat): ReadonlyQuat {
   return quat.multiply([0, 0, 0, 1], outer, inner);

@@ -1,13 +1,7 @@
 import { greatest, max, mean } from 'd3-array';
 import { vec3, type ReadonlyVec3 } from 'gl-matrix';
 
-import {
-  computeMeanVector,
-  integrateFrames,
-  sliceFrames,
-  type MotionFrame,
-  type TimeSpan,
-} from '../motionFrames';
+import { computeMeanVector, sliceFrames, type MotionFrame, type TimeSpan } from '../motionFrames';
 import { MS_PER_S } from '../physics';
 import { hasFreeFlight } from './freeFlight';
 
@@ -87,12 +81,12 @@ function computeNetRotation(frames: readonly MotionFrame[]): ReadonlyVec3 {
 }
 
 function computeTravelM(frames: readonly MotionFrame[]): number {
-  const velocities = integrateFrames(frames, 'linearAccel');
   const position: vec3 = [0, 0, 0];
   let travelM = 0;
   for (let index = 1; index < frames.length; index++) {
     const intervalS = (frames[index].timeMs - frames[index - 1].timeMs) / MS_PER_S;
-    vec3.scaleAndAdd(position, position, velocities[index], intervalS);
+    const velocity = vec3.subtract([0, 0, 0], frames[index].rawVelocity, frames[0].rawVelocity);
+    vec3.scaleAndAdd(position, position, velocity, intervalS);
     travelM = Math.max(travelM, vec3.length(position));
   }
   return travelM;
@@ -105,7 +99,7 @@ function computePeakWidthFraction(frames: readonly MotionFrame[], highest: Motio
 
 function computeSpeedGainFraction(frames: readonly MotionFrame[]): number {
   const maxHandSpeedMps =
-    max(integrateFrames(frames, 'linearAccel'), (velocity) => vec3.length(velocity)) ?? 0;
+    max(frames, (frame) => vec3.distance(frame.rawVelocity, frames[0].rawVelocity)) ?? 0;
   return maxHandSpeedMps / (computeMeanAccelMs2(frames) * computeDurationS(frames));
 }
 

@@ -1,5 +1,4 @@
 import chunk from 'lodash/chunk';
-import zipWith from 'lodash/zipWith';
 
 import {
   computeDotProduct,
@@ -8,7 +7,7 @@ import {
   substituteForward,
   type Matrix,
 } from '../cholesky';
-import { computeBodyCovariance, computeDriftCovariance } from './errorModel';
+import { addBodyCovariance, computeDriftCovariance } from './errorModel';
 import type { MotionInterval } from './motionIntervals';
 import { computeArmRegressors, computeTiltRegressor, type Regressor } from './regressors';
 
@@ -23,12 +22,13 @@ export interface DriftFit {
 
 /** Returns the three axes of `velocities` in sequence, with independent errors of variance 1. */
 function whitenVelocities(velocities: Regressor, covarianceFactor: Matrix): number[] {
-  return AXES.flatMap((axis) =>
+  const [xValues, yValues, zValues] = AXES.map((axis) =>
     substituteForward(
       covarianceFactor,
       velocities.map((velocity) => velocity[axis]),
     ),
   );
+  return xValues.concat(yValues, zValues);
 }
 
 /** Each coefficient has a prior variance of 1, which decides it if its column is about 0. */
@@ -46,9 +46,11 @@ function fitRidgeRegression(
     normalFactor,
     substituteForward(normalFactor, normalVector),
   );
-  const residuals = observations.map((observation, index) => {
-    const row = columns.map((column) => column[index]);
-    return observation - computeDotProduct(row, coefficients);
+  const residuals = [...observations];
+  columns.forEach((column, columnIndex) => {
+    for (let index = 0; index < residuals.length; index++) {
+      residuals[index] -= column[index] * coefficients[columnIndex];
+    }
   });
   return { coefficients, residuals };
 }
@@ -60,11 +62,7 @@ function fitRidgeRegression(
  */
 export function fitDrift(intervals: readonly MotionInterval[]): DriftFit {
   const driftCovariance = computeDriftCovariance(intervals);
-  const covarianceFactor = factorizeMatrix(
-    zipWith(driftCovariance, computeBodyCovariance(intervals), (driftRow, bodyRow) =>
-      driftRow.map((value, column) => value + bodyRow[column]),
-    ),
-  );
+  const covarianceFactor = factorizeMatrix(addBodyCovariance(driftCovariance, intervals));
   const tiltRegressor = computeTiltRegressor(intervals);
   const rawVelocities = intervals.map((interval) => interval.rawVelocity);
   const { coefficients, residuals } = fitRidgeRegression(

@@ -22,22 +22,6 @@ const BODY_CORRELATION_MS = 1000;
 const JOINT_VELOCITY_MPS = 0.2;
 const JOINT_LEVER_M = 0.08;
 
-function buildSymmetricMatrix(
-  size: number,
-  computeElement: (earlier: number, later: number) => number,
-): Matrix {
-  const matrix: number[][] = [];
-  for (let row = 0; row < size; row++) {
-    matrix.push([]);
-    for (let column = 0; column <= row; column++) {
-      const element = computeElement(column, row);
-      matrix[row][column] = element;
-      matrix[column][row] = element;
-    }
-  }
-  return matrix;
-}
-
 function computeJointVariance({ angularSpeedRadS }: MotionInterval): number {
   return (JOINT_VELOCITY_MPS + JOINT_LEVER_M * angularSpeedRadS) ** 2;
 }
@@ -56,19 +40,30 @@ export function computeDriftCovariance(intervals: readonly MotionInterval[]): Ma
   );
   const walkVariances = cumsum(intervals, computeImpulseVariance);
   const initialVariance = INITIAL_VELOCITY_MPS ** 2;
-  return buildSymmetricMatrix(
-    intervals.length,
-    (earlier, later) =>
-      initialVariance + rampsMps[earlier] * rampsMps[later] + walkVariances[earlier],
+  return rampsMps.map((rowRampMps, row) =>
+    rampsMps.map((columnRampMps, column) => {
+      const sharedWalkVariance = walkVariances[row < column ? row : column];
+      return initialVariance + rowRampMps * columnRampMps + sharedWalkVariance;
+    }),
   );
 }
 
-/** The hand's velocity that a rigid arm on a fixed pivot does not explain. */
-export function computeBodyCovariance(intervals: readonly MotionInterval[]): Matrix {
+/**
+ * Adds the hand's velocity that a rigid arm on a fixed pivot does not explain to `covariance`.
+ * Returns only the lower triangle of the sum.
+ */
+export function addBodyCovariance(
+  covariance: Matrix,
+  intervals: readonly MotionInterval[],
+): Matrix {
   const bodyVariance = BODY_VELOCITY_MPS ** 2;
-  return buildSymmetricMatrix(intervals.length, (earlier, later) => {
-    if (earlier === later) return bodyVariance + computeJointVariance(intervals[later]);
-    const lagMs = intervals[later].middleMs - intervals[earlier].middleMs;
-    return bodyVariance * Math.exp(-lagMs / BODY_CORRELATION_MS);
+  return intervals.map((interval, row) => {
+    const sums = covariance[row].slice(0, row + 1);
+    for (let column = 0; column <= row; column++) {
+      const lagMs = interval.middleMs - intervals[column].middleMs;
+      sums[column] += bodyVariance * Math.exp(-lagMs / BODY_CORRELATION_MS);
+    }
+    sums[row] += computeJointVariance(interval);
+    return sums;
   });
 }

@@ -7,8 +7,8 @@ import { buildSwingPath } from './pathGeometry';
 
 /** Without a takeaway, the path starts this long before the swing, to show the backswing's end. */
 const DEFAULT_BACKSWING_MS = 300;
-/** The fit covers about two strokes of a rally. Over a longer time the gravity residual changes. */
-const FIT_LEAD_IN_MS = 3000;
+/** Covers the address or the previous stroke. A longer fit costs more and is no more accurate. */
+const FIT_LEAD_IN_MS = 1700;
 /** The hand slows after the swing, which reveals the drift that the swing itself added. */
 const FIT_LEAD_OUT_MS = 300;
 
@@ -37,15 +37,11 @@ export function measureHandPath(
   swing: TimeSpan,
   takeawayMs = Infinity,
 ): PathResult {
-  const frames = sliceFrames(
-    history,
-    swing.startMs - FIT_LEAD_IN_MS,
-    swing.endMs + FIT_LEAD_OUT_MS,
-  );
   const span = {
     startMs: Math.min(takeawayMs, swing.startMs - DEFAULT_BACKSWING_MS),
     endMs: swing.endMs,
   };
+  const frames = sliceFrames(history, span.startMs - FIT_LEAD_IN_MS, span.endMs + FIT_LEAD_OUT_MS);
   if (swing.startMs - frames[0].timeMs < MIN_LEAD_IN_MS) return omitPath('shortLeadIn');
   if (computeSaturatedMs(frames, span) > MAX_SATURATED_MS) return omitPath('sensorLimit');
 

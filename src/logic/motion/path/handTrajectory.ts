@@ -1,7 +1,7 @@
 import { vec3, type ReadonlyVec3 } from 'gl-matrix';
 
 import { createCubicSpline } from '../cubicSpline';
-import { findFrameIndex, integrateFrames, type MotionFrame, type TimeSpan } from '../motionFrames';
+import { findFrameIndex, type MotionFrame, type TimeSpan } from '../motionFrames';
 import { MS_PER_S } from '../physics';
 import { createVector } from '../vectors';
 import { fitDrift } from './driftFit';
@@ -31,8 +31,7 @@ export function reconstructTrajectory(
   frames: readonly MotionFrame[],
   { startMs, endMs }: TimeSpan,
 ): HandTrajectory {
-  const rawVelocities = integrateFrames(frames, 'linearAccel');
-  const intervals = splitIntoIntervals(frames, rawVelocities);
+  const intervals = splitIntoIntervals(frames);
   const { driftsByAxis, residualRatio } = fitDrift(intervals);
   const middleTimesMs = intervals.map((interval) => interval.middleMs);
   const [getDriftX, getDriftY, getDriftZ] = driftsByAxis.map((drifts) =>
@@ -46,7 +45,8 @@ export function reconstructTrajectory(
     const frame = frames[index];
     const { timeMs } = frame;
     const drift: vec3 = [getDriftX(timeMs), getDriftY(timeMs), getDriftZ(timeMs)];
-    const velocity = vec3.subtract(createVector(), rawVelocities[index], drift);
+    const rawVelocity = vec3.subtract(createVector(), frame.rawVelocity, frames[0].rawVelocity);
+    const velocity = vec3.subtract(createVector(), rawVelocity, drift);
     const position =
       index === firstIndex
         ? createVector()

@@ -13,7 +13,7 @@ const INTERVAL_MS = 160;
 export interface MotionInterval {
   middleMs: number;
   durationMs: number;
-  /** The integral of linear acceleration, in m/s. It differs from the true velocity by the drift. */
+  /** In m/s, from zero at the first frame. It differs from the true velocity by the drift. */
   rawVelocity: ReadonlyVec3;
   /** The derivative of the orientation matrix. It maps a vector on the device to its velocity. */
   orientationRate: ReadonlyMat3;
@@ -33,30 +33,37 @@ function computeOrientationRate(first: MotionFrame, last: MotionFrame): Readonly
 
 function summarizeInterval(
   frames: readonly MotionFrame[],
-  rawVelocities: readonly ReadonlyVec3[],
+  initialVelocity: ReadonlyVec3,
 ): MotionInterval {
   const first = frames[0];
   const last = frames[frames.length - 1];
   const durationMs = last.timeMs - first.timeMs;
-  const rawVelocity = createVector();
+  let velocityX = 0;
+  let velocityY = 0;
+  let velocityZ = 0;
   let angularSpeedRadS = 0;
   let impulseMps = 0;
   let saturatedImpulseMps = 0;
-  frames.forEach((frame, index) => {
+  for (let index = 0; index < frames.length; index++) {
+    const frame = frames[index];
     // By the trapezoidal rule, a frame stands for half of the time between its neighbours.
-    const frameMs = ((frames[index + 1] ?? last).timeMs - (frames[index - 1] ?? first).timeMs) / 2;
+    const previous = frame === first ? first : frames[index - 1];
+    const next = frame === last ? last : frames[index + 1];
+    const frameMs = (next.timeMs - previous.timeMs) / 2;
     const weight = frameMs / durationMs;
     const frameImpulseMps = (frame.accelMs2 * frameMs) / MS_PER_S;
-    vec3.scaleAndAdd(rawVelocity, rawVelocity, rawVelocities[index], weight);
+    velocityX += frame.rawVelocity[0] * weight;
+    velocityY += frame.rawVelocity[1] * weight;
+    velocityZ += frame.rawVelocity[2] * weight;
     angularSpeedRadS += frame.angularSpeedRadS * weight;
     impulseMps += frameImpulseMps;
     if (frame.isSaturated) saturatedImpulseMps += frameImpulseMps;
-  });
+  }
 
   return {
     middleMs: (first.timeMs + last.timeMs) / 2,
     durationMs,
-    rawVelocity,
+    rawVelocity: vec3.subtract(createVector(), [velocityX, velocityY, velocityZ], initialVelocity),
     orientationRate: computeOrientationRate(first, last),
     tiltCorrection: frames[Math.floor(frames.length / 2)].tiltCorrection,
     angularSpeedRadS,
@@ -66,10 +73,7 @@ function summarizeInterval(
 }
 
 /** Divides `frames` into intervals of equal duration, whatever the sample rate. */
-export function splitIntoIntervals(
-  frames: readonly MotionFrame[],
-  rawVelocities: readonly ReadonlyVec3[],
-): MotionInterval[] {
+export function splitIntoIntervals(frames: readonly MotionFrame[]): MotionInterval[] {
   const lastIndex = frames.length - 1;
   const durationMs = frames[lastIndex].timeMs - frames[0].timeMs;
   const intervalCount = Math.ceil(durationMs / INTERVAL_MS);
@@ -77,9 +81,6 @@ export function splitIntoIntervals(
     findFrameIndex(frames, frames[0].timeMs + (durationMs * index) / intervalCount),
   );
   return pairs(sortedUniq([...startIndexes, lastIndex]), (startIndex, endIndex) =>
-    summarizeInterval(
-      frames.slice(startIndex, endIndex + 1),
-      rawVelocities.slice(startIndex, endIndex + 1),
-    ),
+    summarizeInterval(frames.slice(startIndex, endIndex + 1), frames[0].rawVelocity),
   );
 }

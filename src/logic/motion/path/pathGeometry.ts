@@ -1,5 +1,4 @@
-import { cumsum, max, maxIndex, pairs, range } from 'd3-array';
-import { scaleLinear } from 'd3-scale';
+import { max, maxIndex, range } from 'd3-array';
 import { quat, vec3 } from 'gl-matrix';
 import sortedUniq from 'lodash/sortedUniq';
 
@@ -28,7 +27,11 @@ function roundToDecimals(value: number, decimalCount: number): number {
 
 /** Returns the distance along the path at each state. */
 function computeDistancesM(states: readonly HandState[]): number[] {
-  return [0, ...cumsum(pairs(states, (from, to) => vec3.distance(from.position, to.position)))];
+  let distanceM = 0;
+  return states.map(({ position }, index) => {
+    if (index > 0) distanceM += vec3.distance(states[index - 1].position, position);
+    return distanceM;
+  });
 }
 
 /** Returns ascending whole ms from the swing start. */
@@ -44,7 +47,7 @@ function selectPointTimesMs(
       (TIME_SPACING_WEIGHT * (timeMs - startMs)) / (endMs - startMs) +
       ((1 - TIME_SPACING_WEIGHT) * distancesM[index]) / lengthM,
   );
-  const getTimeMs = scaleLinear(fractions, timesMs);
+  const getTimeMs = createCubicSpline(fractions, timesMs, { isRingingSuppressed: true });
   return sortedUniq(
     range(MAX_POINT_COUNT).map((index) =>
       roundToDecimals(getTimeMs(index / (MAX_POINT_COUNT - 1)) - swingStartMs, 0),
@@ -68,16 +71,15 @@ function computeAlignedPoints(
   const [getX, getY, getZ] = [0, 1, 2].map((axis) =>
     createCubicSpline(
       timesMs,
-      states.map((state) => state.position[axis]),
+      states.map((state) => state.position[axis] - peak.position[axis]),
     ),
   );
-  const getPosition = (timeMs: number): vec3 => [getX(timeMs), getY(timeMs), getZ(timeMs)];
   const headingRad = Math.atan2(peak.velocity[1], peak.velocity[0]);
   const alignment = quat.setAxisAngle([0, 0, 0, 1], [0, 0, 1], -headingRad);
 
   return pointTimesMs.map((tMs) => {
-    const offset = vec3.subtract(createVector(), getPosition(swingStartMs + tMs), peak.position);
-    const [x, y, z] = rotateVector(offset, alignment);
+    const timeMs = swingStartMs + tMs;
+    const [x, y, z] = rotateVector([getX(timeMs), getY(timeMs), getZ(timeMs)], alignment);
     return { tMs, xM: roundToDecimals(x, 3), yM: roundToDecimals(y, 3), zM: roundToDecimals(z, 3) };
   });
 }

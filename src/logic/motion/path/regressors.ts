@@ -1,7 +1,7 @@
-import { quat, vec3, type ReadonlyVec3 } from 'gl-matrix';
+import { vec3, type ReadonlyVec3 } from 'gl-matrix';
 
 import { GRAVITY_MS2, MS_PER_S } from '../physics';
-import { createVector, rotateVector } from '../vectors';
+import { createVector, rotateByInverse, rotateVector } from '../vectors';
 import type { MotionInterval } from './motionIntervals';
 
 /** The expected size of each component of the vector from the pivot to the hand. */
@@ -35,7 +35,7 @@ export function computeArmRegressors(intervals: readonly MotionInterval[]): Regr
  */
 export function computeTiltRegressor(intervals: readonly MotionInterval[]): Regressor {
   const latestCorrection = intervals[intervals.length - 1].tiltCorrection;
-  const gravity = rotateVector(WORLD_GRAVITY, quat.conjugate([0, 0, 0, 1], latestCorrection));
+  const gravity = rotateByInverse(WORLD_GRAVITY, latestCorrection);
   let velocity = createVector();
   return intervals.map(({ tiltCorrection, durationMs }) => {
     const residual = vec3.subtract(

@@ -9,18 +9,24 @@ const LIMIT_TOLERANCE = 0.05;
 /** The true peak lies between two samples, and exceeds the higher one by about this fraction. */
 const UNSAMPLED_PEAK_FRACTION = 0.01;
 
-interface SensorRanges {
-  /** The usual full-scale settings, in ascending order. */
+interface Sensor {
+  axes: readonly SensorAxis[];
+  computeMaxMagnitude: (sample: MotionSample) => number;
+  /** The usual full-scale settings in the unit of the readings, in ascending order. */
   standardRanges: readonly number[];
   /** Few phones have less, so two equal readings under this are usually a coincidence. */
   minLikelyRange: number;
 }
 
-const ACCEL_RANGES_MS2: SensorRanges = {
+const ACCELEROMETER: Sensor = {
+  axes: ACCEL_AXES,
+  computeMaxMagnitude: ({ ax, ay, az }) => Math.max(ax, -ax, ay, -ay, az, -az),
   standardRanges: [2, 4, 8, 16, 32].map((rangeG) => rangeG * GRAVITY_MS2),
   minLikelyRange: 4 * GRAVITY_MS2,
 };
-const GYRO_RANGES_RAD_S: SensorRanges = {
+const GYROSCOPE: Sensor = {
+  axes: GYRO_AXES,
+  computeMaxMagnitude: ({ gx, gy, gz }) => Math.max(gx, -gx, gy, -gy, gz, -gz),
   standardRanges: [250, 500, 1000, 2000, 4000].map((rangeDegS) => rangeDegS * RAD_PER_DEG),
   minLikelyRange: 1000 * RAD_PER_DEG,
 };
@@ -61,20 +67,19 @@ function isPeak({ previous, reading, next }: ReadingWindow): boolean {
 }
 
 /** It takes one reading at a standard range, two at a likely limit, and three at any other. */
-function isEvidenceOfLimit(peak: ReadingWindow, ranges: SensorRanges): boolean {
+function isEvidenceOfLimit(peak: ReadingWindow, sensor: Sensor): boolean {
   const magnitude = Math.abs(peak.reading);
   const isRepeated = peak.reading === peak.previous || peak.reading === peak.next;
   return (
     isPlateau(peak) ||
-    (isRepeated && magnitude >= ranges.minLikelyRange * (1 - LIMIT_TOLERANCE)) ||
-    ranges.standardRanges.some((range) => isWithinTolerance(magnitude, range, PLATEAU_TOLERANCE))
+    (isRepeated && magnitude >= sensor.minLikelyRange * (1 - LIMIT_TOLERANCE)) ||
+    sensor.standardRanges.some((range) => isWithinTolerance(magnitude, range, PLATEAU_TOLERANCE))
   );
 }
 
-function createSensorDetector(axes: readonly SensorAxis[], ranges: SensorRanges): ClippingDetector {
-  const [xAxis, yAxis, zAxis] = axes;
+function createSensorDetector(sensor: Sensor): ClippingDetector {
   /** The sensor has reported this much, so its range is not smaller. */
-  let minRange = ranges.standardRanges[0];
+  let minRange = sensor.standardRanges[0];
   let observedLimit = 0;
 
   function isAtObservedLimit({ reading }: ReadingWindow): boolean {
@@ -86,20 +91,16 @@ function createSensorDetector(axes: readonly SensorAxis[], ranges: SensorRanges)
     sample: MotionSample,
     next: MotionSample,
   ): readonly SensorAxis[] {
-    const maxMagnitude = Math.max(
-      Math.abs(sample[xAxis]),
-      Math.abs(sample[yAxis]),
-      Math.abs(sample[zAxis]),
-    );
+    const maxMagnitude = sensor.computeMaxMagnitude(sample);
     if (maxMagnitude > minRange) minRange = maxMagnitude;
     const minLimit = minRange * (1 - LIMIT_TOLERANCE);
     if (maxMagnitude < minLimit) return NO_AXES;
 
-    const peaks = axes
+    const peaks = sensor.axes
       .filter((axis) => Math.abs(sample[axis]) >= minLimit)
       .map((axis) => ({ axis, previous: previous[axis], reading: sample[axis], next: next[axis] }))
       .filter(isPeak);
-    const limitPeaks = peaks.filter((peak) => isEvidenceOfLimit(peak, ranges));
+    const limitPeaks = peaks.filter((peak) => isEvidenceOfLimit(peak, sensor));
     if (limitPeaks.length > 0) observedLimit = Math.abs(limitPeaks[0].reading);
     return peaks
       .filter((peak) => limitPeaks.includes(peak) || isAtObservedLimit(peak))
@@ -114,8 +115,8 @@ function createSensorDetector(axes: readonly SensorAxis[], ranges: SensorRanges)
  * reported more, and it either lies on a plateau or is a peak that equals a known limit.
  */
 export function createClippingDetector(): ClippingDetector {
-  const accelDetector = createSensorDetector(ACCEL_AXES, ACCEL_RANGES_MS2);
-  const gyroDetector = createSensorDetector(GYRO_AXES, GYRO_RANGES_RAD_S);
+  const accelDetector = createSensorDetector(ACCELEROMETER);
+  const gyroDetector = createSensorDetector(GYROSCOPE);
 
   return {
     pushSample(previous, sample, next) {

@@ -1,7 +1,7 @@
-import { vec3 } from 'gl-matrix';
+import { vec3, type ReadonlyVec3 } from 'gl-matrix';
 
 import type { MotionFrame } from '../motionFrames';
-import { GRAVITY_MS2 } from '../physics';
+import { GRAVITY_MS2, MS_PER_S } from '../physics';
 import type { MotionSample } from '../types';
 import { rotateVector } from '../vectors';
 import { createOrientationFilter } from './orientationFilter';
@@ -28,6 +28,17 @@ export function createFrameConverter(): FrameConverter {
     return previous.smoothedAccelMs2 + gain * (accelMs2 - previous.smoothedAccelMs2);
   }
 
+  function integrateAccel(timeMs: number, linearAccel: ReadonlyVec3): ReadonlyVec3 {
+    if (!previous) return [0, 0, 0];
+    const { rawVelocity, linearAccel: previousAccel } = previous;
+    const halfIntervalS = (timeMs - previous.timeMs) / MS_PER_S / 2;
+    return [
+      rawVelocity[0] + (previousAccel[0] + linearAccel[0]) * halfIntervalS,
+      rawVelocity[1] + (previousAccel[1] + linearAccel[1]) * halfIntervalS,
+      rawVelocity[2] + (previousAccel[2] + linearAccel[2]) * halfIntervalS,
+    ];
+  }
+
   function convertSample(sample: MotionSample, clippedAxes: readonly SensorAxis[]): MotionFrame {
     const orientation = orientationFilter.updateOrientation(sample, clippedAxes);
     const worldAccel = rotateVector([sample.ax, sample.ay, sample.az], orientation);
@@ -42,7 +53,7 @@ export function createFrameConverter(): FrameConverter {
       angularVelocity: rotateVector([sample.gx, sample.gy, sample.gz], orientation),
       angularSpeedRadS: computeAngularSpeedRadS(sample),
       isSaturated: clippedAxes.length > 0,
-      sample,
+      rawVelocity: integrateAccel(sample.t, linearAccel),
       orientation,
       tiltCorrection: orientationFilter.getTiltCorrection(),
     };

@@ -2,7 +2,7 @@ import { quat, vec3, type ReadonlyQuat, type ReadonlyVec3 } from 'gl-matrix';
 
 import { MS_PER_S } from '../physics';
 import type { MotionSample } from '../types';
-import { composeRotations, createVector, rotateVector } from '../vectors';
+import { composeRotations, createVector, rotateByInverse, rotateVector } from '../vectors';
 import { createGravityEstimator } from './gravityEstimator';
 import { computeAngularSpeedRadS, isGyroAxis, NO_AXES, type SensorAxis } from './samples';
 
@@ -10,7 +10,7 @@ import { computeAngularSpeedRadS, isGyroAxis, NO_AXES, type SensorAxis } from '.
 const GYRO_WEIGHT = 0.98;
 const GYRO_WEIGHT_INTERVAL_MS = 10;
 /** The tilt reference changes over seconds, so correcting at every sample would only cost time. */
-const CORRECTION_INTERVAL_MS = 50;
+const CORRECTION_INTERVAL_MS = 100;
 /** A reconstructed gyroscope reading can be wrong by about this fraction. */
 const CLIPPED_GYRO_ERROR_FRACTION = 0.5;
 
@@ -23,6 +23,8 @@ export interface OrientationFilter {
    * heading is arbitrary.
    */
   updateOrientation: (sample: MotionSample, clippedAxes?: readonly SensorAxis[]) => ReadonlyQuat;
+  /** Returns the latest accelerometer reading in the world frame, with gravity. */
+  getWorldAccel: () => ReadonlyVec3;
   /** Returns the part of the orientation that the accelerometer has contributed so far. */
   getTiltCorrection: () => ReadonlyQuat;
   /** False until gravity has been measured on a steady device, or averaged over enough motion. */
@@ -44,16 +46,11 @@ function computeGyroRotation(from: MotionSample, to: MotionSample): ReadonlyQuat
   return [x * scale, y * scale, z * scale, Math.cos(angleRad / 2)];
 }
 
-/** Moves `tiltCorrection` by the fraction `weight` toward the one that makes `gravity` vertical. */
-function correctTilt(
-  tiltCorrection: ReadonlyQuat,
-  gravity: ReadonlyVec3,
-  weight: number,
-): ReadonlyQuat {
-  const measuredUp = vec3.normalize([0, 0, 0], rotateVector(gravity, tiltCorrection));
+/** Returns `weight` times the rotation that makes `worldGravity` vertical, not normalized. */
+function computeTiltStep(worldGravity: ReadonlyVec3, weight: number): ReadonlyQuat {
+  const measuredUp = vec3.normalize([0, 0, 0], worldGravity);
   const tiltError = quat.rotationTo([0, 0, 0, 1], measuredUp, WORLD_UP);
-  const step = quat.lerp([0, 0, 0, 1], NO_ROTATION, tiltError, weight);
-  return quat.normalize([0, 0, 0, 1], composeRotations(step, tiltCorrection));
+  return quat.lerp([0, 0, 0, 1], NO_ROTATION, tiltError, weight);
 }
 
 /**
@@ -62,20 +59,28 @@ function correctTilt(
  */
 export function createOrientationFilter(): OrientationFilter {
   const gravityEstimator = createGravityEstimator();
-  /** The rotation from the device frame to the gyro-integrated frame. */
-  let gyroOrientation = NO_ROTATION;
+  let orientation = NO_ROTATION;
   /** The rotation from the gyro-integrated frame to the world frame. */
   let tiltCorrection = NO_ROTATION;
-  /** The integral of acceleration over `uncorrectedMs`, in the gyro-integrated frame. */
+  let worldAccel: ReadonlyVec3 = [0, 0, 0];
+  /** The integral of `worldAccel` over `uncorrectedMs`. */
   const accelIntegral = createVector();
   /** The expected error of the rotation over `uncorrectedMs`. */
   let rotationErrorRad = 0;
   let uncorrectedMs = 0;
   let previous: MotionSample | null = null;
 
+  /** `gravity` is in the gyro-integrated frame. */
+  function correctTilt(gravity: ReadonlyVec3, weight: number): void {
+    const step = computeTiltStep(rotateVector(gravity, tiltCorrection), weight);
+    tiltCorrection = quat.normalize([0, 0, 0, 1], composeRotations(step, tiltCorrection));
+    orientation = quat.normalize([0, 0, 0, 1], composeRotations(step, orientation));
+  }
+
   function initializeTilt({ ax, ay, az }: MotionSample): void {
     gravityEstimator.startEstimate([ax, ay, az]);
-    tiltCorrection = correctTilt(NO_ROTATION, [ax, ay, az], 1);
+    correctTilt([ax, ay, az], 1);
+    worldAccel = rotateVector([ax, ay, az], orientation);
   }
 
   function integrateSample(
@@ -84,9 +89,9 @@ export function createOrientationFilter(): OrientationFilter {
     clippedAxes: readonly SensorAxis[],
   ): void {
     const intervalMs = to.t - from.t;
-    gyroOrientation = composeRotations(gyroOrientation, computeGyroRotation(from, to));
-    const accel = rotateVector([to.ax, to.ay, to.az], gyroOrientation);
-    vec3.scaleAndAdd(accelIntegral, accelIntegral, accel, intervalMs);
+    orientation = composeRotations(orientation, computeGyroRotation(from, to));
+    worldAccel = rotateVector([to.ax, to.ay, to.az], orientation);
+    vec3.scaleAndAdd(accelIntegral, accelIntegral, worldAccel, intervalMs);
     uncorrectedMs += intervalMs;
     if (clippedAxes.some(isGyroAxis)) {
       const angleRad = (computeAngularSpeedRadS(to) * intervalMs) / MS_PER_S;
@@ -95,14 +100,15 @@ export function createOrientationFilter(): OrientationFilter {
   }
 
   function updateTilt(sample: MotionSample): void {
+    const meanWorldAccel = vec3.scale([0, 0, 0], accelIntegral, 1 / uncorrectedMs);
     const gravity = gravityEstimator.updateGravity({
       durationMs: uncorrectedMs,
-      meanAccel: vec3.scale([0, 0, 0], accelIntegral, 1 / uncorrectedMs),
+      meanAccel: rotateByInverse(meanWorldAccel, tiltCorrection),
       angularSpeedRadS: computeAngularSpeedRadS(sample),
       rotationErrorRad,
     });
     const accelWeight = 1 - GYRO_WEIGHT ** (uncorrectedMs / GYRO_WEIGHT_INTERVAL_MS);
-    tiltCorrection = correctTilt(tiltCorrection, gravity, accelWeight);
+    correctTilt(gravity, accelWeight);
     vec3.zero(accelIntegral);
     rotationErrorRad = 0;
     uncorrectedMs = 0;
@@ -113,11 +119,12 @@ export function createOrientationFilter(): OrientationFilter {
     else initializeTilt(sample);
     previous = sample;
     if (uncorrectedMs >= CORRECTION_INTERVAL_MS) updateTilt(sample);
-    return composeRotations(tiltCorrection, gyroOrientation);
+    return orientation;
   }
 
   return {
     updateOrientation,
+    getWorldAccel: () => worldAccel,
     getTiltCorrection: () => tiltCorrection,
     isTiltSettled: gravityEstimator.isSettled,
   };
