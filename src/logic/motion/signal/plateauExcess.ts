@@ -16,7 +16,7 @@ const MAX_WRIST_RADIUS_M = 0.16;
 /** A longer peak moves more of the arm, so its radius grows by this much with each second. */
 const RADIUS_GROWTH_MPS = 0.5;
 /** Beyond this, a faster rotation is mostly a roll of the forearm, which has little radius. */
-const MAX_CENTRIPETAL_EXCESS_MS2 = 6 * GRAVITY_MS2;
+const MAX_ARM_TURN_RATE_RAD_S = 25;
 /** A roll about the device's own axis has no radius, and may still exceed the limit by this much. */
 const MAX_UNEXPLAINED_GYRO_FRACTION = 0.05;
 /** A straight push has no rotation, and may still exceed the limit by this much. */
@@ -51,11 +51,12 @@ function computeCentripetalExcess(plateau: Plateau): ExcessCurve {
   // On a larger radius, the rotation at one of the ends would already have clipped the reading.
   const maxRadiusM = Math.abs(limit) / Math.max(startSquaredRate, endSquaredRate);
   const radiusM = Math.min((RADIUS_GROWTH_MPS * durationMs) / MS_PER_S, maxRadiusM);
-  return samples.map((sample) => {
+  const curve = samples.map((sample) => {
     const progress = (sample.t - startMs) / durationMs;
     const baseline = startSquaredRate + (endSquaredRate - startSquaredRate) * progress;
     return (computeSquaredTurnRate(sample, axis) - baseline) * radiusM;
   });
+  return limitPeak(curve, MAX_ARM_TURN_RATE_RAD_S ** 2 * radiusM);
 }
 
 /** Returns the height of the half sine that spans the plateau with the mean slope of its flanks. */
@@ -78,7 +79,7 @@ export function estimateAccelExcess(plateau: Plateau): ExcessCurve {
   const maxExcess = Math.max(explainedExcess, unexplainedExcess);
   const curve = computeUpperEnvelope(
     limitPeak(interpolateFlanks(plateau), Math.min(computeHalfSineExcess(plateau), maxExcess)),
-    limitPeak(computeCentripetalExcess(plateau), MAX_CENTRIPETAL_EXCESS_MS2),
+    computeCentripetalExcess(plateau),
   );
   const hardStrokeExcess = Math.max(HARD_STROKE_ACCEL_MS2 - limitMs2, unexplainedExcess);
   return curve.map((excess) => Math.min(excess, hardStrokeExcess));
