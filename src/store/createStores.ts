@@ -8,7 +8,7 @@ import { createDataStore, type DataStore } from './data/dataStore';
 import { createLiveSpeedStore, type LiveSpeedStore } from './liveSpeed/liveSpeedStore';
 import { createMeasurementStore, type MeasurementStore } from './measurement/measurementStore';
 import { createPhoneSessionController } from './measurement/phoneSessions';
-import { createSpeaker } from './measurement/speaker';
+import { createSpeaker, type Speaker } from './measurement/speaker';
 import { createSwingAnnouncer } from './measurement/swingAnnouncer';
 import { createCuePlayer } from './modes/cuePlayer';
 import { createModeStore, type ModeStore } from './modes/modeStore';
@@ -33,6 +33,7 @@ export interface Stores {
   swingStore: SwingStore;
   undoStore: UndoStore;
   watchStore: WatchStore;
+  speaker: Speaker;
   modeStore: ModeStore;
   measurementStore: MeasurementStore;
   workoutStore: WorkoutStore;
@@ -58,7 +59,8 @@ export function createStores(services: Services): Stores {
     undoStore: createUndoStore(repositories, toastStore, services.reportError),
   };
 
-  const speakText = createSpeaker({ ...baseStores, services });
+  const speaker = createSpeaker({ ...baseStores, services });
+  const { speakText } = speaker;
   const playCue = createCuePlayer(services.haptics, speakText);
   const announceSwing = createSwingAnnouncer({ ...baseStores, services, speakText });
   const dependencies = { ...baseStores, services, repositories, speakText, playCue, announceSwing };
@@ -89,6 +91,7 @@ export function createStores(services: Services): Stores {
 
   return {
     ...baseStores,
+    speaker,
     watchStore,
     measurementStore,
     workoutStore,

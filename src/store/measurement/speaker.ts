@@ -1,3 +1,5 @@
+import once from 'lodash/once';
+
 import { createLocalization } from '@/i18n/localization';
 import type { Translate } from '@/i18n/translator';
 import type { Services, SpeechOptions, SpeechVoice } from '@/services/types';
@@ -8,6 +10,12 @@ export type GetSpokenText = (translate: Translate) => string;
 
 /** Speaks in the app's language, if speech is on and the language has an offline voice. */
 export type SpeakText = (getText: GetSpokenText, options?: SpeechOptions) => void;
+
+export interface Speaker {
+  speakText: SpeakText;
+  /** Resolves to the offline voice of the app's language, or to null. */
+  findVoice: () => Promise<SpeechVoice | null>;
+}
 
 interface SpeakerDependencies {
   services: Pick<Services, 'speech' | 'locale' | 'appLifecycle'>;
@@ -24,33 +32,34 @@ interface LanguageResources {
 export function createSpeaker({
   services: { speech, locale, appLifecycle },
   settingsStore,
-}: SpeakerDependencies): SpeakText {
+}: SpeakerDependencies): Speaker {
   let cachedResources: LanguageResources | null = null;
 
   // The device's language and its installed voices can change while the app is in the background.
-  function clearCacheOnForeground(): void {
-    const unsubscribe = appLifecycle.onForeground(() => {
+  const clearCacheOnForeground = once(() =>
+    appLifecycle.onForeground(() => {
       cachedResources = null;
-      unsubscribe();
-    });
-  }
+    }),
+  );
 
   function getResources(): LanguageResources {
     const { settings } = settingsStore.getState();
     if (cachedResources?.language === settings.language) return cachedResources;
-    if (cachedResources === null) clearCacheOnForeground();
 
+    clearCacheOnForeground();
     const { translate, localeTag } = createLocalization(settings, locale.getDeviceLocale());
     const voiceLookup = speech.findOfflineVoice(localeTag);
     cachedResources = { language: settings.language, translate, voiceLookup };
     return cachedResources;
   }
 
-  return (getText, options) => {
+  function speakText(getText: GetSpokenText, options?: SpeechOptions): void {
     if (!settingsStore.getState().settings.isSpeechEnabled) return;
     const { translate, voiceLookup } = getResources();
     void voiceLookup.then((voice) => {
       if (voice) speech.speakText(getText(translate), voice, options);
     });
-  };
+  }
+
+  return { speakText, findVoice: () => getResources().voiceLookup };
 }

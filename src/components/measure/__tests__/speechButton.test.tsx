@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createFakeSpeech } from '@dev/fakes/fakeSpeech';
 import { renderMeasuringApp, TENNIS_SWING } from '@dev/testing/renderMeasuringApp';
-import { playMotion, pressControl } from '@dev/testing/screenSteps';
+import { playMotion, pressButton, pressControl } from '@dev/testing/screenSteps';
 
 const BUTTON_NAME = 'Say my speed';
 
@@ -16,6 +16,21 @@ it.each([
   await playMotion(services, TENNIS_SWING);
 
   expect(services.speech.utterances).toHaveLength(expectedUtteranceCount);
+});
+
+it('looks up the voice once for several sessions and their swings', async () => {
+  const speech = createFakeSpeech();
+  const findOfflineVoice = jest.spyOn(speech, 'findOfflineVoice');
+  const services = await renderMeasuringApp({
+    services: { speech },
+    settings: { isSpeechEnabled: true },
+  });
+
+  await playMotion(services, TENNIS_SWING);
+  await pressButton('Stop');
+  await pressButton('Start');
+
+  expect(findOfflineVoice).toHaveBeenCalledTimes(1);
 });
 
 describe('without an offline voice', () => {

@@ -7,7 +7,7 @@ import { createSpeaker } from '../speaker';
 async function createUsedSpeaker() {
   const app = await launchSeededApp({ settings: { isSpeechEnabled: true } });
   const findOfflineVoice = jest.spyOn(app.speech, 'findOfflineVoice');
-  const speakText = createSpeaker({ ...app, services: app });
+  const { speakText } = createSpeaker({ ...app, services: app });
   const translators = new Set<Translate>();
 
   async function speakOnce() {

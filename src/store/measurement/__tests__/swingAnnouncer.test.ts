@@ -13,7 +13,7 @@ async function announceSpeed(app: TestApp, maxSpeedKmh: number) {
   const swing = buildSwing({ maxSpeedKmh });
   await app.swingStore.getState().saveSwing(swing);
   const dependencies = { ...app, services: app };
-  createSwingAnnouncer({ ...dependencies, speakText: createSpeaker(dependencies) })(swing);
+  createSwingAnnouncer({ ...dependencies, ...createSpeaker(dependencies) })(swing);
   await jest.advanceTimersByTimeAsync(0);
 }
 
