@@ -26,6 +26,9 @@ const darkColors = {
   phaseFollowThrough: '#5CC48C',
   /** For a wide line, where the light theme's `phaseAcceleration` looks brown. */
   pathForwardSwing: '#F5C23E',
+  restDeep: '#2F73B5',
+  restBright: '#8CC4FF',
+  restGlow: 'rgba(111, 177, 242, 0.22)',
   switchThumb: '#FFFFFF',
   scrim: 'rgba(0, 0, 0, 0.66)',
   shadow: 'rgba(0, 0, 0, 0.5)',
@@ -58,6 +61,7 @@ const lightColors: ColorPalette = {
   phaseAcceleration: '#8A5C06',
   phaseFollowThrough: '#1E7448',
   pathForwardSwing: '#C4880A',
+  restBright: '#5CA3EB',
   scrim: 'rgba(34, 29, 20, 0.45)',
   shadow: 'rgba(90, 70, 20, 0.2)',
 };

@@ -35,9 +35,9 @@ export function RestGauge({ rest, scale }: RestGaugeProps): ReactNode {
     <GaugeFace accessibilityLabel={joinSpokenDetails(label, time)} scale={scale}>
       <GaugeArc
         ratio={remainingMs === 0 ? 0 : Math.min(remainingMs / rest.durationMs, 1)}
-        startColor={colors.phasePreparation}
-        endColor={colors.phasePreparation}
-        glowColor={colors.border}
+        startColor={colors.restDeep}
+        endColor={colors.restBright}
+        glowColor={colors.restGlow}
         scale={scale}
       />
       <FontScalingContext value={false}>

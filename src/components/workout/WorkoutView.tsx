@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useLocalization } from '@/hooks/useLocalization';
 import { useMeasurementStatus } from '@/hooks/useMeasurementStatus';
@@ -6,6 +7,7 @@ import { useSessionStats } from '@/hooks/useSessionStats';
 import { joinDetails } from '@/i18n/joinDetails';
 import { countSetSwings } from '@/logic/workouts/workoutMachine';
 import type { WorkoutSession } from '@/store/workouts/workoutStore';
+import { SPACING } from '@/theme/metrics';
 
 import { SetProgressCard } from './SetProgressCard';
 import { SwingPips } from './SwingPips';
@@ -27,11 +29,16 @@ export function WorkoutView({ session }: { session: WorkoutSession }): ReactNode
 
   return (
     <>
-      <SubtitledHeader
-        title={translate(`workout.kinds.${workout.plan.kind}`)}
-        subtitle={joinDetails(translate(`sports.${sportId}`), describeProgress(workout, translate))}
-        accessory={<PlayerSwitcher variant="avatar" />}
-      />
+      <View style={styles.header}>
+        <SubtitledHeader
+          title={translate(`workout.kinds.${workout.plan.kind}`)}
+          subtitle={joinDetails(
+            translate(`sports.${sportId}`),
+            describeProgress(workout, translate),
+          )}
+          accessory={<PlayerSwitcher variant="avatar" />}
+        />
+      </View>
       <MeasureScrollView>
         <SwingPips workout={workout} setSwingCount={countSetSwings(swings, workout.setIndex)} />
         <StorageNotice />
@@ -42,3 +49,8 @@ export function WorkoutView({ session }: { session: WorkoutSession }): ReactNode
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Raised, so that a swing's toast covers the subtitle completely.
+  header: { top: -SPACING.xs },
+});

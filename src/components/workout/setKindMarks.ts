@@ -8,7 +8,7 @@ interface SetKindMark {
 }
 
 const SET_KIND_MARKS: Partial<Record<SetKind, SetKindMark>> = {
-  warmUp: { labelKey: 'workout.instructions.warmUp', color: 'textSecondary' },
+  warmUp: { labelKey: 'workout.instructions.warmUp', color: 'phaseFollowThrough' },
   nonDominant: { labelKey: 'workout.instructions.otherSide', color: 'phasePreparation' },
 };
 
