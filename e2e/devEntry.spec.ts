@@ -2,8 +2,10 @@ import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
+import { createSpeedSetsPlan } from '@/logic/workouts/workoutPlans';
 import { SWING_KEY_PREFIX } from '@/storage/storageKeys';
 import { buildSwing } from '@dev/fixtures/builders';
+import { buildWorkoutSeed } from '@dev/fixtures/workoutBuilders';
 import { DEMO_SWING_COUNT } from '@dev/panel/importDemoHistory';
 
 import { getButton, pressButton, selectOption } from './support/steps';
@@ -26,6 +28,17 @@ test.describe('autoplay', () => {
     await pressButton(page, 'Start');
 
     await expect.poll(() => countStoredSwings(page)).toBeGreaterThanOrEqual(2);
+  });
+
+  test('follows a workout through both sides to its summary', async ({ app, page }) => {
+    const plan = createSpeedSetsPlan('golf', { setCount: 2, swingCount: 1, restMs: 2000 });
+    const seed = buildWorkoutSeed({ sportId: 'golf', plan, setSpeedsKmh: [], isActive: true });
+    await app.openApp({ ...seed, settings: { defaultSport: 'golf' }, devOptions });
+
+    await pressButton(page, 'Resume');
+    await page.getByText('Swing on your other side').waitFor();
+
+    await expect(page.getByText('By side')).toBeAttached();
   });
 
   test('leaves the phone flat and still for calibration', async ({ app, page }) => {

@@ -1,4 +1,4 @@
-import { buildPlayer } from '@dev/fixtures/builders';
+import { buildPlayer, buildSwing } from '@dev/fixtures/builders';
 
 import {
   advanceTime,
@@ -15,6 +15,7 @@ import {
   TEST_PLAN,
 } from './workoutApp';
 import {
+  createBackupText,
   getListedIds,
   getSessions,
   launchApp,
@@ -205,6 +206,20 @@ describe('resuming', () => {
     await playSwing(app);
 
     expect(getSetIndexes(app)).toEqual([0, 0]);
+  });
+
+  it('continues from the same swing after a backup has been restored', async () => {
+    const backupText = await createBackupText({
+      settings: { defaultSport: 'golf' },
+      swings: [buildSwing()],
+    });
+    const app = await launchWorkout(1);
+
+    await restoreBackup(app, backupText);
+    app.workoutStore.getState().resumeWorkout();
+    await playSwing(app);
+
+    expect(getActiveWorkout(app)?.setIndex).toBe(1);
   });
 
   it('ends a stored workout if free swings have begun before the history loads', async () => {
