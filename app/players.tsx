@@ -16,14 +16,15 @@ import { usePlayerRanking } from '@/components/ranking/usePlayerRanking';
 import { HistoryLoadGate } from '@/components/storage/HistoryLoadGate';
 import { StorageNotice } from '@/components/storage/StorageNotice';
 import { Button } from '@/components/ui/Button';
-import { ButtonRow } from '@/components/ui/ButtonRow';
 import { SportFilter } from '@/components/ui/inputs/SportFilter';
 import { layoutStyles } from '@/components/ui/layoutStyles';
+import { Row } from '@/components/ui/Row';
 import { HeaderAction } from '@/components/ui/screen/HeaderAction';
 import { Screen, ScreenFooter } from '@/components/ui/screen/Screen';
 import { BackHeader } from '@/components/ui/screen/ScreenHeader';
 import { useSheet } from '@/components/ui/screen/useSheet';
 import { useTodayIndex } from '@/hooks/useClock';
+import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useSelectedSport } from '@/hooks/useSelectedSport';
 import { useSportOptions } from '@/hooks/useSportOptions';
@@ -37,6 +38,7 @@ export default function PlayersScreen(): ReactNode {
   const { translate } = useLocalization();
   const formatRange = useRangeFormatter();
   const sportOptions = useSportOptions();
+  const isCompact = useIsCompactScreen();
   const todayIndex = useTodayIndex();
   const playerCount = usePlayerStore((state) => state.players.length);
   const [sportId, setSportId] = useState(useSelectedSport());
@@ -96,20 +98,22 @@ export default function PlayersScreen(): ReactNode {
           />
         </View>
         <ScreenFooter>
-          <ButtonRow>
+          <Row>
             <Button
               variant={playerCount === 1 ? 'primary' : 'secondary'}
-              glyph={UserRoundPlus}
+              glyph={isCompact ? undefined : UserRoundPlus}
               label={translate('player.add.title')}
               onPress={addSheet.openSheet}
+              style={layoutStyles.fill}
             />
             <Button
               variant={playerCount === 1 ? 'secondary' : 'primary'}
-              glyph={Podium}
+              glyph={isCompact ? undefined : Podium}
               label={translate('contest.new')}
               onPress={openContestSetup}
+              style={layoutStyles.fill}
             />
-          </ButtonRow>
+          </Row>
         </ScreenFooter>
       </HistoryLoadGate>
       <PlayerLinksSheet

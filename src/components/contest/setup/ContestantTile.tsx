@@ -7,7 +7,7 @@ import { useLocalization } from '@/hooks/useLocalization';
 import { createStylesHook } from '@/hooks/useTheme';
 import type { Player } from '@/logic/models/player';
 import { AVATAR_SIZES } from '@/theme/avatarSizes';
-import { BORDER_WIDTH, RADIUS, SPACING } from '@/theme/metrics';
+import { BORDER_WIDTH, RADIUS, SPACING, TIGHT_SPACING } from '@/theme/metrics';
 
 import { PlayerAvatar } from '../../players/PlayerAvatar';
 import { PlayerName } from '../../players/PlayerName';
@@ -108,8 +108,8 @@ const useStyles = createStylesHook((colors) => ({
   label: { alignSelf: 'stretch' },
   badge: {
     position: 'absolute',
-    top: -SPACING.xs,
-    end: -SPACING.xs,
+    top: TIGHT_SPACING.xs,
+    end: TIGHT_SPACING.xs,
     width: BADGE_SIZE,
     height: BADGE_SIZE,
     borderRadius: RADIUS.full,
