@@ -33,7 +33,7 @@ describe('the mode sheet', () => {
     await pressButton('Speed sets, 5 sets of 3, both sides, 8 min');
 
     expect(screen.getAllByText('Other side')).toHaveLength(2);
-    expect(screen.getByLabelText('Takes about, 8 min')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Estimated time, 8 min')).toBeOnTheScreen();
   });
 
   it('starts the chosen workout', async () => {
