@@ -25,7 +25,7 @@ const MAX_STEP_COUNT = 50;
 /** Few speeds, so that ties occur. */
 const SPEEDS_KMH = [70, 85, 100];
 
-/** A swing as an onlooker notes it: with the turn that the screen showed before it. */
+/** `playerId` and `roundIndex` are those of the current turn just before the swing. */
 interface ExpectedSwing {
   id: string;
   playerId: string;
