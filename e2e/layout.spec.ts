@@ -1,6 +1,7 @@
 import { LANGUAGE_TAGS } from '@/i18n/languages';
 import { buildArcPath } from '@dev/fixtures/arcPath';
 import { buildSwing } from '@dev/fixtures/builders';
+import { buildProgrammeSeed } from '@dev/fixtures/programmeBuilders';
 
 import { tapControl } from './support/gestures';
 import { MAIN_SCREEN_GOALS_KMH, MAIN_SCREEN_SWINGS, MAIN_SCREEN_URLS } from './support/mainScreens';
@@ -35,6 +36,14 @@ for (const language of LANGUAGE_TAGS) {
     await tapControl(page.getByRole('radio').last());
     await page.getByRole('slider').waitFor();
     expect.soft(await findOverflowingTexts(page), 'path').toEqual([]);
+  });
+
+  test(`a started programme has no overflowing text in ${language}`, async ({ app, page }) => {
+    await app.openApp({ ...buildProgrammeSeed(9), settings: { language } });
+    expect.soft(await findOverflowingTexts(page), 'Measure').toEqual([]);
+
+    await app.openRoute(MAIN_SCREEN_URLS.programme);
+    expect.soft(await findOverflowingTexts(page), 'programme').toEqual([]);
   });
 
   test(`onboarding has no overflowing text in ${language}`, async ({ app, page }) => {

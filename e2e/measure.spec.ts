@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { buildProgrammeSeed } from '@dev/fixtures/programmeBuilders';
+
 import { openAppOffline } from './support/offline';
 import { getButton, getSwingRows, pressButton, selectTab } from './support/steps';
 import { expect, test } from './support/test';
@@ -69,6 +71,22 @@ for (const viewport of [SMALL_PHONE_VIEWPORT, LARGE_PHONE_VIEWPORT, { width: 430
       await pressButton(page, 'Stop');
 
       await expect(page.getByRole('button', { name: /^Session summary/ })).toBeVisible();
+      expect(await getScrollRange(page)).toBe(0);
+    });
+
+    test('fits without scrolling with a programme, before and after a session', async ({
+      app,
+      page,
+    }) => {
+      await app.openApp(buildProgrammeSeed(1));
+      await expect(getButton(page, /^Speed builder/)).toBeInViewport({ ratio: 1 });
+      expect(await getScrollRange(page)).toBe(0);
+
+      await pressButton(page, 'Start');
+      await app.playSwing({ speedKmh: 108 });
+      await pressButton(page, 'Stop');
+
+      await expect(getButton(page, /^Session summary/)).toBeVisible();
       expect(await getScrollRange(page)).toBe(0);
     });
 

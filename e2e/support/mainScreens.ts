@@ -32,6 +32,7 @@ export const MAIN_SCREEN_URLS = {
   players: '/players',
   playerEditor: `/player/${FIRST_PLAYER_ID}`,
   reports: '/reports',
+  programme: '/programme',
   calibration: '/calibration',
   data: '/data',
   help: '/help',

@@ -48,8 +48,12 @@ export function ProgrammeCard({ variant, onPress }: ProgrammeCardProps): ReactNo
 
   const details = getDetails();
   return (
-    <Touchable accessibilityLabel={joinSpokenDetails(title, ...details)} onPress={onPress}>
-      <AccentCard>
+    <Touchable
+      accessibilityLabel={joinSpokenDetails(title, ...details)}
+      onPress={onPress}
+      style={styles.card}
+    >
+      <AccentCard style={styles.card}>
         <Row gap="md" style={isCompact ? styles.compactContent : styles.content}>
           {!(isCompact && variant === 'next') && <GlyphTile glyph={CalendarCheck} />}
           <View style={layoutStyles.fill}>
@@ -71,6 +75,7 @@ export function ProgrammeCard({ variant, onPress }: ProgrammeCardProps): ReactNo
 }
 
 const styles = StyleSheet.create({
+  card: { flexGrow: 1, justifyContent: 'center' },
   content: { paddingVertical: SPACING.md },
   compactContent: { paddingVertical: SPACING.sm },
   pips: { marginTop: TIGHT_SPACING.sm },

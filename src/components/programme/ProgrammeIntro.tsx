@@ -32,7 +32,7 @@ export function ProgrammeIntro(): ReactNode {
     <>
       <ScreenScrollView>
         <StorageNotice />
-        <AppText role="heading" variant="screenTitle" color="accentText">
+        <AppText role="heading" variant="sectionTitle" color="accentText">
           {translate('programme.intro.title')}
         </AppText>
         <VolumeChart plans={plans} />

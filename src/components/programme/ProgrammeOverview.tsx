@@ -4,7 +4,7 @@ import { useLocalization } from '@/hooks/useLocalization';
 import type { ProgrammeProgress } from '@/logic/programme/programmeProgress';
 
 import { NextStepCard } from './NextStepCard';
-import { NextWorkoutButton } from './NextWorkoutButton';
+import { NextWorkoutSheet } from './NextWorkoutSheet';
 import { ProgrammeShareCard } from './ProgrammeShareCard';
 import { describeDoneCount, describeStage, getHeadline } from './programmeTexts';
 import { TestsCard } from './TestsCard';
@@ -14,7 +14,9 @@ import { ShareButton } from '../share/ShareButton';
 import { StorageNotice } from '../storage/StorageNotice';
 import { ToastSpacer } from '../toasts/ToastSpacer';
 import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
 import { ScreenFooter, ScreenScrollView } from '../ui/screen/Screen';
+import { useSheet } from '../ui/screen/useSheet';
 import { Headline } from '../ui/stats/Headline';
 
 /** A started programme: its result so far, the next step, the tests and the weeks. */
@@ -22,6 +24,8 @@ export function ProgrammeOverview({ progress }: { progress: ProgrammeProgress })
   const localization = useLocalization();
   const { translate } = localization;
   const { sportId, workouts, nextWorkout, readiness } = progress;
+  const { sheetProps, openSheet, closeSheet } = useSheet();
+  const isDue = readiness === 'due';
   const finalResult = workouts[workouts.length - 1].result;
 
   return (
@@ -41,16 +45,24 @@ export function ProgrammeOverview({ progress }: { progress: ProgrammeProgress })
         <WorkoutPips doneCount={progress.doneCount} />
         <NextStepCard progress={progress} />
         <TestsCard progress={progress} />
-        <WeekList progress={progress} />
+        <WeekList progress={progress} onNextPress={openSheet} />
         <ToastSpacer />
       </ScreenScrollView>
       <ScreenFooter>
         {nextWorkout && (
-          <NextWorkoutButton
-            plan={nextWorkout.plan}
-            sportId={sportId}
-            isDue={readiness === 'due'}
-          />
+          <>
+            <Button
+              variant={isDue ? 'primary' : 'secondary'}
+              label={translate(isDue ? 'programme.openWorkout' : 'programme.trainAnyway')}
+              onPress={openSheet}
+            />
+            <NextWorkoutSheet
+              plan={nextWorkout.plan}
+              sportId={sportId}
+              closeSheet={closeSheet}
+              {...sheetProps}
+            />
+          </>
         )}
         {finalResult && (
           <ShareButton variant="footer" label={translate('programme.share')}>

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { useLocalization } from '@/hooks/useLocalization';
-import { TEST_NAMES } from '@/logic/programme/programmePlans';
+import type { Quantity } from '@/i18n/quantity';
+import { TEST_NAMES, type TestName } from '@/logic/programme/programmePlans';
 import type { ProgrammeProgress } from '@/logic/programme/programmeProgress';
 import { compareSpeeds } from '@/logic/speedUnits';
 
@@ -11,9 +12,15 @@ import { Card } from '../ui/cards/Card';
 import { StatRow } from '../ui/stats/StatRow';
 
 export function TestsCard({ progress }: { progress: ProgrammeProgress }): ReactNode {
-  const { translate, formatOptionalSpeed, unit } = useLocalization();
+  const { translate, formatSpeed, unit } = useLocalization();
   const { tests, change } = progress;
   const isSlower = change !== null && compareSpeeds(change.speedKmh, change.baselineKmh) < 0;
+
+  /** Omits the unit, which the card's heading states. */
+  function formatResult(name: TestName): Quantity | undefined {
+    const test = tests.find((candidate) => candidate.name === name);
+    return test && { ...formatSpeed(test.speedKmh), unit: '' };
+  }
 
   return (
     <Card title={translate('programme.tests.title')} accessory={translate(`units.${unit}`)}>
@@ -21,7 +28,7 @@ export function TestsCard({ progress }: { progress: ProgrammeProgress }): ReactN
       <StatRow
         stats={TEST_NAMES.map((name) => ({
           label: translate(`programme.tests.${name}`),
-          quantity: formatOptionalSpeed(tests.find((test) => test.name === name)?.speedKmh),
+          quantity: formatResult(name),
         }))}
       />
       <AppText variant="caption" color="textSecondary" align="center">

@@ -22,7 +22,13 @@ import { WORKOUT_GLYPHS } from '../workout/workoutGlyphs';
 /** Three tiles fit on the narrowest phone. */
 const MIN_TILE_WIDTH = 90;
 
-export function WeekList({ progress }: { progress: ProgrammeProgress }): ReactNode {
+interface WeekListProps {
+  progress: ProgrammeProgress;
+  /** Called for the tile of the next workout. */
+  onNextPress: () => void;
+}
+
+export function WeekList({ progress, onNextPress }: WeekListProps): ReactNode {
   const { translate } = useLocalization();
 
   return chunk(progress.workouts, WORKOUTS_PER_WEEK).map((workouts, weekIndex) => (
@@ -33,7 +39,11 @@ export function WeekList({ progress }: { progress: ProgrammeProgress }): ReactNo
       <View style={styles.tiles}>
         {workouts.map((workout) => (
           <TextColumn key={workout.workoutIndex} minWidth={MIN_TILE_WIDTH}>
-            <WorkoutTile workout={workout} doneCount={progress.doneCount} />
+            <WorkoutTile
+              workout={workout}
+              doneCount={progress.doneCount}
+              onNextPress={onNextPress}
+            />
           </TextColumn>
         ))}
       </View>
@@ -41,13 +51,13 @@ export function WeekList({ progress }: { progress: ProgrammeProgress }): ReactNo
   ));
 }
 
-interface WorkoutTileProps {
+interface WorkoutTileProps extends Pick<WeekListProps, 'onNextPress'> {
   workout: ProgrammeWorkout;
   doneCount: number;
 }
 
 /** The tile of a workout that has a session opens that session. */
-function WorkoutTile({ workout, doneCount }: WorkoutTileProps): ReactNode {
+function WorkoutTile({ workout, doneCount, onNextPress }: WorkoutTileProps): ReactNode {
   const { surface, selected } = useSurfaceStyles();
   const { translate } = useLocalization();
   const formatDay = useDayFormatter();
@@ -85,10 +95,10 @@ function WorkoutTile({ workout, doneCount }: WorkoutTileProps): ReactNode {
     </>
   );
 
-  return result ? (
+  return result || isNext ? (
     <Touchable
-      accessibilityLabel={joinSpokenDetails(name, translate('programme.done'), detail)}
-      onPress={() => openSession(result.sessionId)}
+      accessibilityLabel={joinSpokenDetails(name, isDone && translate('programme.done'), detail)}
+      onPress={result ? () => openSession(result.sessionId) : onNextPress}
       style={style}
     >
       {content}

@@ -1,12 +1,15 @@
 import { screen, within } from '@testing-library/react-native';
 
+import { RETRY_DELAY_MS } from '@/storage/writeQueue';
 import { buildPlayer } from '@dev/fixtures/builders';
 import { buildProgrammeSeed } from '@dev/fixtures/programmeBuilders';
-import { renderApp } from '@dev/testing/renderApp';
+import { createSwing } from '@dev/simulator/swings';
+import { advanceTime, renderApp } from '@dev/testing/renderApp';
 import {
   captureSharedView,
   getButton,
   getHeading,
+  playMotion,
   pressButton,
   selectOption,
 } from '@dev/testing/screenSteps';
@@ -27,6 +30,21 @@ describe('Measure', () => {
     await renderApp(buildProgrammeSeed(7, { daysSinceLastWorkout }));
 
     expect(getButton(`Speed builder, Week 3 of 6, ${status}`)).toBeOnTheScreen();
+  });
+
+  it('shows the same workout as due after it ended early', async () => {
+    const { services } = await renderApp(buildProgrammeSeed(1));
+    await pressButton(/^Speed builder/);
+    await pressButton('Next workout');
+    await pressButton('Start workout');
+    await advanceTime(500);
+    await playMotion(services, createSwing({ sportId: 'tennis' }));
+
+    await pressButton('End workout');
+    await pressButton('End now');
+    await pressButton('Back');
+
+    expect(getButton('Speed builder, Week 1 of 6, Workout 2 is due today')).toBeOnTheScreen();
   });
 
   it('does not show the programme of another sport', async () => {
@@ -93,6 +111,25 @@ describe('the programme screen', () => {
     await pressButton('Start workout');
 
     expect(getButton('End workout')).toBeOnTheScreen();
+  });
+
+  it('previews the next workout from its tile', async () => {
+    await renderProgramme(8);
+
+    await pressButton('Speed test, Next');
+
+    expect(getHeading('Speed test')).toBeOnTheScreen();
+  });
+
+  it('keeps a programme whose write fails, and offers Retry', async () => {
+    const { services } = await renderApp({ url: '/programme' });
+    services.storage.failWrites();
+
+    await pressButton('Start the programme');
+    await advanceTime(RETRY_DELAY_MS);
+
+    expect(getButton('Next workout')).toBeOnTheScreen();
+    expect(getButton('Retry')).toBeOnTheScreen();
   });
 
   it('opens the session of a completed workout', async () => {

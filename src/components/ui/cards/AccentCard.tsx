@@ -1,11 +1,12 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import type { ViewProps } from 'react-native';
 
 import { createStylesHook, useColors } from '@/hooks/useTheme';
 import { BORDER_WIDTH, RADIUS, SPACING } from '@/theme/metrics';
 
 /** The gold-tinted card of a screen's headline figure. It has no vertical padding. */
-export function AccentCard({ children }: PropsWithChildren): ReactNode {
+export function AccentCard({ style, children }: Pick<ViewProps, 'style' | 'children'>): ReactNode {
   const colors = useColors();
   const styles = useStyles();
 
@@ -14,7 +15,7 @@ export function AccentCard({ children }: PropsWithChildren): ReactNode {
       colors={[colors.accentSurface, colors.surface]}
       start={[0, 0]}
       end={[1, 1]}
-      style={styles.card}
+      style={[styles.card, style]}
     >
       {children}
     </LinearGradient>
