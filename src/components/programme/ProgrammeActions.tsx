@@ -7,11 +7,9 @@ import { useSelectedPlayer } from '@/hooks/useSelectedPlayer';
 import { useSelectedSport } from '@/hooks/useSelectedSport';
 import { useStores } from '@/hooks/useStores';
 
-import { AppText } from '../ui/AppText';
-import { Button } from '../ui/Button';
 import type { Glyph } from '../ui/Icon';
 import { ActionMenu, type MenuAction } from '../ui/screen/ActionMenu';
-import { Sheet } from '../ui/screen/Sheet';
+import { ConfirmationSheet } from '../ui/screen/ConfirmationSheet';
 import { useSheet } from '../ui/screen/useSheet';
 
 type Command = 'restart' | 'leave';
@@ -44,19 +42,13 @@ export function ProgrammeActions(): ReactNode {
         title={translate('programme.title')}
         actions={[createAction('restart', RotateCcw), createAction('leave', LogOut)]}
       />
-      <Sheet title={translate(`programme.${command}.title`)} {...sheetProps}>
-        <AppText color="textSecondary">{translate(`programme.${command}.message`)}</AppText>
-        <Button
-          variant="danger"
-          label={translate(`programme.${command}.action`)}
-          onPress={() => closeSheet(() => void runCommand(playerId, sportId))}
-        />
-        <Button
-          variant="secondary"
-          label={translate('common.cancel')}
-          onPress={sheetProps.onClose}
-        />
-      </Sheet>
+      <ConfirmationSheet
+        title={translate(`programme.${command}.title`)}
+        message={translate(`programme.${command}.message`)}
+        confirmLabel={translate(`programme.${command}.action`)}
+        onConfirm={() => closeSheet(() => void runCommand(playerId, sportId))}
+        {...sheetProps}
+      />
     </>
   );
 }

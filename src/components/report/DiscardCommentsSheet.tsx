@@ -4,9 +4,7 @@ import { useRef, type ReactNode } from 'react';
 
 import { useLocalization } from '@/hooks/useLocalization';
 
-import { AppText } from '../ui/AppText';
-import { Button } from '../ui/Button';
-import { Sheet } from '../ui/screen/Sheet';
+import { ConfirmationSheet } from '../ui/screen/ConfirmationSheet';
 import { useSheet } from '../ui/screen/useSheet';
 
 /** Asks before the screen closes, if `commentCount` is above 0. */
@@ -22,16 +20,12 @@ export function DiscardCommentsSheet({ commentCount }: { commentCount: number })
   });
 
   return (
-    <Sheet title={translate('report.discardTitle')} {...sheetProps}>
-      <AppText color="textSecondary">
-        {translate('report.discardBody', { count: commentCount })}
-      </AppText>
-      <Button
-        variant="danger"
-        label={translate('report.discard')}
-        onPress={() => closeSheet(resumeNavigationRef.current)}
-      />
-      <Button variant="secondary" label={translate('common.cancel')} onPress={sheetProps.onClose} />
-    </Sheet>
+    <ConfirmationSheet
+      title={translate('report.discardTitle')}
+      message={translate('report.discardBody', { count: commentCount })}
+      confirmLabel={translate('report.discard')}
+      onConfirm={() => closeSheet(resumeNavigationRef.current)}
+      {...sheetProps}
+    />
   );
 }

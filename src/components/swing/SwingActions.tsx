@@ -6,11 +6,9 @@ import { useCorrectionStore, useUndoStore } from '@/hooks/useStores';
 import type { Swing } from '@/logic/models/swing';
 
 import { useMoveAction } from '../players/useMoveAction';
-import { AppText } from '../ui/AppText';
-import { Button } from '../ui/Button';
 import { ActionMenu } from '../ui/screen/ActionMenu';
+import { ConfirmationSheet } from '../ui/screen/ConfirmationSheet';
 import { HeaderAction } from '../ui/screen/HeaderAction';
-import { Sheet } from '../ui/screen/Sheet';
 import { useCloseWhenFocused } from '../ui/screen/useCloseWhenFocused';
 import { useSheet } from '../ui/screen/useSheet';
 
@@ -49,19 +47,13 @@ export function SwingActions({ swing, onMoved }: SwingActionsProps): ReactNode {
         <HeaderAction glyph={Trash2} accessibilityLabel={label} onPress={openSheet} />
       )}
       {moveSheet}
-      <Sheet title={translate('swing.deleteTitle')} {...sheetProps}>
-        <AppText color="textSecondary">{translate('swing.deleteBody')}</AppText>
-        <Button
-          variant="danger"
-          label={translate('swing.deleteAction')}
-          onPress={() => closeSheet(deleteSwing)}
-        />
-        <Button
-          variant="secondary"
-          label={translate('common.cancel')}
-          onPress={sheetProps.onClose}
-        />
-      </Sheet>
+      <ConfirmationSheet
+        title={translate('swing.deleteTitle')}
+        message={translate('swing.deleteBody')}
+        confirmLabel={translate('swing.deleteAction')}
+        onConfirm={() => closeSheet(deleteSwing)}
+        {...sheetProps}
+      />
     </>
   );
 }
