@@ -17,6 +17,11 @@ interface CollectionState<Item> {
 export interface CollectionRepository<Item> extends Repository<CollectionState<Item>> {
   /** Adds or replaces by id. */
   saveItems: (items: readonly Item[]) => Promise<boolean>;
+  /** Saves the result of `mergeItem` for each of `items` and the current item with its id. */
+  mergeItems: (
+    items: readonly Item[],
+    mergeItem: (currentItem: Item | undefined, item: Item) => Item,
+  ) => Promise<boolean>;
   deleteItems: (ids: readonly string[]) => Promise<boolean>;
   /** Counts the invalid items, and each unreadable page as one. They stay in storage. */
   countUnreadable: () => number;
@@ -74,6 +79,7 @@ export function createCollectionRepository<Item extends Identified>(
   }
 
   async function commitChanges(changes: readonly [string, Item | null][]): Promise<boolean> {
+    if (changes.length === 0) return true;
     for (const [id, item] of changes) pendingItems.set(id, item);
     const { itemsById, loadStatus } = state.getState();
     publishItems(itemsById, loadStatus);
@@ -81,10 +87,16 @@ export function createCollectionRepository<Item extends Identified>(
     return writeQueue.enqueueWrite(writePendingItems);
   }
 
+  function saveItems(items: readonly Item[]): Promise<boolean> {
+    return commitChanges(items.map((item) => [item.id, item]));
+  }
+
   return {
     state,
     loadData,
-    saveItems: (items) => commitChanges(items.map((item) => [item.id, item])),
+    saveItems,
+    mergeItems: (items, mergeItem) =>
+      saveItems(items.map((item) => mergeItem(state.getState().itemsById.get(item.id), item))),
     deleteItems: (ids) => commitChanges(ids.map((id) => [id, null])),
     countUnreadable: () => collection?.countUnreadable() ?? 0,
     resetState() {

@@ -1,3 +1,5 @@
+import pLimit from 'p-limit';
+
 import type { Services } from '@/services/types';
 import { createRepositories } from '@/storage/repositories';
 
@@ -46,17 +48,18 @@ export interface Stores {
 export function createStores(services: Services): Stores {
   const repositories = createRepositories(services);
   const toastStore = createToastStore();
+  const sessionStore = createSessionStore(repositories);
   const baseStores = {
     toastStore,
+    sessionStore,
     liveSpeedStore: createLiveSpeedStore(),
     modeStore: createModeStore(),
     storageStore: createStorageStore(repositories, toastStore),
     settingsStore: createSettingsStore(repositories),
     playerStore: createPlayerStore(repositories),
     calibrationStore: createCalibrationStore(repositories),
-    sessionStore: createSessionStore(repositories),
     swingStore: createSwingStore(repositories, toastStore, services.reportError),
-    undoStore: createUndoStore(repositories, toastStore, services.reportError),
+    undoStore: createUndoStore({ services, repositories, sessionStore, toastStore }),
   };
 
   const speaker = createSpeaker({ ...baseStores, services });
@@ -81,13 +84,12 @@ export function createStores(services: Services): Stores {
   });
   const workoutStore = createWorkoutStore({ ...dependencies, sessionController, measurementStore });
   const contestStore = createContestStore({ ...dependencies, sessionController, measurementStore });
-  const dataStore = createDataStore({
-    ...dependencies,
-    contestStore,
-    watchStore,
-    measurementStore,
-  });
-  const correctionStore = createCorrectionStore({ ...dependencies, watchStore, measurementStore });
+
+  // Exports, restores, moves and bulk deletions take many steps, and must not see each other's.
+  const runExclusively = pLimit(1);
+  const bulkDependencies = { ...dependencies, runExclusively, watchStore, measurementStore };
+  const dataStore = createDataStore({ ...bulkDependencies, contestStore });
+  const correctionStore = createCorrectionStore(bulkDependencies);
 
   return {
     ...baseStores,

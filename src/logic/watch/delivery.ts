@@ -43,10 +43,7 @@ export function markDelivered(record: DeliveryRecord, entryIds: readonly string[
   };
 }
 
-/** True if the entry's swing, or else its session, started before all data was deleted. */
-export function isDiscarded(
-  { swing, session }: OutboxEntry,
-  { discardBeforeMs }: DeliveryRecord,
-): boolean {
-  return Date.parse((swing ?? session).startedAt) < discardBeforeMs;
+/** True if `swing` started before all data was deleted. */
+export function isDiscarded({ startedAt }: Swing, { discardBeforeMs }: DeliveryRecord): boolean {
+  return Date.parse(startedAt) < discardBeforeMs;
 }

@@ -140,7 +140,13 @@ export const watchSettingsSchema = version1.watchSettingsSchema.extend({
 
 export const selectionLogSchema = z.object({
   sport: z.object({ sportId: version1.sportIdSchema, selectedAtMs: z.number() }).nullable(),
-  players: z.array(z.object({ playerId: playerIdSchema, selectedAtMs: z.number() })),
+  players: z.array(
+    z.object({
+      playerId: playerIdSchema,
+      selectedAtMs: z.number(),
+      ownerId: playerIdSchema.nullable(),
+    }),
+  ),
 });
 
 export const outboxEntrySchema = z.object({

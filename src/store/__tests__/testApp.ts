@@ -33,6 +33,21 @@ export async function launchSeededApp(seed: StorageSeed) {
   return launchApp({ storage: await createSeededStorage(seed) });
 }
 
+/** Reads of the keys that match `keyPattern` fail until `retryReads`. */
+export async function launchWithReadFault(seed: StorageSeed, keyPattern: RegExp) {
+  const storage = await createSeededStorage(seed);
+  storage.failReadsTransiently(keyPattern);
+  const app = await launchApp({ storage });
+  await jest.advanceTimersByTimeAsync(0);
+  return app;
+}
+
+export async function retryReads({ storage, storageStore }: TestApp) {
+  storage.clearFaults();
+  await storageStore.getState().retryStorage();
+  await jest.advanceTimersByTimeAsync(0);
+}
+
 /** Launches a new process on what `storage` has on disk. */
 export function relaunchApp({ storage }: { storage: FakeStorage }) {
   return launchApp({ storage: storage.reopenStorage() });

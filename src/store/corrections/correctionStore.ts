@@ -1,6 +1,6 @@
 import chunk from 'lodash/chunk';
 import compact from 'lodash/compact';
-import pLimit from 'p-limit';
+import type { LimitFunction } from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { FIRST_PLAYER_ID, type Player } from '@/logic/models/player';
@@ -8,13 +8,13 @@ import type { Session } from '@/logic/models/session';
 import type { SwingSummary } from '@/logic/models/swing';
 import { narrowSession } from '@/logic/players/moves';
 import type { Services } from '@/services/types';
+import { assertHistoryComplete } from '@/storage/loadChecks';
 import type { Repositories } from '@/storage/repositories';
 import { StorageReadError } from '@/storage/storageErrors';
 import { EDIT_BATCH_SWING_COUNT } from '@/storage/swings/swingRepository';
 import { runWhenSaved } from '@/storage/writeQueue';
 
 import { moveSwings } from './swingMover';
-import { assertDataLoaded } from '../data/transferContext';
 import type { MeasurementStore } from '../measurement/measurementStore';
 import type { ModeStore } from '../modes/modeStore';
 import type { PlayerStore } from '../players/playerStore';
@@ -23,8 +23,8 @@ import type { UndoStore } from '../undo/undoStore';
 import type { WatchStore } from '../watch/watchStore';
 
 /**
- * The changes that span swings, sessions and players. They run one at a time. One that cannot be
- * applied shows a toast and resolves to null, and a failed write stays pending.
+ * The changes that span swings, sessions and players. Each needs the complete history. One that
+ * cannot be applied shows a toast and resolves to null, and a failed write stays pending.
  */
 export interface CorrectionState {
   isWorking: boolean;
@@ -43,6 +43,7 @@ export type CorrectionStore = StoreApi<CorrectionState>;
 interface CorrectionStoreDependencies {
   services: Pick<Services, 'files' | 'reportError'>;
   repositories: Repositories;
+  runExclusively: LimitFunction;
   playerStore: PlayerStore;
   measurementStore: MeasurementStore;
   modeStore: ModeStore;
@@ -54,6 +55,7 @@ interface CorrectionStoreDependencies {
 export function createCorrectionStore({
   services: { files, reportError },
   repositories,
+  runExclusively,
   playerStore,
   measurementStore,
   modeStore,
@@ -63,7 +65,6 @@ export function createCorrectionStore({
 }: CorrectionStoreDependencies): CorrectionStore {
   const { profileRepository, sessionRepository, swingRepository, writeQueue } = repositories;
   const { showMessage } = toastStore.getState();
-  const runExclusively = pLimit(1);
 
   function selectSwings(isSelected: (swing: SwingSummary) => boolean): SwingSummary[] {
     return swingRepository.state.getState().summaries.filter(isSelected);
@@ -152,9 +153,6 @@ export function createCorrectionStore({
   /** The profile changes last, so that an interrupted deletion leaves the rest under its name. */
   async function deletePlayer(playerId: string, newOwnerId: string | null): Promise<true> {
     if (playerId === FIRST_PLAYER_ID) throw new RangeError(`playerId must not be ${playerId}`);
-    if (swingRepository.state.getState().loadStatus !== 'ready') {
-      throw new StorageReadError(`The swings that failed to load may belong to ${playerId}`);
-    }
 
     function isOwned(item: { playerId: string }): boolean {
       return item.playerId === playerId;
@@ -179,6 +177,7 @@ export function createCorrectionStore({
       throw new StorageReadError(`${unreadableCount} swings of ${playerId} are unreadable`);
     }
 
+    watchStore.getState().reassignQueuedSwings(playerId, newOwnerId);
     await deleteEmptiedSessions(sessions);
     // The latest export or share card can contain the name.
     await files.deleteCachedFiles().catch(reportError);
@@ -194,7 +193,7 @@ export function createCorrectionStore({
       return runExclusively(async () => {
         set({ isWorking: true });
         try {
-          await assertDataLoaded(repositories);
+          await assertHistoryComplete(repositories);
           return await correction();
         } catch (error) {
           reportError(error);

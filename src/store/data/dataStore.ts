@@ -1,4 +1,4 @@
-import pLimit from 'p-limit';
+import type { LimitFunction } from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import {
@@ -10,6 +10,7 @@ import {
 import { formatIsoDateTime } from '@/logic/time/localTime';
 import { getTimeInZone } from '@/logic/time/timeZones';
 import type { Services } from '@/services/types';
+import { assertHistoryComplete, assertHistoryLoaded } from '@/storage/loadChecks';
 import type { Repositories } from '@/storage/repositories';
 import { StorageReadError, StorageWriteError } from '@/storage/storageErrors';
 
@@ -20,7 +21,7 @@ import {
   type ExportFormat,
 } from './exportFormats';
 import { restoreFile, type IdentityAnswer } from './restoreFile';
-import { assertDataLoaded, type TransferContext } from './transferContext';
+import type { TransferContext } from './transferContext';
 import type { ContestStore } from '../contests/contestStore';
 import type { MeasurementStore } from '../measurement/measurementStore';
 import type { SessionStore } from '../sessions/sessionStore';
@@ -53,6 +54,7 @@ export type DataStore = StoreApi<DataState>;
 interface DataStoreDependencies {
   services: Pick<Services, 'files' | 'share' | 'keepAwake' | 'locale' | 'reportError'>;
   repositories: Repositories;
+  runExclusively: LimitFunction;
   contestStore: ContestStore;
   sessionStore: SessionStore;
   undoStore: UndoStore;
@@ -71,6 +73,7 @@ function classifyError(error: unknown, kind: TransferKind): TransferFailure {
 export function createDataStore({
   services: { files, share, keepAwake, locale, reportError },
   repositories,
+  runExclusively,
   contestStore,
   sessionStore,
   undoStore,
@@ -78,10 +81,6 @@ export function createDataStore({
   watchStore,
   toastStore,
 }: DataStoreDependencies): DataStore {
-  // One operation at a time, so that a restore cannot write swings after a deletion, and a deletion
-  // cannot remove the file of an open share sheet.
-  const runExclusively = pLimit(1);
-
   return createStore<DataState>((set) => {
     async function recordResult(
       kind: TransferKind,
@@ -107,7 +106,9 @@ export function createDataStore({
       const releaseWakeLock = keepAwake.acquireWakeLock();
       reportProgress(0);
       try {
-        await assertDataLoaded(repositories);
+        // An export counts what it cannot read, but a restore would overwrite it.
+        if (kind === 'restore') await assertHistoryComplete(repositories);
+        else await assertHistoryLoaded(repositories);
         return await task({ repositories, reportProgress });
       } finally {
         releaseWakeLock();
@@ -161,6 +162,7 @@ export function createDataStore({
         await watchStore.getState().discardEarlierSwings();
         await files.deleteCachedFiles();
         await repositories.deleteUserData();
+        watchStore.getState().resetSelections();
         return true;
       } catch (error) {
         reportError(error);

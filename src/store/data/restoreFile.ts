@@ -9,7 +9,6 @@ import {
 import type { RestoreCounts, TransferResult } from '@/logic/backup/transferResults';
 import { FIRST_PLAYER_ID } from '@/logic/models/player';
 import { completeProfile, type PartialProfile } from '@/logic/models/profile';
-import { interruptIfMeasuring } from '@/logic/models/session';
 import type { PickedFile } from '@/services/types';
 import { assertWritten } from '@/storage/repository';
 import { CONTESTS_KEY_PREFIX, PROFILE_KEY, SESSIONS_KEY_PREFIX } from '@/storage/storageKeys';
@@ -73,22 +72,17 @@ async function mergeBatch(
       PROFILE_KEY,
     );
   }
-  if (contests.length > 0) {
-    const localContests = contests.map((contest) => ({
-      ...contest,
-      playerIds: uniq(contest.playerIds.map(getLocalPlayerId)),
-    }));
-    await assertWritten(contestStore.getState().importContests(localContests), CONTESTS_KEY_PREFIX);
-  }
-  if (sessions.length > 0) {
-    // A session that was running during the backup cannot continue after a restore.
-    const endedSessions = sessions.map(assignPlayer).map(interruptIfMeasuring);
-    await assertWritten(sessionStore.getState().importSessions(endedSessions), SESSIONS_KEY_PREFIX);
-  }
+  const localContests = contests.map((contest) => ({
+    ...contest,
+    playerIds: uniq(contest.playerIds.map(getLocalPlayerId)),
+  }));
+  const localSessions = sessions.map(assignPlayer);
+  await assertWritten(contestStore.getState().importContests(localContests), CONTESTS_KEY_PREFIX);
+  await assertWritten(sessionStore.getState().importSessions(localSessions), SESSIONS_KEY_PREFIX);
   return swingRepository.importSwings(swings.map(assignPlayer));
 }
 
-/** The repositories must be loaded. After a rejection, what has been merged stays. */
+/** The history must be complete. After a rejection, what has been merged stays. */
 export async function restoreFile(
   file: PickedFile,
   context: RestoreContext,

@@ -1,7 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 
+import { mergeSession } from '@/logic/backup/itemMerge';
 import type { Session } from '@/logic/models/session';
-import { endWorkoutEarly } from '@/logic/workouts/workoutMachine';
 import type { Repositories } from '@/storage/repositories';
 
 import { createMirrorStore } from '../mirrorStore';
@@ -12,7 +12,7 @@ export interface SessionState {
   sessionsById: ReadonlyMap<string, Session>;
   /** Adds `sessions`. For a known id, it changes only the fields that measuring changes. */
   saveMeasuredSessions: (sessions: readonly Session[]) => Promise<boolean>;
-  /** Adds the members of `sessions` whose id is unknown, and the titles that known ones lack. */
+  /** Adds `sessions` as ended ones. For a known id, it adds only what the stored session lacks. */
   importSessions: (sessions: readonly Session[]) => Promise<boolean>;
   /** An empty `title` removes it. Does nothing for an unknown `sessionId`. */
   setSessionTitle: (sessionId: string, title: string) => Promise<boolean>;
@@ -21,32 +21,13 @@ export interface SessionState {
 
 export type SessionStore = StoreApi<SessionState>;
 
-/** A workout continues only on the phone that started it. */
-function endActiveWorkout(session: Session): Session {
-  return session.workout ? { ...session, workout: endWorkoutEarly(session.workout) } : session;
+function mergeMeasuredFields(stored: Session | undefined, measured: Session): Session {
+  const { state, endedAt, swingCount } = measured;
+  return stored ? { ...stored, state, endedAt, swingCount } : measured;
 }
 
 export function createSessionStore({ sessionRepository }: Repositories): SessionStore {
-  const { state, saveItems } = sessionRepository;
-
-  function mergeMeasuredFields(session: Session): Session {
-    const storedSession = state.getState().itemsById.get(session.id) ?? session;
-    return {
-      ...storedSession,
-      state: session.state,
-      endedAt: session.endedAt,
-      swingCount: session.swingCount,
-    };
-  }
-
-  /** Returns no session if `session` adds nothing. */
-  function mergeImportedSession(session: Session): Session[] {
-    const storedSession = state.getState().itemsById.get(session.id);
-    if (!storedSession) return [endActiveWorkout(session)];
-    return session.title && !storedSession.title
-      ? [{ ...storedSession, title: session.title }]
-      : [];
-  }
+  const { state, saveItems, mergeItems } = sessionRepository;
 
   function updateSession(sessionId: string, patch: Partial<Session>): Promise<boolean> {
     const session = state.getState().itemsById.get(sessionId);
@@ -55,9 +36,8 @@ export function createSessionStore({ sessionRepository }: Repositories): Session
 
   return createMirrorStore([state], () => ({ sessionsById: state.getState().itemsById }), {
     saveMeasuredSessions: (sessions: readonly Session[]) =>
-      saveItems(sessions.map(mergeMeasuredFields)),
-    importSessions: (sessions: readonly Session[]) =>
-      saveItems(sessions.flatMap(mergeImportedSession)),
+      mergeItems(sessions, mergeMeasuredFields),
+    importSessions: (sessions: readonly Session[]) => mergeItems(sessions, mergeSession),
     setSessionTitle: (sessionId: string, title: string) =>
       updateSession(sessionId, { title: title || undefined }),
     markRestSuggested: (sessionId: string) => updateSession(sessionId, { isRestSuggested: true }),

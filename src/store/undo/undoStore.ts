@@ -3,18 +3,17 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Session } from '@/logic/models/session';
 import type { Swing } from '@/logic/models/swing';
-import type { ReportError } from '@/services/types';
+import type { Services } from '@/services/types';
 import type { Repositories } from '@/storage/repositories';
 import { EDIT_BATCH_SWING_COUNT } from '@/storage/swings/swingRepository';
 
+import type { SessionStore } from '../sessions/sessionStore';
 import type { ToastStore } from '../toasts/toastStore';
 
 const UNDO_TIMEOUT_MS = 5000;
 
+/** Each deletion adds to what Undo restores, and restarts its timeout. */
 export interface UndoState {
-  /** The swings that Undo restores. Each deletion adds to them and restarts the timeout. */
-  deletedSwings: readonly Swing[];
-  deletedSessions: readonly Session[];
   /** Shows a toast and resolves to false if the swing cannot be deleted. */
   deleteSwingWithUndo: (id: string) => Promise<boolean>;
   /** The session must not be running. Rejects on a read error, and offers Undo for what is deleted. */
@@ -26,77 +25,93 @@ export interface UndoState {
 
 export type UndoStore = StoreApi<UndoState>;
 
-export function createUndoStore(
-  { sessionRepository, swingRepository }: Repositories,
-  toastStore: ToastStore,
-  reportError: ReportError,
-): UndoStore {
+interface UndoStoreDependencies {
+  services: Pick<Services, 'reportError'>;
+  repositories: Repositories;
+  sessionStore: SessionStore;
+  toastStore: ToastStore;
+}
+
+export function createUndoStore({
+  services: { reportError },
+  repositories: { sessionRepository, swingRepository },
+  sessionStore,
+  toastStore,
+}: UndoStoreDependencies): UndoStore {
   const { showMessage, dismissToast } = toastStore.getState();
+  let deletedSwings: Swing[] = [];
+  /** The sessions of `deletedSwings`. A deletion, a move or the end of a workout can remove one. */
+  let parentSessions: Session[] = [];
   let undoTimer: ReturnType<typeof setTimeout> | undefined;
 
-  return createStore<UndoState>((set, get) => {
-    function cancelUndo(): void {
-      clearTimeout(undoTimer);
-      dismissToast('storage.swingsDeleted');
-      set({ deletedSwings: [], deletedSessions: [] });
-    }
+  function cancelUndo(): void {
+    clearTimeout(undoTimer);
+    dismissToast('storage.swingsDeleted');
+    deletedSwings = [];
+    parentSessions = [];
+  }
 
-    function offerUndo(swings: readonly Swing[], sessions: readonly Session[] = []): void {
-      const deletedSwings = get().deletedSwings.concat(swings);
-      set({ deletedSwings, deletedSessions: get().deletedSessions.concat(sessions) });
-      clearTimeout(undoTimer);
-      undoTimer = setTimeout(cancelUndo, UNDO_TIMEOUT_MS);
-      showMessage({
-        messageKey: 'storage.swingsDeleted',
-        count: deletedSwings.length,
-        durationMs: UNDO_TIMEOUT_MS,
-        action: { labelKey: 'common.undo', onPress: () => void get().undoDeletions() },
-      });
-    }
+  async function undoDeletions(): Promise<void> {
+    // The queue keeps this order, so a restored swing has its session wherever the app stops.
+    const writes = [
+      sessionStore.getState().importSessions(parentSessions),
+      ...chunk(deletedSwings, EDIT_BATCH_SWING_COUNT).map(swingRepository.saveSwings),
+    ];
+    cancelUndo();
+    await Promise.all(writes);
+  }
 
-    return {
-      deletedSwings: [],
-      deletedSessions: [],
-      cancelUndo,
-      async deleteSwingWithUndo(id) {
-        try {
-          const swings = await swingRepository.deleteSwings([id]);
-          if (swings.length > 0) offerUndo(swings);
-          return true;
-        } catch (error) {
-          reportError(error);
-          showMessage({ messageKey: 'storage.deleteFailed', tone: 'error' });
-          return false;
-        }
-      },
-      async deleteSessionWithUndo(sessionId) {
-        const swingIds = swingRepository.state
-          .getState()
-          .summaries.filter((swing) => swing.sessionId === sessionId)
-          .map((swing) => swing.id);
-        const swings: Swing[] = [];
-        const sessions: Session[] = [];
-        try {
-          for (const batch of chunk(swingIds, EDIT_BATCH_SWING_COUNT)) {
-            swings.push(...(await swingRepository.deleteSwings(batch)));
-          }
-          // Last, so that the swings that an interruption leaves keep their session.
-          const session = sessionRepository.state.getState().itemsById.get(sessionId);
-          if (session) sessions.push(session);
-          await sessionRepository.deleteItems([sessionId]);
-        } finally {
-          if (swings.length > 0) offerUndo(swings, sessions);
-        }
-      },
-      async undoDeletions() {
-        const { deletedSwings, deletedSessions } = get();
-        cancelUndo();
-        // The queue keeps this order, so a restored swing has its session wherever the app stops.
-        if (deletedSessions.length > 0) void sessionRepository.saveItems(deletedSessions);
-        await Promise.all(
-          chunk(deletedSwings, EDIT_BATCH_SWING_COUNT).map(swingRepository.saveSwings),
-        );
-      },
-    };
-  });
+  function offerUndo(swings: readonly Swing[], session: Session | undefined): void {
+    deletedSwings = deletedSwings.concat(swings);
+    if (session) parentSessions.push(session);
+    clearTimeout(undoTimer);
+    undoTimer = setTimeout(cancelUndo, UNDO_TIMEOUT_MS);
+    showMessage({
+      messageKey: 'storage.swingsDeleted',
+      count: deletedSwings.length,
+      durationMs: UNDO_TIMEOUT_MS,
+      action: { labelKey: 'common.undo', onPress: () => void undoDeletions() },
+    });
+  }
+
+  function getSession(sessionId: string): Session | undefined {
+    return sessionStore.getState().sessionsById.get(sessionId);
+  }
+
+  async function deleteSwingWithUndo(id: string): Promise<boolean> {
+    try {
+      const swings = await swingRepository.deleteSwings([id]);
+      if (swings.length > 0) offerUndo(swings, getSession(swings[0].sessionId));
+      return true;
+    } catch (error) {
+      reportError(error);
+      showMessage({ messageKey: 'storage.deleteFailed', tone: 'error' });
+      return false;
+    }
+  }
+
+  async function deleteSessionWithUndo(sessionId: string): Promise<void> {
+    const session = getSession(sessionId);
+    const swingIds = swingRepository.state
+      .getState()
+      .summaries.filter((swing) => swing.sessionId === sessionId)
+      .map((swing) => swing.id);
+    const swings: Swing[] = [];
+    try {
+      for (const batch of chunk(swingIds, EDIT_BATCH_SWING_COUNT)) {
+        swings.push(...(await swingRepository.deleteSwings(batch)));
+      }
+      // Last, so that the swings that an interruption leaves keep their session.
+      await sessionRepository.deleteItems([sessionId]);
+    } finally {
+      if (swings.length > 0) offerUndo(swings, session);
+    }
+  }
+
+  return createStore<UndoState>(() => ({
+    deleteSwingWithUndo,
+    deleteSessionWithUndo,
+    undoDeletions,
+    cancelUndo,
+  }));
 }

@@ -28,7 +28,9 @@ interface RemoteControlDependencies {
 export interface RemoteControl {
   replyToPing: (ping: PingMessage) => void;
   /** Takes the current sport as one that was selected at an unknown time. */
-  resetSelection: () => void;
+  captureLaunchSport: () => void;
+  /** Replaces the log with the current sport, and the current player as the owner of every session. */
+  resetLog: () => void;
   /** Logs a changed sport or player, and sends the preferences without waiting for a ping. */
   sendSelection: () => void;
   /** Logs the current sport as selected now, which supersedes the watch's earlier selections. */
@@ -80,8 +82,9 @@ export function createRemoteControl({
   }
 
   function sendSelection(): void {
-    const selection = { playerId: getPreferences().playerId, selectedAtMs: Date.now() };
-    if (selection.playerId !== getLog().players.at(-1)?.playerId) {
+    const { playerId } = getPreferences();
+    if (playerId !== getLog().players.at(-1)?.playerId) {
+      const selection = { playerId, selectedAtMs: Date.now(), ownerId: playerId };
       void selectionLogRepository.updateValue((log) => appendPlayerSelection(log, selection));
     }
     if (getSportId() !== getSportSelection().sportId) confirmSport();
@@ -95,8 +98,16 @@ export function createRemoteControl({
   }
 
   return {
-    resetSelection() {
+    captureLaunchSport() {
       launchSportId = getSportId();
+    },
+    resetLog() {
+      const { playerId } = getPreferences();
+      const log = {
+        sport: { sportId: getSportId(), selectedAtMs: Date.now() },
+        players: [{ playerId, selectedAtMs: 0, ownerId: playerId }],
+      };
+      void selectionLogRepository.updateValue(() => log);
     },
     confirmSport,
     sendSelection,

@@ -1,4 +1,5 @@
 import compact from 'lodash/compact';
+import partition from 'lodash/partition';
 import pLimit from 'p-limit';
 
 import { getPlayer } from '@/logic/models/player';
@@ -64,20 +65,17 @@ export function createSwingInbox(dependencies: SwingInboxDependencies): SwingInb
     }
   }
 
-  function selectNewEntries(entries: readonly OutboxEntry[]): OutboxEntry[] {
+  function hasDiscardedSwing({ swing }: OutboxEntry): boolean {
+    return swing !== null && isDiscarded(swing, getRecord());
+  }
+
+  /** Only a swing stores a session, so the end of a deleted or moved one does not bring it back. */
+  function omitOrphanedEnds(entries: readonly OutboxEntry[]): OutboxEntry[] {
     const { sessionsById } = sessionStore.getState();
-    const record = getRecord();
-    const keptEntries = entries.filter((entry) => !isDiscarded(entry, record));
-
-    // A session can continue past the deletion of all data, and its later swings store it again.
-    function isEndOfKeptSession({ swing, session: { id } }: OutboxEntry): boolean {
-      if (swing !== null) return false;
-      return sessionsById.has(id) || keptEntries.some((entry) => entry.session.id === id);
-    }
-
-    return entries
-      .filter((entry) => !record.deliveredIds.includes(entry.id))
-      .filter((entry) => keptEntries.includes(entry) || isEndOfKeptSession(entry));
+    const swingSessionIds = entries.map(({ swing }) => swing?.sessionId);
+    return entries.filter(
+      ({ session: { id } }) => sessionsById.has(id) || swingSessionIds.includes(id),
+    );
   }
 
   function checkClock(): void {
@@ -85,27 +83,24 @@ export function createSwingInbox(dependencies: SwingInboxDependencies): SwingInb
     void deliveryRepository.updateValue((record) => ({ ...record, discardBeforeMs: 0 }));
   }
 
-  /** A watch out of range measures for the player that the phone last sent. */
-  function assignOwner({ id, session, swing }: OutboxEntry): OutboxEntry {
-    const { players } = playerStore.getState();
+  /** A watch out of range has an outdated player. Returns null if the owner has been deleted. */
+  function assignOwner(entry: OutboxEntry): OutboxEntry | null {
+    const { id, session, swing } = entry;
     const playerId =
       sessionStore.getState().sessionsById.get(session.id)?.playerId ??
       getSessionOwnerId(selectionLogRepository.state.getState().value, session);
+    if (playerId === null) return null;
+    if (playerId === session.playerId) return entry;
+
+    const { players } = playerStore.getState();
     const sideEdit =
       swing &&
       correctStrokeSide(swing, getPlayer(players, swing.playerId), getPlayer(players, playerId));
-    const ownerEdit = playerId === session.playerId ? {} : { ...sideEdit, playerId };
-    return { id, session: { ...session, playerId }, swing: swing && { ...swing, ...ownerEdit } };
-  }
-
-  function reportDiscardedSwings(entries: readonly OutboxEntry[]): void {
-    const record = getRecord();
-    const hasDiscardedSwing = entries.some(
-      (entry) =>
-        entry.swing && isDiscarded(entry, record) && !record.deliveredIds.includes(entry.id),
-    );
-    if (hasDiscardedSwing)
-      toastStore.getState().showMessage({ messageKey: 'watch.swingsDiscarded' });
+    return {
+      id,
+      session: { ...session, playerId },
+      swing: swing && { ...swing, ...sideEdit, playerId },
+    };
   }
 
   async function saveBatch(batch: BatchMessage): Promise<void> {
@@ -113,9 +108,14 @@ export function createSwingInbox(dependencies: SwingInboxDependencies): SwingInb
     await assertLoaded(sessionRepository, SESSIONS_KEY_PREFIX);
     await assertLoaded(selectionLogRepository, SELECTION_LOG_KEY);
     checkClock();
-    const receivedEntries = batch.entries.map(unpackOutboxEntry);
-    reportDiscardedSwings(receivedEntries);
-    const entries = selectNewEntries(receivedEntries).map(assignOwner);
+    const newEntries = batch.entries
+      .filter(({ id }) => !getRecord().deliveredIds.includes(id))
+      .map(unpackOutboxEntry);
+    const [discardedEntries, keptEntries] = partition(newEntries, hasDiscardedSwing);
+    if (discardedEntries.length > 0) {
+      toastStore.getState().showMessage({ messageKey: 'watch.swingsDiscarded' });
+    }
+    const entries = compact(omitOrphanedEnds(keptEntries).map(assignOwner));
     if (entries.length === 0) return;
     const sessions = entries.map((entry) => entry.session);
     const swings = compact(entries.map((entry) => entry.swing));

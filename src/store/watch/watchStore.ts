@@ -7,6 +7,7 @@ import { interruptIfMeasuring, type Session } from '@/logic/models/session';
 import type { SportId } from '@/logic/models/sport';
 import { getUtcOffsetMinutes } from '@/logic/time/timeZones';
 import { PING_INTERVAL_MS, type LinkState, type LinkStatus } from '@/logic/watch/linkState';
+import { replaceOwner } from '@/logic/watch/selectionLog';
 import type { WatchPreferences } from '@/logic/watch/watchSettings';
 import type { Services, Unsubscribe, WatchLink } from '@/services/types';
 import {
@@ -46,6 +47,10 @@ export interface WatchState extends LinkState {
   confirmSport: () => void;
   /** Drops every swing that started before now and arrives later. Await it before deleting all data. */
   discardEarlierSwings: () => Promise<void>;
+  /** Call after deleting all data, or the watch brings back the earlier sport and player. */
+  resetSelections: () => void;
+  /** Gives the undelivered swings of a deleted player to `newOwnerId`, or drops them if it is null. */
+  reassignQueuedSwings: (playerId: string, newOwnerId: string | null) => void;
 }
 
 export type WatchStore = StoreApi<WatchState>;
@@ -119,7 +124,7 @@ export function createWatchStore(dependencies: WatchStoreDependencies): WatchSto
     async function restoreLastMessageTime(): Promise<void> {
       await linkStateRepository.loadData();
       const stored = linkStateRepository.state.getState().value;
-      if (stored === null || get().status === 'notPaired' || get().lastMessageAt !== null) return;
+      if (stored === null || !isPaired() || get().lastMessageAt !== null) return;
       set({ lastMessageAt: stored.lastMessageAt });
     }
 
@@ -202,13 +207,17 @@ export function createWatchStore(dependencies: WatchStoreDependencies): WatchSto
       }
     }
 
+    function isPaired(): boolean {
+      return get().status !== 'notPaired';
+    }
+
     function sendSelection(): void {
-      if (get().status !== 'notPaired') remoteControl.sendSelection();
+      if (isPaired()) remoteControl.sendSelection();
     }
 
     function openLink(): Unsubscribe {
       void restoreLastMessageTime();
-      remoteControl.resetSelection();
+      remoteControl.captureLaunchSport();
       const stopSendingSettings = settingsStore.subscribe(({ settings }, previous) => {
         if (!isMatch(settings, pick(previous.settings, 'unit', 'language'))) sendSelection();
       });
@@ -251,8 +260,15 @@ export function createWatchStore(dependencies: WatchStoreDependencies): WatchSto
       confirmSport: remoteControl.confirmSport,
       async discardEarlierSwings() {
         // Without a watch nothing can arrive, so no record of the deletion needs to stay in storage.
-        if (get().status !== 'notPaired') await inbox.discardEntriesBefore(Date.now());
+        if (isPaired()) await inbox.discardEntriesBefore(Date.now());
         set({ lastMessageAt: null, error: null });
+      },
+      resetSelections() {
+        if (isPaired()) remoteControl.resetLog();
+      },
+      reassignQueuedSwings(playerId, newOwnerId) {
+        if (!isPaired()) return;
+        void selectionLogRepository.updateValue((log) => replaceOwner(log, playerId, newOwnerId));
       },
     };
   });

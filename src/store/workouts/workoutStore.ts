@@ -13,6 +13,7 @@ import {
   type WorkoutEvent,
 } from '@/logic/workouts/workoutMachine';
 import { createId } from '@/services/createId';
+import { onHistoryComplete } from '@/storage/loadChecks';
 import type { Repositories } from '@/storage/repositories';
 
 import { announcePhase } from './workoutCues';
@@ -65,7 +66,7 @@ function isSamePhase(first: Workout, second: Workout): boolean {
 
 /** Feeds the workout machine with events, stores its state, and drives the session controller. */
 export function createWorkoutStore({
-  repositories: { sessionRepository, swingRepository },
+  repositories,
   sessionController,
   measurementStore,
   modeStore,
@@ -73,6 +74,7 @@ export function createWorkoutStore({
   settingsStore,
   playCue,
 }: WorkoutStoreDependencies): WorkoutStore {
+  const { sessionRepository, swingRepository } = repositories;
   const activeSessionId = createStore<string | null>(() => null);
   let restTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -146,9 +148,12 @@ export function createWorkoutStore({
 
   function closeSession(sessionId: string): void {
     const session = sessionRepository.state.getState().itemsById.get(sessionId);
-    if (getSwings(sessionId).length === 0) void sessionRepository.deleteItems([sessionId]);
+    const swings = getSwings(sessionId);
+    if (swings.length === 0) void sessionRepository.deleteItems([sessionId]);
     else if (hasActiveWorkout(session)) {
-      void sessionRepository.saveItems([{ ...session, workout: endWorkoutEarly(session.workout) }]);
+      // After a kill, the stored workout can be one swing behind.
+      const workout = reduceWorkout(session.workout, { type: 'swingsChanged', swings }, Date.now());
+      void sessionRepository.saveItems([{ ...session, workout: endWorkoutEarly(workout) }]);
     }
   }
 
@@ -187,8 +192,6 @@ export function createWorkoutStore({
 
   /** Activates the workout of a killed app in its paused state, unless the user has moved on. */
   function restoreWorkout(): void {
-    if (['loading', 'failed'].includes(swingRepository.state.getState().loadStatus)) return;
-
     for (const session of sessionRepository.state.getState().itemsById.values()) {
       if (!hasActiveWorkout(session) || session.id === activeSessionId.getState()) continue;
       const { session: phoneSession, source } = measurementStore.getState();
@@ -216,11 +219,7 @@ export function createWorkoutStore({
     if (event.type === 'end') dispatchEvent({ type: 'pause' });
   });
 
-  for (const { state } of [sessionRepository, swingRepository]) {
-    state.subscribe(({ loadStatus }, previous) => {
-      if (loadStatus !== previous.loadStatus) restoreWorkout();
-    });
-  }
+  onHistoryComplete(repositories, restoreWorkout);
 
   for (const source of [sessionRepository.state, swingRepository.state, playerStore]) {
     source.subscribe(() => {

@@ -58,6 +58,17 @@ describe('a deleted swing', () => {
   );
 });
 
+it('does not store a deleted session again when its end arrives', async () => {
+  const { phone, watch } = await startSession();
+  const { sessionId } = watch.recordSwing();
+  await advanceTime();
+
+  await phone.correctionStore.getState().deleteSession(sessionId);
+  await advanceTime();
+
+  expect(phone.getSessions()).toEqual([]);
+});
+
 describe('deleting all data', () => {
   async function queueSwing(watchClockSkewMs = 0) {
     const devices = await connectDevices({ watchClockSkewMs });
@@ -119,6 +130,17 @@ describe('deleting all data', () => {
     await advanceTime();
 
     expect(phone.getSessions()).toEqual([]);
+  });
+
+  it("returns the watch's sport to the default, like the phone's", async () => {
+    const { phone, reconnectLink } = await connectDevices();
+    phone.measurementStore.getState().selectSport('golf');
+    await advanceTime();
+
+    await phone.dataStore.getState().deleteAllData();
+    await reconnectLink();
+
+    expect(phone.settingsStore.getState().settings.defaultSport).toBe('tennis');
   });
 
   it('keeps later swings after the clock is set back', async () => {

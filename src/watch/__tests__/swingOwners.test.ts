@@ -55,3 +55,41 @@ describe('a player who is selected while the watch is out of range', () => {
     expect(getSummaries(devices)).toMatchObject([{ playerId: 'first' }]);
   });
 });
+
+describe('the queued swings of a deleted player', () => {
+  it.each([
+    [
+      'go to the player who received their other swings',
+      'first',
+      [{ playerId: 'first', strokeSide: 'backhand' }],
+    ],
+    ['are discarded with their other swings', null, []],
+  ])('%s', async (_, newOwnerId, expectedSummaries) => {
+    const devices = await connectWithGuest();
+    await selectGuest(devices);
+    devices.transport.setState('unreachable');
+    devices.watch.recordSwing({ strokeSide: 'forehand' });
+    await advanceTime();
+    await devices.phone.correctionStore.getState().deletePlayer(guest.id, newOwnerId);
+    await devices.restartPhone();
+
+    await devices.reconnectLink();
+
+    expect(getSummaries(devices)).toMatchObject(expectedSummaries);
+  });
+});
+
+it("gives the first player the later swings of a guest's session that outlasts Delete all data", async () => {
+  const devices = await connectWithGuest();
+  await selectGuest(devices);
+  devices.transport.setState('unreachable');
+  devices.watch.startMeasuring();
+  await advanceTime();
+  await devices.phone.dataStore.getState().deleteAllData();
+  await advanceTime();
+  devices.watch.recordSwing();
+
+  await devices.reconnectLink();
+
+  expect(getSummaries(devices)).toMatchObject([{ playerId: 'first' }]);
+});

@@ -4,7 +4,13 @@ import { RETRY_DELAY_MS } from '@/storage/writeQueue';
 import { buildId, buildSwing } from '@dev/fixtures/builders';
 
 import { buildFamilySeed, getPlayerSwings, LEO, MAYA, MAYA_SESSION } from './familySeed';
-import { getSessions, getToastKeys, launchSeededApp, relaunchApp } from '../../__tests__/testApp';
+import {
+  getSessions,
+  getToastKeys,
+  launchSeededApp,
+  launchWithReadFault,
+  relaunchApp,
+} from '../../__tests__/testApp';
 import {
   launchMeasuringApp,
   playMotion,
@@ -193,6 +199,22 @@ describe('moveSession', () => {
 
     expect(getToastKeys(app)).toEqual(['storage.editFailed']);
     expect(getPlayerSwings(app, MAYA.id)).toHaveLength(3);
+  });
+
+  it('moves nothing while the page of the session is unread', async () => {
+    const app = await launchWithReadFault(seed, /^sessions:/);
+
+    await app.correctionStore.getState().moveSession(MAYA_SESSION.id, LEO.id);
+
+    expect(getPlayerSwings(app, MAYA.id)).toHaveLength(3);
+  });
+
+  it('keeps the session while one of its swings has not loaded', async () => {
+    const app = await launchWithReadFault(seed, new RegExp(`^swingIndex:|${secondSwing.id}`));
+
+    await app.correctionStore.getState().moveSession(MAYA_SESSION.id, LEO.id);
+
+    expect(getSessions(app)).toEqual([MAYA_SESSION]);
   });
 
   it('refuses a player who is not in the roster', async () => {

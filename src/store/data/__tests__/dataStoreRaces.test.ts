@@ -1,6 +1,7 @@
+import { range } from 'd3-array';
 import Papa from 'papaparse';
 
-import { buildSession, buildSwing } from '@dev/fixtures/builders';
+import { buildPlayer, buildSession, buildSwing } from '@dev/fixtures/builders';
 
 import {
   getSessions,
@@ -121,4 +122,30 @@ describe('an export during measuring', () => {
     const { data } = Papa.parse(readSharedFile(app), { header: true, skipEmptyLines: true });
     expect(data).toMatchObject([{ swing_id: swing.id, is_record: 'true' }]);
   });
+});
+
+it('backs up a session whole if it is moved during the backup', async () => {
+  const guest = buildPlayer();
+  const session = buildSession();
+  // More than one export batch.
+  const swings = range(101).map(() => buildSwing({ sessionId: session.id }));
+  const app = await launchSeededApp({ otherPlayers: [guest], sessions: [session], swings });
+  const { createCacheFile } = app.files;
+  jest.spyOn(app.files, 'createCacheFile').mockImplementation(async (fileName) => {
+    const writer = await createCacheFile(fileName);
+    async function appendText(text: string) {
+      if (text.includes(swings[0].id)) {
+        void app.correctionStore.getState().moveSession(session.id, guest.id);
+        await jest.advanceTimersByTimeAsync(0);
+      }
+      await writer.appendText(text);
+    }
+    return { ...writer, appendText };
+  });
+
+  await app.dataStore.getState().exportBackup();
+
+  expect(readSharedFile(app).match(new RegExp(`"sessionId":"${session.id}"`, 'g'))).toHaveLength(
+    101,
+  );
 });

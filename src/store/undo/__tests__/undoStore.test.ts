@@ -1,7 +1,8 @@
-import { buildSwing } from '@dev/fixtures/builders';
+import { buildPlayer, buildSession, buildSwing } from '@dev/fixtures/builders';
 
 import {
   getListedIds,
+  getSessions,
   getToastKeys,
   launchSeededApp,
   pressToastAction,
@@ -34,6 +35,22 @@ describe('deleteSwingWithUndo', () => {
     await pressToastAction(app);
 
     expect(await readListedSwings(await relaunchApp(app))).toEqual([firstSwing, secondSwing]);
+  });
+
+  it("restores the swing's session if that was moved before Undo", async () => {
+    const guest = buildPlayer();
+    const session = buildSession({ id: firstSwing.sessionId });
+    const app = await launchSeededApp({
+      otherPlayers: [guest],
+      sessions: [session],
+      swings: [firstSwing, secondSwing],
+    });
+    await app.undoStore.getState().deleteSwingWithUndo(firstSwing.id);
+    await app.correctionStore.getState().moveSession(session.id, guest.id);
+
+    await app.undoStore.getState().undoDeletions();
+
+    expect(getSessions(app)).toContainEqual(session);
   });
 
   it('removes the toast after 5 s', async () => {
