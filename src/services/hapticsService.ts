@@ -17,15 +17,18 @@ const CUE_PULSE_COUNTS: Record<Cue, number> = { go: 1, setEnd: 2, sideChange: 3,
 const PULSE_MS = 400;
 const PULSE_GAP_MS = 200;
 
-/** Separates a cue from the feedback of the swing that caused it. */
+/**
+ * Separates a cue from the feedback of the swing that caused it. The delay is not part of the
+ * pattern, because on Android each vibration cancels the previous one as soon as it is requested.
+ */
 const CUE_DELAY_MS = 400;
 
 function createCuePattern(cue: Cue): number[] {
   return times(CUE_PULSE_COUNTS[cue]).flatMap((pulseIndex) => {
     const isFirst = pulseIndex === 0;
     // iOS takes the time from one pulse's start to the next. Android alternates gaps and pulses.
-    if (Platform.OS === 'ios') return [isFirst ? CUE_DELAY_MS : PULSE_MS + PULSE_GAP_MS];
-    return [isFirst ? CUE_DELAY_MS : PULSE_GAP_MS, PULSE_MS];
+    if (Platform.OS === 'ios') return [isFirst ? 0 : PULSE_MS + PULSE_GAP_MS];
+    return [isFirst ? 0 : PULSE_GAP_MS, PULSE_MS];
   });
 }
 
@@ -38,7 +41,7 @@ export function createHapticsService(): HapticsService {
       logRejection('notificationAsync', notificationAsync(NotificationFeedbackType.Success));
     },
     playCue(cue) {
-      Vibration.vibrate(createCuePattern(cue));
+      setTimeout(() => Vibration.vibrate(createCuePattern(cue)), CUE_DELAY_MS);
     },
   };
 }

@@ -26,19 +26,6 @@ describe('createHapticsService', () => {
   });
 
   it.each([
-    ['go', [400], [400, 400]],
-    ['setEnd', [400, 600], [400, 400, 200, 400]],
-    ['sideChange', [400, 600, 600], [400, 400, 200, 400, 200, 400]],
-    ['finish', [400, 600, 600, 600], [400, 400, 200, 400, 200, 400, 200, 400]],
-  ] as const)('vibrates in its own pattern for the cue %s', (cue, ios, android) => {
-    const vibrate = jest.spyOn(Vibration, 'vibrate').mockImplementation();
-
-    createHapticsService().playCue(cue);
-
-    expect(vibrate).toHaveBeenCalledWith(Platform.select<readonly number[]>({ ios, android }));
-  });
-
-  it.each([
     ['playSwingFeedback', impactAsync],
     ['playRecordFeedback', notificationAsync],
   ] as const)('handles a native rejection in %s', async (methodName, nativeFunction) => {
@@ -48,5 +35,31 @@ describe('createHapticsService', () => {
     createHapticsService()[methodName]();
 
     expect(await waitForWarning()).toContain(error);
+  });
+});
+
+describe('playCue', () => {
+  const vibrate = jest.spyOn(Vibration, 'vibrate').mockImplementation();
+
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  it.each([
+    ['go', [0], [0, 400]],
+    ['setEnd', [0, 600], [0, 400, 200, 400]],
+    ['sideChange', [0, 600, 600], [0, 400, 200, 400, 200, 400]],
+    ['finish', [0, 600, 600, 600], [0, 400, 200, 400, 200, 400, 200, 400]],
+  ] as const)('vibrates in its own pattern for the cue %s', (cue, ios, android) => {
+    createHapticsService().playCue(cue);
+    jest.runAllTimers();
+
+    expect(vibrate).toHaveBeenCalledWith(Platform.select<readonly number[]>({ ios, android }));
+  });
+
+  it("requests no vibration for 400 ms, which would cancel a swing's feedback", () => {
+    createHapticsService().playCue('setEnd');
+    jest.advanceTimersByTime(399);
+
+    expect(vibrate).not.toHaveBeenCalled();
   });
 });
