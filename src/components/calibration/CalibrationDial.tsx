@@ -1,30 +1,18 @@
 import Check from 'lucide-react-native/icons/check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Animated, {
-  Easing,
-  ReduceMotion,
-  useAnimatedProps,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
 import type { CalibrationStatus } from '@/hooks/useCalibrationFlow';
 import { useColors } from '@/hooks/useTheme';
-import { CALIBRATION_DURATION_MS } from '@/logic/motion/calibration';
 import type { ColorName } from '@/theme/colors';
 
 import { LevelBubble } from './LevelBubble';
+import { DIAL_RADIUS, ProgressRing, RING_PROPS } from './ProgressRing';
 import { Icon, type Glyph } from '../ui/Icon';
 import { layoutStyles } from '../ui/layoutStyles';
 
-const AnimatedCircle = Animated.createAnimatedComponent(Circle);
-
-const DIAL_SIZE = 272;
-const RING_PROPS = { r: 129, strokeWidth: 12, strokeLinecap: 'round', fill: 'none' } as const;
-const RING_LENGTH = 2 * Math.PI * RING_PROPS.r;
 const LEVEL_RADIUS = 104;
 const MIDDLE_RING_RADIUS = LEVEL_RADIUS * 0.66;
 const TARGET_RADIUS = LEVEL_RADIUS * 0.33;
@@ -51,10 +39,9 @@ export function CalibrationDial({ status }: { status: CalibrationStatus }): Reac
 
   return (
     <View aria-hidden>
-      <Svg width={DIAL_SIZE} height={DIAL_SIZE}>
-        <G transform={`translate(${DIAL_SIZE / 2} ${DIAL_SIZE / 2}) rotate(-90)`}>
+      <Svg width={2 * DIAL_RADIUS} height={2 * DIAL_RADIUS}>
+        <G transform={`translate(${DIAL_RADIUS} ${DIAL_RADIUS})`}>
           <Circle {...RING_PROPS} stroke={colors[color]} />
-          {status === 'sampling' && <ProgressRing />}
           <Circle r={LEVEL_RADIUS} fill={colors.surface} stroke={colors.border} />
           {glyph ? (
             <Circle r={LEVEL_RADIUS / 2} fill={colors[color]} fillOpacity={0.14} />
@@ -72,6 +59,7 @@ export function CalibrationDial({ status }: { status: CalibrationStatus }): Reac
           )}
         </G>
       </Svg>
+      {status === 'sampling' && <ProgressRing />}
       <View style={[layoutStyles.overlay, layoutStyles.centered]}>
         {glyph ? (
           <Icon glyph={glyph} size="xl" color={color} />
@@ -80,31 +68,5 @@ export function CalibrationDial({ status }: { status: CalibrationStatus }): Reac
         )}
       </View>
     </View>
-  );
-}
-
-function ProgressRing(): ReactNode {
-  const { accent } = useColors();
-  const remainingLength = useSharedValue(RING_LENGTH);
-  const animatedProps = useAnimatedProps(() => ({ strokeDashoffset: remainingLength.get() }));
-
-  useEffect(() => {
-    // The ring conveys the remaining time, so it also moves with reduced motion.
-    remainingLength.set(
-      withTiming(0, {
-        duration: CALIBRATION_DURATION_MS,
-        easing: Easing.linear,
-        reduceMotion: ReduceMotion.Never,
-      }),
-    );
-  }, [remainingLength]);
-
-  return (
-    <AnimatedCircle
-      {...RING_PROPS}
-      stroke={accent}
-      strokeDasharray={RING_LENGTH}
-      animatedProps={animatedProps}
-    />
   );
 }

@@ -6,6 +6,7 @@ import { REST_POSE } from '@dev/simulator/motion';
 import { createShake } from '@dev/simulator/periodicMotions';
 import { readStorage } from '@dev/testing/readStorage';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
+import { renderMeasuringApp, TENNIS_SWING } from '@dev/testing/renderMeasuringApp';
 import { getButton, getHeading, playMotion, pressButton } from '@dev/testing/screenSteps';
 
 /** The 2 s of sampling, and the wait for the first and the last sample. */
@@ -29,8 +30,8 @@ describe('opening Calibration', () => {
   });
 
   it('stops a running session', async () => {
-    const { services } = await renderApp();
-    await pressButton('Start');
+    const services = await renderMeasuringApp();
+    await playMotion(services, TENNIS_SWING);
 
     await pressButton('Calibrate');
 

@@ -4,7 +4,6 @@ import Animated, {
   Easing,
   interpolateColor,
   useAnimatedStyle,
-  useDerivedValue,
   useSharedValue,
   withTiming,
   type SharedValue,
@@ -18,10 +17,10 @@ import {
   ARC_RADIUS,
   ARC_WIDTH,
   GAUGE_CENTER,
-  GAUGE_SIZE,
   getGaugeAngleRad,
 } from './gaugeGeometry';
 import { layoutStyles } from '../../ui/layoutStyles';
+import { SectorClip, type CircleSide } from '../../ui/SectorClip';
 
 // Each new ratio restarts the animation, so a curve that starts slowly would barely move.
 const ARC_ANIMATION = { duration: TRANSITION_DURATION_MS, easing: Easing.out(Easing.cubic) };
@@ -44,18 +43,15 @@ interface GaugeArcProps extends ArcAppearance {
   ratio: number;
 }
 
-interface ArcPartProps extends ArcAppearance {
+interface ArcCapProps extends ArcAppearance {
   endAngleRad: SharedValue<number>;
 }
 
 interface ArcHalfProps extends ArcAppearance {
-  side: 'left' | 'right';
+  side: CircleSide;
 }
 
-/**
- * Fills the track of a `GaugeDial`. It animates views only: Android redraws a changed SVG in
- * software on the UI thread, which also delivers the sensor events.
- */
+/** Fills the track of a `GaugeDial`. */
 export function GaugeArc({ ratio, ...appearance }: GaugeArcProps): ReactNode {
   const endAngleRad = useSharedValue(getGaugeAngleRad(ratio));
   useEffect(() => {
@@ -65,48 +61,22 @@ export function GaugeArc({ ratio, ...appearance }: GaugeArcProps): ReactNode {
   const visibilityStyle = useAnimatedStyle(() => ({
     opacity: endAngleRad.get() < MIN_VISIBLE_ANGLE_RAD ? 0 : 1,
   }));
-  const diameter = GAUGE_SIZE.width * appearance.scale;
 
   return (
     <View style={[layoutStyles.overlay, styles.bounds]}>
-      <Animated.View style={[{ width: diameter, height: diameter }, visibilityStyle]}>
-        <ArcHalf side="left" endAngleRad={endAngleRad} {...appearance} />
-        <ArcHalf side="right" endAngleRad={endAngleRad} {...appearance} />
-        <ArcCap endAngleRad={endAngleRad} {...appearance} />
+      <Animated.View style={visibilityStyle}>
+        <SectorClip
+          radius={GAUGE_CENTER * appearance.scale}
+          endAngleRad={endAngleRad}
+          renderHalf={(side) => <ArcHalf side={side} {...appearance} />}
+          endCap={<ArcCap endAngleRad={endAngleRad} {...appearance} />}
+        />
       </Animated.View>
     </View>
   );
 }
 
-/** A rotating clip uncovers the SVG, and the opposite rotation keeps the SVG stationary. */
-function ArcHalf({ side, endAngleRad, ...appearance }: ArcPartProps & ArcHalfProps): ReactNode {
-  const radius = GAUGE_CENTER * appearance.scale;
-
-  // The clip spans the half turn before `clipAngleRad`, which is less than the whole arc.
-  const clipAngleRad = useDerivedValue(() =>
-    side === 'left' ? Math.min(endAngleRad.get(), 0) : Math.max(endAngleRad.get(), 0),
-  );
-  const clipStyle = useAnimatedStyle(() => ({
-    transform: [{ rotate: formatAngle(clipAngleRad.get()) }],
-  }));
-  const contentStyle = useAnimatedStyle(() => ({
-    transform: [{ rotate: formatAngle(-clipAngleRad.get()) }],
-  }));
-
-  return (
-    <Animated.View style={[StyleSheet.absoluteFill, clipStyle]}>
-      <View style={[styles.bounds, { width: radius }]}>
-        <Animated.View
-          style={[{ width: 2 * radius, paddingLeft: side === 'left' ? 0 : radius }, contentStyle]}
-        >
-          <ArcHalfSvg side={side} {...appearance} />
-        </Animated.View>
-      </View>
-    </Animated.View>
-  );
-}
-
-const ArcHalfSvg = memo(function ArcHalfSvg({
+const ArcHalf = memo(function ArcHalf({
   side,
   startColor,
   endColor,
@@ -141,10 +111,7 @@ const ArcHalfSvg = memo(function ArcHalfSvg({
 });
 
 /** Rounds the straight edge that the clip leaves, in the gradient's colour at that point. */
-function ArcCap({ endAngleRad, startColor, endColor, glowColor, scale }: ArcPartProps): ReactNode {
-  const rotationStyle = useAnimatedStyle(() => ({
-    transform: [{ rotate: formatAngle(endAngleRad.get()) }],
-  }));
+function ArcCap({ endAngleRad, startColor, endColor, glowColor, scale }: ArcCapProps): ReactNode {
   const colorStyle = useAnimatedStyle(() => ({
     backgroundColor: interpolateColor(
       Math.sin(endAngleRad.get()),
@@ -159,7 +126,7 @@ function ArcCap({ endAngleRad, startColor, endColor, glowColor, scale }: ArcPart
   const translateY = -ARC_RADIUS * scale;
 
   return (
-    <Animated.View style={[StyleSheet.absoluteFill, layoutStyles.centered, rotationStyle]}>
+    <>
       <View
         style={{
           position: 'absolute',
@@ -182,14 +149,8 @@ function ArcCap({ endAngleRad, startColor, endColor, glowColor, scale }: ArcPart
           colorStyle,
         ]}
       />
-    </Animated.View>
+    </>
   );
-}
-
-/** Avoids the exponent notation that a template literal gives an angle near zero. */
-function formatAngle(angleRad: number): string {
-  'worklet';
-  return `${angleRad.toFixed(4)}rad`;
 }
 
 const styles = StyleSheet.create({
