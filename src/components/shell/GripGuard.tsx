@@ -38,12 +38,12 @@ export function useBackPress(onPress: () => void): void {
 }
 
 /**
- * Keeps the hand that grips the phone from operating it. While the phone measures, controls ignore
- * a press that is long, overlaps another touch or overlaps a swing. Android's back gesture, which
- * fingers at the edge of the screen can trigger, is ignored during a swing.
+ * Keeps the hand that grips the phone from operating it. While the phone measures or is passed
+ * around in a contest, controls ignore a press that is long, overlaps another touch or overlaps a
+ * swing. Android's back gesture, which fingers at the edge can trigger, is ignored during a swing.
  */
 export function GripGuard({ children }: PropsWithChildren): ReactNode {
-  const { measurementStore } = useStores();
+  const { measurementStore, contestStore } = useStores();
   const isMeasuring = useMeasurementStore((state) => state.session?.state === 'measuring');
   const lastMultiTouchMsRef = useRef(-Infinity);
 
@@ -54,13 +54,13 @@ export function GripGuard({ children }: PropsWithChildren): ReactNode {
   const isTap = useCallback(
     (pressStartMs: number) => {
       const { session, hasSwungSince } = measurementStore.getState();
-      if (session?.state !== 'measuring') return true;
+      if (session?.state !== 'measuring' && !contestStore.getState().activeContest) return true;
 
       const isLongPress = Date.now() - pressStartMs > MAX_TAP_DURATION_MS;
       const isMultiTouch = lastMultiTouchMsRef.current >= pressStartMs;
       return !isLongPress && !isMultiTouch && !hasSwungSince(pressStartMs);
     },
-    [measurementStore],
+    [measurementStore, contestStore],
   );
 
   // BackHandler calls the latest listener first, so this one precedes the navigator's.

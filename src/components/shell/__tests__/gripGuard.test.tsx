@@ -1,6 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
+import { createSpeedSetsPlan } from '@/logic/workouts/workoutPlans';
+import { buildSquadContestSeed } from '@dev/fixtures/contestBuilders';
+import { buildWorkoutSeed } from '@dev/fixtures/workoutBuilders';
 import { createWalking } from '@dev/simulator/periodicMotions';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
 import { renderMeasuringApp, TENNIS_SWING } from '@dev/testing/renderMeasuringApp';
@@ -136,6 +139,25 @@ describe('while measuring', () => {
       expect(getHeading('Measure')).toBeOnTheScreen();
     });
   }
+});
+
+it('ignores a grip during the rest of a workout', async () => {
+  const plan = createSpeedSetsPlan('tennis');
+  const setSpeedsKmh = [Array<number>(plan.sets[0].swingCount).fill(80)];
+  await renderApp(buildWorkoutSeed({ plan, setSpeedsKmh, isActive: true }));
+  await pressButton('Resume');
+
+  await touchControl(getButton('Skip rest'), { durationMs: 2000, touchCount: 2 });
+
+  expect(getButton('Skip rest')).toBeOnTheScreen();
+});
+
+it('ignores a grip at the handover of a restored contest, whose sensors are off', async () => {
+  await renderApp(buildSquadContestSeed([[], []], { isActive: true }));
+
+  await touchControl(getButton('Skip for now'), { durationMs: 2000, touchCount: 2 });
+
+  expect(getHeading('Maya')).toBeOnTheScreen();
 });
 
 it('accepts a long press with two fingers when not measuring', async () => {
