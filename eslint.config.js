@@ -52,6 +52,10 @@ const RESTRICTED_SYNTAX = [
     selector: 'Identifier[name="__DEV__"], BinaryExpression > Literal[value="web"]',
     message: 'Pass development and browser behaviour in from dev/ through Services.',
   },
+  {
+    selector: 'JSXOpeningElement[name.name=/Text$/] > JSXAttribute[name.name="aria-live"]',
+    message: 'Use LiveText; Text ignores aria-live on a phone.',
+  },
 ];
 
 module.exports = defineConfig([
@@ -117,6 +121,11 @@ module.exports = defineConfig([
           name: 'd3-array',
           importNames: ['median', 'quantile'],
           message: 'Use quantileSorted; on Hermes, Float64Array.from ignores their generator.',
+        },
+        {
+          name: 'react-native-reanimated',
+          importNames: ['useAnimatedProps'],
+          message: 'Animate a view; Android redraws an animated SVG on the thread of the sensors.',
         },
       ],
       'i18next/no-literal-string': [

@@ -20,7 +20,7 @@ import { SportFilter } from '@/components/ui/inputs/SportFilter';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Row } from '@/components/ui/Row';
 import { HeaderAction } from '@/components/ui/screen/HeaderAction';
-import { Screen, ScreenFooter } from '@/components/ui/screen/Screen';
+import { AndroidKeyboardInset, Screen, ScreenFooter } from '@/components/ui/screen/Screen';
 import { BackHeader } from '@/components/ui/screen/ScreenHeader';
 import { useSheet } from '@/components/ui/screen/useSheet';
 import { useTodayIndex } from '@/hooks/useClock';
@@ -84,7 +84,7 @@ export default function PlayersScreen(): ReactNode {
         <View style={styles.filter}>
           <SportFilter options={sportOptions} selectedValue={sportId} onSelect={setSportId} />
         </View>
-        <View style={layoutStyles.fill}>
+        <AndroidKeyboardInset>
           <RankingList
             ranking={ranking}
             header={
@@ -96,7 +96,7 @@ export default function PlayersScreen(): ReactNode {
             }
             onPlayerPress={openPlayerLinks}
           />
-        </View>
+        </AndroidKeyboardInset>
         <ScreenFooter>
           <Row>
             <Button

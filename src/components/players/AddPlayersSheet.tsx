@@ -16,6 +16,7 @@ import { Button } from '../ui/Button';
 import { Banner } from '../ui/cards/Banner';
 import { ScrollingCardList } from '../ui/cards/ScrollingCardList';
 import { TextField } from '../ui/inputs/TextField';
+import { LiveText } from '../ui/LiveText';
 import { Row } from '../ui/Row';
 import { Sheet, type SheetVisibilityProps } from '../ui/screen/Sheet';
 
@@ -104,9 +105,9 @@ function AddPlayersForm({ draft, onChange, onSubmit }: AddPlayersFormProps): Rea
         </>
       )}
       {duplicateCount > 0 && (
-        <AppText aria-live="polite" variant="caption" color="accentText">
+        <LiveText isAlert variant="caption" color="accentText">
           {translate('player.add.duplicates', { count: duplicateCount })}
-        </AppText>
+        </LiveText>
       )}
       <Button
         label={

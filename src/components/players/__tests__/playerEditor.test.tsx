@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { FIRST_PLAYER_ID } from '@/logic/models/player';
 import { buildPlayer, buildSwing } from '@dev/fixtures/builders';
@@ -50,6 +51,17 @@ describe('editing a player', () => {
     await pressButton('Back');
 
     expect((await readStorage(storage)).otherPlayers).toEqual([maya]);
+  });
+
+  it('announces an error on iOS, which has no live regions', async () => {
+    const announceText = jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions);
+    await renderEditor('Maya');
+    announceText.mockClear();
+
+    enterName('');
+
+    const expectedCalls = Platform.OS === 'ios' ? [['Enter a name.', { queue: true }]] : [];
+    expect(announceText.mock.calls).toEqual(expectedCalls);
   });
 
   it.each([
@@ -113,5 +125,15 @@ describe('deleting a player', () => {
       otherPlayers: [],
       swings: [{ playerId: FIRST_PLAYER_ID }, { playerId: FIRST_PLAYER_ID }],
     });
+  });
+
+  it("returns to the sheet's first page on Android's back button", async () => {
+    await renderEditor('Maya');
+    await pressButton('Delete');
+    await pressButton('Move swings to another player');
+
+    fireEvent(getHeading('Delete this player?'), 'requestClose');
+
+    expect(screen.getByText('Delete player and swings')).toBeOnTheScreen();
   });
 });

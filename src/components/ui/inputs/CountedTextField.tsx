@@ -53,7 +53,7 @@ export function CountedTextField({
         {...inputProps}
       />
       {errorMessage !== null && (
-        <LiveText variant="caption" color="danger">
+        <LiveText isAlert variant="caption" color="danger">
           {errorMessage}
         </LiveText>
       )}

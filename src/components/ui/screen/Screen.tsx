@@ -1,11 +1,18 @@
 import type { PropsWithChildren, ReactNode, Ref } from 'react';
-import { ScrollView, View, type ScrollViewProps } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Platform,
+  ScrollView,
+  View,
+  type ScrollViewProps,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook } from '@/hooks/useTheme';
 import { SPACING } from '@/theme/metrics';
 
 import { ArcBackdrop } from '../brand/ArcBackdrop';
+import { layoutStyles } from '../layoutStyles';
 
 /** The background of every screen. Its children start below the status bar. */
 export function Screen({ children }: PropsWithChildren): ReactNode {
@@ -42,6 +49,22 @@ export function ScreenScrollView({
       contentContainerStyle={[styles.content, { paddingBottom }, contentContainerStyle]}
       {...scrollViewProps}
     />
+  );
+}
+
+/**
+ * Keeps a scroll view above Android's keyboard, as `automaticallyAdjustKeyboardInsets` does on iOS.
+ * An edge-to-edge window is not resized for the keyboard.
+ */
+export function AndroidKeyboardInset({ children }: PropsWithChildren): ReactNode {
+  return (
+    <KeyboardAvoidingView
+      enabled={Platform.OS === 'android'}
+      behavior="padding"
+      style={layoutStyles.fill}
+    >
+      {children}
+    </KeyboardAvoidingView>
   );
 }
 

@@ -40,7 +40,7 @@ function DismissListener({ onDismiss }: Pick<SheetProps, 'onDismiss'>): ReactNod
   return null;
 }
 
-/** A bottom sheet. The scrim, the close button and Android's back button call `onClose`. */
+/** A bottom sheet. Android's back button calls `onBack` on a second page, and otherwise `onClose`. */
 export function Sheet({
   isVisible,
   onClose,
@@ -56,7 +56,7 @@ export function Sheet({
   return (
     <Modal
       visible={isVisible}
-      onRequestClose={onClose}
+      onRequestClose={onBack ?? onClose}
       animationType="fade"
       transparent
       statusBarTranslucent
@@ -77,7 +77,7 @@ export function Sheet({
       >
         <Animated.View
           entering={FadeInDown.duration(TRANSITION_DURATION_MS)}
-          onAccessibilityEscape={onClose}
+          onAccessibilityEscape={onBack ?? onClose}
           style={styles.sheet}
         >
           <Row gap="lg" style={styles.header}>
