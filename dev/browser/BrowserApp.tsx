@@ -1,4 +1,5 @@
 import './phoneFrame.css';
+import './textLayout.css';
 import './touchScrolling.css';
 
 import { use, type ReactNode } from 'react';

@@ -13,6 +13,7 @@ import { createFakeStorage } from '@dev/fakes/fakeStorage';
 import { seedStorage } from '@dev/testing/seedStorage';
 
 import { createBrowserFiles } from './browserFiles';
+import { emulateFontScale } from './fontScale';
 import { inlineStyleSheets } from './inlineStyleSheets';
 import type { LaunchConfig, LaunchSeed } from './testBridge';
 
@@ -40,8 +41,9 @@ async function applySeed(storage: KeyValueStorage, seed: LaunchSeed): Promise<vo
 export async function createBrowserEnvironment(): Promise<DevEnvironment> {
   inlineStyleSheets();
 
-  const { seed, isStorageInMemory, devOptions } =
+  const { seed, isStorageInMemory, devOptions, fontScale } =
     (await window.readLaunchConfig?.()) ?? parseLaunchConfig(window.location.search);
+  if (fontScale) emulateFontScale(fontScale);
   const storage = isStorageInMemory ? createFakeStorage() : AsyncStorage;
   if (seed) await applySeed(storage, seed);
 

@@ -17,6 +17,8 @@ export interface LaunchConfig {
   /** For seeds that exceed the 5 MB of localStorage. A reload discards the data. */
   isStorageInMemory?: boolean;
   devOptions?: Partial<DevOptions>;
+  /** The system text size. 2 is 200 %. */
+  fontScale?: number;
 }
 
 /** The functions that a browser test calls inside the page. */

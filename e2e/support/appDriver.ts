@@ -73,11 +73,12 @@ async function createLaunchControls({
   }
 
   return {
-    async openApp({ url = '/', settings, devOptions, isStorageInMemory, ...seed } = {}) {
+    async openApp({ url = '/', settings, devOptions, isStorageInMemory, fontScale, ...seed } = {}) {
       launchConfig = {
         seed: { ...seed, settings: { onboardingDone: true, ...defaultSettings, ...settings } },
         devOptions: { ...DEFAULT_DEV_OPTIONS, ...devOptions },
         isStorageInMemory,
+        fontScale,
       };
       await page.goto(url);
       await waitForLaunch();

@@ -24,7 +24,7 @@ import { Touchable } from '../ui/Touchable';
 import { getSetKindMark } from '../workout/setKindMarks';
 
 /** At the default text size. They fit the widest usual values, so that the bars of a list align. */
-const MIN_COLUMN_WIDTHS = { speed: 54, bar: 80, time: 60 };
+const MIN_COLUMN_WIDTHS = { speed: 54, bar: 70, time: 60 };
 
 export interface SwingRowProps extends Pick<
   AccessibilityProps,
@@ -114,7 +114,7 @@ export function SwingRow({
             {isRecord && <Icon glyph={Trophy} size="sm" color="accentText" />}
           </View>
         </TextColumn>
-        <View style={{ minWidth: MIN_COLUMN_WIDTHS.time * fontScale }}>
+        <View style={[styles.timeColumn, { minWidth: MIN_COLUMN_WIDTHS.time * fontScale }]}>
           <AppText variant="caption" align="end">
             {formatDate(startTime, 'time')}
           </AppText>
@@ -139,5 +139,6 @@ const useStyles = createStylesHook((colors) => ({
   number: { minWidth: ICON_SIZE.md, fontVariant: ['tabular-nums'] },
   barColumn: { flexDirection: 'row', alignItems: 'center', gap: TIGHT_SPACING.sm },
   barWithCaption: { flex: 1, gap: TIGHT_SPACING.xs },
+  timeColumn: { marginStart: 'auto' },
   recordMarker: { width: ICON_SIZE.sm },
 }));

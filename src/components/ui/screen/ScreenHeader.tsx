@@ -11,6 +11,9 @@ import { Row } from '../Row';
 import { UserText } from '../UserText';
 import { BackButton } from './BackButton';
 
+/** The header does not scroll, and at 200 % it would take a third of a small screen. */
+const MAX_SUBTITLED_FONT_SCALE = 1.3;
+
 interface ScreenHeaderProps {
   title: string;
   /** Shown at the trailing edge, such as `HeaderAction` buttons. */
@@ -68,12 +71,20 @@ export function SubtitledHeader({
       {leading}
       <View style={layoutStyles.fill}>
         {title !== undefined && (
-          <UserText role="heading" variant={isCompact ? 'sectionTitle' : 'headerTitle'}>
+          <UserText
+            maxFontSizeMultiplier={MAX_SUBTITLED_FONT_SCALE}
+            role="heading"
+            variant={isCompact ? 'sectionTitle' : 'headerTitle'}
+          >
             {title}
           </UserText>
         )}
         {subtitle !== undefined && (
-          <UserText variant="caption" color="textSecondary">
+          <UserText
+            maxFontSizeMultiplier={MAX_SUBTITLED_FONT_SCALE}
+            variant="caption"
+            color="textSecondary"
+          >
             {subtitle}
           </UserText>
         )}

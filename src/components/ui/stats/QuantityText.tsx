@@ -25,12 +25,12 @@ interface QuantityTextProps {
   color?: ColorName;
 }
 
-/** A large number with its small unit on the same baseline. */
+/** A large number with its small unit on the same baseline, or under it if that does not fit. */
 export function QuantityText({ quantity, variant = 'value', color }: QuantityTextProps): ReactNode {
   const unitLayout = UNIT_LAYOUTS[variant];
 
   return (
-    <View style={[styles.quantity, { gap: unitLayout.gap }]}>
+    <View style={[styles.quantity, { columnGap: unitLayout.gap }]}>
       <AppText variant={variant} color={quantity ? color : 'textSecondary'}>
         {quantity?.value ?? NO_VALUE}
       </AppText>
@@ -44,5 +44,5 @@ export function QuantityText({ quantity, variant = 'value', color }: QuantityTex
 }
 
 const styles = StyleSheet.create({
-  quantity: { flexDirection: 'row', alignItems: 'baseline' },
+  quantity: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline' },
 });

@@ -1,0 +1,9 @@
+/*
+ * In a row, Yoga wraps Text at the row's whole width, and shrinks it only if it has `flexShrink`.
+ * `:where` has no specificity, so a component's own style takes precedence.
+ */
+
+:where([dir='auto']) {
+  flex-shrink: 0;
+  max-width: 100%;
+}
