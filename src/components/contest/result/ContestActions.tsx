@@ -9,10 +9,8 @@ import { selectContestSwings } from '@/logic/contests/contestSwings';
 import type { Contest } from '@/logic/models/contest';
 
 import { closeScreen } from '../../shell/navigation';
-import { AppText } from '../../ui/AppText';
-import { Button } from '../../ui/Button';
 import { ActionMenu } from '../../ui/screen/ActionMenu';
-import { Sheet } from '../../ui/screen/Sheet';
+import { ConfirmationSheet } from '../../ui/screen/ConfirmationSheet';
 import { useSheet } from '../../ui/screen/useSheet';
 import { openActiveContest } from '../navigation';
 import { RedoSheet } from '../RedoSheet';
@@ -61,19 +59,13 @@ export function ContestActions({ contest, isNew }: ContestActionsProps): ReactNo
         onConfirm={() => redoSheet.closeSheet(() => reopenContest(contest, openActiveContest))}
         {...redoSheet.sheetProps}
       />
-      <Sheet title={translate('contest.delete.title')} {...deleteSheet.sheetProps}>
-        <AppText color="textSecondary">{translate('contest.delete.hint')}</AppText>
-        <Button
-          variant="danger"
-          label={translate('common.delete')}
-          onPress={() => deleteSheet.closeSheet(handleDelete)}
-        />
-        <Button
-          variant="secondary"
-          label={translate('common.cancel')}
-          onPress={deleteSheet.sheetProps.onClose}
-        />
-      </Sheet>
+      <ConfirmationSheet
+        title={translate('contest.delete.title')}
+        message={translate('contest.delete.hint')}
+        confirmLabel={translate('common.delete')}
+        onConfirm={() => deleteSheet.closeSheet(handleDelete)}
+        {...deleteSheet.sheetProps}
+      />
     </>
   );
 }
