@@ -2,12 +2,12 @@ import type { Services } from '@/services/types';
 import { createUnpairedWatchLink } from '@/services/unpairedWatchLink';
 
 import { createFakeAppLifecycle, type FakeAppLifecycle } from './fakeAppLifecycle';
-import { createFakeReportError, type FakeReportError } from './fakeErrorLog';
 import { createFakeFiles, type FakeFiles } from './fakeFiles';
 import { createFakeHaptics, type FakeHaptics } from './fakeHaptics';
 import { createFakeKeepAwake, type FakeKeepAwake } from './fakeKeepAwake';
 import { createFakeLocale, type FakeLocale } from './fakeLocale';
 import { createFakeMotionSource, type FakeMotionSource } from './fakeMotionSource';
+import { createFakeReportError, type FakeReportError } from './fakeReportError';
 import { createFakeShare, type FakeShare } from './fakeShare';
 import { createFakeSpeech, type FakeSpeech } from './fakeSpeech';
 import { createFakeStorage, type FakeStorage } from './fakeStorage';

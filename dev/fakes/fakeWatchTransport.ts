@@ -8,7 +8,7 @@ type Endpoint = 'phone' | 'watch';
 /** Returns the delay in ms of each copy of `message`: none loses it, and two duplicate it. */
 type DeliveryPolicy = (message: string, sender: Endpoint) => number[];
 
-export interface FakeWatchTransport {
+interface FakeWatchTransport {
   phoneLink: WatchLink;
   watchLink: WatchLink;
   setState: (state: TransportState) => void;

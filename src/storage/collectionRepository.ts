@@ -15,6 +15,8 @@ interface CollectionState<Item> {
 
 /** Small items that are all held in memory. A change resolves to false if its first write fails. */
 export interface CollectionRepository<Item> extends Repository<CollectionState<Item>> {
+  /** In the order in which they were added. */
+  listItems: () => Item[];
   /** Adds or replaces by id. */
   saveItems: (items: readonly Item[]) => Promise<boolean>;
   /** Saves the result of `mergeItem` for each of `items` and the current item with its id. */
@@ -94,6 +96,7 @@ export function createCollectionRepository<Item extends Identified>(
   return {
     state,
     loadData,
+    listItems: () => [...state.getState().itemsById.values()],
     saveItems,
     mergeItems: (items, mergeItem) =>
       saveItems(items.map((item) => mergeItem(state.getState().itemsById.get(item.id), item))),

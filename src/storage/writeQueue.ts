@@ -10,7 +10,7 @@ export const RETRY_DELAY_MS = 1000;
 type Write = () => Promise<void>;
 
 /** `retrying` lasts from a failed write until its first retry. */
-export type WriteStatus = 'saved' | 'retrying' | 'unsaved';
+type WriteStatus = 'saved' | 'retrying' | 'unsaved';
 
 /** Runs the storage operations of every repository, one at a time and in call order. */
 export interface WriteQueue {

@@ -85,7 +85,8 @@ export function createStores(services: Services): Stores {
   const workoutStore = createWorkoutStore({ ...dependencies, sessionController, measurementStore });
   const contestStore = createContestStore({ ...dependencies, sessionController, measurementStore });
 
-  // Exports, restores, moves and bulk deletions take many steps, and must not see each other's.
+  // Exports, restores, moves and bulk deletions each take many storage operations, so one lock
+  // keeps them from interleaving. An export holds it until its share sheet closes.
   const runExclusively = pLimit(1);
   const bulkDependencies = { ...dependencies, runExclusively, watchStore, measurementStore };
   const dataStore = createDataStore({ ...bulkDependencies, contestStore });

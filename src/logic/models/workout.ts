@@ -17,7 +17,7 @@ export interface WorkoutVolume extends Omit<WorkoutSet, 'kind'> {
 }
 
 /** The position of a workout in a programme. */
-export interface ProgrammeReference {
+interface ProgrammeReference {
   id: string;
   workoutIndex: number;
 }
@@ -38,7 +38,7 @@ export interface WorkoutRest {
   runningSinceMs: number | null;
 }
 
-/** The state of a workout. It has no swing count, because the stored swings are the only one. */
+/** The state of a workout. It has no swing count, which is derived from the stored swings. */
 export interface Workout {
   plan: WorkoutPlan;
   status: 'active' | 'completed' | 'endedEarly';

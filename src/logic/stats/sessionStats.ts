@@ -39,12 +39,19 @@ export function summarizeSession(swings: SwingSummary[]): SessionStats {
   };
 }
 
+export function selectSessionSwings(
+  summaries: readonly SwingSummary[],
+  sessionId: string,
+): SwingSummary[] {
+  return summaries.filter((swing) => swing.sessionId === sessionId);
+}
+
 /** Returns null if none of `summaries` belongs to `sessionId`. */
 export function computeSessionStats(
   summaries: readonly SwingSummary[],
   sessionId: string,
 ): SessionStats | null {
-  const swings = summaries.filter((swing) => swing.sessionId === sessionId);
+  const swings = selectSessionSwings(summaries, sessionId);
   return swings.length === 0 ? null : summarizeSession(swings);
 }
 

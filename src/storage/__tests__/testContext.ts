@@ -1,4 +1,4 @@
-import { createFakeReportError } from '@dev/fakes/fakeErrorLog';
+import { createFakeReportError } from '@dev/fakes/fakeReportError';
 import type { FakeStorage } from '@dev/fakes/fakeStorage';
 
 import { createStorageContext } from '../repository';

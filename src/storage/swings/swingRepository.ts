@@ -29,7 +29,7 @@ export interface SwingRepositoryState extends SwingList {
   unsavedSwingIds: ReadonlySet<string>;
 }
 
-export interface SwingBatch {
+interface SwingBatch {
   swings: Swing[];
   /** The requested swings that are stored and could not be read. */
   unreadableCount: number;
@@ -47,7 +47,7 @@ export interface SwingRepository extends Repository<SwingRepositoryState> {
   readSwings: (ids: readonly string[]) => Promise<SwingBatch>;
   /** Adds new or deleted swings synchronously. Resolves to false if the first write fails. */
   saveSwings: (swings: readonly Swing[]) => Promise<boolean>;
-  /** Skips the swings that are deleted, invalid or lost. Resolves to false if the first write fails. */
+  /** Skips the swings that are deleted, invalid or dropped. Resolves to false if the first write fails. */
   editSwings: (ids: readonly string[], getEdit: (swing: Swing) => SwingEdit) => Promise<boolean>;
   /** Resolves to the deleted swings that were readable. Rejects, and deletes none, on a read error. */
   deleteSwings: (ids: readonly string[]) => Promise<Swing[]>;

@@ -14,7 +14,6 @@ const storedSwings = range(2).map((index) => buildSwing({ maxSpeedKmh: 80 + inde
 
 const OPERATIONS: Record<string, (app: TestApp, swing: Swing) => Promise<unknown>> = {
   retryStorage: (app) => app.storageStore.getState().retryStorage(),
-
   saveSwing: (app) => app.swingStore.getState().saveSwing(buildSwing()),
   readSwing: (app, { id }) => app.swingStore.getState().readSwing(id),
   editSwing: (app, { id }) => app.swingStore.getState().editSwing(id, { note: 'Wind' }),

@@ -1,5 +1,3 @@
-import { sort } from 'd3-array';
-
 import { summarizeSwing, type SwingSummary } from '@/logic/models/swing';
 import { unpackSwing } from '@/storage/formats/packing';
 import { SWING_INDEX_KEY_PREFIX, SWING_KEY_PREFIX } from '@/storage/storageKeys';
@@ -13,8 +11,17 @@ function parseStoredData({ storage }: TestApp, keyPrefix: string) {
     .map(([, text]) => JSON.parse(text).data);
 }
 
-function sortById(summaries: readonly SwingSummary[]) {
-  return sort(summaries, (summary) => summary.id);
+/** Ignores the order of the summaries and of their fields. Jest compares strings much faster. */
+function serializeSummaries(summaries: readonly SwingSummary[]) {
+  return summaries
+    .map((summary) => Object.entries(summary).filter(([, value]) => value !== undefined))
+    .map((entries) =>
+      entries
+        .map((entry) => JSON.stringify(entry))
+        .sort()
+        .join(),
+    )
+    .sort();
 }
 
 export function parseStoredSwings(app: TestApp) {
@@ -22,15 +29,17 @@ export function parseStoredSwings(app: TestApp) {
 }
 
 function summarizeStoredSwings(app: TestApp) {
-  return sortById(parseStoredSwings(app).map(summarizeSwing));
+  return serializeSummaries(parseStoredData(app, SWING_KEY_PREFIX).map(summarizeSwing));
 }
 
 export function expectListToMatchStorage(app: TestApp) {
-  expect(sortById(app.swingStore.getState().summaries)).toEqual(summarizeStoredSwings(app));
+  expect(serializeSummaries(app.swingStore.getState().summaries)).toEqual(
+    summarizeStoredSwings(app),
+  );
 }
 
 export function expectIndexToMatchStorage(app: TestApp) {
   const storedIndex = parseStoredData(app, SWING_INDEX_KEY_PREFIX).flat();
 
-  expect(sortById(storedIndex)).toEqual(summarizeStoredSwings(app));
+  expect(serializeSummaries(storedIndex)).toEqual(summarizeStoredSwings(app));
 }

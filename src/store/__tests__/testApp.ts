@@ -118,3 +118,26 @@ export function getSessions({ sessionStore }: TestApp) {
 export function getStoredKeys({ storage }: TestApp) {
   return [...storage.values.keys()];
 }
+
+/** Runs the timers synchronously, which is much faster at 100 Hz, and then the pending writes. */
+export async function advanceTime(durationMs: number) {
+  jest.advanceTimersByTime(durationMs);
+  await jest.advanceTimersByTimeAsync(0);
+}
+
+/** Stops every running app without a life-cycle event. */
+export function killApp() {
+  const nowMs = Date.now();
+  // This also resets the fake clock.
+  jest.clearAllTimers();
+  jest.setSystemTime(nowMs);
+}
+
+export function killAndRelaunch(app: TestApp) {
+  killApp();
+  return relaunchApp(app);
+}
+
+export function isMeasuring({ measurementStore }: TestApp) {
+  return measurementStore.getState().session?.state === 'measuring';
+}

@@ -5,7 +5,7 @@ import type { Repositories } from '@/storage/repositories';
 
 import { createMirrorStore } from '../mirrorStore';
 
-export interface CalibrationState {
+interface CalibrationState {
   calibration: Calibration | null;
   /** Applies `offsets` synchronously. Resolves to false if the first write fails. */
   saveCalibration: (offsets: SensorOffsets) => Promise<boolean>;

@@ -3,9 +3,10 @@ import { createSession, type Session } from '@/logic/models/session';
 import { createId } from '@/services/createId';
 import type { Repositories } from '@/storage/repositories';
 
+import { deleteEmptySessions } from '../sessions/emptySessions';
+
 function selectSessions({ sessionRepository }: Repositories, contestId: string): Session[] {
-  const sessions = [...sessionRepository.state.getState().itemsById.values()];
-  return sessions.filter((session) => session.contestId === contestId);
+  return sessionRepository.listItems().filter((session) => session.contestId === contestId);
 }
 
 /**
@@ -31,10 +32,8 @@ export function getOrCreateTurnSession(repositories: Repositories, contest: Cont
 
 /** Deletes the sessions that never had a swing. After a restart, `swingCount` can be too low. */
 export function deleteUnusedSessions(repositories: Repositories, contestId: string): void {
-  const { summaries } = repositories.swingRepository.state.getState();
-  const usedIds = new Set(summaries.map((swing) => swing.sessionId));
-  const unusedIds = selectSessions(repositories, contestId)
-    .filter(({ id, swingCount }) => swingCount === 0 && !usedIds.has(id))
-    .map(({ id }) => id);
-  void repositories.sessionRepository.deleteItems(unusedIds);
+  const sessions = selectSessions(repositories, contestId).filter(
+    ({ swingCount }) => swingCount === 0,
+  );
+  void deleteEmptySessions(repositories, sessions);
 }

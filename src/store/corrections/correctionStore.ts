@@ -18,6 +18,7 @@ import { moveSwings } from './swingMover';
 import type { MeasurementStore } from '../measurement/measurementStore';
 import type { ModeStore } from '../modes/modeStore';
 import type { PlayerStore } from '../players/playerStore';
+import { deleteEmptySessions } from '../sessions/emptySessions';
 import type { ToastStore } from '../toasts/toastStore';
 import type { UndoStore } from '../undo/undoStore';
 import type { WatchStore } from '../watch/watchStore';
@@ -26,7 +27,7 @@ import type { WatchStore } from '../watch/watchStore';
  * The changes that span swings, sessions and players. Each needs the complete history. One that
  * cannot be applied shows a toast and resolves to null, and a failed write stays pending.
  */
-export interface CorrectionState {
+interface CorrectionState {
   isWorking: boolean;
   /** The swing leaves its workout, and stays in its contest. Resolves to its new session's id. */
   moveSwing: (swingId: string, playerId: string) => Promise<string | null>;
@@ -71,7 +72,7 @@ export function createCorrectionStore({
   }
 
   function selectSessions(isSelected: (session: Session) => boolean): Session[] {
-    return [...sessionRepository.state.getState().itemsById.values()].filter(isSelected);
+    return sessionRepository.listItems().filter(isSelected);
   }
 
   function getListedPlayer(playerId: string): Player {
@@ -91,15 +92,8 @@ export function createCorrectionStore({
   }
 
   /** While the move of their swings is unsaved, a restart would still need `sessions`. */
-  function deleteEmptiedSessions(sessions: readonly Session[]): Promise<void> {
-    return runWhenSaved(writeQueue, () => {
-      const usedIds = new Set(
-        swingRepository.state.getState().summaries.map((swing) => swing.sessionId),
-      );
-      return sessionRepository.deleteItems(
-        sessions.map(({ id }) => id).filter((id) => !usedIds.has(id)),
-      );
-    });
+  function deleteSessionsWhenSaved(sessions: readonly Session[]): Promise<void> {
+    return runWhenSaved(writeQueue, () => deleteEmptySessions(repositories, sessions));
   }
 
   async function moveSwing(swingId: string, playerId: string): Promise<string | null> {
@@ -127,7 +121,7 @@ export function createCorrectionStore({
 
     const sessions = selectSessions(({ id }) => id === sessionId);
     const targetIds = await moveSwings(repositories, { swings, sessions, newOwner });
-    await deleteEmptiedSessions(sessions);
+    await deleteSessionsWhenSaved(sessions);
     showMessage({ messageKey: 'player.move.moved', count: swings.length });
     return targetIds.get(sessionId) ?? null;
   }
@@ -178,7 +172,7 @@ export function createCorrectionStore({
     }
 
     watchStore.getState().reassignQueuedSwings(playerId, newOwnerId);
-    await deleteEmptiedSessions(sessions);
+    await deleteSessionsWhenSaved(sessions);
     // The latest export or share card can contain the name.
     await files.deleteCachedFiles().catch(reportError);
     await profileRepository.updateValue((profile) => ({

@@ -9,7 +9,7 @@ import { createId } from '@/services/createId';
 import type { Repositories } from '@/storage/repositories';
 import { EDIT_BATCH_SWING_COUNT } from '@/storage/swings/swingRepository';
 
-export interface SwingMove {
+interface SwingMove {
   swings: readonly SwingSummary[];
   /** The sessions of `swings`, as far as they are stored. */
   sessions: readonly Session[];
@@ -28,9 +28,9 @@ export async function moveSwings(
   { swings, sessions, newOwner, isSetCleared }: SwingMove,
 ): Promise<Map<string, string>> {
   const { players } = profileRepository.state.getState().value;
-  const playerSessions = [...sessionRepository.state.getState().itemsById.values()].filter(
-    ({ playerId }) => playerId === newOwner.id,
-  );
+  const playerSessions = sessionRepository
+    .listItems()
+    .filter(({ playerId }) => playerId === newOwner.id);
   const targetsBySessionId = new Map(
     sessions.map((session) => [
       session.id,

@@ -35,7 +35,7 @@ export interface IdentityQuestion {
   submitAnswer: (answer: IdentityAnswer) => void;
 }
 
-export interface DataState {
+interface DataState {
   /** The running export or restore. `progressRatio` runs from 0 to 1. */
   transfer: { kind: TransferKind; progressRatio: number } | null;
   /** The latest finished export or restore. It outlasts the screen that started it. */

@@ -89,8 +89,8 @@ async function writeBackup(writer: FileWriter, context: TransferContext): Promis
   // Listed before the sessions are read, so that a swing saved meanwhile has its session.
   const swingIds = await swingRepository.listSwingIds();
   const profile = profileRepository.state.getState().value;
-  const contests = [...contestRepository.state.getState().itemsById.values()];
-  const sessions = [...sessionRepository.state.getState().itemsById.values()];
+  const contests = contestRepository.listItems();
+  const sessions = sessionRepository.listItems();
 
   await writer.appendText(BACKUP_HEADER_LINE + formatBackupLines([{ type: 'profile', profile }]));
   await writer.appendText(

@@ -1,6 +1,6 @@
 import type { Repositories } from '@/storage/repositories';
 
-/** What an export or a restore works with. */
+/** The dependencies of an export or a restore. */
 export interface TransferContext {
   repositories: Repositories;
   /** `progressRatio` runs from 0 to 1. */

@@ -19,7 +19,7 @@ export interface SpeedPoint {
   isSwinging: boolean;
 }
 
-export interface LiveSpeedState {
+interface LiveSpeedState {
   /** The highest speed of each `PUBLISH_INTERVAL_MS` within `LIVE_WINDOW_MS`, oldest first. */
   points: readonly SpeedPoint[];
   /** When the latest swing's result arrived, on the clock of `points`. */

@@ -22,7 +22,7 @@ import type { SettingsStore } from '../settings/settingsStore';
 import type { ToastStore } from '../toasts/toastStore';
 import type { WatchState, WatchStore } from '../watch/watchStore';
 
-export interface MeasurementState {
+interface MeasurementState {
   source: SensorSource;
   sensorAvailability: 'checking' | 'available' | 'unavailable';
   /** The phone's running session, or its latest one since launch. */
@@ -48,7 +48,7 @@ export interface MeasurementState {
   selectHandedness: (handed: Handedness) => void;
   /** Stops a session that is running on the other source. */
   selectSource: (source: SensorSource) => void;
-  /** Returns to the state at launch, and ignores `startMeasuring` until the result is called. */
+  /** Returns to the state at launch, and blocks every start until the returned function is called. */
   resetMeasurement: () => () => void;
   /** True if the phone is measuring and was swinging at or after the Unix time `timeMs`. */
   hasSwungSince: (timeMs: number) => boolean;
@@ -128,7 +128,7 @@ export function createMeasurementStore({
       setEndReason(null);
     }
 
-    /** Only one source measures at a time. A session that the watch was left in does not take over. */
+    /** Only one source measures at a time. An old session on the watch does not replace the phone's. */
     function handleWatchStart(watchSession: Session): void {
       const isRecent = Date.now() - Date.parse(watchSession.startedAt) <= LINK_TIMEOUT_MS;
       const isPhoneKept = modeStore.getState().activeMode || (isPhoneMeasuring() && !isRecent);
@@ -144,8 +144,9 @@ export function createMeasurementStore({
       if (watch.session?.state === 'measuring' && previous.session?.state !== 'measuring') {
         handleWatchStart(watch.session);
       }
-      if (watch.endReason !== previous.endReason && get().source === 'watch')
+      if (watch.endReason !== previous.endReason && get().source === 'watch') {
         setEndReason(watch.endReason);
+      }
       // While the phone measures, the live chart takes the place of the error card.
       if (watch.error !== previous.error && isWorkoutError(watch.error) && isPhoneMeasuring()) {
         toastStore

@@ -1,6 +1,7 @@
 import { hasSustainedDrop } from '@/logic/insights/sustainedDrop';
 import type { Session } from '@/logic/models/session';
 import type { SwingSummary } from '@/logic/models/swing';
+import { selectSessionSwings } from '@/logic/stats/sessionStats';
 import { countSetSwings } from '@/logic/workouts/workoutMachine';
 
 import type { SpeakText } from './speaker';
@@ -34,8 +35,7 @@ export function createRestAdvisor({
   return (sessionId) => {
     const session = sessionStore.getState().sessionsById.get(sessionId);
     if (!session || session.isRestSuggested || session.contestId) return;
-    const { summaries } = swingStore.getState();
-    const swings = summaries.filter((swing) => swing.sessionId === sessionId);
+    const swings = selectSessionSwings(swingStore.getState().summaries, sessionId);
     if (isSetFinished(session, swings) || !hasSustainedDrop(swings)) return;
 
     void sessionStore.getState().markRestSuggested(sessionId);

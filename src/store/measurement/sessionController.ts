@@ -28,7 +28,7 @@ export type SessionEvent =
   | { type: 'speed'; point: SpeedPoint }
   | { type: 'end'; session: Session; reason: EndReason };
 
-export interface SessionOptions {
+interface SessionOptions {
   sportId: SportId;
   playerId: string;
   handedness: Handedness;
@@ -37,7 +37,7 @@ export interface SessionOptions {
   session?: Session;
 }
 
-export interface SessionControllerState {
+interface SessionControllerState {
   /** The running session, or the latest one. */
   session: Session | null;
   /** Null unless `session` has ended. */
@@ -58,7 +58,7 @@ export interface SessionController {
   resumeDetection: (set: SwingSet | null) => void;
   /** Also ends an interrupted session. A stroke that has already finished is emitted first. */
   endSession: (reason: EndReason) => void;
-  /** Ends the session and forgets it. */
+  /** Ends the session and resets `state`. */
   clearSession: () => void;
   hasSwungSince: SwingCapture['hasSwungSince'];
 }

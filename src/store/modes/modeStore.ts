@@ -7,7 +7,7 @@ export interface GuidedMode {
   endMode: () => void;
 }
 
-export interface ModeState {
+interface ModeState {
   /** Null during free swings. A paused mode is still active. */
   activeMode: GuidedMode | null;
   /** A change that awaits the user's consent to end the mode `modeKind`. */

@@ -32,7 +32,7 @@ interface PlayerActions {
   leaveProgramme: (playerId: string, sportId: SportId) => Promise<boolean>;
 }
 
-export type PlayerState = Roster & PlayerActions;
+type PlayerState = Roster & PlayerActions;
 export type PlayerStore = StoreApi<PlayerState>;
 
 export function createPlayerStore({

@@ -7,8 +7,8 @@ import type { Repositories } from '@/storage/repositories';
 import { createMirrorStore } from '../mirrorStore';
 
 /** A change applies synchronously, and resolves to false if its first write fails. */
-export interface SessionState {
-  /** A free session is stored with its first swing, and a workout from its start. */
+interface SessionState {
+  /** A free session is stored with its first swing, and that of a workout or a contest before it. */
   sessionsById: ReadonlyMap<string, Session>;
   /** Adds `sessions`. For a known id, it changes only the fields that measuring changes. */
   saveMeasuredSessions: (sessions: readonly Session[]) => Promise<boolean>;

@@ -5,7 +5,7 @@ import type { Repositories } from '@/storage/repositories';
 
 import { createMirrorStore } from '../mirrorStore';
 
-export interface SettingsState {
+interface SettingsState {
   settings: Settings;
   /** Applies `patch` synchronously. Resolves to false if the first write fails. */
   updateSettings: (patch: Partial<Settings>) => Promise<boolean>;

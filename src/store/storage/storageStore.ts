@@ -23,7 +23,7 @@ interface StorageActions {
   retryStorage: () => Promise<void>;
 }
 
-export type StorageState = StorageStatus & StorageActions;
+type StorageState = StorageStatus & StorageActions;
 export type StorageStore = StoreApi<StorageState>;
 
 export function createStorageStore(
@@ -54,9 +54,9 @@ export function createStorageStore(
 
   writeQueue.state.subscribe(({ writeStatus }) => {
     const { showMessage, dismissToast } = toastStore.getState();
-    if (writeStatus === 'retrying')
+    if (writeStatus === 'retrying') {
       showMessage({ messageKey: 'storage.saveRetrying', tone: 'error' });
-    else dismissToast('storage.saveRetrying');
+    } else dismissToast('storage.saveRetrying');
   });
 
   return createMirrorStore<StorageStatus, StorageActions>(

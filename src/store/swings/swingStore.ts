@@ -15,7 +15,7 @@ interface SwingActions extends Pick<SwingRepository, 'readSwing' | 'readSwings' 
   editSwing: (id: string, edit: SwingEdit) => Promise<boolean>;
 }
 
-export type SwingState = SwingRepositoryState & SwingActions;
+type SwingState = SwingRepositoryState & SwingActions;
 export type SwingStore = StoreApi<SwingState>;
 
 export function createSwingStore(

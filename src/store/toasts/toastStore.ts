@@ -28,7 +28,7 @@ export interface SwingToast {
 
 export type Toast = MessageToast | SwingToast;
 
-export interface ToastState {
+interface ToastState {
   /** Oldest first. */
   toasts: readonly Toast[];
   /** While a sheet is open, it shows the error toasts. */

@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Session } from '@/logic/models/session';
 import type { Swing } from '@/logic/models/swing';
+import { selectSessionSwings } from '@/logic/stats/sessionStats';
 import type { Services } from '@/services/types';
 import type { Repositories } from '@/storage/repositories';
 import { EDIT_BATCH_SWING_COUNT } from '@/storage/swings/swingRepository';
@@ -13,7 +14,7 @@ import type { ToastStore } from '../toasts/toastStore';
 const UNDO_TIMEOUT_MS = 5000;
 
 /** Each deletion adds to what Undo restores, and restarts its timeout. */
-export interface UndoState {
+interface UndoState {
   /** Shows a toast and resolves to false if the swing cannot be deleted. */
   deleteSwingWithUndo: (id: string) => Promise<boolean>;
   /** The session must not be running. Rejects on a read error, and offers Undo for what is deleted. */
@@ -92,10 +93,8 @@ export function createUndoStore({
 
   async function deleteSessionWithUndo(sessionId: string): Promise<void> {
     const session = getSession(sessionId);
-    const swingIds = swingRepository.state
-      .getState()
-      .summaries.filter((swing) => swing.sessionId === sessionId)
-      .map((swing) => swing.id);
+    const { summaries } = swingRepository.state.getState();
+    const swingIds = selectSessionSwings(summaries, sessionId).map(({ id }) => id);
     const swings: Swing[] = [];
     try {
       for (const batch of chunk(swingIds, EDIT_BATCH_SWING_COUNT)) {

@@ -12,7 +12,7 @@ interface LinkListeners<Incoming> {
 }
 
 /** The typed end of a `WatchLink`, on the phone or on the watch. */
-export interface LinkEndpoint<Outgoing, Incoming> {
+interface LinkEndpoint<Outgoing, Incoming> {
   sendMessage: (message: Outgoing) => void;
   startListening: (listeners: LinkListeners<Incoming>) => Unsubscribe;
 }

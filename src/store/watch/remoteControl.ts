@@ -25,7 +25,7 @@ interface RemoteControlDependencies {
 }
 
 /** Repeats the settings, the sport and the unconfirmed command in the reply to every ping. */
-export interface RemoteControl {
+interface RemoteControl {
   replyToPing: (ping: PingMessage) => void;
   /** Takes the current sport as one that was selected at an unknown time. */
   captureLaunchSport: () => void;

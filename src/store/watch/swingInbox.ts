@@ -31,12 +31,12 @@ export interface SwingInboxDependencies extends ArrivalNotifierDependencies {
 }
 
 /** Saves each of the watch's outbox entries exactly once. */
-export interface SwingInbox {
+interface SwingInbox {
   /** Starts to repair the delivery record after a stop or a failed write during a batch. */
   openInbox: () => Unsubscribe;
   /** Resolves to true if the watch can remove the batch's entries from its outbox. */
   receiveBatch: (batch: BatchMessage) => Promise<boolean>;
-  /** Call regularly. Forgets the time of a deletion once the clock has been set back past it. */
+  /** Call regularly. Resets `discardBeforeMs` once the clock has been set back past it. */
   checkClock: () => void;
   /** Waits for the batches in progress. */
   discardEntriesBefore: (timeMs: number) => Promise<void>;
@@ -69,7 +69,7 @@ export function createSwingInbox(dependencies: SwingInboxDependencies): SwingInb
     return swing !== null && isDiscarded(swing, getRecord());
   }
 
-  /** Only a swing stores a session, so the end of a deleted or moved one does not bring it back. */
+  /** Only a swing stores a session, so the end of a deleted or moved one does not store it again. */
   function omitOrphanedEnds(entries: readonly OutboxEntry[]): OutboxEntry[] {
     const { sessionsById } = sessionStore.getState();
     const swingSessionIds = entries.map(({ swing }) => swing?.sessionId);

@@ -26,11 +26,11 @@ import type { EndReason } from '../measurement/sessionController';
 import type { PlayerStore } from '../players/playerStore';
 import type { SettingsStore } from '../settings/settingsStore';
 
-/** What the phone knows about the watch, and its commands to it. */
+/** The phone's copy of the watch's state, and its commands to the watch. */
 export interface WatchState extends LinkState {
   /** The watch's running or latest session. It stays `measuring` while the link is down. */
   session: Session | null;
-  /** Why `session` ended, if the watch has said so. */
+  /** Why `session` ended, if the watch has reported it. */
   endReason: EndReason | null;
   /** The command that the watch has not confirmed yet. */
   pendingAction: CommandAction | null;
@@ -47,7 +47,7 @@ export interface WatchState extends LinkState {
   confirmSport: () => void;
   /** Drops every swing that started before now and arrives later. Await it before deleting all data. */
   discardEarlierSwings: () => Promise<void>;
-  /** Call after deleting all data, or the watch brings back the earlier sport and player. */
+  /** Call after deleting all data, or the watch restores the earlier sport and player. */
   resetSelections: () => void;
   /** Gives the undelivered swings of a deleted player to `newOwnerId`, or drops them if it is null. */
   reassignQueuedSwings: (playerId: string, newOwnerId: string | null) => void;

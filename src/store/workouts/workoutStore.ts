@@ -4,6 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createSession, type Session } from '@/logic/models/session';
 import type { SwingSummary } from '@/logic/models/swing';
 import type { Workout, WorkoutPlan } from '@/logic/models/workout';
+import { selectSessionSwings } from '@/logic/stats/sessionStats';
 import {
   countSetSwings,
   createWorkout,
@@ -22,6 +23,7 @@ import type { SessionController } from '../measurement/sessionController';
 import { createMirrorStore } from '../mirrorStore';
 import type { PlayCue } from '../modes/cuePlayer';
 import type { ModeStore } from '../modes/modeStore';
+import { subscribeDeferred } from '../modes/subscribeDeferred';
 import type { PlayerStore } from '../players/playerStore';
 import type { SettingsStore } from '../settings/settingsStore';
 
@@ -43,7 +45,7 @@ interface WorkoutStatus {
   activeWorkout: WorkoutSession | null;
 }
 
-export type WorkoutState = WorkoutStatus & WorkoutActions;
+type WorkoutState = WorkoutStatus & WorkoutActions;
 export type WorkoutStore = StoreApi<WorkoutState>;
 
 interface WorkoutStoreDependencies {
@@ -86,8 +88,7 @@ export function createWorkoutStore({
   }
 
   function getSwings(sessionId: string): SwingSummary[] {
-    const { summaries } = swingRepository.state.getState();
-    return summaries.filter((swing) => swing.sessionId === sessionId);
+    return selectSessionSwings(swingRepository.state.getState().summaries, sessionId);
   }
 
   function getSelection(): Pick<Session, 'playerId' | 'sportId'> {
@@ -190,9 +191,9 @@ export function createWorkoutStore({
     modeStore.getState().leaveMode('workout');
   }
 
-  /** Activates the workout of a killed app in its paused state, unless the user has moved on. */
+  /** Activates the workout of a killed app in its paused state, or ends it if the phone is in other use. */
   function restoreWorkout(): void {
-    for (const session of sessionRepository.state.getState().itemsById.values()) {
+    for (const session of sessionRepository.listItems()) {
       if (!hasActiveWorkout(session) || session.id === activeSessionId.getState()) continue;
       const { session: phoneSession, source } = measurementStore.getState();
       const isIdle = !phoneSession && source === 'phone' && !modeStore.getState().activeMode;
@@ -206,8 +207,9 @@ export function createWorkoutStore({
     }
   }
 
-  /** Follows a deleted or restored swing. Ends a workout whose session or player has gone. */
+  /** Follows a deleted or restored swing. Ends a workout whose session or player is deleted. */
   function reconcileWorkout(): void {
+    if (activeSessionId.getState() === null) return;
     const session = getActiveSession();
     if (session && isSelected(session)) dispatchSwings();
     else endWorkout();
@@ -221,12 +223,10 @@ export function createWorkoutStore({
 
   onHistoryComplete(repositories, restoreWorkout);
 
-  for (const source of [sessionRepository.state, swingRepository.state, playerStore]) {
-    source.subscribe(() => {
-      // Deferred, so that every listener of the controller has handled a swing before it ends a set.
-      if (activeSessionId.getState() !== null) void Promise.resolve().then(reconcileWorkout);
-    });
-  }
+  subscribeDeferred(
+    [sessionRepository.state, swingRepository.state, playerStore],
+    reconcileWorkout,
+  );
 
   return createMirrorStore<WorkoutStatus, WorkoutActions>(
     [activeSessionId, sessionRepository.state],

@@ -9,8 +9,12 @@ import { recordMotion } from '@dev/simulator/sensorModel';
 import { createSwing } from '@dev/simulator/swings';
 import type { StorageSeed } from '@dev/testing/seedStorage';
 
-import { launchSeededApp, type TestApp } from '../../__tests__/testApp';
-import { advanceTime, killAndRelaunch } from '../../workouts/__tests__/workoutApp';
+import {
+  advanceTime,
+  killAndRelaunch,
+  launchSeededApp,
+  type TestApp,
+} from '../../__tests__/testApp';
 
 export const MAYA = buildPlayer({ id: buildId('maya'), name: 'Maya' });
 export const LEO = buildPlayer({ id: buildId('leo'), name: 'Leo', handed: 'left' });

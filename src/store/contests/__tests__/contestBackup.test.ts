@@ -10,13 +10,13 @@ import {
   restartApp,
 } from './contestApp';
 import {
+  advanceTime,
   createBackupText,
   createSeededStorage,
   launchApp,
   launchSeededApp,
   restoreBackup,
 } from '../../__tests__/testApp';
-import { advanceTime } from '../../workouts/__tests__/workoutApp';
 
 const SPEEDS_KMH = { [FIRST_PLAYER_ID]: [80, 81], [LEO.id]: [90, 91] };
 const RUNNING_CONTEST = buildRunningContest(SPEEDS_KMH);

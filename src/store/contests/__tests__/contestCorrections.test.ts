@@ -10,8 +10,7 @@ import {
   restartApp,
   startTurn,
 } from './contestApp';
-import { getListedIds, getSessions, launchSeededApp } from '../../__tests__/testApp';
-import { advanceTime } from '../../workouts/__tests__/workoutApp';
+import { advanceTime, getListedIds, getSessions, launchSeededApp } from '../../__tests__/testApp';
 
 /** After the first round. */
 const SEED = buildRunningContest({ [MAYA.id]: [80, 95], [LEO.id]: [90, 91] });

@@ -16,8 +16,7 @@ import {
   restartApp,
   startTurn,
 } from './contestApp';
-import { getListedIds, getSessions, type TestApp } from '../../__tests__/testApp';
-import { advanceTime } from '../../workouts/__tests__/workoutApp';
+import { advanceTime, getListedIds, getSessions, type TestApp } from '../../__tests__/testApp';
 
 const SEED_COUNT = 30;
 const MAX_STEP_COUNT = 50;

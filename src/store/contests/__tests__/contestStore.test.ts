@@ -21,6 +21,7 @@ import {
 } from './contestApp';
 import { relaunchAfterEachWrite } from '../../__tests__/relaunchAfterEachWrite';
 import {
+  advanceTime,
   createSeededStorage,
   getListedIds,
   getSelectedPlayer,
@@ -31,7 +32,6 @@ import {
   startApp,
   type TestApp,
 } from '../../__tests__/testApp';
-import { advanceTime } from '../../workouts/__tests__/workoutApp';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());

@@ -4,18 +4,22 @@ import type { WorkoutPlan } from '@/logic/models/workout';
 import { createRandom, type Random } from '@dev/simulator/random';
 
 import {
-  advanceTime,
   getActiveWorkout,
   getRestMs,
   getSetIndexes,
-  isMeasuring,
-  killAndRelaunch,
   launchWorkout,
   playCountedSwings,
   playSwing,
   SWING_DURATION_MS,
 } from './workoutApp';
-import { getListedIds, getSessions, type TestApp } from '../../__tests__/testApp';
+import {
+  advanceTime,
+  getListedIds,
+  getSessions,
+  isMeasuring,
+  killAndRelaunch,
+  type TestApp,
+} from '../../__tests__/testApp';
 
 const SEED_COUNT = 60;
 const MAX_STEP_COUNT = 40;

@@ -4,7 +4,7 @@ import { concatenateMotions, createRest } from '@dev/simulator/motion';
 import { recordMotion } from '@dev/simulator/sensorModel';
 import type { StorageSeed } from '@dev/testing/seedStorage';
 
-import { launchSeededApp, relaunchApp, type TestApp } from '../../__tests__/testApp';
+import { advanceTime, launchSeededApp, type TestApp } from '../../__tests__/testApp';
 import { TENNIS_SWING } from '../../measurement/__tests__/measuringApp';
 
 export const REST_MS = 10_000;
@@ -22,12 +22,6 @@ export const TEST_PLAN: WorkoutPlan = {
 const SWING_MOTION = concatenateMotions([createRest(300), TENNIS_SWING]);
 const SWING_SAMPLES = recordMotion(SWING_MOTION);
 export const SWING_DURATION_MS = Math.ceil(SWING_MOTION.durationMs);
-
-/** Runs the timers synchronously, which is much faster at 100 Hz, and then the pending writes. */
-export async function advanceTime(durationMs: number) {
-  jest.advanceTimersByTime(durationMs);
-  await jest.advanceTimersByTimeAsync(0);
-}
 
 export async function playSwing({ motionSource }: TestApp, durationMs = SWING_DURATION_MS) {
   // The fake would keep the samples until the sensors start.
@@ -51,19 +45,6 @@ export async function launchWorkout(swingCount = 0, seed: StorageSeed = {}, plan
   return app;
 }
 
-/** Stops every running app without a life-cycle event. */
-export function killApp() {
-  const nowMs = Date.now();
-  // This also resets the fake clock.
-  jest.clearAllTimers();
-  jest.setSystemTime(nowMs);
-}
-
-export function killAndRelaunch(app: TestApp) {
-  killApp();
-  return relaunchApp(app);
-}
-
 export function getActiveWorkout({ workoutStore }: TestApp) {
   return workoutStore.getState().activeWorkout?.workout;
 }
@@ -75,8 +56,4 @@ export function getRestMs(app: TestApp) {
 
 export function getSetIndexes({ swingStore }: TestApp) {
   return swingStore.getState().summaries.map(({ set }) => set?.index);
-}
-
-export function isMeasuring({ measurementStore }: TestApp) {
-  return measurementStore.getState().session?.state === 'measuring';
 }

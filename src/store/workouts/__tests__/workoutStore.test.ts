@@ -1,13 +1,9 @@
 import { buildPlayer, buildSwing } from '@dev/fixtures/builders';
 
 import {
-  advanceTime,
   getActiveWorkout,
   getRestMs,
   getSetIndexes,
-  isMeasuring,
-  killAndRelaunch,
-  killApp,
   launchWorkout,
   playCountedSwings,
   playSwing,
@@ -15,9 +11,13 @@ import {
   TEST_PLAN,
 } from './workoutApp';
 import {
+  advanceTime,
   createBackupText,
   getListedIds,
   getSessions,
+  isMeasuring,
+  killAndRelaunch,
+  killApp,
   launchApp,
   readSharedFile,
   restoreBackup,
