@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useCallback, type ReactNode } from 'react';
 
-import { useRangeFormatter } from '@/components/progress/RangeControl';
 import { usePlayerRanking } from '@/components/ranking/usePlayerRanking';
 import { ReportStepper } from '@/components/report/ReportStepper';
+import { useRangeFormatter } from '@/components/ui/inputs/RangeControl';
 import { Screen } from '@/components/ui/screen/Screen';
 import { useFocusedSummaries } from '@/hooks/useFocusedSummaries';
 import { useLocalization } from '@/hooks/useLocalization';

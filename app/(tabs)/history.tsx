@@ -2,6 +2,10 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { HistoryList } from '@/components/history/HistoryList';
+import {
+  useSessionExpansion,
+  type SessionExpansion,
+} from '@/components/history/useSessionExpansion';
 import { PlayerSwitcher } from '@/components/players/PlayerSwitcher';
 import { openMeasure } from '@/components/shell/navigation';
 import { HistoryLoadGate } from '@/components/storage/HistoryLoadGate';
@@ -13,7 +17,6 @@ import { ScreenHeader } from '@/components/ui/screen/ScreenHeader';
 import { SPORT_GLYPHS } from '@/components/ui/sportGlyphs';
 import { useLocalization } from '@/hooks/useLocalization';
 import { usePlayerId } from '@/hooks/useSelectedPlayer';
-import { useSessionExpansion, type SessionExpansion } from '@/hooks/useSessionExpansion';
 import { useSportOptions } from '@/hooks/useSportOptions';
 import { useSportSwings } from '@/hooks/useSportSwings';
 import type { SportId } from '@/logic/models/sport';

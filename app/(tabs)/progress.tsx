@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { PlayerSwitcher } from '@/components/players/PlayerSwitcher';
 import { ProgressCharts } from '@/components/progress/ProgressCharts';
-import { RangeControl } from '@/components/progress/RangeControl';
 import { RecordAndGoalCard } from '@/components/progress/RecordAndGoalCard';
 import { RecordCard } from '@/components/progress/RecordCard';
 import { useProgressLink } from '@/components/progress/useProgressLink';
@@ -12,6 +11,7 @@ import { HistoryLoadGate } from '@/components/storage/HistoryLoadGate';
 import { StorageNotice } from '@/components/storage/StorageNotice';
 import { ToastSpacer } from '@/components/toasts/ToastSpacer';
 import { AppText } from '@/components/ui/AppText';
+import { RangeControl } from '@/components/ui/inputs/RangeControl';
 import { SportFilter } from '@/components/ui/inputs/SportFilter';
 import { Screen, ScreenScrollView } from '@/components/ui/screen/Screen';
 import { ScreenHeader } from '@/components/ui/screen/ScreenHeader';

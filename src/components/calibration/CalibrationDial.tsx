@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
-import type { CalibrationStatus } from '@/hooks/useCalibrationFlow';
+import type { CalibrationStatus } from '@/components/calibration/useCalibrationFlow';
 import { useColors } from '@/hooks/useTheme';
 import type { ColorName } from '@/theme/colors';
 

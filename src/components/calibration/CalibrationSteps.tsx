@@ -1,7 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
-import { useCalibrationFlow } from '@/hooks/useCalibrationFlow';
+import { useCalibrationFlow } from '@/components/calibration/useCalibrationFlow';
 import { useLocalization } from '@/hooks/useLocalization';
 import { CALIBRATION_DURATION_MS } from '@/logic/motion/calibration';
 import { MS_PER_S } from '@/logic/motion/physics';

@@ -9,7 +9,7 @@ import type { Contest } from '@/logic/models/contest';
 
 import { openContestResult } from './navigation';
 import { useOutcomeText } from './useOutcomeText';
-import { ModeRow } from '../modes/ModeRow';
+import { DetailRow } from '../ui/cards/DetailRow';
 import { SPORT_GLYPHS } from '../ui/sportGlyphs';
 
 interface PastContestRowProps {
@@ -25,7 +25,7 @@ export function PastContestRow({ contest, history }: PastContestRowProps): React
   const outcome = useOutcomeText(contest, standings);
 
   return (
-    <ModeRow
+    <DetailRow
       glyph={SPORT_GLYPHS[contest.sportId]}
       title={outcome}
       details={[

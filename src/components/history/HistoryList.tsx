@@ -2,7 +2,7 @@ import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { SessionExpansion } from '@/hooks/useSessionExpansion';
+import type { SessionExpansion } from '@/components/history/useSessionExpansion';
 import type { SwingSummary } from '@/logic/models/swing';
 import { buildHistoryItems, groupHistoryDays, type HistoryItem } from '@/logic/stats/historyItems';
 import { SPACING } from '@/theme/metrics';

@@ -9,12 +9,12 @@ import { useWorkoutStore } from '@/hooks/useStores';
 import { WORKOUT_KINDS, type WorkoutKind } from '@/logic/models/workout';
 import { createWorkoutPlan } from '@/logic/workouts/workoutPlans';
 
-import { ModeRow } from './ModeRow';
 import { openContestSetup } from '../contest/navigation';
 import { openProgramme } from '../programme/navigation';
 import { ProgrammeCard } from '../programme/ProgrammeCard';
 import { AppText } from '../ui/AppText';
 import { CardList } from '../ui/cards/CardList';
+import { DetailRow } from '../ui/cards/DetailRow';
 import { Sheet, type SheetVisibilityProps } from '../ui/screen/Sheet';
 import { CustomVolumeFields } from '../workout/CustomVolumeFields';
 import { WORKOUT_GLYPHS } from '../workout/workoutGlyphs';
@@ -61,14 +61,14 @@ export function ModeSheet({ closeSheet, onDismiss, ...sheetProps }: ModeSheetPro
   return (
     <Sheet title={translate('modes.title')} onDismiss={handleDismiss} {...sheetProps}>
       <CardList>
-        <ModeRow
+        <DetailRow
           glyph={InfinityGlyph}
           title={translate('modes.free')}
           details={[translate('modes.freeHint')]}
           isSelected
           onPress={() => closeSheet()}
         />
-        <ModeRow
+        <DetailRow
           glyph={Podium}
           title={translate('contest.name')}
           details={[translate('contest.hint')]}
@@ -80,7 +80,7 @@ export function ModeSheet({ closeSheet, onDismiss, ...sheetProps }: ModeSheetPro
       </AppText>
       <CardList>
         {plans.map((plan) => (
-          <ModeRow
+          <DetailRow
             key={plan.kind}
             glyph={WORKOUT_GLYPHS[plan.kind]}
             title={translate(`workout.kinds.${plan.kind}`)}

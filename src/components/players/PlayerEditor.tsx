@@ -2,10 +2,10 @@ import Hand from 'lucide-react-native/icons/hand';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 
+import { useNameDraft } from '@/components/players/useNameDraft';
 import { useDisplayName } from '@/hooks/useDisplayName';
 import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
 import { useLocalization } from '@/hooks/useLocalization';
-import { useNameDraft } from '@/hooks/useNameDraft';
 import { usePlayerId } from '@/hooks/useSelectedPlayer';
 import { useMeasurementStore, usePlayerStore, useContestStore } from '@/hooks/useStores';
 import { FIRST_PLAYER_ID, type Player } from '@/logic/models/player';

@@ -9,7 +9,7 @@ import { getDayIndex, getDayStart } from '@/logic/time/localTime';
 import { SPACING } from '@/theme/metrics';
 
 import { describeDoneCount, getHeadline } from './programmeTexts';
-import { ReportChart } from '../report/ReportChart';
+import { DailyBestChart } from '../share/DailyBestChart';
 import { ShareCardFrame } from '../share/ShareCardFrame';
 import { ShareCardHeading } from '../share/ShareCardHeading';
 import { AppText } from '../ui/AppText';
@@ -52,7 +52,7 @@ export function ProgrammeShareCard({ progress, finalResult }: ProgrammeShareCard
         <QuantityText quantity={quantity} variant="reading" color="accentText" />
       </View>
       {days.length > 0 && (
-        <ReportChart
+        <DailyBestChart
           days={days}
           formatDay={(dayIndex) => formatDate(getDayStart(dayIndex), 'monthDay')}
         />

@@ -7,8 +7,7 @@ import { useLocalization } from '@/hooks/useLocalization';
 import { convertFromKmh } from '@/logic/speedUnits';
 import type { Progress } from '@/logic/stats/progress';
 
-import { getSwingCountDomain } from './swingCountAxis';
-import { formatPeriod, getPeriodCenter, getTimeDomain } from './timeAxis';
+import { formatPeriod, getPeriodCenter, getSwingCountDomain, getTimeDomain } from './chartAxes';
 import { Chart } from '../ui/charts/Chart';
 import { AreaCurve, LineCurve, PointMarker } from '../ui/charts/Curves';
 import { GoalLine } from '../ui/charts/GoalLine';

@@ -4,9 +4,14 @@ import { useLocalization } from '@/hooks/useLocalization';
 import type { PeriodUnit } from '@/logic/stats/periods';
 import type { Progress } from '@/logic/stats/progress';
 
+import {
+  buildTimeTicks,
+  formatPeriod,
+  getPeriodCenter,
+  getSwingCountDomain,
+  getTimeDomain,
+} from './chartAxes';
 import { ChartHeading } from './ChartHeading';
-import { getSwingCountDomain } from './swingCountAxis';
-import { buildTimeTicks, formatPeriod, getPeriodCenter, getTimeDomain } from './timeAxis';
 import { AppText } from '../ui/AppText';
 import { Bars } from '../ui/charts/Bars';
 import { Chart } from '../ui/charts/Chart';

@@ -8,8 +8,8 @@ import type { PlayerReport } from '@/logic/stats/playerReport';
 import { getDayIndex, getDayStart } from '@/logic/time/localTime';
 import { SPACING } from '@/theme/metrics';
 
-import { ReportChart } from './ReportChart';
 import { ChangeText } from '../ranking/ChangeText';
+import { DailyBestChart } from '../share/DailyBestChart';
 import { ShareCardFrame } from '../share/ShareCardFrame';
 import { ShareCardHeading } from '../share/ShareCardHeading';
 import { AppText } from '../ui/AppText';
@@ -75,7 +75,7 @@ export function ReportCard({ report, title, comment }: ReportCardProps): ReactNo
           <AppText color="textSecondary">{translate('progress.firstDay')}</AppText>
         )}
       </View>
-      {dailyBests.length > 0 && <ReportChart days={dailyBests} formatDay={formatDay} />}
+      {dailyBests.length > 0 && <DailyBestChart days={dailyBests} formatDay={formatDay} />}
       {comment !== '' && (
         <UserText variant="quote" style={styles.comment}>
           {translate('report.quote', { comment: isolateUserText(comment, direction) })}

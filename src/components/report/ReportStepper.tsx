@@ -17,7 +17,7 @@ import { ShareControls } from '../share/ShareControls';
 import { closeScreen } from '../shell/navigation';
 import { HistoryLoadGate } from '../storage/HistoryLoadGate';
 import { StorageNotice } from '../storage/StorageNotice';
-import { CountedTextField } from '../swing/CountedTextField';
+import { ParagraphField } from '../ui/inputs/ParagraphField';
 import { layoutStyles } from '../ui/layoutStyles';
 import { EmptyState } from '../ui/screen/EmptyState';
 import { ScreenFooter, ScreenScrollView } from '../ui/screen/Screen';
@@ -85,7 +85,7 @@ function ReportSteps({
           <ShareCardPreview ref={previewRef}>
             <ReportCard report={report} title={title} comment={normalizeLine(comment)} />
           </ShareCardPreview>
-          <CountedTextField
+          <ParagraphField
             // A reused field would commit a pending autocorrection to the next player's comment.
             key={playerId}
             label={translate('report.comment')}

@@ -4,7 +4,7 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactNode, RefObject } from 'react';
 import { StyleSheet, type View } from 'react-native';
 
-import { useImageShare } from '@/hooks/useImageShare';
+import { useImageShare } from '@/components/share/useImageShare';
 import { useLocalization } from '@/hooks/useLocalization';
 import { BUTTON_HEIGHT, RADIUS } from '@/theme/metrics';
 

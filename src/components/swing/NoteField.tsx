@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useNoteDraft } from '@/components/swing/useNoteDraft';
 import { useLocalization } from '@/hooks/useLocalization';
-import { useNoteDraft } from '@/hooks/useNoteDraft';
 import { MAX_NOTE_LENGTH, type Swing } from '@/logic/models/swing';
 
-import { CountedTextField } from './CountedTextField';
+import { ParagraphField } from '../ui/inputs/ParagraphField';
 
 interface NoteFieldProps {
   swing: Swing;
@@ -22,7 +22,7 @@ export function NoteField({ swing, onFocusChange }: NoteFieldProps): ReactNode {
   }
 
   return (
-    <CountedTextField
+    <ParagraphField
       label={translate('swing.note')}
       placeholder={translate('swing.notePlaceholder')}
       value={text}

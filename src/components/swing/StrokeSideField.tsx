@@ -4,7 +4,7 @@ import { useLocalization } from '@/hooks/useLocalization';
 import { useSwingStore } from '@/hooks/useStores';
 import { STROKE_SIDES, type StrokeSide, type Swing } from '@/logic/models/swing';
 
-import { LabelledField } from './LabelledField';
+import { LabelledField } from '../ui/inputs/LabelledField';
 import { SegmentedControl } from '../ui/inputs/SegmentedControl';
 
 /** Lets the user set the stroke side, or correct the one that was detected in tennis. */

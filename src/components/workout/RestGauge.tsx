@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useRemainingRestMs } from '@/components/workout/useRemainingRestMs';
 import { useLocalization } from '@/hooks/useLocalization';
-import { useRemainingRestMs } from '@/hooks/useRemainingRestMs';
 import { useColors } from '@/hooks/useTheme';
 import { joinSpokenDetails } from '@/i18n/joinDetails';
 import type { WorkoutRest } from '@/logic/models/workout';

@@ -4,9 +4,9 @@ import { FIRST_PLAYER_ID, type Player } from '@/logic/models/player';
 import { validateName, type NameError } from '@/logic/players/playerNames';
 import { normalizeLine } from '@/logic/userText';
 
-import { useDisplayName } from './useDisplayName';
-import { useServices } from './useServices';
-import { usePlayerStore } from './useStores';
+import { useDisplayName } from '../../hooks/useDisplayName';
+import { useServices } from '../../hooks/useServices';
+import { usePlayerStore } from '../../hooks/useStores';
 
 export interface NameDraft {
   text: string;

@@ -3,8 +3,8 @@ import type { View } from 'react-native';
 
 import type { ImageSize } from '@/services/types';
 
-import { useServices } from './useServices';
-import { useToastStore } from './useStores';
+import { useServices } from '../../hooks/useServices';
+import { useToastStore } from '../../hooks/useStores';
 
 interface ImageShare {
   isSharing: boolean;

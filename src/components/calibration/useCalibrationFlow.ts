@@ -3,8 +3,8 @@ import { useEffect, useState } from 'react';
 import type { CalibrationResult } from '@/logic/motion/calibration';
 import { startCalibrationCapture } from '@/store/measurement/calibrationCapture';
 
-import { useServices } from './useServices';
-import { useCalibrationStore, useMeasurementStore } from './useStores';
+import { useServices } from '../../hooks/useServices';
+import { useCalibrationStore, useMeasurementStore } from '../../hooks/useStores';
 
 export type CalibrationStatus =
   'ready' | 'sampling' | 'saved' | 'saveFailed' | Exclude<CalibrationResult['outcome'], 'valid'>;

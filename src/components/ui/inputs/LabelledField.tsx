@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/theme/metrics';
 
-import { AppText } from '../ui/AppText';
-import { Row } from '../ui/Row';
+import { AppText } from '../AppText';
+import { Row } from '../Row';
 
 interface LabelledFieldProps {
   label: string;

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useLocalization } from '@/hooks/useLocalization';
 import { PROGRESS_RANGES, RANGE_DAY_COUNTS, type ProgressRange } from '@/logic/stats/progress';
 
-import { SegmentedControl } from '../ui/inputs/SegmentedControl';
+import { SegmentedControl } from './SegmentedControl';
 
 export function useRangeFormatter(): (range: ProgressRange) => string {
   const { translate } = useLocalization();

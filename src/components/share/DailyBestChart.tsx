@@ -35,14 +35,14 @@ function selectLabelledIndexes(days: readonly DailyBest[], points: readonly Plot
   );
 }
 
-interface ReportChartProps {
+interface DailyBestChartProps {
   /** Not empty, and oldest first. */
   days: readonly DailyBest[];
   formatDay: (dayIndex: number) => string;
 }
 
 /** Daily bests on a true time scale. It fills the free height of a share card. */
-export function ReportChart({ days, formatDay }: ReportChartProps): ReactNode {
+export function DailyBestChart({ days, formatDay }: DailyBestChartProps): ReactNode {
   const { formatSpeed } = useLocalization();
   const { width, height, onLayout } = useLayoutSize();
   const xDomain = [days[0].dayIndex, days[days.length - 1].dayIndex];

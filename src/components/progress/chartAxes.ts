@@ -7,6 +7,7 @@ import type { AxisTick, Domain } from '../ui/charts/plot';
 
 /** On a longer axis, a day and month without the year would be ambiguous. */
 const MAX_YEARLESS_DAY_COUNT = 330;
+const MIN_AXIS_SWING_COUNT = 10;
 
 /** Returns the x value of `period`, in days. */
 export function getPeriodCenter({ firstDayIndex, lastDayIndex }: DayRange): number {
@@ -15,6 +16,10 @@ export function getPeriodCenter({ firstDayIndex, lastDayIndex }: DayRange): numb
 
 export function getTimeDomain({ axis }: Progress): Domain {
   return [axis.firstDayIndex - 0.5, axis.lastDayIndex + 0.5];
+}
+
+export function getSwingCountDomain({ maxPeriodSwingCount }: Progress): Domain {
+  return [0, Math.max(maxPeriodSwingCount, MIN_AXIS_SWING_COUNT)];
 }
 
 /** Labels the first, middle and last day of the axis. */

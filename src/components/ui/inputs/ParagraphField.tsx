@@ -4,16 +4,16 @@ import type { TextInputProps } from 'react-native';
 import { useLocalization } from '@/hooks/useLocalization';
 
 import { LabelledField } from './LabelledField';
-import { TextField } from '../ui/inputs/TextField';
+import { TextField } from './TextField';
 
-interface CountedTextFieldProps extends TextInputProps {
+interface ParagraphFieldProps extends TextInputProps {
   label: string;
   value: string;
   maxLength: number;
 }
 
 /** A labelled field for one wrapping paragraph, with a count of its characters. */
-export function CountedTextField({ label, ...inputProps }: CountedTextFieldProps): ReactNode {
+export function ParagraphField({ label, ...inputProps }: ParagraphFieldProps): ReactNode {
   const { formatNumber } = useLocalization();
   const counter = `${formatNumber(inputProps.value.length)} / ${formatNumber(inputProps.maxLength)}`;
 

@@ -5,15 +5,15 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { joinDetails, joinSpokenDetails } from '@/i18n/joinDetails';
 import { SPACING, TIGHT_SPACING } from '@/theme/metrics';
 
-import { AppText } from '../ui/AppText';
-import { Chevron } from '../ui/Chevron';
-import { GlyphTile } from '../ui/GlyphTile';
-import { Icon, type Glyph } from '../ui/Icon';
-import { layoutStyles } from '../ui/layoutStyles';
-import { Touchable } from '../ui/Touchable';
-import { UserText } from '../ui/UserText';
+import { AppText } from '../AppText';
+import { Chevron } from '../Chevron';
+import { GlyphTile } from '../GlyphTile';
+import { Icon, type Glyph } from '../Icon';
+import { layoutStyles } from '../layoutStyles';
+import { Touchable } from '../Touchable';
+import { UserText } from '../UserText';
 
-interface ModeRowProps {
+interface DetailRowProps {
   glyph: Glyph;
   title: string;
   /** Independent facts, shown in one line under `title`. */
@@ -24,15 +24,15 @@ interface ModeRowProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** One entry of the mode sheet, or of the past contests. */
-export function ModeRow({
+/** A pressable row with an icon tile, a title and a line of details. */
+export function DetailRow({
   glyph,
   title,
   details,
   isSelected,
   onPress,
   style,
-}: ModeRowProps): ReactNode {
+}: DetailRowProps): ReactNode {
   return (
     <Touchable
       accessibilityLabel={joinSpokenDetails(title, ...details)}
