@@ -57,6 +57,12 @@ test('Start works without scrolling at 200 % text', async ({ app, page }) => {
   await expect(getButton(page, 'Stop')).toBeInViewport({ ratio: 1 });
 });
 
+test('the gauge is in view at 200 % text, before calibration too', async ({ app, page }) => {
+  await app.openApp({ fontScale });
+
+  await expect(page.getByRole('img', { name: /^Live speed, / })).toBeInViewport({ ratio: 1 });
+});
+
 for (const [groupName, { seed, states }] of Object.entries(SCREEN_GROUPS)) {
   test(`the screens of ${groupName} fit 200 % text`, async ({ app, page }) => {
     test.slow();

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useCurrentSession } from '@/hooks/useCurrentSession';
 import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
@@ -22,6 +22,8 @@ import { FullBleed } from '../ui/screen/Screen';
 /** The contents of Measure unless a workout or a contest is active. */
 export function FreeSwingsView(): ReactNode {
   const styles = useIsCompactScreen() ? compactStyles : regularStyles;
+  // With large text, a banner above the gauge would push the reading out of view.
+  const hasLargeText = useWindowDimensions().fontScale > 1;
   const sportId = useSelectedSport();
   const playerId = useSelectedPlayer().id;
   const session = useCurrentSession();
@@ -36,8 +38,9 @@ export function FreeSwingsView(): ReactNode {
           <SportChips />
         </FullBleed>
         <StorageNotice />
-        <CalibrationBanner />
+        {!hasLargeText && <CalibrationBanner />}
         <GaugePanel lastSwing={sessionStats?.swings.at(-1)} />
+        {hasLargeText && <CalibrationBanner />}
         <MeasureTiles sessionStats={sessionStats} />
         <View style={styles.activity}>
           <ActivityPanel sessionStats={sessionStats} />

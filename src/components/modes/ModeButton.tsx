@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useLocalization } from '@/hooks/useLocalization';
 import { createStylesHook } from '@/hooks/useTheme';
 import { BUTTON_HEIGHT, SPACING } from '@/theme/metrics';
+import { TEXT_VARIANTS } from '@/theme/typography';
 
 import { ModeSheet } from './ModeSheet';
 import { AppText } from '../ui/AppText';
@@ -29,7 +30,12 @@ export function ModeButton(): ReactNode {
         onPress={openSheet}
         style={[surface, styles.button]}
       >
-        <AppText variant="bodyStrong" align="center" style={layoutStyles.shrink}>
+        <AppText
+          variant="bodyStrong"
+          maxFontSizeMultiplier={TEXT_VARIANTS.button.maxScale}
+          align="center"
+          style={layoutStyles.shrink}
+        >
           {label}
         </AppText>
         <Icon glyph={ChevronUp} size="md" />

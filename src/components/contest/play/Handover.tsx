@@ -84,7 +84,7 @@ export function Handover({ contest, swings }: ActiveContestProps): ReactNode {
           isDisabled={!hasSensors}
           onPress={startTurn}
         />
-        <Row isJustified gap="lg" style={[styles.actions, swings.length === 0 && styles.centered]}>
+        <Row gap="lg" style={styles.actions}>
           {swings.length > 0 && <RedoButton swings={swings} />}
           <TextButton
             // A new control for each turn, so that a double tap skips only one player.
@@ -101,6 +101,5 @@ export function Handover({ contest, swings }: ActiveContestProps): ReactNode {
 
 const styles = StyleSheet.create({
   // The buttons' touch targets supply the spacing around their labels.
-  actions: { marginVertical: -SPACING.sm, paddingHorizontal: SPACING.lg },
-  centered: { justifyContent: 'center' },
+  actions: { flexWrap: 'wrap', justifyContent: 'space-around', marginVertical: -SPACING.sm },
 });

@@ -15,7 +15,7 @@ import { CardList } from '../../ui/cards/CardList';
 import { SegmentedControl } from '../../ui/inputs/SegmentedControl';
 import { SportFilter } from '../../ui/inputs/SportFilter';
 import { StepperRow } from '../../ui/inputs/StepperRow';
-import { ScreenFooter, ScreenScrollView } from '../../ui/screen/Screen';
+import { AndroidKeyboardInset, ScreenFooter, ScreenScrollView } from '../../ui/screen/Screen';
 import { openActiveContest } from '../navigation';
 import { SensorNotice, useHasSensors } from '../SensorNotice';
 
@@ -42,43 +42,45 @@ export function ContestSetupForm({ initialSetup }: { initialSetup: ContestSetup 
 
   return (
     <>
-      <ScreenScrollView automaticallyAdjustKeyboardInsets keyboardDismissMode="on-drag">
-        <StorageNotice />
-        <SensorNotice />
-        <SportFilter
-          options={sportOptions}
-          selectedValue={setup.sportId}
-          onSelect={(sportId) => updateSetup({ sportId })}
-        />
-        <CardList>
-          <StepperRow
-            label={translate('contest.setup.rounds')}
-            value={setup.roundCount}
-            range={ROUND_COUNT_RANGE}
-            onChange={(roundCount) => updateSetup({ roundCount })}
+      <AndroidKeyboardInset>
+        <ScreenScrollView automaticallyAdjustKeyboardInsets keyboardDismissMode="on-drag">
+          <StorageNotice />
+          <SensorNotice />
+          <SportFilter
+            options={sportOptions}
+            selectedValue={setup.sportId}
+            onSelect={(sportId) => updateSetup({ sportId })}
           />
-          <StepperRow
-            label={translate('contest.setup.turnSwings')}
-            value={setup.turnSwingCount}
-            range={TURN_SWING_COUNT_RANGE}
-            onChange={(turnSwingCount) => updateSetup({ turnSwingCount })}
+          <CardList>
+            <StepperRow
+              label={translate('contest.setup.rounds')}
+              value={setup.roundCount}
+              range={ROUND_COUNT_RANGE}
+              onChange={(roundCount) => updateSetup({ roundCount })}
+            />
+            <StepperRow
+              label={translate('contest.setup.turnSwings')}
+              value={setup.turnSwingCount}
+              range={TURN_SWING_COUNT_RANGE}
+              onChange={(turnSwingCount) => updateSetup({ turnSwingCount })}
+            />
+          </CardList>
+          <SegmentedControl
+            accessibilityLabel={translate('contest.setup.scoring')}
+            options={SCORING_METHODS.map((value) => ({
+              value,
+              label: translate(`contest.scoring.${value}`),
+            }))}
+            selectedValue={setup.scoring}
+            onSelect={(scoring) => updateSetup({ scoring })}
           />
-        </CardList>
-        <SegmentedControl
-          accessibilityLabel={translate('contest.setup.scoring')}
-          options={SCORING_METHODS.map((value) => ({
-            value,
-            label: translate(`contest.scoring.${value}`),
-          }))}
-          selectedValue={setup.scoring}
-          onSelect={(scoring) => updateSetup({ scoring })}
-        />
-        <ContestantPicker
-          playerIds={setup.playerIds}
-          onChange={(playerIds) => updateSetup({ playerIds })}
-        />
-        <ToastSpacer />
-      </ScreenScrollView>
+          <ContestantPicker
+            playerIds={setup.playerIds}
+            onChange={(playerIds) => updateSetup({ playerIds })}
+          />
+          <ToastSpacer />
+        </ScreenScrollView>
+      </AndroidKeyboardInset>
       <ScreenFooter>
         <Button
           glyph={Podium}
