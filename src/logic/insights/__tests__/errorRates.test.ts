@@ -53,3 +53,18 @@ describe('a linear fade of 12 % over twelve swings, with noise of 4 %', () => {
     expect(rate).toBeGreaterThanOrEqual(0.87);
   });
 });
+
+it('reports six unlabelled forehands, then six backhands 20 % slower, as a fade in at most 5 % of sessions', () => {
+  const scenario: Scenario = {
+    sportId: 'badminton',
+    swingCount: 12,
+    earlierSessionCount: 0,
+    stepRatio: 0.2,
+  };
+
+  const rate = measureRate(2000, (seed) =>
+    drawInsights(scenario, seed).some(({ kind }) => kind === 'fade'),
+  );
+
+  expect(rate).toBeLessThanOrEqual(0.05);
+});

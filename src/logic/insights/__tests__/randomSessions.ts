@@ -24,17 +24,26 @@ export interface Scenario {
   earlierSessionCount: number;
   /** The linear loss of speed from the first swing to the last. */
   fadeRatio?: number;
+  /** The loss of speed between the first half of the swings and the second. */
+  stepRatio?: number;
   /** Puts every second set of three on the other side, at the same speed. */
   hasBothSides?: boolean;
 }
 
 export function drawSession(
-  { sportId, swingCount, fadeRatio = 0, hasBothSides }: Omit<Scenario, 'earlierSessionCount'>,
+  {
+    sportId,
+    swingCount,
+    fadeRatio = 0,
+    stepRatio = 0,
+    hasBothSides,
+  }: Omit<Scenario, 'earlierSessionCount'>,
   { drawItem, drawNormal }: Random,
   dayIndex = 0,
 ) {
   return range(swingCount).map((swingIndex): SwingSummary & { handSpeedAtPeakKmh: number } => {
-    const meanKmh = 100 * (1 - (fadeRatio * swingIndex) / (swingCount - 1));
+    const levelKmh = swingIndex < swingCount / 2 ? 100 : 100 * (1 - stepRatio);
+    const meanKmh = levelKmh * (1 - (fadeRatio * swingIndex) / (swingCount - 1));
     const armKmh = meanKmh * ARM_SHARE * (1 + drawNormal(TERM_NOISE));
     const wristKmh = meanKmh * (1 - ARM_SHARE) * (1 + drawNormal(TERM_NOISE));
     const setIndex = Math.floor(swingIndex / 3);
