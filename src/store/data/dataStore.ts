@@ -119,7 +119,8 @@ export function createDataStore({
     async function shareExport(format: ExportFormat): Promise<TransferResult> {
       if (!(await share.isAvailable())) return { outcome: 'sharingUnavailable' };
       const { date } = formatIsoDateTime(getTimeInZone(Date.now(), locale.getTimeZone()));
-      const writer = await files.createCacheFile(format.getFileName(date));
+      const { players } = repositories.profileRepository.state.getState().value;
+      const writer = await files.createCacheFile(format.getFileName(date, players));
       const counts = await runWithProgress(format.kind, (context) =>
         format.writeContents(writer, context),
       ).finally(writer.closeFile);

@@ -1,7 +1,9 @@
 import chunk from 'lodash/chunk';
 
+import { getCsvFileName } from '@/logic/backup/csvFileName';
 import { formatCsvHeader, formatCsvRows, type CsvDialect } from '@/logic/backup/swingCsv';
 import type { ExportCounts } from '@/logic/backup/transferResults';
+import type { Player } from '@/logic/models/player';
 import type { Swing } from '@/logic/models/swing';
 import type { FileWriter } from '@/services/types';
 import { BACKUP_HEADER_LINE, formatBackupLines } from '@/storage/formats/backupLines';
@@ -15,7 +17,7 @@ const EXPORT_BATCH_ITEM_COUNT = 100;
 export interface ExportFormat {
   kind: 'csv' | 'backup';
   mimeType: string;
-  getFileName: (date: string) => string;
+  getFileName: (date: string, players: readonly Player[]) => string;
   /** The repositories must be loaded. Rejects on a file error. */
   writeContents: (writer: FileWriter, context: TransferContext) => Promise<ExportCounts>;
 }
@@ -118,7 +120,7 @@ export function createCsvFormat(options: CsvOptions): ExportFormat {
   return {
     kind: 'csv',
     mimeType: 'text/csv',
-    getFileName: (date) => `velarc-swings-${date}.csv`,
+    getFileName: (date, players) => getCsvFileName(date, players, options.playerId),
     writeContents: (writer, context) => writeCsv(writer, context, options),
   };
 }

@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 
 import { getSwingKey } from '@/storage/storageKeys';
 import type { FakeStorage } from '@dev/fakes/fakeStorage';
-import { buildId, buildSession, buildSwing } from '@dev/fixtures/builders';
+import { buildId, buildPlayer, buildSession, buildSwing } from '@dev/fixtures/builders';
 
 import {
   createBackupText,
@@ -153,6 +153,15 @@ it('fails a backup whose goals cannot be read', async () => {
   const { dataStore } = await launchApp({ storage });
 
   expect(await dataStore.getState().exportBackup()).toEqual({ outcome: 'storageReadFailed' });
+});
+
+it("names one player's CSV file after that player", async () => {
+  const maya = buildPlayer({ name: 'Maya' });
+  const { dataStore, share } = await launchSeededApp({ otherPlayers: [maya] });
+
+  await dataStore.getState().exportCsv({ playerId: maya.id });
+
+  expect(share.sharedFiles[0].uri).toContain('velarc-swings-Maya-2026-05-01.csv');
 });
 
 describe('a backup with unreadable sessions', () => {
