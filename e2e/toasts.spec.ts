@@ -2,7 +2,14 @@ import type { Locator } from '@playwright/test';
 
 import { buildSwing } from '@dev/fixtures/builders';
 
-import { deleteSwingRow, getSwingRows, pressButton, scrollToEnd, selectTab } from './support/steps';
+import {
+  deleteSwingRow,
+  getButton,
+  getSwingRows,
+  pressButton,
+  scrollToEnd,
+  selectTab,
+} from './support/steps';
 import { expect, test } from './support/test';
 import { SMALL_PHONE_VIEWPORT } from './support/viewports';
 
@@ -47,4 +54,16 @@ test('two toasts at once do not cover the sport chips', async ({ app, page }) =>
   const toast = page.getByRole('alert').filter({ hasText: 'New record' });
   const chip = page.getByRole('radio', { name: 'Tennis', exact: true });
   expect(await getVerticalGap(toast, chip)).toBeGreaterThanOrEqual(0);
+});
+
+test('a toast does not cover a pinned button', async ({ app, page }) => {
+  await app.openApp();
+  await pressButton(page, 'Start');
+  await app.openRoute('/programme');
+
+  await app.interruptApp();
+
+  const toast = page.getByRole('alert').filter({ hasText: /^Measuring was interrupted$/ });
+  const button = getButton(page, 'Start the programme');
+  await expect.poll(() => getVerticalGap(toast, button)).toBeGreaterThanOrEqual(0);
 });

@@ -5,23 +5,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useToastStore } from '@/hooks/useStores';
 import { isErrorToast, SWING_TOAST_KEY, type Toast } from '@/store/toasts/toastStore';
-import { BUTTON_HEIGHT, SPACING, TAB_BAR_HEIGHT, TIGHT_SPACING } from '@/theme/metrics';
+import { SPACING, TAB_BAR_HEIGHT, TIGHT_SPACING } from '@/theme/metrics';
 
 import { MessageToastCard } from './MessageToastCard';
 import { SwingToastCard } from './SwingToastCard';
-
-const FOOTER_HEIGHT = BUTTON_HEIGHT + SPACING.lg;
-
-/** The height of the controls that are pinned to the bottom, by the first segment of the route. */
-const BOTTOM_BAR_HEIGHTS: Partial<Record<string, number>> = {
-  '(tabs)': TAB_BAR_HEIGHT,
-  calibration: FOOTER_HEIGHT,
-  contest: FOOTER_HEIGHT,
-  onboarding: FOOTER_HEIGHT,
-  player: FOOTER_HEIGHT,
-  players: FOOTER_HEIGHT,
-  reports: FOOTER_HEIGHT,
-};
 
 function renderToast(toast: Toast): ReactNode {
   return toast.kind === 'swing' ? (
@@ -38,6 +25,7 @@ function renderToast(toast: Toast): ReactNode {
 export function ToastHost(): ReactNode {
   const allToasts = useToastStore((state) => state.toasts);
   const isSheetOpen = useToastStore((state) => state.openSheetCount > 0);
+  const footerHeight = useToastStore((state) => state.footer?.height);
   const dismissToast = useToastStore((state) => state.dismissToast);
   const insets = useSafeAreaInsets();
   const [firstSegment] = useSegments();
@@ -50,9 +38,10 @@ export function ToastHost(): ReactNode {
   const visibleToasts = isOnMeasure
     ? toasts.slice(-1)
     : toasts.filter((toast) => toast.kind === 'message');
+  const tabBarHeight = firstSegment === '(tabs)' ? TAB_BAR_HEIGHT : 0;
   const position = isOnMeasure
     ? { top: insets.top + TIGHT_SPACING.xs }
-    : { bottom: insets.bottom + (BOTTOM_BAR_HEIGHTS[firstSegment] ?? 0) + SPACING.sm };
+    : { bottom: footerHeight ?? insets.bottom + tabBarHeight + SPACING.sm };
 
   return <View style={[styles.host, position]}>{visibleToasts.map(renderToast)}</View>;
 }

@@ -33,6 +33,8 @@ interface ToastState {
   toasts: readonly Toast[];
   /** While a sheet is open, it shows the error toasts. */
   openSheetCount: number;
+  /** The pinned controls of the focused screen, which toasts stay above. */
+  footer: { height: number } | null;
   /** Replaces a toast with the same `messageKey` and restarts its timeout. */
   showMessage: (message: ToastMessage) => void;
   showSwing: (swingId: string, maxSpeedKmh: number) => void;
@@ -40,6 +42,8 @@ interface ToastState {
   dismissAllToasts: () => void;
   /** Counts a sheet as open until the returned function is called. */
   registerSheet: () => () => void;
+  /** Sets `footer` until the returned function is called, or another footer replaces it. */
+  registerFooter: (height: number) => () => void;
 }
 
 export type ToastStore = StoreApi<ToastState>;
@@ -73,6 +77,7 @@ export function createToastStore(): ToastStore {
     return {
       toasts: [],
       openSheetCount: 0,
+      footer: null,
       showMessage: (message) =>
         showToast({ ...message, kind: 'message', key: message.messageKey }, message.durationMs),
       showSwing: (swingId, maxSpeedKmh) =>
@@ -82,6 +87,13 @@ export function createToastStore(): ToastStore {
       registerSheet() {
         set({ openSheetCount: get().openSheetCount + 1 });
         return () => set({ openSheetCount: get().openSheetCount - 1 });
+      },
+      registerFooter(height) {
+        const footer = { height };
+        set({ footer });
+        return () => {
+          if (get().footer === footer) set({ footer: null });
+        };
       },
     };
   });

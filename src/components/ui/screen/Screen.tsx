@@ -1,4 +1,5 @@
-import type { PropsWithChildren, ReactNode, Ref } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useEffect, type PropsWithChildren, type ReactNode, type Ref } from 'react';
 import {
   KeyboardAvoidingView,
   Platform,
@@ -8,6 +9,8 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useToastStore } from '@/hooks/useStores';
 import { createStylesHook } from '@/hooks/useTheme';
 import { SPACING } from '@/theme/metrics';
 
@@ -74,13 +77,24 @@ export function FullBleed({ children }: PropsWithChildren): ReactNode {
   return <View style={styles.fullBleed}>{children}</View>;
 }
 
-/** Pins a screen's main action above the home indicator. */
+/** Pins a screen's main action above the home indicator, and keeps toasts above it. */
 export function ScreenFooter({ children }: PropsWithChildren): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const paddingBottom = Math.max(insets.bottom + SPACING.xs, SPACING.lg);
+  const { height, onLayout } = useLayoutSize();
+  const isFocused = useIsFocused();
+  const registerFooter = useToastStore((state) => state.registerFooter);
 
-  return <View style={[styles.footer, { paddingBottom }]}>{children}</View>;
+  useEffect(() => {
+    if (isFocused) return registerFooter(height);
+  }, [isFocused, height, registerFooter]);
+
+  return (
+    <View onLayout={onLayout} style={[styles.footer, { paddingBottom }]}>
+      {children}
+    </View>
+  );
 }
 
 const useStyles = createStylesHook((colors) => ({

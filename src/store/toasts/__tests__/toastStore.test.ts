@@ -47,3 +47,24 @@ describe('toastStore', () => {
     expect(getKeys()).toEqual(['storage.editFailed', 'swing']);
   });
 });
+
+describe('registerFooter', () => {
+  it('clears the footer when it is unregistered', () => {
+    const store = createToastStore();
+    const unregisterFooter = store.getState().registerFooter(80);
+
+    unregisterFooter();
+
+    expect(store.getState().footer).toBeNull();
+  });
+
+  it('keeps a later footer when an earlier one is unregistered', () => {
+    const store = createToastStore();
+    const unregisterEarlierFooter = store.getState().registerFooter(80);
+    store.getState().registerFooter(120);
+
+    unregisterEarlierFooter();
+
+    expect(store.getState().footer).toEqual({ height: 120 });
+  });
+});
