@@ -17,6 +17,7 @@ import { RestGauge } from './RestGauge';
 import { GaugeFrame } from '../measure/gauge/GaugeFrame';
 import { SpeedGauge } from '../measure/gauge/SpeedGauge';
 import { RadarEstimate } from '../radar/RadarEstimate';
+import { TempoCaption } from '../tempo/TempoCaption';
 import { AppText } from '../ui/AppText';
 import { useSurfaceStyles } from '../ui/cards/useSurfaceStyles';
 import { layoutStyles } from '../ui/layoutStyles';
@@ -52,6 +53,7 @@ export function WorkoutGauge(props: WorkoutGaugeProps): ReactNode {
         sportId={sportId}
         align="center"
       />
+      {sportId === 'golf' && <TempoCaption tempo={swings.at(-1)?.tempo} />}
       <PhasePrompt {...props} />
     </GaugeFrame>
   );

@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import type { Swing } from '@/logic/models/swing';
+import { createSpeedSetsPlan } from '@/logic/workouts/workoutPlans';
 import { buildArcPath } from '@dev/fixtures/arcPath';
 import { buildSwing } from '@dev/fixtures/builders';
+import { buildWorkoutSeed } from '@dev/fixtures/workoutBuilders';
 import { createSwing } from '@dev/simulator/swings';
 import { renderApp } from '@dev/testing/renderApp';
 import { renderMeasuringApp } from '@dev/testing/renderMeasuringApp';
@@ -64,5 +66,15 @@ describe('Measure in golf', () => {
     await playMotion(services, createSwing({ sportId: 'golf', speedKmh: 110 }));
 
     expect(screen.getByLabelText(/^Tempo, \d\.\d : 1$/)).toBeOnTheScreen();
+  });
+
+  it('shows the last swing’s tempo in a workout', async () => {
+    const plan = createSpeedSetsPlan('golf');
+    const seed = buildWorkoutSeed({ sportId: 'golf', plan, setSpeedsKmh: [[100]], isActive: true });
+    const swing = { ...seed.swings[0], tempo: { backswingMs: 810, downswingMs: 280 } };
+
+    await renderApp({ ...seed, settings, swings: [swing] });
+
+    expect(screen.getByText('Tempo 2.9 : 1')).toBeOnTheScreen();
   });
 });

@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+
+import { useLocalization } from '@/hooks/useLocalization';
+import type { SwingTempo } from '@/logic/models/swing';
+import { getTempoRatio } from '@/logic/stats/tempoStats';
+
+import { AppText } from '../ui/AppText';
+import { NO_VALUE } from '../ui/stats/QuantityText';
+
+/** A line under the gauge. It shows a dash without a `tempo`, so that the gauge does not move. */
+export function TempoCaption({ tempo }: { tempo: SwingTempo | undefined }): ReactNode {
+  const { translate, formatRatio } = useLocalization();
+  const ratio = tempo ? formatRatio(getTempoRatio(tempo)).text : NO_VALUE;
+
+  return (
+    <AppText variant="captionStrong" color="textSecondary" align="center">
+      {translate('tempo.value', { ratio })}
+    </AppText>
+  );
+}
