@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { PastContestsLink } from '@/components/contest/PastContestsLink';
 import { HistoryList } from '@/components/history/HistoryList';
 import {
   useSessionExpansion,
@@ -40,10 +41,15 @@ export default function HistoryScreen(): ReactNode {
         {hasSwings ? (
           <FilteredHistory key={playerId} expansion={expansion} />
         ) : (
-          <EmptyState
-            title={translate('history.empty')}
-            action={{ label: translate('common.goToMeasure'), onPress: openMeasure }}
-          />
+          <>
+            <View style={styles.notice}>
+              <PastContestsLink />
+            </View>
+            <EmptyState
+              title={translate('history.empty')}
+              action={{ label: translate('common.goToMeasure'), onPress: openMeasure }}
+            />
+          </>
         )}
       </HistoryLoadGate>
     </Screen>

@@ -10,6 +10,7 @@ import { SPACING } from '@/theme/metrics';
 import { DayHeader } from './DayHeader';
 import { DeletableSwingRow } from './DeletableSwingRow';
 import { SessionHeader } from './SessionHeader';
+import { PastContestsLink } from '../contest/PastContestsLink';
 import { ToastSpacer } from '../toasts/ToastSpacer';
 import { CardSegment } from '../ui/cards/CardSegment';
 
@@ -63,6 +64,7 @@ export function HistoryList({ swings, hasAllSports, expansion }: HistoryListProp
       getItemType={(item) => item.kind}
       // By default the list anchors its first visible row, which hides new swings above it.
       maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={PastContestsLink}
       ListFooterComponent={ToastSpacer}
       contentContainerStyle={styles.content}
     />

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { range } from 'd3-array';
 
+import { buildSwing } from '@dev/fixtures/builders';
 import { mergeContestSeeds, buildSquadContestSeed } from '@dev/fixtures/contestBuilders';
 import { renderApp } from '@dev/testing/renderApp';
 import { captureSharedView, getButton, getHeading, pressButton } from '@dev/testing/screenSteps';
@@ -93,6 +94,18 @@ it('opens from a contestant’s History', async () => {
   await renderApp({ ...MARCH, url: '/history', selectedPlayerId: MARCH.otherPlayers[1].id });
 
   await pressButton(/Contest, Place 2 of 3/);
+
+  expect(getHeading('Maya wins')).toBeOnTheScreen();
+});
+
+it.each([
+  ['no swings', []],
+  ['other swings', [buildSwing()]],
+])('opens from the History of a non-contestant with %s', async (_condition, ownSwings) => {
+  await renderApp({ ...MARCH, url: '/history', swings: [...MARCH.swings, ...ownSwings] });
+
+  await pressButton('Past contests, 1');
+  await pressButton(/3 players$/);
 
   expect(getHeading('Maya wins')).toBeOnTheScreen();
 });
