@@ -7,13 +7,17 @@ import type { ColorName } from '@/theme/colors';
 
 import { ReadingText } from './ReadingText';
 import { LEFT_TO_RIGHT_STYLE } from '../ui/layoutStyles';
+import { NO_VALUE } from '../ui/stats/QuantityText';
 
 /** The decimal separator and the digits after it. */
 const FRACTION_LENGTH = 1 + SPEED_FRACTION_DIGIT_COUNT;
 const FRACTION_SCALE = 0.5;
 
+/** The Arabic-Indic and Persian zeros, which are dots and do not read as a figure on their own. */
+const DOT_ZERO_PATTERN = /[\u0660\u06F0]/;
+
 interface SpeedDigitsProps {
-  /** Renders as a muted zero when null. */
+  /** Renders as a muted zero or dash when null. */
   speedKmh: number | null;
   color: ColorName;
   /** Relative to the `reading` text variant. */
@@ -26,8 +30,8 @@ export function SpeedDigits({ speedKmh, color, scale }: SpeedDigitsProps): React
 
   if (speedKmh === null) {
     return (
-      <ReadingText color="textSecondary" align="center" scale={scale}>
-        {formatNumber(0)}
+      <ReadingText testID="empty-reading" color="textSecondary" align="center" scale={scale}>
+        {formatNumber(0).replace(DOT_ZERO_PATTERN, NO_VALUE)}
       </ReadingText>
     );
   }

@@ -1,11 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
+import { createFakeLocale } from '@dev/fakes/fakeLocale';
 import { createWalking } from '@dev/simulator/periodicMotions';
 import { createSwing } from '@dev/simulator/swings';
 import { readStorage } from '@dev/testing/readStorage';
-import { advanceTime } from '@dev/testing/renderApp';
+import { advanceTime, renderApp } from '@dev/testing/renderApp';
 import { renderMeasuringApp, TENNIS_SWING } from '@dev/testing/renderMeasuringApp';
 import {
+  emitLayoutEvents,
   getHostElements,
   playMotion,
   pressButton,
@@ -164,3 +166,13 @@ describe('rendering while measuring', () => {
     expect(renderedElements.map(({ type }) => type)).toEqual([]);
   });
 });
+
+it.each(['ar-EG', 'fa-IR'])(
+  'shows a dash instead of the dot-shaped zero of %s',
+  async (languageTag) => {
+    await renderApp({ services: { locale: createFakeLocale({ languageTags: [languageTag] }) } });
+    emitLayoutEvents();
+
+    expect(screen.getByTestId('empty-reading')).toHaveTextContent('–');
+  },
+);

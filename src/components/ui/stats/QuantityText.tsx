@@ -7,7 +7,7 @@ import { SPACING } from '@/theme/metrics';
 
 import { AppText } from '../AppText';
 
-const NO_VALUE = '–';
+export const NO_VALUE = '–';
 
 const LARGE_UNIT = { variant: 'bodyLarge', gap: SPACING.sm } as const;
 const SMALL_UNIT = { variant: 'unit', gap: SPACING.xs } as const;
