@@ -109,6 +109,16 @@ defineScene('report-arabic', async ({ app, page }) => {
 
 defineScene('report-empty', ({ app }) => app.openApp({ url: '/reports' }));
 
+for (const [name, screenUrl] of Object.entries({ ranking: url, report: '/reports' })) {
+  defineScene(`${name}-loading`, ({ app }) =>
+    app.openApp({ ...SQUAD, url: screenUrl, devOptions: { isHistoryReadPaused: true } }),
+  );
+
+  defineScene(`${name}-failed`, ({ app }) =>
+    app.openApp({ ...SQUAD, url: screenUrl, devOptions: { isHistoryReadFailing: true } }),
+  );
+}
+
 defineScene('named-swing-share', async ({ app, page }) => {
   await app.openApp({
     ...SQUAD,

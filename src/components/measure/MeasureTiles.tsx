@@ -52,7 +52,7 @@ function SessionTiles({ sessionStats }: MeasureTilesProps): ReactNode {
 function SportTiles(): ReactNode {
   const { translate, formatSpeed, formatNumber } = useLocalization();
   const swings = useSportSwings(useSelectedSport());
-  const isLoading = useSwingStore((state) => state.loadStatus === 'loading');
+  const isLoaded = useSwingStore((state) => state.loadStatus === 'ready');
   const lastSwing = swings.at(-1);
   const count = selectSwingsInRange(swings, getPeriod(useTodayIndex(), 'week')).length;
   const weekQuantity = {
@@ -70,7 +70,7 @@ function SportTiles(): ReactNode {
       <RecordTile />
       <StatTile
         label={translate('measure.thisWeek')}
-        quantity={isLoading ? undefined : weekQuantity}
+        quantity={isLoaded ? weekQuantity : undefined}
         color={count > 0 ? 'textPrimary' : 'textSecondary'}
       />
     </TileGrid>

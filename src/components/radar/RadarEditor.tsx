@@ -38,8 +38,8 @@ export function RadarEditor({ sportId, playerId, onDone }: RadarEditorProps): Re
 
   return (
     <>
-      <StorageNotice />
       <HistoryLoadGate>
+        <StorageNotice />
         {missingSwingCount > 0 ? (
           <Banner
             title={translate('radar.missingSwings', { count: missingSwingCount })}

@@ -5,7 +5,7 @@ import { buildSwing } from '@dev/fixtures/builders';
 import { readStorage } from '@dev/testing/readStorage';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
 import { renderMeasuringApp, TENNIS_SWING } from '@dev/testing/renderMeasuringApp';
-import { playMotion, pressButton, selectOption } from '@dev/testing/screenSteps';
+import { playMotion, pressButton, selectOption, selectTab } from '@dev/testing/screenSteps';
 import { seedStorage } from '@dev/testing/seedStorage';
 
 describe('after a change has failed twice', () => {
@@ -46,6 +46,22 @@ describe('after the history has failed to load', () => {
     await swingWithoutHistory();
 
     expect(screen.getByText(/^Some of your data didn’t load/)).toBeOnTheScreen();
+  });
+
+  it('Measure shows no count for the week', async () => {
+    await swingWithoutHistory();
+
+    await pressButton('Stop');
+
+    expect(screen.getByLabelText('This week, None yet')).toBeOnTheScreen();
+  });
+
+  it.each(['History', 'Progress'])('%s offers Retry once', async (tabName) => {
+    await swingWithoutHistory();
+
+    await selectTab(tabName);
+
+    expect(screen.getAllByRole('button', { name: 'Retry' })).toHaveLength(1);
   });
 
   it('Retry brings back the record', async () => {
