@@ -5,5 +5,6 @@
 
 :where([dir='auto']) {
   flex-shrink: 0;
-  max-width: 100%;
+  /* Unlike 100%, it accounts for the margins, as Yoga does. */
+  max-width: -webkit-fill-available;
 }
