@@ -1,3 +1,4 @@
+import type { LanguageTag } from '@/i18n/languages';
 import type { MotionSample } from '@/logic/motion/types';
 import type { DevOptions } from '@dev/environment/devOptions';
 import type { StrokeOptions } from '@dev/simulator/stroke';
@@ -24,6 +25,7 @@ export interface LaunchConfig {
 /** The functions that a browser test calls inside the page. */
 interface TestBridge {
   openRoute: (url: string) => void;
+  setLanguage: (language: LanguageTag) => void;
   setDevOptions: (patch: Partial<DevOptions>) => void;
   /** `sportId` and `handedness` default to the app's settings. */
   playSwing: (options: Partial<StrokeOptions>) => void;

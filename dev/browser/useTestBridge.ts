@@ -12,6 +12,7 @@ export function useTestBridge(environment: DevEnvironment): void {
     const { optionsStore, fakeMotionSource, motionPlayer, interruptApp, fakeWatch } = environment;
     window.testBridge = {
       openRoute: (url) => router.navigate(url),
+      setLanguage: (language) => void settingsStore.getState().updateSettings({ language }),
       setDevOptions: (patch) => optionsStore.setState(patch),
       playSwing(options) {
         const { defaultSport } = settingsStore.getState().settings;
