@@ -1,14 +1,12 @@
-import { readFile } from 'node:fs/promises';
-
 import type { Page } from '@playwright/test';
 
 import { createSpeedSetsPlan } from '@/logic/workouts/workoutPlans';
 import { SWING_KEY_PREFIX } from '@/storage/storageKeys';
-import { buildSwing } from '@dev/fixtures/builders';
 import { buildWorkoutSeed } from '@dev/fixtures/workoutBuilders';
 import { DEMO_SWING_COUNT } from '@dev/panel/importDemoHistory';
 
-import { getButton, pressButton, selectOption } from './support/steps';
+import { tapControl } from './support/gestures';
+import { getButton, getOption, pressButton, selectOption } from './support/steps';
 import { expect, test } from './support/test';
 import { DESKTOP_VIEWPORT, LARGE_PHONE_VIEWPORT, SMALL_PHONE_VIEWPORT } from './support/viewports';
 
@@ -57,7 +55,7 @@ test.describe('seeding', () => {
 
     await app.reloadApp();
 
-    await expect(page.getByRole('radio', { name: 'Golf' })).toBeChecked();
+    await expect(getOption(page, 'Golf')).toBeChecked();
   });
 
   test('keeps an in-memory history out of localStorage', async ({ app, page }) => {
@@ -82,7 +80,7 @@ test.describe('the dev panel', () => {
     await app.openApp(VISIBLE_PANEL);
 
     await pressButton(page, 'Dev tools');
-    await page.getByRole('switch', { name: 'Sensors' }).click();
+    await tapControl(page.getByRole('switch', { name: 'Sensors' }));
 
     await expect(page.getByText('Motion sensors not available on this device')).toBeVisible();
   });
@@ -107,51 +105,11 @@ test.describe('the dev panel', () => {
   });
 });
 
-test.describe('the browser services', () => {
-  const swing = buildSwing();
-
-  test('show a shared image at the requested pixel size', async ({ app, page }) => {
-    await app.openApp({ url: `/swing/${swing.id}`, swings: [swing] });
-
-    await pressButton(page, 'Share');
-    await pressButton(page, 'Share image');
-
-    const image = page.getByRole('img', { name: 'Shared image' });
-    await expect(image).toHaveJSProperty('naturalWidth', 1080);
-    await expect(image).toHaveJSProperty('naturalHeight', 1350);
-  });
-
-  test('download a shared file', async ({ app, page }) => {
-    await app.openApp({ url: '/data', swings: [swing] });
-    const downloadPromise = page.waitForEvent('download');
-
-    await pressButton(page, 'Create backup file');
-
-    const download = await downloadPromise;
-    expect(await readFile(await download.path(), 'utf8')).toContain(swing.id);
-  });
-
-  test('read the file that the user picks', async ({ app, page }) => {
-    await app.openApp({ url: '/data' });
-    const fileChooserPromise = page.waitForEvent('filechooser');
-
-    await pressButton(page, 'Choose backup file');
-    const fileChooser = await fileChooserPromise;
-    await fileChooser.setFiles({
-      name: 'notes.txt',
-      mimeType: 'text/plain',
-      buffer: Buffer.from('notes'),
-    });
-
-    await expect(page.getByText('That isn’t a Velarc backup file')).toBeVisible();
-  });
-});
-
 for (const { viewport, bottomInset } of [
   { viewport: LARGE_PHONE_VIEWPORT, bottomInset: 34 },
   { viewport: SMALL_PHONE_VIEWPORT, bottomInset: 0 },
 ]) {
-  test(`has a bottom inset of ${bottomInset} at a height of ${viewport.height}`, async ({
+  test(`the tab bar has a bottom inset of ${bottomInset} at a height of ${viewport.height}`, async ({
     app,
     page,
   }) => {
@@ -169,7 +127,7 @@ for (const { viewport, bottomInset } of [
 test.describe('in a wide window', () => {
   test.use({ viewport: DESKTOP_VIEWPORT });
 
-  test('confines a sheet to a centred phone frame', async ({ app, page }) => {
+  test('a sheet is confined to a centred phone frame', async ({ app, page }) => {
     await app.openApp();
 
     await selectOption(page, 'Watch: Not paired');
@@ -181,7 +139,7 @@ test.describe('in a wide window', () => {
     });
   });
 
-  test('leaves the app usable while the dev panel is expanded', async ({ app, page }) => {
+  test('the app is usable while the dev panel is expanded', async ({ app, page }) => {
     await app.openApp(VISIBLE_PANEL);
     await pressButton(page, 'Dev tools');
 

@@ -6,6 +6,7 @@ import { doubleTapControl } from './support/gestures';
 import {
   deleteSwingRow,
   getButton,
+  getOption,
   getSwingRows,
   pressButton,
   selectOption,
@@ -74,7 +75,7 @@ for (const pauseMs of [60, 250]) {
       await doubleTapButton(page, 'Retry');
 
       await expect(getButton(page, 'Retry')).toBeHidden();
-      await expect(page.getByRole('radio', { name: 'All', exact: true })).toBeChecked();
+      await expect(getOption(page, 'All')).toBeChecked();
     });
 
     test('on the last Next stop at the choice of sport', async ({ app, page }) => {
@@ -114,9 +115,7 @@ for (const pauseMs of [60, 250]) {
     });
 
     test('on Clear goal leave no goal', async ({ app, page }) => {
-      await app.openApp(PROGRESS_SEED);
-      await pressButton(page, SET_GOAL_NAME);
-      await pressButton(page, 'Save');
+      await app.openApp({ ...PROGRESS_SEED, player: { goalsKmh: { tennis: 85 } } });
       await pressButton(page, GOAL_NAME);
 
       await doubleTapButton(page, 'Clear goal');

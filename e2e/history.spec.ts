@@ -4,10 +4,16 @@ import arabic from '@/i18n/locales/ar.json';
 import { buildSwing } from '@dev/fixtures/builders';
 
 import { dragElement, POINTER_TYPES } from './support/gestures';
-import { getSwingRows, pressButton, scrollToEnd, selectTab } from './support/steps';
+import {
+  deleteSwingRow,
+  getSwingRows,
+  pressButton,
+  scrollToEnd,
+  selectTab,
+  SWIPE_DISTANCE,
+} from './support/steps';
 import { expect, test } from './support/test';
 
-const SWIPE_DISTANCE = 150;
 const url = '/history';
 
 /** Builds one session, newest swing first, with speeds of 50, 51, 52 km/h and so on. */
@@ -70,7 +76,7 @@ test('in Arabic, a swipe to the right deletes the swing', async ({ app, page }) 
 test('Undo restores every swing of a quick series of swipes', async ({ app, page }) => {
   await app.openApp({ url, swings: buildSwings(5) });
   for (const speedKmh of [50, 51, 52]) {
-    await dragElement(getSwingRow(page, speedKmh), { offsetX: -SWIPE_DISTANCE });
+    await deleteSwingRow(getSwingRow(page, speedKmh));
     await expect(getSwingRow(page, speedKmh)).toBeHidden();
   }
 
@@ -81,7 +87,7 @@ test('Undo restores every swing of a quick series of swipes', async ({ app, page
 
 test('the last row scrolls clear of the Undo toast', async ({ app, page }) => {
   await app.openApp({ url, swings: buildSwings(20) });
-  await dragElement(getSwingRow(page, 50), { offsetX: -SWIPE_DISTANCE });
+  await deleteSwingRow(getSwingRow(page, 50));
   const toastTop = await page
     .getByRole('alert')
     .evaluate((toast) => toast.getBoundingClientRect().top);
@@ -97,7 +103,7 @@ test('a row that is recycled after a deletion does not appear swiped', async ({ 
   await app.openApp({ url, swings: buildSwings(50) });
   await getSwingRow(page, 50).waitFor();
   const expectedPositions = await getRowPositions(page);
-  await dragElement(getSwingRow(page, 50), { offsetX: -SWIPE_DISTANCE });
+  await deleteSwingRow(getSwingRow(page, 50));
   await expect(getSwingRow(page, 50)).toBeHidden();
 
   await page.getByTestId('history-list').evaluate((list) => (list.scrollTop = 1500));

@@ -1,59 +1,41 @@
 import { LANGUAGE_TAGS } from '@/i18n/languages';
-import { buildArcPath } from '@dev/fixtures/arcPath';
-import { buildSwing } from '@dev/fixtures/builders';
-import { buildProgrammeSeed } from '@dev/fixtures/programmeBuilders';
 
-import { tapControl } from './support/gestures';
-import { MAIN_SCREEN_GOALS_KMH, MAIN_SCREEN_SWINGS, MAIN_SCREEN_URLS } from './support/mainScreens';
+import { SCREEN_STATES } from './states/allStates';
+import { getExpectedButton, openScreenState } from './states/screenState';
+import { readLanguageFilter } from './support/languageFilter';
+import { getButton } from './support/steps';
 import { expect, test } from './support/test';
 import { findOverflowingTexts } from './support/textOverflow';
 import { SMALL_PHONE_VIEWPORT } from './support/viewports';
 
-test.use({ viewport: SMALL_PHONE_VIEWPORT });
+const languages = readLanguageFilter() ?? LANGUAGE_TAGS;
 
-const radarMatches = { tennis: { radarKmh: 160, measuredKmh: 130 } };
-const golfSwing = buildSwing({
-  sportId: 'golf',
-  path: buildArcPath(),
-  tempo: { backswingMs: 900, downswingMs: 300 },
-});
+test.use({ viewport: SMALL_PHONE_VIEWPORT, contextOptions: { reducedMotion: 'reduce' } });
 
-for (const language of LANGUAGE_TAGS) {
-  test(`the main screens have no overflowing text in ${language}`, async ({ app, page }) => {
-    await app.openApp({
-      swings: [...MAIN_SCREEN_SWINGS, golfSwing],
-      settings: { language },
-      player: { goalsKmh: MAIN_SCREEN_GOALS_KMH, radarMatches },
-    });
+for (const state of SCREEN_STATES.filter(({ isTransient }) => !isTransient)) {
+  test(`no text overflows in ${state.name}, in any language`, async ({ app, page }) => {
+    await openScreenState({ app, page }, state);
 
-    for (const url of Object.values(MAIN_SCREEN_URLS)) {
-      await app.openRoute(url);
-
-      expect.soft(await findOverflowingTexts(page), url).toEqual([]);
+    const overflowingTexts: string[] = [];
+    for (const language of languages) {
+      await app.setLanguage(language);
+      const texts = await findOverflowingTexts(page);
+      overflowingTexts.push(...texts.map((text) => `${language}: ${text}`));
     }
 
-    await app.openRoute(`/swing/${golfSwing.id}`);
-    await tapControl(page.getByRole('radio').last());
-    await page.getByRole('slider').waitFor();
-    expect.soft(await findOverflowingTexts(page), 'path').toEqual([]);
-  });
-
-  test(`a started programme has no overflowing text in ${language}`, async ({ app, page }) => {
-    await app.openApp({ ...buildProgrammeSeed(9), settings: { language } });
-    expect.soft(await findOverflowingTexts(page), 'Measure').toEqual([]);
-
-    await app.openRoute(MAIN_SCREEN_URLS.programme);
-    expect.soft(await findOverflowingTexts(page), 'programme').toEqual([]);
-  });
-
-  test(`onboarding has no overflowing text in ${language}`, async ({ app, page }) => {
-    await app.openApp({ settings: { language, onboardingDone: false } });
-
-    for (const stepName of ['grip', 'start', 'calibrate', 'sport']) {
-      await app.waitForTransition();
-      expect.soft(await findOverflowingTexts(page), stepName).toEqual([]);
-
-      await tapControl(page.getByRole('button').last());
-    }
+    expect(overflowingTexts).toEqual([]);
+    await app.setLanguage('en');
+    await expect(getExpectedButton(page, state), 'the state is still shown').toBeVisible();
   });
 }
+
+test('the overflow check reports a word that is wider than its button', async ({ app, page }) => {
+  const longWord = 'W'.repeat(40);
+  await app.openApp();
+
+  await getButton(page, 'Start')
+    .getByText('Start')
+    .evaluate((label, text) => (label.textContent = text), longWord);
+
+  expect(await findOverflowingTexts(page)).toEqual([longWord]);
+});

@@ -2,6 +2,8 @@ import type { Page } from '@playwright/test';
 
 import { buildProgrammeSeed } from '@dev/fixtures/programmeBuilders';
 
+import type { AppFixtures } from './support/appDriver';
+import { tapControl } from './support/gestures';
 import { openAppOffline } from './support/offline';
 import { getButton, getSwingRows, pressButton, selectTab } from './support/steps';
 import { expect, test } from './support/test';
@@ -16,6 +18,13 @@ function getScrollRange(page: Page) {
     const elements = [document.documentElement, ...scrollViews];
     return Math.max(...elements.map((element) => element.scrollHeight - element.clientHeight));
   });
+}
+
+/** Measures one swing with a three-digit speed, and stops. */
+async function measureSession({ app, page }: AppFixtures): Promise<void> {
+  await pressButton(page, 'Start');
+  await app.playSwing({ speedKmh: 108 });
+  await pressButton(page, 'Stop');
 }
 
 test('keeps a measured swing after a restart in the middle of the session', async ({
@@ -33,13 +42,11 @@ test('keeps a measured swing after a restart in the middle of the session', asyn
 });
 
 test('measures, reviews and shares a swing offline without a request', async ({ app, page }) => {
-  const requestedUrls = await openAppOffline(app, page);
+  const requestedUrls = await openAppOffline({ app, page });
 
-  await pressButton(page, 'Start');
-  await app.playSwing({ speedKmh: 90 });
-  await pressButton(page, 'Stop');
+  await measureSession({ app, page });
   await selectTab(page, 'History');
-  await getSwingRows(page).click();
+  await tapControl(getSwingRows(page));
   await pressButton(page, 'Share');
   await pressButton(page, 'Share image');
 
@@ -57,7 +64,7 @@ for (const viewport of [SMALL_PHONE_VIEWPORT, LARGE_PHONE_VIEWPORT, { width: 430
       await app.openApp(RADAR_SEED);
 
       await expect(page.getByRole('img', { name: /^Live speed/ })).toBeInViewport({ ratio: 1 });
-      expect(await getScrollRange(page)).toBe(0);
+      await expect.poll(() => getScrollRange(page)).toBe(0);
     });
 
     test('fits without scrolling after a session with a three-digit speed', async ({
@@ -66,28 +73,26 @@ for (const viewport of [SMALL_PHONE_VIEWPORT, LARGE_PHONE_VIEWPORT, { width: 430
     }) => {
       await app.openApp(RADAR_SEED);
 
-      await pressButton(page, 'Start');
-      await app.playSwing({ speedKmh: 108 });
-      await pressButton(page, 'Stop');
-
-      await expect(page.getByRole('button', { name: /^Session summary/ })).toBeVisible();
-      expect(await getScrollRange(page)).toBe(0);
-    });
-
-    test('fits without scrolling with a programme, before and after a session', async ({
-      app,
-      page,
-    }) => {
-      await app.openApp(buildProgrammeSeed(1));
-      await expect(getButton(page, /^Speed builder/)).toBeInViewport({ ratio: 1 });
-      expect(await getScrollRange(page)).toBe(0);
-
-      await pressButton(page, 'Start');
-      await app.playSwing({ speedKmh: 108 });
-      await pressButton(page, 'Stop');
+      await measureSession({ app, page });
 
       await expect(getButton(page, /^Session summary/)).toBeVisible();
-      expect(await getScrollRange(page)).toBe(0);
+      await expect.poll(() => getScrollRange(page)).toBe(0);
+    });
+
+    test('fits without scrolling with a programme', async ({ app, page }) => {
+      await app.openApp(buildProgrammeSeed(1));
+
+      await expect(getButton(page, /^Speed builder/)).toBeInViewport({ ratio: 1 });
+      await expect.poll(() => getScrollRange(page)).toBe(0);
+    });
+
+    test('fits without scrolling with a programme after a session', async ({ app, page }) => {
+      await app.openApp(buildProgrammeSeed(1));
+
+      await measureSession({ app, page });
+
+      await expect(getButton(page, /^Session summary/)).toBeVisible();
+      await expect.poll(() => getScrollRange(page)).toBe(0);
     });
 
     test('fits without scrolling after an interruption', async ({ app, page }) => {
@@ -98,14 +103,14 @@ for (const viewport of [SMALL_PHONE_VIEWPORT, LARGE_PHONE_VIEWPORT, { width: 430
       await app.interruptApp();
 
       await expect(getButton(page, 'Summary')).toBeVisible();
-      expect(await getScrollRange(page)).toBe(0);
+      await expect.poll(() => getScrollRange(page)).toBe(0);
     });
 
     test('fits without scrolling when the sensors are unavailable', async ({ app, page }) => {
       await app.openApp({ devOptions: { isSensorAvailable: false } });
 
       await expect(page.getByRole('alert')).toBeVisible();
-      expect(await getScrollRange(page)).toBe(0);
+      await expect.poll(() => getScrollRange(page)).toBe(0);
     });
   });
 }

@@ -1,30 +1,30 @@
 import arabic from '@/i18n/locales/ar.json';
 
+import { SCREEN_STATES } from './states/allStates';
 import { getPoint } from './support/gestures';
-import { MAIN_SCREEN_GOALS_KMH, MAIN_SCREEN_SWINGS, MAIN_SCREEN_URLS } from './support/mainScreens';
+import { getOption } from './support/steps';
 import { expect, test } from './support/test';
 
 // Egypt uses Arabic-Indic digits.
 test.use({ locale: 'ar-EG' });
 
-test('the main screens show no Latin digit and no dot that reads as a zero', async ({
-  app,
-  page,
-}) => {
-  await app.openApp({ swings: MAIN_SCREEN_SWINGS, player: { goalsKmh: MAIN_SCREEN_GOALS_KMH } });
+// Steps name their controls in English.
+for (const { name, seed, url } of SCREEN_STATES.filter(({ steps }) => !steps)) {
+  test(`no Latin digit and no zero-like dot appears in ${name}`, async ({ app, page }) => {
+    await app.openApp({ ...seed, url });
+    await page.getByRole('button').first().waitFor();
+    await expect(page.getByLabel(arabic.common.loading)).toHaveCount(0);
+    await app.waitForLayout();
 
-  for (const url of Object.values(MAIN_SCREEN_URLS)) {
-    await app.openRoute(url);
-
-    expect.soft(await page.getByText(/[0-9·]/).allTextContents(), url).toEqual([]);
-  }
-});
+    expect(await page.getByText(/[0-9·]/).allTextContents()).toEqual([]);
+  });
+}
 
 test('the handedness control has Left on the left', async ({ app, page }) => {
   await app.openApp({ url: '/settings' });
 
-  const leftPoint = await getPoint(page.getByRole('radio', { name: arabic.settings.hands.left }));
-  const rightPoint = await getPoint(page.getByRole('radio', { name: arabic.settings.hands.right }));
+  const leftPoint = await getPoint(getOption(page, arabic.settings.hands.left));
+  const rightPoint = await getPoint(getOption(page, arabic.settings.hands.right));
 
   expect(leftPoint.x).toBeLessThan(rightPoint.x);
 });

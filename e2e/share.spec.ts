@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
+import mean from 'lodash/mean';
 
 import { buildSwing } from '@dev/fixtures/builders';
 
-import type { AppDriver } from './support/appDriver';
+import type { AppFixtures } from './support/appDriver';
 import { readBrightnessGrid, WHOLE_IMAGE } from './support/images';
 import { pressButton } from './support/steps';
 import { expect, test } from './support/test';
@@ -15,15 +16,11 @@ test.use({
   defaultSettings: { appearance: 'light' },
 });
 
-function computeMean(values: number[]) {
-  return values.reduce((sum, value) => sum + value) / values.length;
-}
-
 function computeMeanDifference(grid: number[], otherGrid: number[]) {
-  return computeMean(grid.map((value, cellIndex) => Math.abs(value - otherGrid[cellIndex])));
+  return mean(grid.map((value, cellIndex) => Math.abs(value - otherGrid[cellIndex])));
 }
 
-async function openPreview(app: AppDriver, page: Page, maxSpeedKmh = 96.4) {
+async function openPreview({ app, page }: AppFixtures, maxSpeedKmh = 96.4) {
   const swing = buildSwing({ maxSpeedKmh });
   await app.openApp({ url: `/swing/${swing.id}`, swings: [swing] });
   await pressButton(page, 'Share');
@@ -52,7 +49,7 @@ async function shareImage(page: Page) {
 }
 
 test('the shared image is a PNG of 1080 × 1350 px', async ({ app, page }) => {
-  await openPreview(app, page);
+  await openPreview({ app, page });
 
   const dataUri = await shareImage(page);
 
@@ -63,27 +60,27 @@ test('the shared image is a PNG of 1080 × 1350 px', async ({ app, page }) => {
 });
 
 test('the shared image is dark in the light theme', async ({ app, page }) => {
-  await openPreview(app, page);
+  await openPreview({ app, page });
 
   const grid = await readBrightnessGrid(page, await shareImage(page), WHOLE_IMAGE);
 
-  expect(computeMean(grid)).toBeLessThan(0.25);
+  expect(mean(grid)).toBeLessThan(0.25);
 });
 
 test('the shared image has no bright line at its bottom edge', async ({ app, page }) => {
   const bottomEdge = { x: 0, y: 0.999, width: 1, height: 0.001 };
   await page.setViewportSize(LARGE_PHONE_VIEWPORT);
-  await openPreview(app, page);
+  await openPreview({ app, page });
 
   const grid = await readBrightnessGrid(page, await shareImage(page), bottomEdge);
 
-  expect(computeMean(grid)).toBeLessThan(0.1);
+  expect(mean(grid)).toBeLessThan(0.1);
 });
 
 test('the shared image shows the digits of its own speed', async ({ app, page }) => {
-  await openPreview(app, page, 51.7);
+  await openPreview({ app, page }, 51.7);
   const otherDigits = await readPreviewText(page, '51.7');
-  await openPreview(app, page, 96.4);
+  await openPreview({ app, page }, 96.4);
   const expectedDigits = await readPreviewText(page, '96.4');
 
   const grid = await readBrightnessGrid(page, await shareImage(page), expectedDigits.region);

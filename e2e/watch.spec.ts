@@ -1,11 +1,16 @@
 import type { Page } from '@playwright/test';
 
 import { tapControl } from './support/gestures';
+import { getOption, pressButton, selectOption, selectTab } from './support/steps';
 import { expect, test } from './support/test';
 import { DESKTOP_VIEWPORT, SMALL_PHONE_VIEWPORT } from './support/viewports';
 
 function getWatchFace(page: Page) {
   return page.getByTestId('watch-preview');
+}
+
+async function pressWatchButton(page: Page, name: string) {
+  await tapControl(getWatchFace(page).getByRole('button', { name }));
 }
 
 /** Both faces have a Start and a Stop. */
@@ -18,32 +23,32 @@ test.describe('beside the phone', () => {
 
   test.beforeEach(async ({ app, page }) => {
     await app.openApp({ devOptions: { isPanelVisible: true } });
-    await tapControl(getWatchFace(page).getByRole('button', { name: 'Pair' }));
-    await expect(page.getByRole('radio', { name: 'Watch: Connected' })).toBeVisible();
+    await pressWatchButton(page, 'Pair');
+    await expect(getOption(page, 'Watch: Connected')).toBeVisible();
   });
 
   test('both faces show a denied workout permission and stay connected', async ({ app, page }) => {
     await app.setWatchWorkoutError('workoutPermissionDenied');
 
-    await tapControl(getWatchFace(page).getByRole('button', { name: 'Start' }));
+    await pressWatchButton(page, 'Start');
 
     await expect(getWatchFace(page).getByText('Allow Workouts')).toBeVisible();
     await expect(page.getByText('Your watch needs the Workouts permission.')).toBeVisible();
     await expect(getWatchFace(page).getByLabel('Phone, Connected')).toBeVisible();
-    await expect(page.getByRole('radio', { name: 'Watch: Connected' })).toBeVisible();
+    await expect(getOption(page, 'Watch: Connected')).toBeVisible();
   });
 
   test('both faces show that another workout is running', async ({ app, page }) => {
     await app.setWatchWorkoutError('otherWorkoutActive');
 
-    await tapControl(getWatchFace(page).getByRole('button', { name: 'Start' }));
+    await pressWatchButton(page, 'Start');
 
     await expect(getWatchFace(page).getByText('Workout running')).toBeVisible();
     await expect(page.getByText('Another workout is running on your watch.')).toBeVisible();
   });
 
   test('swings made out of range are saved when the watch returns', async ({ app, page }) => {
-    await tapControl(getWatchFace(page).getByRole('button', { name: 'Start' }));
+    await pressWatchButton(page, 'Start');
     await app.setWatchTransportState('unreachable');
     await app.queueWatchSwing(80);
     await app.queueWatchSwing(95);
@@ -55,7 +60,7 @@ test.describe('beside the phone', () => {
 
     await expect(page.getByText('2 swings received from your watch')).toBeVisible();
     await app.reloadApp();
-    await tapControl(page.getByRole('tab', { name: 'History' }));
+    await selectTab(page, 'History');
     await expect(page.getByRole('button', { name: 'Tennis session, 2 swings' })).toBeVisible();
   });
 
@@ -64,7 +69,7 @@ test.describe('beside the phone', () => {
     page,
   }) => {
     await app.setWatchTransportState('staleUnreachable');
-    await tapControl(getWatchFace(page).getByRole('button', { name: 'Start' }));
+    await pressWatchButton(page, 'Start');
 
     await app.queueWatchSwing(90);
 
@@ -74,12 +79,12 @@ test.describe('beside the phone', () => {
   test('both faces show Not connected after silence', async ({ app, page }) => {
     await app.setWatchTransportState('unreachable');
 
-    await expect(page.getByRole('radio', { name: 'Watch: Not connected' })).toBeVisible();
+    await expect(getOption(page, 'Watch: Not connected')).toBeVisible();
     await expect(getWatchFace(page).getByText('Not connected')).toBeVisible();
   });
 
   test('Start on the phone starts the watch', async ({ page }) => {
-    await tapControl(page.getByRole('radio', { name: 'Watch' }));
+    await selectOption(page, 'Watch: Connected');
 
     await tapControl(getPhoneButton(page, 'Start'));
 
@@ -87,9 +92,9 @@ test.describe('beside the phone', () => {
   });
 
   test('a sport picked on the watch is selected on the phone', async ({ page }) => {
-    await tapControl(getWatchFace(page).getByRole('button', { name: 'Next sport' }));
+    await pressWatchButton(page, 'Next sport');
 
-    await expect(page.getByRole('radio', { name: 'Badminton' })).toBeChecked();
+    await expect(getOption(page, 'Badminton')).toBeChecked();
   });
 });
 
@@ -98,9 +103,9 @@ test.describe('on a phone-sized window', () => {
 
   test('the watch face runs in the dev panel', async ({ app, page }) => {
     await app.openApp({ devOptions: { isPanelVisible: true } });
-    await tapControl(page.getByRole('button', { name: 'Dev tools' }));
+    await pressButton(page, 'Dev tools');
 
-    await tapControl(getWatchFace(page).getByRole('button', { name: 'Pair' }));
+    await pressWatchButton(page, 'Pair');
 
     await expect(getWatchFace(page).getByLabel('Phone, Connected')).toBeVisible();
   });

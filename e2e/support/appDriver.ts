@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import type { LanguageTag } from '@/i18n/languages';
 import type { Settings } from '@/logic/models/settings';
 import type { MotionSample } from '@/logic/motion/types';
 import type { WatchError } from '@/logic/watch/linkState';
@@ -16,7 +17,7 @@ const DEFAULT_DEV_OPTIONS: Partial<DevOptions> = {
 /** Longer than the app's transitions, some of which run in JavaScript and cannot be awaited. */
 const TRANSITION_TIMEOUT_MS = 400;
 
-interface OpenAppOptions extends LaunchSeed, Omit<LaunchConfig, 'seed'> {
+export interface OpenAppOptions extends LaunchSeed, Omit<LaunchConfig, 'seed'> {
   url?: string;
 }
 
@@ -28,6 +29,10 @@ interface LaunchControls {
   /** Navigates without a reload, and resolves after the transition. */
   openRoute: (url: string) => Promise<void>;
   waitForTransition: () => Promise<void>;
+  /** Resolves when the latest render is laid out. With reduced motion, that layout is final. */
+  waitForLayout: () => Promise<void>;
+  /** Keeps the screen as it is, and resolves when it is laid out in `language`. */
+  setLanguage: (language: LanguageTag) => Promise<void>;
   setDevOptions: (patch: Partial<DevOptions>) => Promise<void>;
 }
 
@@ -47,6 +52,11 @@ interface FakeControls {
 }
 
 export type AppDriver = LaunchControls & FakeControls;
+
+export interface AppFixtures {
+  app: AppDriver;
+  page: Page;
+}
 
 interface AppDriverOptions {
   page: Page;
@@ -72,6 +82,16 @@ async function createLaunchControls({
     return page.waitForTimeout(TRANSITION_TIMEOUT_MS);
   }
 
+  // `onLayout` runs in a timer that the first frame sets, and the second frame shows its render.
+  function waitForLayout(): Promise<void> {
+    return page.evaluate(async () => {
+      await document.fonts.ready;
+      await new Promise(requestAnimationFrame);
+      await new Promise((resolve) => setTimeout(resolve));
+      await new Promise(requestAnimationFrame);
+    });
+  }
+
   return {
     async openApp({ url = '/', settings, devOptions, isStorageInMemory, fontScale, ...seed } = {}) {
       launchConfig = {
@@ -93,6 +113,11 @@ async function createLaunchControls({
       await waitForTransition();
     },
     waitForTransition,
+    waitForLayout,
+    async setLanguage(language) {
+      await page.evaluate((tag) => window.testBridge.setLanguage(tag), language);
+      await waitForLayout();
+    },
     async setDevOptions(patch) {
       launchConfig.devOptions = { ...launchConfig.devOptions, ...patch };
       await page.evaluate((options) => window.testBridge.setDevOptions(options), patch);

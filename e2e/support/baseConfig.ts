@@ -9,6 +9,18 @@ const EXPORT_TIMEOUT_MS = 10 * 60_000;
 
 const CHROMIUM_FILE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+/** Chromium reads only the last `--disable-features`, so this list replaces Playwright's. */
+const DISABLED_CHROMIUM_FEATURES = [
+  // Each browser context otherwise preloads these, which takes a third of a short test's CPU time.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // The entries of Playwright's list that apply without internet access.
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'MediaRouter',
+  'PaintHolding',
+];
+
 function findChromiumPath(): string {
   const directories = (process.env.PATH ?? '').split(path.delimiter);
   const chromiumPath =
@@ -47,8 +59,11 @@ export const baseConfig: PlaywrightTestConfig = {
     locale: 'en',
     launchOptions: {
       executablePath: findChromiumPath(),
-      // A request to any other host fails, and its console error fails the test.
-      args: [`--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${HOST}`],
+      args: [
+        // A request to any other host fails, and its console error fails the test.
+        `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${HOST}`,
+        `--disable-features=${DISABLED_CHROMIUM_FEATURES.join()}`,
+      ],
     },
   },
 };

@@ -1,13 +1,13 @@
-import type { Page, Response } from '@playwright/test';
+import type { Response } from '@playwright/test';
 
-import type { AppDriver } from './appDriver';
+import type { AppFixtures } from './appDriver';
 
 /**
  * Launches the app, disconnects the network, and returns an array that collects the URL of each
  * later request. The fonts that loaded at launch stay available, as in a phone's app bundle,
  * because the browser's image capture reads them again.
  */
-export async function openAppOffline(app: AppDriver, page: Page): Promise<string[]> {
+export async function openAppOffline({ app, page }: AppFixtures): Promise<string[]> {
   const fontResponsesByUrl = new Map<string, Response>();
   page.on('response', (response) => {
     if (response.request().resourceType() === 'font') {

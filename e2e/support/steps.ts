@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 import type { Locator, Page } from '@playwright/test';
 
 import { dragElement, tapControl } from './gestures';
@@ -8,7 +10,8 @@ const SCROLL_POINT = { x: 8, y: 300 };
 /** Longer than any screen that is not a list of swings. */
 const SCROLL_DISTANCE = 5000;
 
-const SWIPE_DISTANCE = 150;
+/** Far enough to delete a swing row. */
+export const SWIPE_DISTANCE = 150;
 
 export function getButton(page: Page, name: string | RegExp): Locator {
   return page.getByRole('button', { name, exact: true });
@@ -18,8 +21,37 @@ export async function pressButton(page: Page, name: string | RegExp): Promise<vo
   await tapControl(getButton(page, name).first());
 }
 
+export function getOption(page: Page, name: string | RegExp): Locator {
+  return page.getByRole('radio', { name, exact: true });
+}
+
 export async function selectOption(page: Page, name: string | RegExp): Promise<void> {
-  await tapControl(page.getByRole('radio', { name, exact: true }));
+  await tapControl(getOption(page, name));
+}
+
+/** `name` can be any part of the field's label. */
+export async function fillField(page: Page, name: string, text: string): Promise<void> {
+  await page.getByRole('textbox', { name }).fill(text);
+}
+
+/** Resolves to the content of the file that the backup screen shares. */
+export async function createBackupFile(page: Page): Promise<string> {
+  const downloadPromise = page.waitForEvent('download');
+  await pressButton(page, 'Create backup file');
+  const download = await downloadPromise;
+  return readFile(await download.path(), 'utf8');
+}
+
+/** Picks a file that contains `content`, on the backup screen. */
+export async function chooseBackupFile(page: Page, content: string): Promise<void> {
+  const fileChooserPromise = page.waitForEvent('filechooser');
+  await pressButton(page, 'Choose backup file');
+  const fileChooser = await fileChooserPromise;
+  await fileChooser.setFiles({
+    name: 'backup.jsonl',
+    mimeType: 'text/plain',
+    buffer: Buffer.from(content),
+  });
 }
 
 export async function selectTab(page: Page, name: string): Promise<void> {

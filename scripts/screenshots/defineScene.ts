@@ -2,24 +2,25 @@ import path from 'node:path';
 
 import type { Page } from '@playwright/test';
 
-import type { AppDriver } from '../../e2e/support/appDriver';
+import type { AppFixtures } from '../../e2e/support/appDriver';
 import { test } from '../../e2e/support/test';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 
-interface SceneFixtures {
-  app: AppDriver;
-  page: Page;
+/** Saves the page as `screenshots/<theme>-<width>/<name>.png`. */
+export async function saveScreenshot(page: Page, name: string): Promise<void> {
+  const projectName = test.info().project.name;
+  await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, projectName, `${name}.png`) });
 }
 
-/** Saves the state that `arrangeScene` leaves as `screenshots/<theme>-<width>/<name>.png`. */
+/** Saves a screenshot of the state that `arrangeScene` leaves. */
 export function defineScene(
   name: string,
-  arrangeScene: (fixtures: SceneFixtures) => Promise<void>,
+  arrangeScene: (fixtures: AppFixtures) => Promise<void>,
 ): void {
-  test(name, async ({ app, page }, { project }) => {
+  test(name, async ({ app, page }) => {
     await arrangeScene({ app, page });
     await app.waitForTransition();
-    await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, project.name, `${name}.png`) });
+    await saveScreenshot(page, name);
   });
 }
