@@ -10,15 +10,16 @@ function solveCurvatures(timesMs: readonly number[], values: readonly number[]):
   const lastIndex = timesMs.length - 1;
   const curvatures = new Float64Array(timesMs.length);
   const upperFactors = new Float64Array(timesMs.length);
+  let beforeMs = timesMs[1] - timesMs[0];
+  let slopeBefore = (values[1] - values[0]) / beforeMs;
   for (let index = 1; index < lastIndex; index++) {
-    const beforeMs = timesMs[index] - timesMs[index - 1];
     const afterMs = timesMs[index + 1] - timesMs[index];
-    const slopeChange =
-      (values[index + 1] - values[index]) / afterMs -
-      (values[index] - values[index - 1]) / beforeMs;
+    const slopeAfter = (values[index + 1] - values[index]) / afterMs;
     const pivot = 2 * (beforeMs + afterMs) - beforeMs * upperFactors[index - 1];
     upperFactors[index] = afterMs / pivot;
-    curvatures[index] = (6 * slopeChange - beforeMs * curvatures[index - 1]) / pivot;
+    curvatures[index] = (6 * (slopeAfter - slopeBefore) - beforeMs * curvatures[index - 1]) / pivot;
+    beforeMs = afterMs;
+    slopeBefore = slopeAfter;
   }
   for (let index = lastIndex - 1; index > 0; index--) {
     curvatures[index] -= upperFactors[index] * curvatures[index + 1];
@@ -44,19 +45,20 @@ export function createCubicSpline(
     while (index > 0 && timeMs < timesMs[index]) index--;
     const startValue = values[index];
     const endValue = values[index + 1];
-    const widthMs = timesMs[index + 1] - timesMs[index];
-    const endWeight = (timeMs - timesMs[index]) / widthMs;
+    const startCurvature = curvatures[index];
+    const endCurvature = curvatures[index + 1];
+    const startMs = timesMs[index];
+    const widthMs = timesMs[index + 1] - startMs;
+    const endWeight = (timeMs - startMs) / widthMs;
     const startWeight = 1 - endWeight;
-    const curvature =
-      (1 + startWeight) * curvatures[index] + (1 + endWeight) * curvatures[index + 1];
+    const curvature = (1 + startWeight) * startCurvature + (1 + endWeight) * endCurvature;
     const cubicTerm = (startWeight * endWeight * curvature * widthMs * widthMs) / 6;
     const value = startWeight * startValue + endWeight * endValue - cubicTerm;
 
     // Curvature keeps its sign across a real peak, and alternates where the spline rings.
-    if (!isRingingSuppressed || curvatures[index] * curvatures[index + 1] > 0) return value;
-    return Math.min(
-      Math.max(value, Math.min(startValue, endValue)),
-      Math.max(startValue, endValue),
-    );
+    if (!isRingingSuppressed || startCurvature * endCurvature > 0) return value;
+    if (value > startValue && value > endValue) return Math.max(startValue, endValue);
+    if (value < startValue && value < endValue) return Math.min(startValue, endValue);
+    return value;
   };
 }

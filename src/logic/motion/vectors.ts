@@ -1,8 +1,30 @@
-import { quat, vec3, type ReadonlyQuat, type ReadonlyVec3 } from 'gl-matrix';
+import { quat, vec3, type mat3, type ReadonlyQuat, type ReadonlyVec3 } from 'gl-matrix';
+
+import { MS_PER_S } from './physics';
 
 /** Returns a zero vector. gl-matrix's own `create` has only 32 bits. */
 export function createVector(): vec3 {
   return [0, 0, 0];
+}
+
+/** Returns a 3 × 3 zero matrix. */
+export function createMatrix(): mat3 {
+  return [0, 0, 0, 0, 0, 0, 0, 0, 0];
+}
+
+/** Returns `integral` after an interval in which its rate changes linearly: the trapezoidal rule. */
+export function advanceIntegral(
+  integral: ReadonlyVec3,
+  startRate: ReadonlyVec3,
+  endRate: ReadonlyVec3,
+  intervalMs: number,
+): ReadonlyVec3 {
+  const halfIntervalS = intervalMs / MS_PER_S / 2;
+  return [
+    integral[0] + (startRate[0] + endRate[0]) * halfIntervalS,
+    integral[1] + (startRate[1] + endRate[1]) * halfIntervalS,
+    integral[2] + (startRate[2] + endRate[2]) * halfIntervalS,
+  ];
 }
 
 export function rotateVector(vector: ReadonlyVec3, rotation: ReadonlyQuat): ReadonlyVec3 {

@@ -20,8 +20,6 @@ const MIN_SPEED_GAIN_FRACTION = 1 / 6;
 /** A serve or a drive gains as little on its long arc, of a quarter of a turn to two turns. */
 const MIN_LONG_ARC_RAD = Math.PI / 2;
 const MAX_LONG_ARC_RAD = 4 * Math.PI;
-/** More than a waggle or a change of grip, and less than a short backswing. */
-const MIN_BACKSWING_RAD = 1;
 
 /** Putting the device down turns it less, and turning it over in the hand moves it less. */
 const MIN_FULL_ARC_ROTATION_RAD = Math.PI / 2;
@@ -33,10 +31,6 @@ export type MotionClass = 'stroke' | 'freeFlight' | 'sustainedMotion' | 'noArc';
 
 export function isIsolated({ backgroundFraction }: StrokeFeatures): boolean {
   return backgroundFraction <= MAX_ISOLATED_BACKGROUND_FRACTION;
-}
-
-export function hasBackswing({ backswingRad }: StrokeFeatures): boolean {
-  return backswingRad >= MIN_BACKSWING_RAD;
 }
 
 /** True for an arc that is wide and distinct enough to be meant as a swing, however slow it is. */

@@ -1,7 +1,13 @@
 import { greatest, max, mean } from 'd3-array';
 import { vec3, type ReadonlyVec3 } from 'gl-matrix';
 
-import { computeMeanVector, sliceFrames, type MotionFrame, type TimeSpan } from '../motionFrames';
+import {
+  computeAngularVelocity,
+  computeMeanVector,
+  sliceFrames,
+  type MotionFrame,
+  type TimeSpan,
+} from '../motionFrames';
 import { MS_PER_S } from '../physics';
 import { hasFreeFlight } from './freeFlight';
 
@@ -38,8 +44,6 @@ export interface StrokeFeatures {
   peakWidthFraction: number;
   /** Highest hand speed, as a fraction of what the acceleration would give in one direction. */
   speedGainFraction: number;
-  /** The net rotation before the stroke, against the stroke's own direction. */
-  backswingRad: number;
   hasFreeFlight: boolean;
 }
 
@@ -76,18 +80,25 @@ function computeRotationRad(frames: readonly MotionFrame[]): number {
 }
 
 function computeNetRotation(frames: readonly MotionFrame[]): ReadonlyVec3 {
-  const meanAngularVelocity = computeMeanVector(frames, 'angularVelocity');
+  const meanAngularVelocity = computeMeanVector(frames, computeAngularVelocity);
   return vec3.scale([0, 0, 0], meanAngularVelocity, computeDurationS(frames));
 }
 
+/** Takes the velocity at the first frame as zero. */
 function computeTravelM(frames: readonly MotionFrame[]): number {
-  const position: vec3 = [0, 0, 0];
+  const [initialX, initialY, initialZ] = frames[0].rawVelocity;
+  let previousMs = frames[0].timeMs;
+  let x = 0;
+  let y = 0;
+  let z = 0;
   let travelM = 0;
-  for (let index = 1; index < frames.length; index++) {
-    const intervalS = (frames[index].timeMs - frames[index - 1].timeMs) / MS_PER_S;
-    const velocity = vec3.subtract([0, 0, 0], frames[index].rawVelocity, frames[0].rawVelocity);
-    vec3.scaleAndAdd(position, position, velocity, intervalS);
-    travelM = Math.max(travelM, vec3.length(position));
+  for (const { timeMs, rawVelocity } of frames) {
+    const intervalS = (timeMs - previousMs) / MS_PER_S;
+    x += (rawVelocity[0] - initialX) * intervalS;
+    y += (rawVelocity[1] - initialY) * intervalS;
+    z += (rawVelocity[2] - initialZ) * intervalS;
+    travelM = Math.max(travelM, Math.sqrt(x * x + y * y + z * z));
+    previousMs = timeMs;
   }
   return travelM;
 }
@@ -103,10 +114,14 @@ function computeSpeedGainFraction(frames: readonly MotionFrame[]): number {
   return maxHandSpeedMps / (computeMeanAccelMs2(frames) * computeDurationS(frames));
 }
 
-function computeBackswingRad(
-  backswingFrames: readonly MotionFrame[],
-  fastFrames: readonly MotionFrame[],
+/** Returns the net rotation before a stroke, against the stroke's own direction. */
+export function computeBackswingRad(
+  frames: readonly MotionFrame[],
+  { startMs }: TimeSpan,
+  peak: MotionFrame,
 ): number {
+  const backswingFrames = sliceWindow(frames, startMs, BACKSWING_WINDOW);
+  const fastFrames = sliceWindow(frames, peak.timeMs, FAST_WINDOW);
   const strokeAxis = vec3.normalize([0, 0, 0], computeNetRotation(fastFrames));
   return -vec3.dot(computeNetRotation(backswingFrames), strokeAxis);
 }
@@ -128,7 +143,6 @@ export function computeStrokeFeatures(
     travelM: computeTravelM(sliceWindow(frames, peak.timeMs, TRAVEL_WINDOW)),
     peakWidthFraction: computePeakWidthFraction(frames, highest),
     speedGainFraction: computeSpeedGainFraction(strokeFrames),
-    backswingRad: computeBackswingRad(sliceWindow(frames, startMs, BACKSWING_WINDOW), fastFrames),
     hasFreeFlight: hasFreeFlight(sliceFrames(frames, startMs - FLIGHT_LOOKBACK_MS, Infinity)),
   };
 }

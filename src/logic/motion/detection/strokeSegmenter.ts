@@ -49,9 +49,13 @@ function computeTailMs(stroke: Stroke): number {
 }
 
 function isRecovering(stroke: Stroke, { maxTailMs }: SportProfile): boolean {
+  const { hasRotationSlowed, latest, lastActive, decayFrames } = stroke;
+  if (!hasRotationSlowed || decayFrames.length === 0) return false;
+  const minTailMs = Math.max(maxTailMs * UNFINISHED_TAIL_RATIO, MAX_DIP_MS);
+  // The tail is a part of the decay, so a short decay need not be searched.
+  if (lastActive.timeMs - decayFrames[0].timeMs <= minTailMs) return false;
   // A throw stays open during its flight, so that the flight is part of the stroke.
-  if (!stroke.hasRotationSlowed || isUnsupported(stroke.latest)) return false;
-  return computeTailMs(stroke) > Math.max(maxTailMs * UNFINISHED_TAIL_RATIO, MAX_DIP_MS);
+  return !isUnsupported(latest) && computeTailMs(stroke) > minTailMs;
 }
 
 function findEndCause(stroke: Stroke, profile: SportProfile): 'rest' | 'recovery' {

@@ -1,5 +1,6 @@
 import type { SwingCandidate } from './swingCandidate';
 import type { SportId } from '../../models/sport';
+import type { MotionFrame } from '../motionFrames';
 
 /** No swing starts within this time of the end of a saved swing. */
 const REFRACTORY_PERIOD_MS = 400;
@@ -27,13 +28,8 @@ export const SEQUENCE_RULES: Readonly<Record<SportId, SequenceRules>> = {
   golf: { maxWeakPeakMs2: 100, backswingWindowMs: 850, recoveryWindowMs: 1500 },
 };
 
-function isWeak({ peak }: SwingCandidate, rules: SequenceRules): boolean {
+export function isWeakPeak(peak: MotionFrame, rules: SequenceRules): boolean {
   return peak.smoothedAccelMs2 < rules.maxWeakPeakMs2;
-}
-
-/** A firm stroke that has had a backswing of its own is a forward stroke, and need not wait. */
-export function isPossibleBackswing(candidate: SwingCandidate, rules: SequenceRules): boolean {
-  return isWeak(candidate, rules) && !(candidate.isFirm && candidate.hasBackswing);
 }
 
 function computeStrengthRatio(stroke: SwingCandidate, other: SwingCandidate): number {
@@ -50,7 +46,10 @@ function isDominatedBy(
   stroke: SwingCandidate,
   rules: SequenceRules,
 ): boolean {
-  return isWeak(candidate, rules) && computeStrengthRatio(stroke, candidate) >= MIN_DOMINANCE_RATIO;
+  return (
+    isWeakPeak(candidate.peak, rules) &&
+    computeStrengthRatio(stroke, candidate) >= MIN_DOMINANCE_RATIO
+  );
 }
 
 export function isBackswingOf(

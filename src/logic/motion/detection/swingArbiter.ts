@@ -3,7 +3,6 @@ import { createRejectionReporter } from './rejectionReporter';
 import {
   applyRefractoryPeriod,
   isBackswingOf,
-  isPossibleBackswing,
   isRecoveryOf,
   isRemainderOf,
   SEQUENCE_RULES,
@@ -63,7 +62,7 @@ export function createSwingArbiter(
     }
 
     pending = lastSaved ? applyRefractoryPeriod(candidate, lastSaved) : candidate;
-    if (!isPossibleBackswing(pending, rules)) emitPending();
+    if (!pending.isPossibleBackswing) emitPending();
   }
 
   function expirePending(nextStartMs: number): void {

@@ -3,11 +3,15 @@ import { measureSwing } from '../measurement/swingMeasurement';
 import type { MotionFrame, TimeSpan } from '../motionFrames';
 import type { SportProfile } from '../sportProfiles';
 import type { DetectedSwing, RejectionReason } from '../types';
-import { classifyMotion, hasBackswing, hasFullArc, isIsolated } from './motionClassifier';
+import { classifyMotion, hasFullArc, isIsolated } from './motionClassifier';
 import { isFirmPeak } from './stroke';
 import { findStrokeBounds } from './strokeBounds';
-import { computeStrokeFeatures } from './strokeFeatures';
+import { computeBackswingRad, computeStrokeFeatures } from './strokeFeatures';
 import type { EndedStroke } from './strokeSegmenter';
+import { isWeakPeak, SEQUENCE_RULES } from './strokeSequence';
+
+/** More than a waggle or a change of grip, and less than a short backswing. */
+const MIN_BACKSWING_RAD = 1;
 
 /** An ended stroke, before it is compared with its neighbours. */
 export interface SwingCandidate
@@ -16,12 +20,25 @@ export interface SwingCandidate
   isIsolated: boolean;
   /** True if it has the shape of a stroke and turns through a full arc. */
   isFullStroke: boolean;
-  hasBackswing: boolean;
+  /** True if a stronger stroke can still supersede it. */
+  isPossibleBackswing: boolean;
   /** Null if nothing has ruled the candidate out yet. */
   rejectionReason: RejectionReason | null;
 }
 
 export type ValidationResult = { swing: DetectedSwing } | { rejectionReason: RejectionReason };
+
+/** A firm stroke that has had a backswing of its own is a forward stroke, even if it is weak. */
+function isPossibleBackswing(
+  frames: readonly MotionFrame[],
+  bounds: TimeSpan,
+  peak: MotionFrame,
+  profile: SportProfile,
+): boolean {
+  if (!isWeakPeak(peak, SEQUENCE_RULES[profile.id])) return false;
+  if (!isFirmPeak(peak, profile.triggerAccelMs2)) return true;
+  return computeBackswingRad(frames, bounds, peak) < MIN_BACKSWING_RAD;
+}
 
 export function buildCandidate(
   frames: readonly MotionFrame[],
@@ -40,7 +57,7 @@ export function buildCandidate(
     isFirm: isFirmPeak(peak, profile.triggerAccelMs2),
     isIsolated: isIsolated(features),
     isFullStroke: motionClass === 'stroke' && hasFullArc(features),
-    hasBackswing: hasBackswing(features),
+    isPossibleBackswing: isPossibleBackswing(frames, bounds, peak, profile),
     rejectionReason: motionClass === 'stroke' ? null : motionClass,
   };
 }

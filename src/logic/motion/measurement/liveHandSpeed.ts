@@ -1,10 +1,9 @@
-import { vec3 } from 'gl-matrix';
+import { vec3, type ReadonlyVec3 } from 'gl-matrix';
 
 import type { MotionFrame } from '../motionFrames';
-import { KMH_PER_MPS, MS_PER_S } from '../physics';
-import { createVector } from '../vectors';
+import { KMH_PER_MPS } from '../physics';
 
-/** Outside a stroke the velocity fades over this time, so that the live curve has no step. */
+/** Outside a stroke the speed fades over this time, so that the live curve has no step. */
 const FADE_TIME_CONSTANT_MS = 60;
 
 export interface LiveHandSpeed {
@@ -13,24 +12,23 @@ export interface LiveHandSpeed {
   getSpeedKmh: () => number;
 }
 
-/** Integrates only during a stroke, and for at most `maxDurationMs`, so the speed cannot drift. */
+/** Follows the velocity only during a stroke, and for at most `maxDurationMs`, so it cannot drift. */
 export function createLiveHandSpeed(maxDurationMs: number): LiveHandSpeed {
-  const velocity = createVector();
+  let speedMps = 0;
+  let startVelocity: ReadonlyVec3 = [0, 0, 0];
   let previousTimeMs = -Infinity;
   let previousStartMs: number | null = null;
 
-  function pushFrame({ timeMs, linearAccel }: MotionFrame, strokeStartMs: number | null): void {
-    const intervalMs = timeMs - previousTimeMs;
+  function pushFrame({ timeMs, rawVelocity }: MotionFrame, strokeStartMs: number | null): void {
     if (strokeStartMs === null || timeMs - strokeStartMs > maxDurationMs) {
-      vec3.scale(velocity, velocity, FADE_TIME_CONSTANT_MS / (FADE_TIME_CONSTANT_MS + intervalMs));
-    } else if (strokeStartMs === previousStartMs) {
-      vec3.scaleAndAdd(velocity, velocity, linearAccel, intervalMs / MS_PER_S);
+      speedMps *= FADE_TIME_CONSTANT_MS / (FADE_TIME_CONSTANT_MS + timeMs - previousTimeMs);
     } else {
-      vec3.zero(velocity);
+      if (strokeStartMs !== previousStartMs) startVelocity = rawVelocity;
+      speedMps = vec3.distance(rawVelocity, startVelocity);
     }
     previousTimeMs = timeMs;
     previousStartMs = strokeStartMs;
   }
 
-  return { pushFrame, getSpeedKmh: () => vec3.length(velocity) * KMH_PER_MPS };
+  return { pushFrame, getSpeedKmh: () => speedMps * KMH_PER_MPS };
 }

@@ -2,7 +2,12 @@ import { vec3, type ReadonlyVec3 } from 'gl-matrix';
 
 import type { Handedness } from '../../models/settings';
 import type { StrokeSide } from '../../models/swing';
-import { computeMeanVector, sliceFrames, type MotionFrame } from '../motionFrames';
+import {
+  computeAngularVelocity,
+  computeMeanVector,
+  sliceFrames,
+  type MotionFrame,
+} from '../motionFrames';
 
 /** Covers the forward stroke on each side of its peak, without the backswing or the recovery. */
 const PEAK_MARGIN_MS = 150;
@@ -25,8 +30,10 @@ export function classifyStrokeSide(
   handedness: Handedness,
 ): StrokeSide | null {
   const peakFrames = sliceFrames(frames, peakTimeMs - PEAK_MARGIN_MS, peakTimeMs + PEAK_MARGIN_MS);
-  const yawFraction = computeVerticalFraction(computeMeanVector(peakFrames, 'angularVelocity'));
-  const downwardFraction = -computeVerticalFraction(computeMeanVector(peakFrames, 'linearAccel'));
+  const meanAngularVelocity = computeMeanVector(peakFrames, computeAngularVelocity);
+  const meanAccel = computeMeanVector(peakFrames, (frame) => frame.linearAccel);
+  const yawFraction = computeVerticalFraction(meanAngularVelocity);
+  const downwardFraction = -computeVerticalFraction(meanAccel);
   if (downwardFraction > MAX_DOWNWARD_ACCEL_FRACTION) return null;
   if (Math.abs(yawFraction) < MIN_YAW_FRACTION) return null;
 

@@ -4,6 +4,7 @@ import type { Handedness } from '../../models/settings';
 import type { SwingSample } from '../../models/swing';
 import { sliceFrames, type MotionFrame, type TimeSpan } from '../motionFrames';
 import { measureHandPath } from '../path/handPath';
+import { roundToDecimals } from '../rounding';
 import type { SportProfile } from '../sportProfiles';
 import { computeTempo, findBackswing } from '../tempo/golfTempo';
 import type { DetectedSwing } from '../types';
@@ -15,14 +16,14 @@ import { computePhases } from './swingPhases';
 const STORED_INTERVAL_MS = 12;
 
 function roundMetric(value: number): number {
-  return Math.round(value * 100) / 100;
+  return roundToDecimals(value, 2);
 }
 
 function convertToSample({ elapsedMs, accelMs2, speedKmh }: CurvePoint): SwingSample {
   return {
     tMs: Math.round(elapsedMs),
-    accelMs2: Math.round(accelMs2 * 10) / 10,
-    speedKmh: Math.round(speedKmh * 10) / 10,
+    accelMs2: roundToDecimals(accelMs2, 1),
+    speedKmh: roundToDecimals(speedKmh, 1),
   };
 }
 

@@ -9,9 +9,12 @@ import {
 } from '../cholesky';
 import { addBodyCovariance, computeDriftCovariance } from './errorModel';
 import type { MotionInterval } from './motionIntervals';
-import { computeArmRegressors, computeTiltRegressor, type Regressor } from './regressors';
-
-const AXES = [0, 1, 2];
+import {
+  computeArmRegressors,
+  computeTiltRegressor,
+  splitIntoAxes,
+  type AxisVelocities,
+} from './regressors';
 
 export interface DriftFit {
   /** For each world axis, the drift in each interval, in m/s. */
@@ -21,12 +24,9 @@ export interface DriftFit {
 }
 
 /** Returns the three axes of `velocities` in sequence, with independent errors of variance 1. */
-function whitenVelocities(velocities: Regressor, covarianceFactor: Matrix): number[] {
-  const [xValues, yValues, zValues] = AXES.map((axis) =>
-    substituteForward(
-      covarianceFactor,
-      velocities.map((velocity) => velocity[axis]),
-    ),
+function whitenVelocities(velocities: AxisVelocities, covarianceFactor: Matrix): number[] {
+  const [xValues, yValues, zValues] = velocities.map((values) =>
+    substituteForward(covarianceFactor, values),
   );
   return xValues.concat(yValues, zValues);
 }
@@ -37,8 +37,10 @@ function fitRidgeRegression(
   columns: Matrix,
 ): { coefficients: number[]; residuals: number[] } {
   const normalFactor = factorizeMatrix(
-    columns.map((left) =>
-      columns.map((right) => computeDotProduct(left, right) + (left === right ? 1 : 0)),
+    columns.map((left, index) =>
+      columns
+        .slice(0, index + 1)
+        .map((right) => computeDotProduct(left, right) + (left === right ? 1 : 0)),
     ),
   );
   const normalVector = columns.map((column) => computeDotProduct(column, observations));
@@ -64,7 +66,7 @@ export function fitDrift(intervals: readonly MotionInterval[]): DriftFit {
   const driftCovariance = computeDriftCovariance(intervals);
   const covarianceFactor = factorizeMatrix(addBodyCovariance(driftCovariance, intervals));
   const tiltRegressor = computeTiltRegressor(intervals);
-  const rawVelocities = intervals.map((interval) => interval.rawVelocity);
+  const rawVelocities = splitIntoAxes(intervals.map((interval) => interval.rawVelocity));
   const { coefficients, residuals } = fitRidgeRegression(
     whitenVelocities(rawVelocities, covarianceFactor),
     [tiltRegressor, ...computeArmRegressors(intervals)].map((regressor) =>
@@ -78,7 +80,7 @@ export function fitDrift(intervals: readonly MotionInterval[]): DriftFit {
     const weights = substituteBackward(covarianceFactor, axisResiduals);
     return driftCovariance.map(
       (row, index) =>
-        computeDotProduct(row, weights) + tiltCoefficient * tiltRegressor[index][axis],
+        computeDotProduct(row, weights) + tiltCoefficient * tiltRegressor[axis][index],
     );
   });
   return {

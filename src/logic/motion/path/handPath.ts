@@ -1,5 +1,3 @@
-import { pairs, sum } from 'd3-array';
-
 import type { PathOmissionReason, SwingMeasurement } from '../../models/swing';
 import { sliceFrames, type MotionFrame, type TimeSpan } from '../motionFrames';
 import { reconstructTrajectory } from './handTrajectory';
@@ -24,11 +22,13 @@ function omitPath(pathOmissionReason: PathOmissionReason): PathResult {
 }
 
 function computeSaturatedMs(frames: readonly MotionFrame[], { startMs, endMs }: TimeSpan): number {
-  return sum(
-    pairs(sliceFrames(frames, startMs, endMs), (previous, frame) =>
-      frame.isSaturated ? frame.timeMs - previous.timeMs : 0,
-    ),
-  );
+  const spanFrames = sliceFrames(frames, startMs, endMs);
+  let saturatedMs = 0;
+  for (let index = 1; index < spanFrames.length; index++) {
+    const { isSaturated, timeMs } = spanFrames[index];
+    if (isSaturated) saturatedMs += timeMs - spanFrames[index - 1].timeMs;
+  }
+  return saturatedMs;
 }
 
 /** Returns the hand's path through `swing`, or the reason why it cannot be trusted. */

@@ -1,29 +1,24 @@
-import { vec3, type ReadonlyVec3 } from 'gl-matrix';
+import type { ReadonlyVec3 } from 'gl-matrix';
 
 import { createCubicSpline } from '../cubicSpline';
 import { findFrameIndex, type MotionFrame, type TimeSpan } from '../motionFrames';
-import { MS_PER_S } from '../physics';
-import { createVector } from '../vectors';
+import { advanceIntegral } from '../vectors';
 import { fitDrift } from './driftFit';
 import { splitIntoIntervals } from './motionIntervals';
 
 /** The hand at one frame, in the world frame and in SI units. */
 export interface HandState {
-  frame: MotionFrame;
+  /** On the sensor clock. */
+  timeMs: number;
   position: ReadonlyVec3;
   velocity: ReadonlyVec3;
+  acceleration: ReadonlyVec3;
 }
 
 export interface HandTrajectory {
   /** From the last frame before the span to the first one at or after its end. */
   states: HandState[];
   residualRatio: number;
-}
-
-function advancePosition(previous: HandState, velocity: ReadonlyVec3, timeMs: number): vec3 {
-  const velocitySum = vec3.add(createVector(), previous.velocity, velocity);
-  const halfIntervalS = (timeMs - previous.frame.timeMs) / MS_PER_S / 2;
-  return vec3.scaleAndAdd(createVector(), previous.position, velocitySum, halfIntervalS);
 }
 
 /** Fits the velocity drift over all `frames`, and integrates the corrected velocity over the span. */
@@ -34,24 +29,29 @@ export function reconstructTrajectory(
   const intervals = splitIntoIntervals(frames);
   const { driftsByAxis, residualRatio } = fitDrift(intervals);
   const middleTimesMs = intervals.map((interval) => interval.middleMs);
-  const [getDriftX, getDriftY, getDriftZ] = driftsByAxis.map((drifts) =>
-    createCubicSpline(middleTimesMs, drifts, { isRingingSuppressed: true }),
+  // The intervals' velocities count from the first frame, so its raw velocity is drift as well.
+  const [getDriftX, getDriftY, getDriftZ] = driftsByAxis.map((drifts, axis) =>
+    createCubicSpline(
+      middleTimesMs,
+      drifts.map((drift) => drift + frames[0].rawVelocity[axis]),
+      { isRingingSuppressed: true },
+    ),
   );
 
   const firstIndex = Math.max(findFrameIndex(frames, startMs) - 1, 0);
-  const lastIndex = Math.min(findFrameIndex(frames, endMs), frames.length - 1);
-  const states: HandState[] = [];
-  for (let index = firstIndex; index <= lastIndex; index++) {
-    const frame = frames[index];
-    const { timeMs } = frame;
-    const drift: vec3 = [getDriftX(timeMs), getDriftY(timeMs), getDriftZ(timeMs)];
-    const rawVelocity = vec3.subtract(createVector(), frame.rawVelocity, frames[0].rawVelocity);
-    const velocity = vec3.subtract(createVector(), rawVelocity, drift);
-    const position =
-      index === firstIndex
-        ? createVector()
-        : advancePosition(states[states.length - 1], velocity, timeMs);
-    states.push({ frame, position, velocity });
-  }
+  let previous: HandState | null = null;
+  const states = frames.slice(firstIndex, findFrameIndex(frames, endMs) + 1).map((frame) => {
+    const { timeMs, rawVelocity } = frame;
+    const velocity: ReadonlyVec3 = [
+      rawVelocity[0] - getDriftX(timeMs),
+      rawVelocity[1] - getDriftY(timeMs),
+      rawVelocity[2] - getDriftZ(timeMs),
+    ];
+    const position: ReadonlyVec3 = previous
+      ? advanceIntegral(previous.position, previous.velocity, velocity, timeMs - previous.timeMs)
+      : [0, 0, 0];
+    previous = { timeMs, position, velocity, acceleration: frame.linearAccel };
+    return previous;
+  });
   return { states, residualRatio };
 }

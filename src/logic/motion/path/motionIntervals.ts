@@ -4,7 +4,7 @@ import sortedUniq from 'lodash/sortedUniq';
 
 import { findFrameIndex, type MotionFrame } from '../motionFrames';
 import { MS_PER_S } from '../physics';
-import { createVector } from '../vectors';
+import { createMatrix, createVector } from '../vectors';
 
 /** Resolves the pause at the end of a backswing. The cost of the fit is cubic in the count. */
 const INTERVAL_MS = 160;
@@ -26,38 +26,43 @@ export interface MotionInterval {
 }
 
 function computeOrientationRate(first: MotionFrame, last: MotionFrame): ReadonlyMat3 {
-  const change = mat3.fromQuat(mat3.create(), last.orientation);
-  mat3.subtract(change, change, mat3.fromQuat(mat3.create(), first.orientation));
+  const change = mat3.fromQuat(createMatrix(), last.orientation);
+  mat3.subtract(change, change, mat3.fromQuat(createMatrix(), first.orientation));
   return mat3.multiplyScalar(change, change, MS_PER_S / (last.timeMs - first.timeMs));
 }
 
+/** Summarizes the frames from `startIndex` to `endIndex`, both included. */
 function summarizeInterval(
   frames: readonly MotionFrame[],
-  initialVelocity: ReadonlyVec3,
+  startIndex: number,
+  endIndex: number,
 ): MotionInterval {
-  const first = frames[0];
-  const last = frames[frames.length - 1];
+  const first = frames[startIndex];
+  const last = frames[endIndex];
   const durationMs = last.timeMs - first.timeMs;
+  const initialVelocity = frames[0].rawVelocity;
   let velocityX = 0;
   let velocityY = 0;
   let velocityZ = 0;
   let angularSpeedRadS = 0;
   let impulseMps = 0;
   let saturatedImpulseMps = 0;
-  for (let index = 0; index < frames.length; index++) {
+  let previousMs = first.timeMs;
+  for (let index = startIndex; index <= endIndex; index++) {
     const frame = frames[index];
+    const { timeMs, rawVelocity } = frame;
     // By the trapezoidal rule, a frame stands for half of the time between its neighbours.
-    const previous = frame === first ? first : frames[index - 1];
-    const next = frame === last ? last : frames[index + 1];
-    const frameMs = (next.timeMs - previous.timeMs) / 2;
+    const nextMs = index < endIndex ? frames[index + 1].timeMs : timeMs;
+    const frameMs = (nextMs - previousMs) / 2;
     const weight = frameMs / durationMs;
     const frameImpulseMps = (frame.accelMs2 * frameMs) / MS_PER_S;
-    velocityX += frame.rawVelocity[0] * weight;
-    velocityY += frame.rawVelocity[1] * weight;
-    velocityZ += frame.rawVelocity[2] * weight;
+    velocityX += rawVelocity[0] * weight;
+    velocityY += rawVelocity[1] * weight;
+    velocityZ += rawVelocity[2] * weight;
     angularSpeedRadS += frame.angularSpeedRadS * weight;
     impulseMps += frameImpulseMps;
     if (frame.isSaturated) saturatedImpulseMps += frameImpulseMps;
+    previousMs = timeMs;
   }
 
   return {
@@ -65,7 +70,7 @@ function summarizeInterval(
     durationMs,
     rawVelocity: vec3.subtract(createVector(), [velocityX, velocityY, velocityZ], initialVelocity),
     orientationRate: computeOrientationRate(first, last),
-    tiltCorrection: frames[Math.floor(frames.length / 2)].tiltCorrection,
+    tiltCorrection: frames[Math.ceil((startIndex + endIndex) / 2)].tiltCorrection,
     angularSpeedRadS,
     impulseMps,
     saturatedImpulseMps,
@@ -81,6 +86,6 @@ export function splitIntoIntervals(frames: readonly MotionFrame[]): MotionInterv
     findFrameIndex(frames, frames[0].timeMs + (durationMs * index) / intervalCount),
   );
   return pairs(sortedUniq([...startIndexes, lastIndex]), (startIndex, endIndex) =>
-    summarizeInterval(frames.slice(startIndex, endIndex + 1), frames[0].rawVelocity),
+    summarizeInterval(frames, startIndex, endIndex),
   );
 }

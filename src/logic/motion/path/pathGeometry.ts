@@ -1,12 +1,13 @@
 import { max, maxIndex, range } from 'd3-array';
-import { quat, vec3 } from 'gl-matrix';
+import { vec3 } from 'gl-matrix';
 import sortedUniq from 'lodash/sortedUniq';
 
 import type { PathPoint, SwingPath } from '../../models/swing';
 import { createCubicSpline } from '../cubicSpline';
 import type { TimeSpan } from '../motionFrames';
-import { KMH_PER_MPS, RAD_PER_DEG } from '../physics';
-import { createVector, rotateVector } from '../vectors';
+import { KMH_PER_MPS, MS_PER_S, RAD_PER_DEG } from '../physics';
+import { roundToDecimals } from '../rounding';
+import { createVector } from '../vectors';
 import type { HandState } from './handTrajectory';
 
 /** Keeps a stored path under 1.5 KB. */
@@ -17,12 +18,6 @@ const TIME_SPACING_WEIGHT = 0.25;
 /** The extent of a path and the start of its swing, on the sensor clock. */
 export interface PathTiming extends TimeSpan {
   swingStartMs: number;
-}
-
-function roundToDecimals(value: number, decimalCount: number): number {
-  const scale = 10 ** decimalCount;
-  // JSON has no -0, so it would not survive storage.
-  return Math.round(value * scale) / scale || 0;
 }
 
 /** Returns the distance along the path at each state. */
@@ -41,7 +36,7 @@ function selectPointTimesMs(
   { startMs, endMs, swingStartMs }: PathTiming,
 ): number[] {
   const lengthM = distancesM[distancesM.length - 1];
-  const timesMs = states.map(({ frame }) => Math.min(Math.max(frame.timeMs, startMs), endMs));
+  const timesMs = states.map(({ timeMs }) => Math.min(Math.max(timeMs, startMs), endMs));
   const fractions = timesMs.map(
     (timeMs, index) =>
       (TIME_SPACING_WEIGHT * (timeMs - startMs)) / (endMs - startMs) +
@@ -60,6 +55,20 @@ function findHorizontalSpeedPeak(states: readonly HandState[]): HandState {
   return states[maxIndex(states, ({ velocity }) => Math.hypot(velocity[0], velocity[1]))];
 }
 
+/** Returns the position on `axis` between two states, between which the velocity is linear. */
+function interpolatePosition(
+  before: HandState,
+  after: HandState,
+  timeMs: number,
+  axis: number,
+): number {
+  const elapsedMs = timeMs - before.timeMs;
+  const fraction = elapsedMs / (after.timeMs - before.timeMs);
+  const startMps = before.velocity[axis];
+  const meanMps = startMps + ((after.velocity[axis] - startMps) * fraction) / 2;
+  return before.position[axis] + (meanMps * elapsedMs) / MS_PER_S;
+}
+
 /** The device has no heading, so at `peak` the hand is put at the origin, moving toward +x. */
 function computeAlignedPoints(
   states: readonly HandState[],
@@ -67,20 +76,26 @@ function computeAlignedPoints(
   pointTimesMs: readonly number[],
   swingStartMs: number,
 ): PathPoint[] {
-  const timesMs = states.map((state) => state.frame.timeMs);
-  const [getX, getY, getZ] = [0, 1, 2].map((axis) =>
-    createCubicSpline(
-      timesMs,
-      states.map((state) => state.position[axis] - peak.position[axis]),
-    ),
-  );
+  const [originX, originY, originZ] = peak.position;
   const headingRad = Math.atan2(peak.velocity[1], peak.velocity[0]);
-  const alignment = quat.setAxisAngle([0, 0, 0, 1], [0, 0, 1], -headingRad);
+  const headingX = Math.cos(headingRad);
+  const headingY = Math.sin(headingRad);
+  let afterIndex = 1;
 
   return pointTimesMs.map((tMs) => {
     const timeMs = swingStartMs + tMs;
-    const [x, y, z] = rotateVector([getX(timeMs), getY(timeMs), getZ(timeMs)], alignment);
-    return { tMs, xM: roundToDecimals(x, 3), yM: roundToDecimals(y, 3), zM: roundToDecimals(z, 3) };
+    while (afterIndex < states.length - 1 && states[afterIndex].timeMs < timeMs) afterIndex++;
+    const before = states[afterIndex - 1];
+    const after = states[afterIndex];
+    const x = interpolatePosition(before, after, timeMs, 0) - originX;
+    const y = interpolatePosition(before, after, timeMs, 1) - originY;
+    const z = interpolatePosition(before, after, timeMs, 2) - originZ;
+    return {
+      tMs,
+      xM: roundToDecimals(x * headingX + y * headingY, 3),
+      yM: roundToDecimals(y * headingX - x * headingY, 3),
+      zM: roundToDecimals(z, 3),
+    };
   });
 }
 
@@ -90,8 +105,8 @@ function computeAlignedPoints(
  */
 function computePlaneTiltDeg(states: readonly HandState[]): number {
   const normal = createVector();
-  for (const { velocity, frame } of states) {
-    vec3.add(normal, normal, vec3.cross(createVector(), velocity, frame.linearAccel));
+  for (const { velocity, acceleration } of states) {
+    vec3.add(normal, normal, vec3.cross(createVector(), velocity, acceleration));
   }
   return Math.atan2(Math.hypot(normal[0], normal[1]), Math.abs(normal[2])) / RAD_PER_DEG;
 }
@@ -101,7 +116,7 @@ export function buildSwingPath(states: readonly HandState[], timing: PathTiming)
   const distancesM = computeDistancesM(states);
   const pointTimesMs = selectPointTimesMs(states, distancesM, timing);
   // In a fast rally the hand can move faster before the swing than in it.
-  const swingStates = states.filter(({ frame }) => frame.timeMs >= timing.swingStartMs);
+  const swingStates = states.filter(({ timeMs }) => timeMs >= timing.swingStartMs);
   const peak = findHorizontalSpeedPeak(swingStates);
   const maxSpeedMps = max(swingStates, (state) => vec3.length(state.velocity)) ?? 0;
   return {

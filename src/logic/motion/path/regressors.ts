@@ -1,5 +1,8 @@
+// A regressor is a part of the raw velocity whose shape is known. It is scaled so that its unknown
+// coefficient has a standard deviation of 1.
 import { vec3, type ReadonlyVec3 } from 'gl-matrix';
 
+import type { Matrix } from '../cholesky';
 import { GRAVITY_MS2, MS_PER_S } from '../physics';
 import { createVector, rotateByInverse, rotateVector } from '../vectors';
 import type { MotionInterval } from './motionIntervals';
@@ -8,24 +11,25 @@ import type { MotionInterval } from './motionIntervals';
 const ARM_LENGTH_M = 0.5;
 
 const WORLD_GRAVITY: ReadonlyVec3 = [0, 0, GRAVITY_MS2];
+const AXES = [0, 1, 2];
+
+/** For each world axis, a velocity in each interval, in m/s. */
+export type AxisVelocities = Matrix;
+
+export function splitIntoAxes(velocities: readonly ReadonlyVec3[]): AxisVelocities {
+  return AXES.map((axis) => velocities.map((velocity) => velocity[axis]));
+}
 
 /**
- * A part of the raw velocity whose shape is known, as a velocity for each interval. It is scaled
- * so that its unknown coefficient has a standard deviation of 1.
+ * Returns the hand's velocity for an arm along each axis of the device, which is a column of
+ * `orientationRate`. The fit combines the three, so the grip makes no difference.
  */
-export type Regressor = readonly ReadonlyVec3[];
-
-/** The arm is a vector that is fixed to the device, so the grip makes no difference. */
-export function computeArmRegressors(intervals: readonly MotionInterval[]): Regressor[] {
-  const armComponents: ReadonlyVec3[] = [
-    [ARM_LENGTH_M, 0, 0],
-    [0, ARM_LENGTH_M, 0],
-    [0, 0, ARM_LENGTH_M],
-  ];
-  return armComponents.map((arm) =>
-    intervals.map(({ orientationRate }) =>
-      vec3.transformMat3(createVector(), arm, orientationRate),
-    ),
+export function computeArmRegressors(intervals: readonly MotionInterval[]): AxisVelocities[] {
+  return AXES.map((deviceAxis) =>
+    AXES.map((worldAxis) => {
+      const elementIndex = deviceAxis * AXES.length + worldAxis;
+      return intervals.map(({ orientationRate }) => orientationRate[elementIndex] * ARM_LENGTH_M);
+    }),
   );
 }
 
@@ -33,11 +37,11 @@ export function computeArmRegressors(intervals: readonly MotionInterval[]): Regr
  * Returns the integral of the gravity that earlier frames contain if the latest tilt is correct.
  * The coefficient is 1 if the filter has corrected an old error, and 0 if it has cancelled a bias.
  */
-export function computeTiltRegressor(intervals: readonly MotionInterval[]): Regressor {
+export function computeTiltRegressor(intervals: readonly MotionInterval[]): AxisVelocities {
   const latestCorrection = intervals[intervals.length - 1].tiltCorrection;
   const gravity = rotateByInverse(WORLD_GRAVITY, latestCorrection);
   let velocity = createVector();
-  return intervals.map(({ tiltCorrection, durationMs }) => {
+  const velocities = intervals.map(({ tiltCorrection, durationMs }) => {
     const residual = vec3.subtract(
       createVector(),
       rotateVector(gravity, tiltCorrection),
@@ -46,4 +50,5 @@ export function computeTiltRegressor(intervals: readonly MotionInterval[]): Regr
     velocity = vec3.scaleAndAdd(createVector(), velocity, residual, durationMs / MS_PER_S);
     return velocity;
   });
+  return splitIntoAxes(velocities);
 }

@@ -1,9 +1,8 @@
 import { vec3, type ReadonlyVec3 } from 'gl-matrix';
 
 import type { MotionFrame } from '../motionFrames';
-import { GRAVITY_MS2, MS_PER_S } from '../physics';
 import type { MotionSample } from '../types';
-import { rotateVector } from '../vectors';
+import { advanceIntegral } from '../vectors';
 import { createOrientationFilter } from './orientationFilter';
 import { computeAngularSpeedRadS, type SensorAxis } from './samples';
 
@@ -30,27 +29,21 @@ export function createFrameConverter(): FrameConverter {
 
   function integrateAccel(timeMs: number, linearAccel: ReadonlyVec3): ReadonlyVec3 {
     if (!previous) return [0, 0, 0];
-    const { rawVelocity, linearAccel: previousAccel } = previous;
-    const halfIntervalS = (timeMs - previous.timeMs) / MS_PER_S / 2;
-    return [
-      rawVelocity[0] + (previousAccel[0] + linearAccel[0]) * halfIntervalS,
-      rawVelocity[1] + (previousAccel[1] + linearAccel[1]) * halfIntervalS,
-      rawVelocity[2] + (previousAccel[2] + linearAccel[2]) * halfIntervalS,
-    ];
+    const intervalMs = timeMs - previous.timeMs;
+    return advanceIntegral(previous.rawVelocity, previous.linearAccel, linearAccel, intervalMs);
   }
 
   function convertSample(sample: MotionSample, clippedAxes: readonly SensorAxis[]): MotionFrame {
     const orientation = orientationFilter.updateOrientation(sample, clippedAxes);
-    const worldAccel = rotateVector([sample.ax, sample.ay, sample.az], orientation);
-    const linearAccel: vec3 = [worldAccel[0], worldAccel[1], worldAccel[2] - GRAVITY_MS2];
+    const linearAccel = orientationFilter.getLinearAccel();
     const accelMs2 = vec3.length(linearAccel);
 
     previous = {
       timeMs: sample.t,
+      sample,
       linearAccel,
       accelMs2,
       smoothedAccelMs2: smoothAccel(sample.t, accelMs2),
-      angularVelocity: rotateVector([sample.gx, sample.gy, sample.gz], orientation),
       angularSpeedRadS: computeAngularSpeedRadS(sample),
       isSaturated: clippedAxes.length > 0,
       rawVelocity: integrateAccel(sample.t, linearAccel),

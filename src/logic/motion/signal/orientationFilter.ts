@@ -1,8 +1,8 @@
 import { quat, vec3, type ReadonlyQuat, type ReadonlyVec3 } from 'gl-matrix';
 
-import { MS_PER_S } from '../physics';
+import { GRAVITY_MS2, MS_PER_S } from '../physics';
 import type { MotionSample } from '../types';
-import { composeRotations, createVector, rotateByInverse, rotateVector } from '../vectors';
+import { composeRotations, rotateByInverse, rotateVector } from '../vectors';
 import { createGravityEstimator } from './gravityEstimator';
 import { computeAngularSpeedRadS, isGyroAxis, NO_AXES, type SensorAxis } from './samples';
 
@@ -23,8 +23,8 @@ export interface OrientationFilter {
    * heading is arbitrary.
    */
   updateOrientation: (sample: MotionSample, clippedAxes?: readonly SensorAxis[]) => ReadonlyQuat;
-  /** Returns the latest accelerometer reading in the world frame, with gravity. */
-  getWorldAccel: () => ReadonlyVec3;
+  /** Returns the latest accelerometer reading in the world frame, without gravity. */
+  getLinearAccel: () => ReadonlyVec3;
   /** Returns the part of the orientation that the accelerometer has contributed so far. */
   getTiltCorrection: () => ReadonlyQuat;
   /** False until gravity has been measured on a steady device, or averaged over enough motion. */
@@ -46,6 +46,12 @@ function computeGyroRotation(from: MotionSample, to: MotionSample): ReadonlyQuat
   return [x * scale, y * scale, z * scale, Math.cos(angleRad / 2)];
 }
 
+function computeLinearAccel({ ax, ay, az }: MotionSample, orientation: ReadonlyQuat): ReadonlyVec3 {
+  const accel = vec3.transformQuat([0, 0, 0], [ax, ay, az], orientation);
+  accel[2] -= GRAVITY_MS2;
+  return accel;
+}
+
 /** Returns `weight` times the rotation that makes `worldGravity` vertical, not normalized. */
 function computeTiltStep(worldGravity: ReadonlyVec3, weight: number): ReadonlyQuat {
   const measuredUp = vec3.normalize([0, 0, 0], worldGravity);
@@ -62,9 +68,9 @@ export function createOrientationFilter(): OrientationFilter {
   let orientation = NO_ROTATION;
   /** The rotation from the gyro-integrated frame to the world frame. */
   let tiltCorrection = NO_ROTATION;
-  let worldAccel: ReadonlyVec3 = [0, 0, 0];
-  /** The integral of `worldAccel` over `uncorrectedMs`. */
-  const accelIntegral = createVector();
+  let linearAccel: ReadonlyVec3 = [0, 0, 0];
+  /** The integral of `linearAccel` over `uncorrectedMs`. */
+  let accelIntegral = { x: 0, y: 0, z: 0 };
   /** The expected error of the rotation over `uncorrectedMs`. */
   let rotationErrorRad = 0;
   let uncorrectedMs = 0;
@@ -77,10 +83,11 @@ export function createOrientationFilter(): OrientationFilter {
     orientation = quat.normalize([0, 0, 0, 1], composeRotations(step, orientation));
   }
 
-  function initializeTilt({ ax, ay, az }: MotionSample): void {
-    gravityEstimator.startEstimate([ax, ay, az]);
-    correctTilt([ax, ay, az], 1);
-    worldAccel = rotateVector([ax, ay, az], orientation);
+  function initializeTilt(sample: MotionSample): void {
+    const accel: ReadonlyVec3 = [sample.ax, sample.ay, sample.az];
+    gravityEstimator.startEstimate(accel);
+    correctTilt(accel, 1);
+    linearAccel = computeLinearAccel(sample, orientation);
   }
 
   function integrateSample(
@@ -90,17 +97,24 @@ export function createOrientationFilter(): OrientationFilter {
   ): void {
     const intervalMs = to.t - from.t;
     orientation = composeRotations(orientation, computeGyroRotation(from, to));
-    worldAccel = rotateVector([to.ax, to.ay, to.az], orientation);
-    vec3.scaleAndAdd(accelIntegral, accelIntegral, worldAccel, intervalMs);
+    linearAccel = computeLinearAccel(to, orientation);
+    accelIntegral.x += linearAccel[0] * intervalMs;
+    accelIntegral.y += linearAccel[1] * intervalMs;
+    accelIntegral.z += linearAccel[2] * intervalMs;
     uncorrectedMs += intervalMs;
-    if (clippedAxes.some(isGyroAxis)) {
+    if (clippedAxes.length > 0 && clippedAxes.some(isGyroAxis)) {
       const angleRad = (computeAngularSpeedRadS(to) * intervalMs) / MS_PER_S;
       rotationErrorRad += angleRad * CLIPPED_GYRO_ERROR_FRACTION;
     }
   }
 
   function updateTilt(sample: MotionSample): void {
-    const meanWorldAccel = vec3.scale([0, 0, 0], accelIntegral, 1 / uncorrectedMs);
+    const { x, y, z } = accelIntegral;
+    const meanWorldAccel: ReadonlyVec3 = [
+      x / uncorrectedMs,
+      y / uncorrectedMs,
+      z / uncorrectedMs + GRAVITY_MS2,
+    ];
     const gravity = gravityEstimator.updateGravity({
       durationMs: uncorrectedMs,
       meanAccel: rotateByInverse(meanWorldAccel, tiltCorrection),
@@ -109,7 +123,7 @@ export function createOrientationFilter(): OrientationFilter {
     });
     const accelWeight = 1 - GYRO_WEIGHT ** (uncorrectedMs / GYRO_WEIGHT_INTERVAL_MS);
     correctTilt(gravity, accelWeight);
-    vec3.zero(accelIntegral);
+    accelIntegral = { x: 0, y: 0, z: 0 };
     rotationErrorRad = 0;
     uncorrectedMs = 0;
   }
@@ -124,7 +138,7 @@ export function createOrientationFilter(): OrientationFilter {
 
   return {
     updateOrientation,
-    getWorldAccel: () => worldAccel,
+    getLinearAccel: () => linearAccel,
     getTiltCorrection: () => tiltCorrection,
     isTiltSettled: gravityEstimator.isSettled,
   };

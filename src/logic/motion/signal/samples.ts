@@ -11,7 +11,7 @@ const MAX_READING = 100_000;
 const NO_BIAS: SensorOffsets['gyroBias'] = { x: 0, y: 0, z: 0 };
 
 export function isGyroAxis(axis: SensorAxis): boolean {
-  return GYRO_AXES.some((gyroAxis) => gyroAxis === axis);
+  return axis === 'gx' || axis === 'gy' || axis === 'gz';
 }
 
 export function computeAngularSpeedRadS(sample: MotionSample, gyroBias = NO_BIAS): number {

@@ -1,3 +1,5 @@
+import { sort } from 'd3-array';
+
 import type { MotionSample } from '../types';
 import { createClippingDetector } from './clippingDetector';
 import { reconstructPlateaus } from './plateauReconstruction';
@@ -6,8 +8,6 @@ import type { SensorAxis } from './samples';
 
 /** The slowest stroke, a golf swing, stays above 4 g for less than this. */
 const MAX_HOLD_DURATION_MS = 600;
-/** Released samples are discarded in batches, which is cheaper than one at a time. */
-const MAX_RELEASED_ENTRY_COUNT = 64;
 
 export interface SaturationRepair {
   pushSample: (sample: MotionSample) => void;
@@ -29,19 +29,18 @@ export function createSaturationRepair(
   const clippingDetector = createClippingDetector();
   let previous: MotionSample | null = null;
   let current: MotionSample | null = null;
-  let released: CheckedSample[] = [];
+  /** A ring buffer with the context for the next plateau. */
+  let latestReleased: CheckedSample[] = [];
+  let releasedCount = 0;
   let held: CheckedSample[] = [];
 
   function releaseEntry(entry: CheckedSample): void {
-    if (released.length > MAX_RELEASED_ENTRY_COUNT) {
-      released = released.slice(-CONTEXT_SAMPLE_COUNT);
-    }
-    released.push(entry);
+    latestReleased[releasedCount++ % CONTEXT_SAMPLE_COUNT] = entry;
     onSample(entry.sample, entry.clippedAxes);
   }
 
   function releaseHeldEntries(): void {
-    const context = released.slice(-CONTEXT_SAMPLE_COUNT);
+    const context = sort(latestReleased, (entry) => entry.sample.t);
     const repaired = reconstructPlateaus([...context, ...held]).slice(context.length);
     held = [];
     repaired.forEach(releaseEntry);
@@ -68,7 +67,8 @@ export function createSaturationRepair(
     releaseHeldEntries();
     previous = null;
     current = null;
-    released = [];
+    latestReleased = [];
+    releasedCount = 0;
   }
 
   return { pushSample, flushSamples };

@@ -4,7 +4,13 @@ import findLastIndex from 'lodash/findLastIndex';
 
 import type { SwingTempo } from '../../models/swing';
 import { createCubicSpline } from '../cubicSpline';
-import { computeMeanVector, sliceFrames, type MotionFrame, type TimeSpan } from '../motionFrames';
+import {
+  computeAngularVelocity,
+  computeMeanVector,
+  sliceFrames,
+  type MotionFrame,
+  type TimeSpan,
+} from '../motionFrames';
 import { MS_PER_S, RAD_PER_DEG } from '../physics';
 import { createVector } from '../vectors';
 
@@ -29,9 +35,9 @@ function computeBackwardRates(frames: readonly MotionFrame[], peakMs: number): n
   const downswingFrames = sliceFrames(frames, peakMs - AXIS_WINDOW_MS, peakMs);
   const axis = vec3.normalize(
     createVector(),
-    computeMeanVector(downswingFrames, 'angularVelocity'),
+    computeMeanVector(downswingFrames, computeAngularVelocity),
   );
-  return frames.map((frame) => -vec3.dot(frame.angularVelocity, axis));
+  return frames.map((frame) => -vec3.dot(computeAngularVelocity(frame), axis));
 }
 
 /** Returns the middle of the pause around the slowest rotation near `reversalMs`. */
@@ -74,7 +80,10 @@ function findTakeawayMs(frames: readonly MotionFrame[], rates: readonly number[]
 }
 
 function computeAngleRad(frames: readonly MotionFrame[], { startMs, endMs }: TimeSpan): number {
-  const meanVelocity = computeMeanVector(sliceFrames(frames, startMs, endMs), 'angularVelocity');
+  const meanVelocity = computeMeanVector(
+    sliceFrames(frames, startMs, endMs),
+    computeAngularVelocity,
+  );
   return (vec3.length(meanVelocity) * (endMs - startMs)) / MS_PER_S;
 }
 
