@@ -26,6 +26,8 @@ export interface JointMovement {
   sweep: JointAngles;
   /** Travel of the hand along the normal of the arc's plane. Defaults to 0. */
   liftM?: number;
+  /** How much longer the arm is halfway through the movement than at its ends. Defaults to 0. */
+  extensionM?: number;
   ease: Easing;
 }
 
@@ -67,14 +69,17 @@ export function computeArmPose(
 function superimposeMovements(arm: Arm, movements: readonly JointMovement[], timeMs: number): Pose {
   const angles = { armRad: 0, wristRad: 0, rollRad: 0 };
   let totalLiftM = 0;
-  for (const { startMs, durationMs, sweep, liftM = 0, ease } of movements) {
+  let { radiusM } = arm;
+  for (const { startMs, durationMs, sweep, liftM = 0, extensionM = 0, ease } of movements) {
+    if (timeMs <= startMs) continue;
     const fraction = ease(getProgress(timeMs - startMs, durationMs));
     angles.armRad += sweep.armRad * fraction;
     angles.wristRad += sweep.wristRad * fraction;
     angles.rollRad += sweep.rollRad * fraction;
     totalLiftM += liftM * fraction;
+    radiusM += extensionM * 4 * fraction * (1 - fraction);
   }
-  return computeArmPose(arm, angles, totalLiftM);
+  return computeArmPose({ ...arm, radiusM }, angles, totalLiftM);
 }
 
 /** Superimposes `movements`, which can overlap in time. */

@@ -14,6 +14,8 @@ interface SportTechnique {
   pathInclinationDeg: number;
   /** How far above the plane of the stroke the hand is taken back. */
   loopHeightM: number;
+  /** How much wider the backswing's arc is than the stroke's. Defaults to 0. */
+  backswingExtensionM?: number;
   /** Joint travel from the end of the backswing to the end of the follow-through. */
   sweep: JointAngles;
   /** Time from one stroke of a rally to the next. */
@@ -68,6 +70,7 @@ export const SPORT_TECHNIQUES: Readonly<Record<SportId, SportTechnique>> = {
     armDeclinationDeg: 55,
     pathInclinationDeg: 0,
     loopHeightM: 0.1,
+    backswingExtensionM: 0.13,
     sweep: { armRad: 3.8, wristRad: 2, rollRad: 1.3 },
     strokeIntervalMs: 2000,
   },

@@ -12,6 +12,9 @@ const GENTLE_PEAK_ACCEL_MS2 = 7;
 /** Longer than the 150 ms for which the end rule requires low acceleration. */
 const FINISH_HOLD_MS = 300;
 
+/** Retraces the arc of the stroke. */
+const STRAIGHT_BACKSWING = { loopHeightM: 0, backswingExtensionM: 0 };
+
 export interface SwingOptions extends StrokeOptions {
   /** Pulls the hand straight back this hard. The default is a loop that reaches no trigger. */
   backswingPeakAccelMs2?: number;
@@ -35,7 +38,9 @@ function solveHalfSweepDurationMs(
 /** A backswing, one stroke, a hold and a gentle return. Lasts 2–4 s at the sport's usual speeds. */
 export function createSwing(options: SwingOptions): Motion {
   const { sportId, backswingPeakAccelMs2 } = options;
-  const loopHeightM = backswingPeakAccelMs2 ? 0 : SPORT_TECHNIQUES[sportId].loopHeightM;
+  const { loopHeightM, backswingExtensionM } = backswingPeakAccelMs2
+    ? STRAIGHT_BACKSWING
+    : SPORT_TECHNIQUES[sportId];
   const stroke = createStroke(options, loopHeightM);
   const reverseHalfSweep = scaleAngles(stroke.sweep, -0.5);
   const backswingDurationMs = solveHalfSweepDurationMs(
@@ -46,7 +51,11 @@ export function createSwing(options: SwingOptions): Motion {
   const returnStartMs = backswingDurationMs + stroke.durationMs + FINISH_HOLD_MS;
 
   const trajectory = createArmTrajectory(stroke.arm, [
-    { ...createGentleMovement(reverseHalfSweep, 0, backswingDurationMs), liftM: loopHeightM },
+    {
+      ...createGentleMovement(reverseHalfSweep, 0, backswingDurationMs),
+      liftM: loopHeightM,
+      extensionM: backswingExtensionM,
+    },
     ...createStrokeMovements(stroke, backswingDurationMs),
     createGentleMovement(reverseHalfSweep, returnStartMs, returnDurationMs),
   ]);

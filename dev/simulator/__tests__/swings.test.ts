@@ -9,6 +9,7 @@ import { computeAccelMs2, computeKinematics } from '../kinematics';
 import type { Motion } from '../motion';
 import { recordMotion } from '../sensorModel';
 import { SPORT_TECHNIQUES } from '../sportTechniques';
+import { createStroke } from '../stroke';
 import { createRally, createSwing } from '../swings';
 
 function sampleAccelerations(motion: Motion, startMs: number, endMs: number) {
@@ -135,20 +136,38 @@ it('takes the hand back above the path of the forward stroke', () => {
   expect(heightsM[0] - heightsM[heightsM.length - 1]).toBeGreaterThan(0.05);
 });
 
+it('has a golf backswing that is over 5 cm wider than the downswing', () => {
+  const swing = createSwing({ sportId: 'golf' });
+  const [impactMs] = swing.strokePeakTimesMs;
+  const topMs = impactMs - createStroke({ sportId: 'golf' }).durationMs / 2;
+  // The hand moves toward +y at impact.
+  const getWidthM = (timeMs: number) => -swing.getPose(timeMs).positionM[1];
+
+  const backswingWidthM = Math.max(...range(0, topMs, 2).map(getWidthM));
+  const downswingWidthM = Math.max(...range(topMs, impactMs, 2).map(getWidthM));
+
+  expect(backswingWidthM - downswingWidthM).toBeGreaterThan(0.05);
+});
+
 it('repeats a swing for the same seed', () => {
   const options = { sportId: 'golf', seed: 7 } as const;
 
   expect(recordMotion(createSwing(options))).toEqual(recordMotion(createSwing(options)));
 });
 
-it('draws different tennis speeds between 60 and 110 km/h for different seeds', () => {
+describe('tennis swings with different seeds', () => {
   const speedsKmh = range(20).map(
     (seed) => computeGroundTruth(createSwing({ sportId: 'tennis', seed }), 'tennis')[0].maxSpeedKmh,
   );
 
-  expect(new Set(speedsKmh).size).toBe(20);
-  expect(min(speedsKmh)).toBeGreaterThan(60);
-  expect(max(speedsKmh)).toBeLessThan(110);
+  it('have different speeds', () => {
+    expect(new Set(speedsKmh).size).toBe(20);
+  });
+
+  it('have speeds between 60 and 110 km/h', () => {
+    expect(min(speedsKmh)).toBeGreaterThan(60);
+    expect(max(speedsKmh)).toBeLessThan(110);
+  });
 });
 
 it('rejects a speed of 0', () => {
