@@ -13,10 +13,9 @@ import {
 import { scoreAccuracy } from './evaluation/scoreAccuracy';
 import { scoreClipping } from './evaluation/scoreClipping';
 import { scoreDetection } from './evaluation/scoreDetection';
-import { scoreNegatives } from './evaluation/scoreNegatives';
+import { scoreGentleStrokes, scoreHandling, scoreNegatives } from './evaluation/scoreNegatives';
 import { scoreOrientation } from './evaluation/scoreOrientation';
 import { scorePath } from './evaluation/scorePath';
-import { scoreGentleStrokes, scoreHandling } from './evaluation/scoreRejections';
 import { scoreStillness } from './evaluation/scoreStillness';
 import { scoreTempo } from './evaluation/scoreTempo';
 
@@ -34,16 +33,16 @@ function runEvaluation(): void {
   if (positionals.length !== 1) throw new Error(USAGE);
 
   const entries = readManifests(positionals[0]);
-  const opticalSwings = loadOpticalRecordings(selectEntries(entries, 'swing')).flatMap(
-    detectOpticalSwings,
-  );
+  const swingEntries = selectEntries(entries, 'swing');
+  const swingRecordings = swingEntries.map(loadRecording);
+  const opticalSwings = loadOpticalRecordings(swingEntries).flatMap(detectOpticalSwings);
   const metrics = [
-    ...scoreDetection(selectEntries(entries, 'swing').map(loadRecording)),
+    ...scoreDetection(swingRecordings),
     ...scoreNegatives(selectEntries(entries, 'negative').map(loadRecording)),
     ...scoreHandling(selectEntries(entries, 'handling').map(loadRecording)),
     ...scoreGentleStrokes(selectEntries(entries, 'gentle').map(loadRecording)),
     ...scoreAccuracy(selectEntries(entries, 'simulated').map(loadRecording)),
-    ...scoreClipping(selectEntries(entries, 'swing').map(loadRecording)),
+    ...scoreClipping(swingRecordings),
     ...scorePath(opticalSwings),
     ...scoreTempo(opticalSwings),
     ...scoreOrientation(selectEntries(entries, 'orientation').map(loadOrientationRecording)),

@@ -7,9 +7,11 @@ import { easeGently, getProgress } from './easing';
 import { REST_POSE, type Motion, type Pose, type Trajectory } from './motion';
 import { createRandom, type Random } from './random';
 
+/** How long a hand pushes the phone, a hand or a cushion stops it, and the ground stops it. */
 const RELEASE_DURATION_MS = 180;
 const CATCH_DURATION_MS = 100;
 const IMPACT_DURATION_MS = 30;
+/** The return is late and slow, so that it is not detected as a part of the motion. */
 const HOLD_DURATION_MS = 1000;
 const RETURN_DURATION_MS = 2500;
 

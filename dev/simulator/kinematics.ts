@@ -1,11 +1,14 @@
 import { quat, vec3, type ReadonlyQuat, type ReadonlyVec3 } from 'gl-matrix';
 
+import { MS_PER_S } from '@/logic/motion/physics';
+
 import type { Trajectory } from './motion';
 
 /** Keeps the truncation and rounding errors of the central differences far under sensor noise. */
 const DIFFERENCE_STEP_MS = 0.05;
-const DIFFERENCE_STEP_S = DIFFERENCE_STEP_MS / 1000;
+const DIFFERENCE_STEP_S = DIFFERENCE_STEP_MS / MS_PER_S;
 
+/** A movement has at most three peaks of acceleration, so each one gets dozens of steps. */
 const PEAK_SEARCH_STEP_COUNT = 200;
 
 export interface Kinematics {

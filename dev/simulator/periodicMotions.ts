@@ -1,6 +1,14 @@
 import { quat, vec3 } from 'gl-matrix';
 
-import { computeArmPose, scaleAngles, type JointAngles } from './armModel';
+import { MS_PER_S } from '@/logic/motion/physics';
+
+import {
+  computeArmPose,
+  createArmTrajectory,
+  createGentleMovement,
+  scaleAngles,
+  type JointAngles,
+} from './armModel';
 import { easeGently, getProgress } from './easing';
 import type { Motion } from './motion';
 import { createRandom } from './random';
@@ -11,6 +19,10 @@ const RAMP_CYCLE_COUNT = 1.5;
 /** No two cycles are equal: the amplitude varies by this fraction, at an unrelated frequency. */
 const MODULATION_DEPTH = 0.08;
 const MODULATION_FREQUENCY_RATIO = 0.17;
+
+/** A straight arm, and the mean time for one of its circles. */
+const WINDMILL_RADIUS_M = 0.6;
+const WINDMILL_TURN_DURATION_MS = 800;
 
 interface Oscillation {
   frequencyHz: number;
@@ -48,7 +60,7 @@ const RUNNING: Oscillation = {
 
 function createOscillation(oscillation: Oscillation, durationMs: number, seed: number): Motion {
   const random = createRandom(seed);
-  const periodMs = 1000 / (oscillation.frequencyHz * random.drawUniform(0.95, 1.05));
+  const periodMs = MS_PER_S / (oscillation.frequencyHz * random.drawUniform(0.95, 1.05));
   const rampDurationMs = RAMP_CYCLE_COUNT * periodMs;
   const arm = {
     radiusM: oscillation.armRadiusM * random.drawUniform(0.9, 1.1),
@@ -85,4 +97,15 @@ export function createWalking(durationMs: number, seed = 0): Motion {
 /** Exceeds every sport's trigger in each stride. */
 export function createRunning(durationMs: number, seed = 0): Motion {
   return createOscillation(RUNNING, durationMs, seed);
+}
+
+/** Full vertical circles of a straight arm, far above every sport's trigger. */
+export function createWindmill(turnCount: number): Motion {
+  const arm = {
+    radiusM: WINDMILL_RADIUS_M,
+    planeOrientation: quat.fromEuler([0, 0, 0, 1], 90, 0, 0),
+  };
+  const sweep = { armRad: 2 * Math.PI * turnCount, wristRad: 0, rollRad: 0 };
+  const movement = createGentleMovement(sweep, 0, turnCount * WINDMILL_TURN_DURATION_MS);
+  return { ...createArmTrajectory(arm, [movement]), strokePeakTimesMs: [] };
 }

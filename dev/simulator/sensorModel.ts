@@ -2,7 +2,7 @@ import { range } from 'd3-array';
 import { quat, vec3, type ReadonlyQuat, type ReadonlyVec3 } from 'gl-matrix';
 
 import type { SensorOffsets } from '@/logic/models/calibration';
-import { GRAVITY_MS2 } from '@/logic/motion/physics';
+import { GRAVITY_MS2, MS_PER_S } from '@/logic/motion/physics';
 import type { MotionSample } from '@/logic/motion/types';
 import { rotateByInverse } from '@/logic/motion/vectors';
 
@@ -84,7 +84,7 @@ export function recordMotion(
 ): MotionSample[] {
   const sensor = { ...IDEAL_SENSOR, ...overrides };
   const random = createRandom(sensor.seed);
-  const intervalMs = 1000 / sensor.sampleRateHz;
+  const intervalMs = MS_PER_S / sensor.sampleRateHz;
 
   return range(Math.ceil(trajectory.durationMs / intervalMs) + 1).map((index) => {
     const jitter = random.drawUniform(-sensor.jitterFraction, sensor.jitterFraction);

@@ -25,6 +25,7 @@ const WRIST_DURATION_FRACTION = 0.5;
 /** The hand drops from the backswing into the plane of the stroke over this time before impact. */
 const LOOP_DROP_MS = 500;
 
+/** The arm points straight up at impact. */
 const OVERHEAD_DECLINATION_DEG = -90;
 
 /** Speed is almost inversely proportional to duration, so the solver converges to 0.1 %. */

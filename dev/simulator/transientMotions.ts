@@ -3,10 +3,13 @@ import { easeSharply } from './easing';
 import { solveDurationMs } from './kinematics';
 import { REST_POSE, type Motion } from './motion';
 
+/** The return is late and slow, so that it is not detected as a part of the motion. */
 const HOLD_DURATION_MS = 400;
 const RETURN_DURATION_MS = 1600;
 
+/** Moves the phone along 22 cm. */
 const FLICK_ARC = { radiusM: 0.12, sweepRad: 1.8 };
+/** Moves the phone along 1.5 m. */
 const GENTLE_STROKE_ARC = { radiusM: 0.5, sweepRad: 3 };
 /** Displaces the phone by 40 cm. */
 const PUT_DOWN_ARC = { radiusM: 0.35, sweepRad: 1.2 };

@@ -3,7 +3,7 @@ import { createWorkspace, runScript, SWING_CSV } from './scriptWorkspace';
 const { directory, writeFile } = createWorkspace();
 writeFile('swing.csv', SWING_CSV);
 
-function evaluateLabels(swingTimesMs: unknown) {
+function evaluateLabels(swingTimesMs: number[]) {
   writeFile(
     'manifest.json',
     JSON.stringify([{ file: 'swing.csv', category: 'swing', sport: 'tennis', swingTimesMs }]),
@@ -22,12 +22,5 @@ it('exits with code 1 when a target is missed', () => {
   expect(evaluateLabels([2200, 4000])).toMatchObject({
     status: 1,
     stdout: expect.stringMatching(/^Recall, mean.* 50\.0 % .* MISSED/m),
-  });
-});
-
-it('names the invalid field of a manifest', () => {
-  expect(evaluateLabels('none')).toMatchObject({
-    status: 1,
-    stderr: expect.stringContaining('[0].swingTimesMs'),
   });
 });

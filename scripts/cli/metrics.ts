@@ -13,12 +13,13 @@ export interface Metric {
 
 type MeasuredMetric = Metric & { value: number };
 
+export const PERCENT_FORMAT = { unit: '%', decimalCount: 1 };
+
 /** Returns the fields of a metric that is a share of `totalCount`. */
 export function describeShare(count: number, totalCount: number): Omit<Metric, 'name'> {
   return {
     value: (100 * count) / totalCount,
-    unit: '%',
-    decimalCount: 1,
+    ...PERCENT_FORMAT,
     detail: `${count} of ${totalCount}`,
   };
 }

@@ -9,9 +9,7 @@ import { replaySamples } from '@dev/simulator/replaySamples';
 
 import { matchSwings } from './matchSwings';
 import type { Recording } from './recordings';
-import { describeShare, type Metric } from '../cli/metrics';
-
-const PERCENT_FORMAT = { unit: '%', decimalCount: 1 };
+import { describeShare, PERCENT_FORMAT, type Metric } from '../cli/metrics';
 
 interface SensorRange {
   name: string;

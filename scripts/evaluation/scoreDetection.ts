@@ -9,7 +9,7 @@ import { replaySamples, type ReplayedSwing } from '@dev/simulator/replaySamples'
 
 import { matchSwings } from './matchSwings';
 import type { Recording } from './recordings';
-import { describeShare, type Metric } from '../cli/metrics';
+import { describeShare, PERCENT_FORMAT, type Metric } from '../cli/metrics';
 
 const OVERHEAD_FILE_PATTERN = /serve|overhead/;
 /** The files of one golfer differ only in this suffix. */
@@ -58,10 +58,14 @@ function scoreRecall(results: readonly DetectionResult[]): Metric[] {
     };
   });
   const recalls = sportMetrics.map((metric) => metric.value ?? NaN);
-  const format = { unit: '%', decimalCount: 1 };
   return [
-    { name: 'Recall, mean of the sports', value: mean(recalls), ...format, target: { min: 97 } },
-    { name: 'Recall, weakest sport', value: min(recalls), ...format, target: { min: 98 } },
+    {
+      name: 'Recall, mean of the sports',
+      value: mean(recalls),
+      ...PERCENT_FORMAT,
+      target: { min: 97 },
+    },
+    { name: 'Recall, weakest sport', value: min(recalls), ...PERCENT_FORMAT, target: { min: 98 } },
     ...sportMetrics,
   ];
 }

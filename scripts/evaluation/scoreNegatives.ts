@@ -1,10 +1,11 @@
+// Scores the recordings in which no swing must be saved.
 import { sum } from 'd3-array';
 
 import { SPORT_IDS } from '@/logic/models/sport';
-import { replaySamples } from '@dev/simulator/replaySamples';
+import { replaySamples, type ReplayResult } from '@dev/simulator/replaySamples';
 
 import type { Recording } from './recordings';
-import type { Metric } from '../cli/metrics';
+import { describeShare, type Metric } from '../cli/metrics';
 
 /** The negative files of this data set are gestures. All others are locomotion. */
 const GESTURE_DIRECTORY = 'utd_mhad/';
@@ -16,10 +17,16 @@ interface NegativeTotals {
   durationMs: number;
 }
 
-function replayInEverySport(recordings: readonly Recording<'negative'>[]): NegativeTotals {
-  const results = recordings.flatMap(({ samples }) =>
+function replayInEverySport(
+  recordings: readonly Recording<'negative' | 'handling'>[],
+): ReplayResult[] {
+  return recordings.flatMap(({ samples }) =>
     SPORT_IDS.map((sportId) => replaySamples(samples, { sportId })),
   );
+}
+
+function computeTotals(recordings: readonly Recording<'negative'>[]): NegativeTotals {
+  const results = replayInEverySport(recordings);
   const recordedMs = sum(recordings, ({ samples }) => samples[samples.length - 1].t - samples[0].t);
   return {
     swingCount: sum(results, ({ swings }) => swings.length),
@@ -33,8 +40,8 @@ function isGesture({ file }: Recording<'negative'>): boolean {
 }
 
 export function scoreNegatives(recordings: readonly Recording<'negative'>[]): Metric[] {
-  const gestures = replayInEverySport(recordings.filter(isGesture));
-  const locomotion = replayInEverySport(recordings.filter((recording) => !isGesture(recording)));
+  const gestures = computeTotals(recordings.filter(isGesture));
+  const locomotion = computeTotals(recordings.filter((recording) => !isGesture(recording)));
   const periodCount = locomotion.durationMs / TEN_MINUTES_MS;
   const replayedTime = `${Math.round(periodCount * 10)} min`;
   return [
@@ -57,4 +64,21 @@ export function scoreNegatives(recordings: readonly Recording<'negative'>[]): Me
       target: { max: 36 },
     },
   ];
+}
+
+export function scoreHandling(recordings: readonly Recording<'handling'>[]): Metric[] {
+  const results = replayInEverySport(recordings);
+  const savedCount = results.filter(({ swings }) => swings.length > 0).length;
+  const share = describeShare(savedCount, results.length);
+  return [{ name: 'Handling replays that save a swing', ...share, target: { max: 1 } }];
+}
+
+function isRejectedAsGentle({ samples, sport }: Recording<'gentle'>): boolean {
+  const { swings, rejections } = replaySamples(samples, { sportId: sport });
+  return swings.length === 0 && rejections.some(({ reason }) => reason === 'tooGentle');
+}
+
+export function scoreGentleStrokes(recordings: readonly Recording<'gentle'>[]): Metric[] {
+  const share = describeShare(recordings.filter(isRejectedAsGentle).length, recordings.length);
+  return [{ name: 'Gentle strokes with a hint', ...share, target: { min: 100 } }];
 }

@@ -5,7 +5,7 @@ import type { SwingPath } from '@/logic/models/swing';
 import { computePathErrorM } from '@dev/simulator/pathError';
 
 import type { OpticalSwing } from './opticalSwings';
-import { describeShare, type Metric } from '../cli/metrics';
+import { describeShare, PERCENT_FORMAT, type Metric } from '../cli/metrics';
 
 const CM_PER_M = 100;
 
@@ -55,8 +55,7 @@ export function scorePath(opticalSwings: readonly OpticalSwing[]): Metric[] {
     {
       name: 'Mean error of the top hand speed',
       value: mean(swingsWithPath, computeSpeedErrorPercent),
-      unit: '%',
-      decimalCount: 1,
+      ...PERCENT_FORMAT,
       target: { max: 5 },
     },
   ];

@@ -1,3 +1,4 @@
+import { roundToDecimals } from '@/logic/motion/rounding';
 import type { ReplayedSwing, ReplayResult } from '@dev/simulator/replaySamples';
 
 import { formatTable } from '../cli/formatTable';
@@ -16,7 +17,7 @@ const TABLE_HEADER = [
 ];
 
 function roundTimeMs(timeMs: number): number {
-  return Math.round(timeMs * 100) / 100;
+  return roundToDecimals(timeMs, 2);
 }
 
 function formatSwingRow(swing: ReplayedSwing): string[] {

@@ -6,10 +6,10 @@ import { readManifests } from '../manifest';
 
 const { directory, writeFile } = createWorkspace();
 
-function readSingleFile(relativePath: string) {
+function readSingleFile(relativePath: string, text = '') {
   const parentDirectory = path.join(directory, path.dirname(relativePath));
   mkdirSync(parentDirectory, { recursive: true });
-  writeFile(relativePath, '');
+  writeFile(relativePath, text);
   return readManifests(parentDirectory);
 }
 
@@ -28,5 +28,13 @@ it('takes the sport of a gentle stroke from its file name', () => {
 it('rejects a gentle stroke whose file name has no sport', () => {
   expect(() => readSingleFile('unnamed/gentle/child.csv')).toThrow(
     'child.csv: the name must contain',
+  );
+});
+
+it('names the invalid field of a manifest', () => {
+  const entry = { file: 'swing.csv', category: 'swing', sport: 'tennis', swingTimesMs: 'none' };
+
+  expect(() => readSingleFile('invalid/manifest.json', JSON.stringify([entry]))).toThrow(
+    '[0].swingTimesMs',
   );
 });

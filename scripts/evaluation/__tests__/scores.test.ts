@@ -6,9 +6,8 @@ import type { Metric } from '../../cli/metrics';
 import type { Recording } from '../recordings';
 import { scoreAccuracy } from '../scoreAccuracy';
 import { scoreDetection } from '../scoreDetection';
-import { scoreNegatives } from '../scoreNegatives';
+import { scoreGentleStrokes, scoreHandling, scoreNegatives } from '../scoreNegatives';
 import { scoreOrientation } from '../scoreOrientation';
-import { scoreGentleStrokes, scoreHandling } from '../scoreRejections';
 import { scoreStillness } from '../scoreStillness';
 
 /** 4.39 s with one forehand, which peaks at 2200 ms and lasts 348 ms in tennis. */
@@ -76,7 +75,7 @@ it('scores handling as the share of replays that save a swing', () => {
   expect(getValue(metrics, 'Handling')).toBe(50);
 });
 
-it('does not count silence as a hint for a gentle stroke', () => {
+it('scores a gentle stroke without a rejection as missing its hint', () => {
   const samples = recordPulses([
     { startMs: 2000, durationMs: 700, peakAccelMs2: 17, peakYawRateRadS: 7 },
   ]);

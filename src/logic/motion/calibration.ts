@@ -17,10 +17,12 @@ export const CALIBRATION_DURATION_MS = 2000;
 const TAP_SETTLING_MS = 300;
 /** One second at the lowest sample rate that the pipeline accepts. */
 const MIN_SAMPLE_COUNT = 20;
+/** Standard deviations on one axis: above a resting phone's noise, and under a movement by hand. */
 const MAX_ACCEL_DEVIATION_MS2 = 0.15;
 const MAX_GYRO_DEVIATION_RAD_S = 0.03;
 /** Above the 0.11 rad/s that raw gyroscope bias reaches on real phones. */
 const MAX_MEAN_ANGULAR_SPEED_RAD_S = 0.2;
+/** Allows for a camera bump and an uneven surface. */
 const MAX_TILT_RAD = 15 * RAD_PER_DEG;
 
 export type CalibrationResult =

@@ -37,7 +37,7 @@ export const REJECTION_REASONS = [
 ] as const;
 export type RejectionReason = (typeof REJECTION_REASONS)[number];
 
-/** A firm stroke that the detector discarded. */
+/** A motion that the detector discarded, although the player may have meant it as a swing. */
 export interface SwingRejection {
   /** On the sensor clock. */
   startMs: number;

@@ -34,7 +34,7 @@ it('measures the accelerometer bias along gravity', () => {
   });
 });
 
-it('does not take the tilt from a camera bump for bias', () => {
+it('excludes the tilt of a camera bump from the bias', () => {
   expect(evaluateCalibration(recordTiltedRest(4))).toMatchObject({
     offsets: { accelBias: matchAxes(0, 0, 0) },
   });
@@ -67,7 +67,7 @@ it.each([
   [14, 'valid'],
   [16, 'notFlat'],
   [180, 'valid'],
-])('rates a tilt of %d° as %s', (tiltDeg, expectedOutcome) => {
+])('classifies a tilt of %d° as %s', (tiltDeg, expectedOutcome) => {
   expect(evaluateCalibration(recordTiltedRest(tiltDeg)).outcome).toBe(expectedOutcome);
 });
 

@@ -35,7 +35,7 @@ describe('a rally', () => {
     expect(result.rejections).toEqual([]);
   });
 
-  it('is not mistaken for running at a fast table tennis tempo', () => {
+  it('is not classified as sustained motion at a fast table tennis tempo', () => {
     expect(replayMotion(createFastRally(), 'tableTennis').swings).toHaveLength(20);
   });
 
@@ -86,7 +86,7 @@ describe('a recovery', () => {
     expect(result.rejections).toEqual([]);
   });
 
-  it('does not absorb a weak swing two seconds later', () => {
+  it('does not include a weak swing two seconds later', () => {
     expect(replayPulses([FIRM_PULSE, { ...WEAK_PULSE, startMs: 4400 }]).swings).toHaveLength(2);
   });
 });
@@ -107,6 +107,7 @@ describe('a backswing above the trigger', () => {
   it('is superseded by a stroke that follows after a pause', () => {
     const { swings } = replayPulses([WEAK_PULSE, { ...FIRM_PULSE, startMs: 2900 }]);
 
+    // `FIRM_PULSE` crosses the trigger after 43 ms.
     expect(swings.map((swing) => swing.startMs)).toEqual([expect.closeTo(2943, -1)]);
   });
 

@@ -21,7 +21,7 @@ describe.each([
   ['baseball', 22],
   ['golf', 18],
 ] as const)('in %s, whose trigger is %d m/s²', (sportId, triggerAccelMs2) => {
-  it('asks for a harder swing after a full arc just under the trigger', () => {
+  it('rejects a full arc just under the trigger as tooGentle', () => {
     const motion = surroundWithRest(createGentleStroke(0.9 * triggerAccelMs2));
 
     expect(replayMotion(motion, sportId)).toMatchObject({
@@ -42,7 +42,7 @@ describe.each([
     ['putting the phone down', createPutDown()],
     ['a slow arc', createGentleStroke(0.4 * triggerAccelMs2)],
     ['a brisk backswing', createSwing({ sportId, backswingPeakAccelMs2: 0.9 * triggerAccelMs2 })],
-  ])('does not ask for a harder swing after %s', (_name, motion) => {
+  ])('does not report tooGentle for %s', (_name, motion) => {
     expect(getReasons(replayMotion(surroundWithRest(motion), sportId))).not.toContain('tooGentle');
   });
 });

@@ -1,4 +1,4 @@
-import { quat, vec3, type ReadonlyQuat } from 'gl-matrix';
+import { vec3, type ReadonlyQuat } from 'gl-matrix';
 
 import { concatenateMotions, createRest, type Motion } from '@dev/simulator/motion';
 import { createGripOrientation, recordMotion } from '@dev/simulator/sensorModel';
@@ -7,12 +7,13 @@ import { createRally } from '@dev/simulator/swings';
 import { RAD_PER_DEG } from '../physics';
 import { createOrientationFilter } from '../signal/orientationFilter';
 import type { MotionSample } from '../types';
+import { rotateByInverse } from '../vectors';
 
 const RALLY = createRally({ sportId: 'tennis', strokeCount: 15 });
 
 function computeTiltErrorDeg(actual: ReadonlyQuat, expected: ReadonlyQuat) {
   const [actualUp, expectedUp] = [actual, expected].map((orientation) =>
-    vec3.transformQuat([0, 0, 0], [0, 0, 1], quat.conjugate([0, 0, 0, 1], orientation)),
+    rotateByInverse([0, 0, 1], orientation),
   );
   return vec3.angle(actualUp, expectedUp) / RAD_PER_DEG;
 }

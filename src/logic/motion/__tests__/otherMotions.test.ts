@@ -1,7 +1,11 @@
 import { createRest } from '@dev/simulator/motion';
-import { createRunning, createShake, createWalking } from '@dev/simulator/periodicMotions';
+import {
+  createRunning,
+  createShake,
+  createWalking,
+  createWindmill,
+} from '@dev/simulator/periodicMotions';
 import { createSwing } from '@dev/simulator/swings';
-import { createWindmill } from '@dev/simulator/windmill';
 
 import { replayMotion, surroundWithRest } from './scenarios';
 import { SPORT_IDS } from '../../models/sport';

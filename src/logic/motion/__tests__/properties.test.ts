@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import memoize from 'lodash/memoize';
 
 import { swingSchema } from '@/storage/formats/version1';
 import { replaySamples } from '@dev/simulator/replaySamples';
@@ -34,8 +35,18 @@ const measurementSchema = swingSchema.pick({
   samples: true,
 });
 
+// The properties share one seed, so they draw mostly the same swings, which are slow to simulate.
+const createMotion = memoize(
+  (options: SwingOptions) => surroundWithRest(createSwing(options)),
+  JSON.stringify,
+);
+const measureBaselineSpeedKmh = memoize(
+  (options: SwingOptions) => measureSpeedKmh(options),
+  JSON.stringify,
+);
+
 function measureSpeedKmh(options: SwingOptions, sensor: Partial<SensorModel> = {}) {
-  const { swings } = replayMotion(surroundWithRest(createSwing(options)), options.sportId, sensor);
+  const { swings } = replayMotion(createMotion(options), options.sportId, sensor);
   expect(swings).toHaveLength(1);
   return swings[0].maxSpeedKmh;
 }
@@ -48,7 +59,9 @@ describe('the max speed', () => {
           gripOrientation: createGripOrientation(gripSeed),
         });
 
-        expect(computeRelativeError(speedKmh, measureSpeedKmh(options))).toBeLessThan(0.001);
+        expect(computeRelativeError(speedKmh, measureBaselineSpeedKmh(options))).toBeLessThan(
+          0.001,
+        );
       }),
     );
   });
@@ -58,7 +71,9 @@ describe('the max speed', () => {
       fc.property(swingOptions, (options) => {
         const speedKmh = measureSpeedKmh({ ...options, handedness: 'left' });
 
-        expect(computeRelativeError(speedKmh, measureSpeedKmh(options))).toBeLessThan(0.001);
+        expect(computeRelativeError(speedKmh, measureBaselineSpeedKmh(options))).toBeLessThan(
+          0.001,
+        );
       }),
     );
   });
@@ -68,7 +83,7 @@ describe('the max speed', () => {
       fc.property(swingOptions, fc.integer({ min: 50, max: 200 }), (options, sampleRateHz) => {
         const speedKmh = measureSpeedKmh(options, { sampleRateHz, jitterFraction: 0.2 });
 
-        expect(computeRelativeError(speedKmh, measureSpeedKmh(options))).toBeLessThan(0.02);
+        expect(computeRelativeError(speedKmh, measureBaselineSpeedKmh(options))).toBeLessThan(0.02);
       }),
     );
   });

@@ -20,7 +20,7 @@ function removeSamples(afterMs: number, beforeMs = Infinity, samples = SAMPLES) 
   return samples.filter(({ t }) => t <= afterMs || t >= beforeMs);
 }
 
-describe('a bad sample', () => {
+describe('an invalid sample', () => {
   it.each<[string, (sample: MotionSample) => Partial<MotionSample>]>([
     ['a duplicate timestamp', () => ({ ax: 99 })],
     ['a backward timestamp', ({ t }) => ({ t: t - 25, ax: 99 })],
@@ -28,11 +28,11 @@ describe('a bad sample', () => {
     ['an infinite timestamp', () => ({ t: Infinity })],
     ['a NaN reading', ({ t }) => ({ t: t + 5, gy: NaN })],
     ['an infinite reading', ({ t }) => ({ t: t + 5, az: Infinity })],
-  ])('is dropped when it has %s', (_description, getDefect) => {
+  ])('is dropped when it has %s', (_description, getOverrides) => {
     const [{ durationMs, maxSpeedKmh, samples }] = replayTennis(SAMPLES).swings;
 
     const result = replayTennis(
-      SAMPLES.flatMap((sample) => [sample, { ...sample, ...getDefect(sample) }]),
+      SAMPLES.flatMap((sample) => [sample, { ...sample, ...getOverrides(sample) }]),
     );
 
     expect(result.swings).toMatchObject([{ durationMs, maxSpeedKmh, samples }]);
@@ -70,7 +70,7 @@ describe('a gap', () => {
     });
   });
 
-  it('anywhere in a rally leaves only swings with the right speed', () => {
+  it('anywhere in a rally leaves only swings within 5 percent of their speed', () => {
     const rally = createRally({ sportId: 'tennis', strokeCount: 5, speedKmh: 80 });
     const samples = recordMotion(surroundWithRest(rally));
 

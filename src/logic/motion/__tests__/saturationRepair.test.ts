@@ -90,7 +90,7 @@ describe('detection', () => {
 describe('a clipped gyroscope', () => {
   const WRIST_SNAP = clipGyro(recordTurn(createBell(30, 50), 0.15));
 
-  it('regains the peak of a wrist snap within 5 percent', () => {
+  it('reconstructs the peak of a wrist snap within 5 percent', () => {
     expect(computeRelativeError(repairSamples(WRIST_SNAP).peakRateRadS, 30)).toBeLessThan(0.05);
   });
 
@@ -125,14 +125,14 @@ describe('a clipped gyroscope', () => {
 });
 
 describe('a clipped accelerometer', () => {
-  it('regains a long peak from the rotation within 10 percent', () => {
+  it('reconstructs a long peak from the rotation within 10 percent', () => {
     // (30 rad/s)² × 0.15 m = 135 m/s², which is above the limit for 380 ms.
     const samples = clipAccel(recordTurn(createBell(30, 200), 0.15));
 
     expect(computeRelativeError(repairSamples(samples).peakAccelMs2, 135)).toBeLessThan(0.1);
   });
 
-  it('regains a low peak without rotation within 2 percent', () => {
+  it('reconstructs a low peak without rotation within 2 percent', () => {
     const getAccelMs2 = createBell(48, 80);
     const samples = clipAccel(recordReadings((t) => ({ ax: getAccelMs2(t) })));
 

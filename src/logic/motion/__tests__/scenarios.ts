@@ -4,6 +4,8 @@ import { replaySamples, type ReplayResult } from '@dev/simulator/replaySamples';
 import { recordMotion, type SensorModel } from '@dev/simulator/sensorModel';
 
 import type { SportId } from '../../models/sport';
+import { createFrameConverter } from '../signal/frameConverter';
+import type { MotionSample } from '../types';
 
 /**
  * In tennis, this pulse crosses the trigger of 20 m/s² at 2043.3 ms and the end threshold of
@@ -26,6 +28,11 @@ export function replayMotion(motion: Motion, sportId: SportId, sensor: Partial<S
 
 export function replayPulses(pulses: Pulse[], sportId: SportId = 'tennis') {
   return replaySamples(recordPulses(pulses), { sportId });
+}
+
+export function convertToFrames(samples: MotionSample[]) {
+  const { convertSample } = createFrameConverter();
+  return samples.map((sample) => convertSample(sample, []));
 }
 
 export function getReasons({ rejections }: ReplayResult) {

@@ -36,5 +36,6 @@ it('lasts past a peak of rotation that comes after the acceleration has decayed'
     { startMs: 2200, durationMs: 300, peakYawRateRadS: 25 },
   ]).swings;
 
+  // The rotation peaks at 2200 + 300 / 2 ms.
   expect(swing.startMs + swing.durationMs).toBeGreaterThan(2350);
 });

@@ -18,28 +18,25 @@ import { MAX_SWING_SAMPLE_COUNT } from '../../models/swing';
 describe.each(SPORT_IDS)('a %s swing', (sportId) => {
   const motion = surroundWithRest(createSwing({ sportId }));
   const [truth] = computeGroundTruth(motion, sportId);
+  const [swing] = replayMotion(motion, sportId).swings;
 
   it.each(['maxSpeedKmh', 'avgSpeedKmh', 'peakAccelMs2', 'durationMs'] as const)(
     'has %s within 1 percent of the exact kinematics',
     (metric) => {
-      const [swing] = replayMotion(motion, sportId).swings;
-
       expect(computeRelativeError(swing[metric], truth[metric])).toBeLessThan(0.01);
     },
   );
 
   it('has an arm term within 2 percent of the exact kinematics', () => {
-    const [swing] = replayMotion(motion, sportId).swings;
-
     expect(computeRelativeError(swing.handSpeedAtPeakKmh, truth.handSpeedAtPeakKmh)).toBeLessThan(
       0.02,
     );
   });
 
   it('has a max speed within 1.5 percent at the 50 Hz of the watch', () => {
-    const [swing] = replayMotion(motion, sportId, { sampleRateHz: 50 }).swings;
+    const [watchSwing] = replayMotion(motion, sportId, { sampleRateHz: 50 }).swings;
 
-    expect(computeRelativeError(swing.maxSpeedKmh, truth.maxSpeedKmh)).toBeLessThan(0.015);
+    expect(computeRelativeError(watchSwing.maxSpeedKmh, truth.maxSpeedKmh)).toBeLessThan(0.015);
   });
 });
 

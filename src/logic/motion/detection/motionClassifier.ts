@@ -1,6 +1,6 @@
 import type { StrokeFeatures } from './strokeFeatures';
 
-/** A motion five times as strong as its surroundings stands alone. A step reaches about two. */
+/** A motion five times as strong as its surroundings is isolated. A step reaches about two. */
 const MAX_ISOLATED_BACKGROUND_FRACTION = 0.2;
 /** A motion that is barely stronger than its surroundings is part of them, however far it turns. */
 const MAX_BACKGROUND_FRACTION = 0.75;

@@ -60,7 +60,7 @@ export function startStroke(first: MotionFrame, latest: MotionFrame): Stroke {
 }
 
 /** The wrist turns fastest after the arm has begun to slow, and the speed peaks with it. */
-function isWhipping({ latest, peakAngularSpeedRadS, hasRotationSlowed }: Stroke): boolean {
+function isRotationNearPeak({ latest, peakAngularSpeedRadS, hasRotationSlowed }: Stroke): boolean {
   return (
     !hasRotationSlowed &&
     latest.angularSpeedRadS > peakAngularSpeedRadS * NEAR_PEAK_ROTATION_FRACTION
@@ -94,7 +94,9 @@ export function extendStroke(
   if (!isMidStroke(frame, stroke.peakAngularSpeedRadS)) stroke.hasRotationSlowed = true;
 
   const isDriven =
-    isNearPeak(frame, stroke.peak) || isWhipping(stroke) || isBraking(stroke, triggerAccelMs2);
+    isNearPeak(frame, stroke.peak) ||
+    isRotationNearPeak(stroke) ||
+    isBraking(stroke, triggerAccelMs2);
   if (isDriven) stroke.decayFrames = [];
   else stroke.decayFrames.push(frame);
 }

@@ -9,7 +9,7 @@ const MIN_DOMINANCE_RATIO = 1.7;
 /** Shorter than a running step, and than the pause between two strokes. */
 const MAX_SUSTAINED_PAUSE_MS = 300;
 
-/** How the motions around a forward stroke look in one sport. */
+/** The limits of a backswing and a recovery in one sport. */
 export interface SequenceRules {
   /** A backswing or a recovery peaks under this acceleration. */
   maxWeakPeakMs2: number;
@@ -70,7 +70,7 @@ export function isRecoveryOf(
   return pauseMs <= rules.recoveryWindowMs && isDominatedBy(candidate, stroke, rules);
 }
 
-/** True for the last stride of a run, or the last turn of a windmill, as the motion dies down. */
+/** True for the last stride of a run, or the last turn of a windmill, as the motion decays. */
 export function isRemainderOf(candidate: SwingCandidate, motion: SwingCandidate): boolean {
   return (
     motion.rejectionReason === 'sustainedMotion' &&

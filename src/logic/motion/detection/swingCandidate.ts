@@ -16,13 +16,15 @@ const MIN_BACKSWING_RAD = 1;
 /** An ended stroke, before it is compared with its neighbours. */
 export interface SwingCandidate
   extends TimeSpan, Pick<EndedStroke, 'peak' | 'peakAngularSpeedRadS' | 'endCause'> {
+  /** True if its peak is further above the trigger than walking or handling the device reaches. */
   isFirm: boolean;
+  /** True if there is little acceleration before and after it. */
   isIsolated: boolean;
   /** True if it has the shape of a stroke and turns through a full arc. */
   isFullStroke: boolean;
   /** True if a stronger stroke can still supersede it. */
   isPossibleBackswing: boolean;
-  /** Null if nothing has ruled the candidate out yet. */
+  /** Null if no check has rejected the candidate yet. */
   rejectionReason: RejectionReason | null;
 }
 

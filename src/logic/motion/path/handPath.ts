@@ -31,7 +31,7 @@ function computeSaturatedMs(frames: readonly MotionFrame[], { startMs, endMs }: 
   return saturatedMs;
 }
 
-/** Returns the hand's path through `swing`, or the reason why it cannot be trusted. */
+/** Returns the hand's path through `swing`, or the reason why its estimate is unreliable. */
 export function measureHandPath(
   history: readonly MotionFrame[],
   swing: TimeSpan,

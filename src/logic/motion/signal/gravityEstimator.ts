@@ -10,11 +10,11 @@ const IDLE_HAND_SPEED_MPS = 0.5;
 const TURN_RADIUS_M = 0.3;
 /** A hand keeps its direction of travel for about this long. */
 const VELOCITY_CORRELATION_S = 0.5;
-/** A stream can start in mid-stroke, where the hand is fast and a reading says little of gravity. */
+/** A stream can start in mid-stroke, where the hand is fast and a reading is mostly not gravity. */
 const INITIAL_SPEED_ERROR_MPS = 10;
 const INITIAL_TILT_ERROR_RAD = 1;
 
-/** A device is steady while it turns slowly and measures about 1 g, as in a waiting hand. */
+/** A device is steady while it turns slowly and measures about 1 g, as in a hand at rest. */
 const MAX_STEADY_ANGULAR_SPEED_RAD_S = 1;
 const MAX_STEADY_ACCEL_ERROR_MS2 = 0.8;
 /** A moving hand passes through the steady limits faster than this. */
@@ -33,8 +33,8 @@ const SETTLED_ERROR_RAD = 5 * RAD_PER_DEG;
 /** Averaging for longer than the time constant improves the estimate little. */
 const MAX_SETTLING_MS = 2000;
 
-/** The motion over one interval. Vectors are in the gyro-integrated frame. */
-export interface MotionInterval {
+/** The readings over one interval. Vectors are in the gyro-integrated frame. */
+interface SensorInterval {
   durationMs: number;
   meanAccel: ReadonlyVec3;
   angularSpeedRadS: number;
@@ -46,7 +46,7 @@ export interface GravityEstimator {
   /** Takes the first accelerometer reading of the stream as the initial estimate. */
   startEstimate: (accel: ReadonlyVec3) => void;
   /** Returns gravity in the gyro-integrated frame. */
-  updateGravity: (interval: MotionInterval) => ReadonlyVec3;
+  updateGravity: (interval: SensorInterval) => ReadonlyVec3;
   /** False until gravity has been measured on a steady device, or averaged over enough motion. */
   isSettled: () => boolean;
 }
@@ -75,13 +75,13 @@ function createEstimate(gravity: ReadonlyVec3, tiltErrorRad: number, speedMps: n
 }
 
 /** Returns the spectral density of the hand's velocity, in m²/s. */
-function computeVelocityNoise({ angularSpeedRadS }: MotionInterval): number {
+function computeVelocityNoise({ angularSpeedRadS }: SensorInterval): number {
   const turnSpeedMps = angularSpeedRadS * TURN_RADIUS_M;
   return (IDLE_HAND_SPEED_MPS ** 2 + turnSpeedMps ** 2) * VELOCITY_CORRELATION_S;
 }
 
 /** The prediction step: the acceleration that is not gravity changes the velocity. */
-function integrateInterval(estimate: Estimate, interval: MotionInterval): Estimate {
+function integrateInterval(estimate: Estimate, interval: SensorInterval): Estimate {
   const { gravity, velocity, gravityVariance, velocityVariance, covariance } = estimate;
   const durationS = interval.durationMs / MS_PER_S;
   const linearAccel = vec3.subtract([0, 0, 0], interval.meanAccel, gravity);
@@ -101,7 +101,7 @@ function integrateInterval(estimate: Estimate, interval: MotionInterval): Estima
 }
 
 /** The measurement step: a hand stays within reach, so its velocity is zero apart from noise. */
-function observeZeroVelocity(estimate: Estimate, interval: MotionInterval): Estimate {
+function observeZeroVelocity(estimate: Estimate, interval: SensorInterval): Estimate {
   const { gravity, velocity, gravityVariance, velocityVariance, covariance } = estimate;
   const noiseVariance = computeVelocityNoise(interval) / (interval.durationMs / MS_PER_S);
   const gravityGain = covariance / (velocityVariance + noiseVariance);
@@ -115,7 +115,7 @@ function observeZeroVelocity(estimate: Estimate, interval: MotionInterval): Esti
   };
 }
 
-function isSteady({ meanAccel, angularSpeedRadS }: MotionInterval): boolean {
+function isSteady({ meanAccel, angularSpeedRadS }: SensorInterval): boolean {
   return (
     angularSpeedRadS < MAX_STEADY_ANGULAR_SPEED_RAD_S &&
     Math.abs(vec3.length(meanAccel) - GRAVITY_MS2) < MAX_STEADY_ACCEL_ERROR_MS2
@@ -143,23 +143,24 @@ export function createGravityEstimator(): GravityEstimator {
   }
 
   /** A steady device measures gravity directly, which replaces an early or a wrong estimate. */
-  function applySteadyReading({ durationMs, meanAccel, angularSpeedRadS }: MotionInterval): void {
+  function applySteadyReading({ durationMs, meanAccel, angularSpeedRadS }: SensorInterval): void {
     const toleranceRad =
       MOTIONLESS_TOLERANCE_RAD + angularSpeedRadS * TOLERANCE_PER_ANGULAR_SPEED_S;
     const isAligned = vec3.angle(meanAccel, estimate.gravity) < toleranceRad;
     steadyMs += durationMs;
     disagreementMs = isAligned ? 0 : disagreementMs + durationMs;
 
-    const isWaiting = steadyMs >= Math.max(MIN_STEADY_DURATION_MS, ageMs * MIN_STEADY_AGE_FRACTION);
+    const isHeldStill =
+      steadyMs >= Math.max(MIN_STEADY_DURATION_MS, ageMs * MIN_STEADY_AGE_FRACTION);
     const isMoreAccurate = convertToGravityVariance(toleranceRad) < estimate.gravityVariance;
-    if ((!hasSettled && isWaiting && isMoreAccurate) || disagreementMs >= MAX_DISAGREEMENT_MS) {
+    if ((!hasSettled && isHeldStill && isMoreAccurate) || disagreementMs >= MAX_DISAGREEMENT_MS) {
       // The tolerance is two standard deviations.
       estimate = createEstimate(meanAccel, toleranceRad / 2, IDLE_HAND_SPEED_MPS);
       disagreementMs = 0;
     }
   }
 
-  function updateGravity(interval: MotionInterval): ReadonlyVec3 {
+  function updateGravity(interval: SensorInterval): ReadonlyVec3 {
     estimate = observeZeroVelocity(integrateInterval(estimate, interval), interval);
     if (isSteady(interval)) {
       applySteadyReading(interval);

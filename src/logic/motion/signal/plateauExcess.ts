@@ -21,7 +21,7 @@ const MAX_ARM_TURN_RATE_RAD_S = 25;
 const MAX_UNEXPLAINED_GYRO_FRACTION = 0.05;
 /** A straight push has no rotation, and may still exceed the limit by this much. */
 const MAX_UNEXPLAINED_ACCEL_FRACTION = 0.3;
-/** Few strokes reach more on one axis, so a higher estimate would mostly set false records. */
+/** Few strokes reach more on one axis, so a higher estimate would mostly be too high. */
 const HARD_STROKE_ACCEL_MS2 = 16 * GRAVITY_MS2;
 /** The joints of an arm turn less than this in one peak. A plateau that covers more is a spin. */
 const MAX_PEAK_ROTATION_RAD = 1.5 * Math.PI;

@@ -1,5 +1,6 @@
 import { MS_PER_S } from '../physics';
 
+/** At a lower rate, the peak of a fast stroke can fall between two samples. */
 const MIN_SAMPLE_RATE_HZ = 20;
 const MAX_INTERVAL_MS = MS_PER_S / MIN_SAMPLE_RATE_HZ;
 /** Two seconds at 5 Hz. A single long gap counts once, so it is not a low rate. */

@@ -24,6 +24,7 @@ const TAKEAWAY_RATE_FRACTION = 0.1;
 const REVERSAL_MARGIN_MS = 50;
 /** Above a gyroscope's bias and a hand's tremor, which would otherwise locate the top in a pause. */
 const PAUSE_TOLERANCE_RAD_S = 0.2;
+/** The resolution of the top's time: under 1 % of a downswing. */
 const SEARCH_STEP_MS = 2;
 /** A smaller rotation is a waggle. */
 const MIN_BACKSWING_ANGLE_RAD = 45 * RAD_PER_DEG;

@@ -10,7 +10,12 @@ import { createGripOrientation, recordMotion } from '@dev/simulator/sensorModel'
 import { createRally, createSwing } from '@dev/simulator/swings';
 
 import { SPORT_IDS } from '../../../models/sport';
-import { computeRelativeError, replayMotion, surroundWithRest } from '../../__tests__/scenarios';
+import {
+  computeRelativeError,
+  convertToFrames,
+  replayMotion,
+  surroundWithRest,
+} from '../../__tests__/scenarios';
 import { createFrameConverter } from '../../signal/frameConverter';
 import type { DetectedSwing } from '../../types';
 import { measureHandPath } from '../handPath';
@@ -154,8 +159,7 @@ describe('the points', () => {
 });
 
 it('takes the top hand speed from the swing, not from a faster motion before it', () => {
-  const { convertSample } = createFrameConverter();
-  const frames = recordMotion(TENNIS_SWING).map((sample) => convertSample(sample, []));
+  const frames = convertToFrames(recordMotion(TENNIS_SWING));
   const startMs = Math.round(TENNIS_SWING.strokePeakTimesMs[0] / 10) * 10 + 100;
   const expectedSpeedKmh = vec3.length(computeKinematics(TENNIS_SWING, startMs).velocity) * 3.6;
 
@@ -164,16 +168,13 @@ it('takes the top hand speed from the swing, not from a faster motion before it'
   expect(computeRelativeError(path?.maxHandSpeedKmh ?? NaN, expectedSpeedKmh)).toBeLessThan(0.1);
 });
 
-describe('an untrustworthy path', () => {
+describe('an unreliable path', () => {
   const [peakMs] = TENNIS_SWING.strokePeakTimesMs;
   const span = { startMs: peakMs - 200, endMs: peakMs + 200 };
   const samples = recordMotion(TENNIS_SWING);
 
   it('is omitted if the stream starts 500 ms before the swing', () => {
-    const { convertSample } = createFrameConverter();
-    const frames = samples
-      .filter(({ t }) => t > span.startMs - 500)
-      .map((sample) => convertSample(sample, []));
+    const frames = convertToFrames(samples.filter(({ t }) => t > span.startMs - 500));
 
     expect(measureHandPath(frames, span)).toEqual({
       path: null,
@@ -194,9 +195,8 @@ describe('an untrustworthy path', () => {
   });
 
   it('is omitted if the device gains 15 m/s and never slows down', () => {
-    const { convertSample } = createFrameConverter();
     const pulse = { startMs: span.startMs, durationMs: 400, peakAccelMs2: 60 };
-    const frames = recordPulses([pulse]).map((sample) => convertSample(sample, []));
+    const frames = convertToFrames(recordPulses([pulse]));
 
     expect(measureHandPath(frames, span)).toEqual({ path: null, pathOmissionReason: 'poorFit' });
   });

@@ -3,8 +3,7 @@ import { createGripOrientation } from '@dev/simulator/sensorModel';
 import { createStroke } from '@dev/simulator/stroke';
 import { createSwing } from '@dev/simulator/swings';
 
-import { replayMotion, surroundWithRest } from '../../__tests__/scenarios';
-import { createFrameConverter } from '../../signal/frameConverter';
+import { convertToFrames, replayMotion, surroundWithRest } from '../../__tests__/scenarios';
 import { findBackswing } from '../golfTempo';
 
 describe('findBackswing', () => {
@@ -13,12 +12,8 @@ describe('findBackswing', () => {
   const downswing: Pulse = { startMs: 2900, durationMs: 600, peakYawRateRadS: 15 };
 
   function findPulseBackswing(pulses: Pulse[], { streamStartMs = 0, peakMs = 3200 } = {}) {
-    const { convertSample } = createFrameConverter();
     const samples = recordPulses(pulses).filter(({ t }) => t >= streamStartMs);
-    return findBackswing(
-      samples.map((sample) => convertSample(sample, [])),
-      peakMs,
-    );
+    return findBackswing(convertToFrames(samples), peakMs);
   }
 
   it('starts at 10 % of the highest backward rate', () => {
@@ -42,7 +37,7 @@ describe('findBackswing', () => {
     expect(findPulseBackswing([waggle, backswing, downswing])?.startMs).toBeCloseTo(2028.7, 0);
   });
 
-  it('does not mistake a bounce at the top for the takeaway', () => {
+  it('ignores a short reversal at the top when it locates the takeaway', () => {
     const pulses = [
       backswing,
       { startMs: 2900, durationMs: 150, peakYawRateRadS: 1 },
@@ -59,6 +54,22 @@ describe('findBackswing', () => {
 
   it('returns null for a backward turn of about 30°', () => {
     expect(findPulseBackswing([{ ...backswing, peakYawRateRadS: -1 }, downswing])).toBeNull();
+  });
+
+  describe('before a short downswing', () => {
+    /** The reversal is at 2900 ms. The downswing is fast enough to determine the swing's axis. */
+    function findBackswingBefore(downswingMs: number) {
+      const shortDownswing = { startMs: 2900, durationMs: 2 * downswingMs, peakYawRateRadS: 30 };
+      return findPulseBackswing([backswing, shortDownswing], { peakMs: 2900 + downswingMs });
+    }
+
+    it('returns null if the downswing lasts 30 ms', () => {
+      expect(findBackswingBefore(30)).toBeNull();
+    });
+
+    it('returns the backswing if the downswing lasts 60 ms', () => {
+      expect(findBackswingBefore(60)?.startMs).toBeCloseTo(2028.7, 0);
+    });
   });
 
   it('returns null if the stream starts after the takeaway', () => {
