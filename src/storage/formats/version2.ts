@@ -1,4 +1,5 @@
-// The current format. A value that is not listed here has its version 1 shape.
+// Format version 2 is released. Never change these schemas, and import no app code that can change.
+// A value that is not listed here has its version 1 shape.
 import { pairs } from 'd3-array';
 import compact from 'lodash/compact';
 import { z } from 'zod';
