@@ -19,7 +19,10 @@ export function isPlausibleSession({ startedAt, endedAt }: Session): boolean {
   return isPlausibleTimestamp(startedAt) && (endedAt === null || isPlausibleTimestamp(endedAt));
 }
 
-/** True if the motion pipeline could have measured `swing`. */
+/**
+ * True if the motion pipeline could have measured `swing`. Lowering a limit in `SPORT_PROFILES`
+ * therefore rejects swings of earlier backups.
+ */
 export function isPlausibleSwing(swing: Swing): boolean {
   const { maxPlausibleSpeedKmh, maxDurationMs } = SPORT_PROFILES[swing.sportId];
   const { maxSpeedKmh, durationMs, phases } = swing;

@@ -130,17 +130,27 @@ describe('deletePlayer', () => {
     expect(getPlayerNames(app)).toContain('Maya');
   });
 
-  it('keeps the deletion pending while storage fails, and stores it on retry', async () => {
-    const app = await launchSeededApp(seed);
-    app.storage.failWrites();
-    app.storage.failRemovals();
-    await app.correctionStore.getState().deletePlayer(MAYA.id, null);
-    expect(getPlayerNames(app)).toEqual([null, 'Leo']);
+  describe('while storage fails', () => {
+    async function deleteWithStorageFault() {
+      const app = await launchSeededApp(seed);
+      app.storage.failWrites();
+      app.storage.failRemovals();
+      await app.correctionStore.getState().deletePlayer(MAYA.id, null);
+      return app;
+    }
 
-    app.storage.clearFaults();
-    await jest.advanceTimersByTimeAsync(RETRY_DELAY_MS);
+    it('removes the player from the roster', async () => {
+      expect(getPlayerNames(await deleteWithStorageFault())).toEqual([null, 'Leo']);
+    });
 
-    expect([...app.storage.values.values()].join()).not.toContain(MAYA.id);
+    it('stores the deletion on retry', async () => {
+      const { storage } = await deleteWithStorageFault();
+
+      storage.clearFaults();
+      await jest.advanceTimersByTimeAsync(RETRY_DELAY_MS);
+
+      expect([...storage.values.values()].join()).not.toContain(MAYA.id);
+    });
   });
 
   it('is not reversed by the Undo of an earlier deletion', async () => {

@@ -166,20 +166,30 @@ describe('moveSession', () => {
     expect(Math.max(...multiSet.mock.calls.map(([entries]) => entries.length))).toBe(250);
   });
 
-  it('keeps the move pending while writes fail, and stores it on retry', async () => {
-    const app = await launchSeededApp(seed);
-    app.storage.failWrites();
-    await app.correctionStore.getState().moveSession(MAYA_SESSION.id, LEO.id);
-    await jest.advanceTimersByTimeAsync(RETRY_DELAY_MS);
-    expect(getPlayerSwings(app, LEO.id)).toHaveLength(3);
+  describe('while writes fail', () => {
+    async function moveOnFullDisk() {
+      const app = await launchSeededApp(seed);
+      app.storage.failWrites();
+      await app.correctionStore.getState().moveSession(MAYA_SESSION.id, LEO.id);
+      await jest.advanceTimersByTimeAsync(RETRY_DELAY_MS);
+      return app;
+    }
 
-    app.storage.clearFaults();
-    await app.storageStore.getState().retryWrites();
-    await jest.advanceTimersByTimeAsync(0);
+    it('lists the swings under the other player', async () => {
+      expect(getPlayerSwings(await moveOnFullDisk(), LEO.id)).toHaveLength(3);
+    });
 
-    const relaunchedApp = await relaunchApp(app);
-    expect(getPlayerSwings(relaunchedApp, LEO.id)).toHaveLength(3);
-    expect(getSessions(relaunchedApp)).toMatchObject([{ playerId: LEO.id }]);
+    it('stores the move on retry', async () => {
+      const app = await moveOnFullDisk();
+
+      app.storage.clearFaults();
+      await app.storageStore.getState().retryWrites();
+      await jest.advanceTimersByTimeAsync(0);
+
+      const relaunchedApp = await relaunchApp(app);
+      expect(getPlayerSwings(relaunchedApp, LEO.id)).toHaveLength(3);
+      expect(getSessions(relaunchedApp)).toMatchObject([{ playerId: LEO.id }]);
+    });
   });
 
   it("keeps the stored session while the swings' move is unsaved", async () => {

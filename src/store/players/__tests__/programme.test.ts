@@ -54,15 +54,25 @@ it('offers a workout again if it ended early', async () => {
   expect(getProgress(app).nextWorkout?.workoutIndex).toBe(2);
 });
 
-it('follows the deletion of the latest session, and its Undo', async () => {
-  const seed = buildProgrammeSeed(3);
-  const app = await launchSeededApp(seed);
+describe('the deletion of the latest session', () => {
+  async function deleteThirdWorkout() {
+    const seed = buildProgrammeSeed(3);
+    const app = await launchSeededApp(seed);
+    await app.correctionStore.getState().deleteSession(seed.sessions[2].id);
+    return app;
+  }
 
-  await app.correctionStore.getState().deleteSession(seed.sessions[2].id);
-  expect(getProgress(app).doneCount).toBe(2);
+  it('reopens its workout', async () => {
+    expect(getProgress(await deleteThirdWorkout()).doneCount).toBe(2);
+  });
 
-  await pressToastAction(app);
-  expect(getProgress(app).doneCount).toBe(3);
+  it('has no effect after Undo', async () => {
+    const app = await deleteThirdWorkout();
+
+    await pressToastAction(app);
+
+    expect(getProgress(app).doneCount).toBe(3);
+  });
 });
 
 describe('a session that is moved to another player', () => {
