@@ -11,6 +11,11 @@ import { useDataStore, useStores } from '../../hooks/useStores';
 /** Twice the default, because the user is not waiting for these messages. */
 const MESSAGE_DURATION_MS = 8000;
 
+const SESSION_END_MESSAGE_KEYS = {
+  idleTimeout: 'measure.idleTimeout',
+  interruption: 'measure.interruption.title',
+} as const;
+
 function getRestoreMessageKey(result: TransferResult): TranslationKey {
   if (result.outcome !== 'restored') return 'data.restoreIncomplete';
   if (result.isTruncated) return 'data.truncated';
@@ -24,15 +29,18 @@ function useSessionEndMessage(): void {
   const { measurementStore, toastStore } = useStores();
 
   useEffect(() => {
-    if (isMeasureOpen) return;
+    if (isMeasureOpen) {
+      Object.values(SESSION_END_MESSAGE_KEYS).forEach(toastStore.getState().dismissToast);
+      return;
+    }
     let isAwaitingForeground = false;
 
     function showEndMessage(): void {
       isAwaitingForeground = false;
       toastStore.getState().showMessage({
         messageKey: measurementStore.getState().hasTimedOut
-          ? 'measure.idleTimeout'
-          : 'measure.interruption.title',
+          ? SESSION_END_MESSAGE_KEYS.idleTimeout
+          : SESSION_END_MESSAGE_KEYS.interruption,
         count: IDLE_TIMEOUT_MINUTES,
         durationMs: MESSAGE_DURATION_MS,
       });

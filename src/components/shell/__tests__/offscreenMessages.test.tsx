@@ -30,6 +30,17 @@ describe('while History is open', () => {
   });
 });
 
+it('replaces the interruption toast with the notice on Measure', async () => {
+  const { motionSource } = await renderMeasuringApp();
+  await selectTab('History');
+  motionSource.setStalled(true);
+  await advanceTime(1000);
+
+  await selectTab('Measure');
+
+  expect(screen.getAllByText('Measuring was interrupted')).toHaveLength(1);
+});
+
 it('warns of a truncated backup after the user has left its screen', async () => {
   const backupText = await createBackupText({ swings: [buildSwing()] });
   const { services } = await renderApp({ url: '/data' });
