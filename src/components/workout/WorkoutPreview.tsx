@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { useLocalization } from '@/hooks/useLocalization';
 import { useMeasurementStore } from '@/hooks/useStores';
+import { formatMinutes } from '@/i18n/formatMinutes';
 import type { Quantity } from '@/i18n/quantity';
 import type { SportId } from '@/logic/models/sport';
 import type { WorkoutPlan } from '@/logic/models/workout';
@@ -64,7 +65,7 @@ function createTextQuantity(text: string): Quantity {
 
 function PlanTotals({ plan, sportId }: PlanProps): ReactNode {
   const { translate, formatCount, formatNumber } = useLocalization();
-  const length = translate('units.minutes', { minutes: estimateWorkoutMinutes(plan, sportId) });
+  const length = formatMinutes(estimateWorkoutMinutes(plan, sportId), translate);
   const stats: Stat[] = [
     { label: translate('workout.length'), quantity: createTextQuantity(length) },
     { label: translate('measure.swings'), quantity: formatCount(countPlannedSwings(plan)) },

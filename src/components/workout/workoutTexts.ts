@@ -1,3 +1,4 @@
+import { formatMinutes } from '@/i18n/formatMinutes';
 import type { FormatNumber } from '@/i18n/numberFormatter';
 import type { Translate } from '@/i18n/translator';
 import type { SportId } from '@/logic/models/sport';
@@ -32,7 +33,7 @@ function describeSets(plan: WorkoutPlan, translate: Translate): string {
 export function describePlan(plan: WorkoutPlan, sportId: SportId, translate: Translate): string[] {
   return [
     describeSets(plan, translate),
-    translate('units.minutes', { minutes: estimateWorkoutMinutes(plan, sportId) }),
+    formatMinutes(estimateWorkoutMinutes(plan, sportId), translate),
   ];
 }
 

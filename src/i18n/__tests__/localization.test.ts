@@ -2,6 +2,7 @@
 import type { SpeedUnit } from '@/logic/models/settings';
 import { convertToLocalTime } from '@/logic/time/localTime';
 
+import { formatMinutes } from '../formatMinutes';
 import { LANGUAGE_TAGS, LANGUAGES } from '../languages';
 import { createLocalization } from '../localization';
 
@@ -144,4 +145,8 @@ describe('times', () => {
 
     expect(buildLocalization('de').formatDate(EVENING, 'time')).toBe('18:42');
   });
+});
+
+it('joins minutes to their unit with a no-break space', () => {
+  expect(formatMinutes(8, buildLocalization('en').translate)).toBe('8\u00A0min');
 });
