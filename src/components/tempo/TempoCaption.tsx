@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useLocalization } from '@/hooks/useLocalization';
 import type { SwingTempo } from '@/logic/models/swing';
 import { getTempoRatio } from '@/logic/stats/tempoStats';
+import { SPACING } from '@/theme/metrics';
 
 import { AppText } from '../ui/AppText';
 import { NO_VALUE } from '../ui/stats/QuantityText';
@@ -13,8 +15,12 @@ export function TempoCaption({ tempo }: { tempo: SwingTempo | undefined }): Reac
   const ratio = tempo ? formatRatio(getTempoRatio(tempo)).text : NO_VALUE;
 
   return (
-    <AppText variant="captionStrong" color="textSecondary" align="center">
+    <AppText variant="captionStrong" color="textSecondary" align="center" style={styles.caption}>
       {translate('tempo.value', { ratio })}
     </AppText>
   );
 }
+
+const styles = StyleSheet.create({
+  caption: { marginBottom: SPACING.xs },
+});
