@@ -5,18 +5,18 @@ import { ContestResultView } from '@/components/contest/result/ContestResultView
 import { useContestResult } from '@/components/contest/useContestHistory';
 import { MissingItemView } from '@/components/storage/MissingItemView';
 import { Screen } from '@/components/ui/screen/Screen';
+import { useIsHistoryAvailable } from '@/hooks/useIsHistoryAvailable';
 import { useLocalization } from '@/hooks/useLocalization';
-import { useSwingStore } from '@/hooks/useStores';
 
 export default function ContestScreen(): ReactNode {
   const { translate } = useLocalization();
   const { id, isNew } = useLocalSearchParams<{ id: string; isNew?: string }>();
   const result = useContestResult(id);
-  const isLoaded = useSwingStore(({ loadStatus }) => ['ready', 'partial'].includes(loadStatus));
+  const isHistoryAvailable = useIsHistoryAvailable();
 
   return (
     <Screen>
-      {result && isLoaded ? (
+      {result && isHistoryAvailable ? (
         <ContestResultView result={result} isNew={isNew === 'true'} />
       ) : (
         <MissingItemView

@@ -2,11 +2,11 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { ContestSetupForm } from '@/components/contest/setup/ContestSetupForm';
-import { useRosterIds } from '@/components/contest/useContestHistory';
 import { HistoryLoadGate } from '@/components/storage/HistoryLoadGate';
 import { Screen } from '@/components/ui/screen/Screen';
 import { BackHeader } from '@/components/ui/screen/ScreenHeader';
 import { useLocalization } from '@/hooks/useLocalization';
+import { useRosterIds } from '@/hooks/usePlayer';
 import { useSelectedSport } from '@/hooks/useSelectedSport';
 import { useContestStore } from '@/hooks/useStores';
 import { getInitialSetup, getRematchSetup } from '@/logic/contests/contestSetup';

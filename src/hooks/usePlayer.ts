@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
 import { getPlayer, type Player } from '@/logic/models/player';
 
@@ -12,4 +13,8 @@ export function usePlayer(playerId: string): Player {
 
 export function useHasSeveralPlayers(): boolean {
   return usePlayerStore((state) => state.players.length > 1);
+}
+
+export function useRosterIds(): string[] {
+  return usePlayerStore(useShallow(({ players }) => players.map(({ id }) => id)));
 }

@@ -1,12 +1,13 @@
 import { isolateUserText } from '@/i18n/userTextScript';
 
 import { useLocalization } from './useLocalization';
-import { useContestStore, useSessionStore } from './useStores';
+import { useSession } from './useSession';
+import { useContestStore } from './useStores';
 
 /** Returns undefined for a session that is named only by its sport. */
 export function useSessionTitle(sessionId: string): string | undefined {
   const { translate, direction } = useLocalization();
-  const session = useSessionStore((state) => state.sessionsById.get(sessionId));
+  const session = useSession(sessionId);
   const isInContest = useContestStore(
     ({ contestsById }) => session?.contestId !== undefined && contestsById.has(session.contestId),
   );

@@ -7,14 +7,11 @@ import { findLastTurn, selectTurnSwings } from '@/logic/contests/turns';
 import { getPlayer } from '@/logic/models/player';
 import type { SwingSummary } from '@/logic/models/swing';
 
-import { PlayerAvatar } from '../players/PlayerAvatar';
-import { PlayerName } from '../players/PlayerName';
-import { AppText } from '../ui/AppText';
-import { Button } from '../ui/Button';
+import { PlayerIdentity } from '../players/PlayerIdentity';
 import { Card } from '../ui/cards/Card';
 import { Row } from '../ui/Row';
-import { Sheet, type SheetVisibilityProps } from '../ui/screen/Sheet';
-import { TextColumn } from '../ui/TextColumn';
+import { ConfirmationSheet } from '../ui/screen/ConfirmationSheet';
+import { type SheetVisibilityProps } from '../ui/screen/Sheet';
 
 interface RedoSheetProps extends SheetVisibilityProps {
   /** The swings that count in the contest, oldest first. */
@@ -22,8 +19,8 @@ interface RedoSheetProps extends SheetVisibilityProps {
   onConfirm: () => void;
 }
 
-/** Shows whose swings a redo deletes, and asks for consent. */
-export function RedoSheet({ swings, onConfirm, ...sheetProps }: RedoSheetProps): ReactNode {
+/** Shows whose swings a redo deletes, and asks for confirmation. */
+export function RedoSheet({ swings, ...sheetProps }: RedoSheetProps): ReactNode {
   const { translate, formatSpeed } = useLocalization();
   const players = usePlayerStore((state) => state.players);
   const turn = findLastTurn(swings);
@@ -33,23 +30,18 @@ export function RedoSheet({ swings, onConfirm, ...sheetProps }: RedoSheetProps):
   const speeds = selectTurnSwings(swings, turn).map((swing) => formatSpeed(swing.maxSpeedKmh).text);
 
   return (
-    <Sheet title={translate('contest.redo.title')} {...sheetProps}>
+    <ConfirmationSheet
+      title={translate('contest.redo.title')}
+      message={translate('contest.redo.hint', { count: speeds.length })}
+      confirmLabel={translate('contest.redo.confirm')}
+      confirmVariant="primary"
+      {...sheetProps}
+    >
       <Card>
         <Row gap="md">
-          <PlayerAvatar player={player} />
-          <TextColumn>
-            <PlayerName player={player} numberOfLines={2} />
-            <AppText variant="caption" color="textSecondary">
-              {joinDetails(...speeds)}
-            </AppText>
-          </TextColumn>
+          <PlayerIdentity player={player} caption={joinDetails(...speeds)} />
         </Row>
       </Card>
-      <AppText color="textSecondary">
-        {translate('contest.redo.hint', { count: speeds.length })}
-      </AppText>
-      <Button label={translate('contest.redo.confirm')} onPress={onConfirm} />
-      <Button variant="secondary" label={translate('common.cancel')} onPress={sheetProps.onClose} />
-    </Sheet>
+    </ConfirmationSheet>
   );
 }

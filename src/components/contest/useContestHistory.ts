@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
-import { useShallow } from 'zustand/react/shallow';
 
 import { useFocusedSummaries } from '@/hooks/useFocusedSummaries';
-import { useContestStore, usePlayerStore, useSessionStore } from '@/hooks/useStores';
+import { useRosterIds } from '@/hooks/usePlayer';
+import { useContestStore, useSessionStore } from '@/hooks/useStores';
 import {
   computeContestResult,
   type ContestHistory,
@@ -19,10 +19,6 @@ export function useContestHistory(): ContestHistory {
     () => ({ summaries, sessionsById, contestsById }),
     [summaries, sessionsById, contestsById],
   );
-}
-
-export function useRosterIds(): string[] {
-  return usePlayerStore(useShallow(({ players }) => players.map(({ id }) => id)));
 }
 
 /** Returns undefined for an unknown `contestId`. `scoring` defaults to that of the contest. */

@@ -1,3 +1,4 @@
+import { useSession } from '@/hooks/useSession';
 import { useContestStore, useSessionStore, useSwingStore } from '@/hooks/useStores';
 import { selectContestSwings } from '@/logic/contests/contestSwings';
 import { computeStandings } from '@/logic/contests/standings';
@@ -10,7 +11,7 @@ interface SessionStanding {
 
 /** Returns undefined unless the swings of `sessionId` count in a contest. */
 export function useSessionStanding(sessionId: string): SessionStanding | undefined {
-  const session = useSessionStore((state) => state.sessionsById.get(sessionId));
+  const session = useSession(sessionId);
   const contest = useContestStore(({ contestsById }) =>
     session?.contestId ? contestsById.get(session.contestId) : undefined,
   );

@@ -5,8 +5,8 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useLocalization } from '@/hooks/useLocalization';
+import { useSession } from '@/hooks/useSession';
 import { useSessionTitle } from '@/hooks/useSessionTitle';
-import { useSessionWorkout } from '@/hooks/useSessionWorkout';
 import { createStylesHook } from '@/hooks/useTheme';
 import { joinDetails, joinSpokenDetails } from '@/i18n/joinDetails';
 import type { SwingSummary } from '@/logic/models/swing';
@@ -42,7 +42,7 @@ export const SessionHeader = memo(function SessionHeader({
   const { translate, formatDate, formatSpeed } = useLocalization();
   const { sessionId, sportId, startTime, swingCount, bestKmh } = summarizeSession(swings);
   const title = useSessionTitle(sessionId);
-  const workout = useSessionWorkout(sessionId);
+  const workout = useSession(sessionId)?.workout;
   const standing = useSessionStanding(sessionId);
   const rankText =
     standing &&

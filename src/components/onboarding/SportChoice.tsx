@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useHandednessOptions } from '@/hooks/useHandednessOptions';
 import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useSelectedPlayer } from '@/hooks/useSelectedPlayer';
@@ -10,9 +9,9 @@ import { useMeasurementStore, useSettingsStore } from '@/hooks/useStores';
 import { SPACING } from '@/theme/metrics';
 
 import { GripGuide } from '../grip/GripGuide';
+import { HandednessControl } from '../players/HandednessControl';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
-import { SegmentedControl } from '../ui/inputs/SegmentedControl';
 import { Row } from '../ui/Row';
 import { ScreenFooter, ScreenScrollView } from '../ui/screen/Screen';
 
@@ -27,7 +26,6 @@ export function SportChoice(): ReactNode {
   const isCompact = useIsCompactScreen();
   const sportId = useSelectedSport();
   const { handed } = useSelectedPlayer();
-  const handednessOptions = useHandednessOptions();
   const selectSport = useMeasurementStore((state) => state.selectSport);
   const selectHandedness = useMeasurementStore((state) => state.selectHandedness);
   const updateSettings = useSettingsStore((state) => state.updateSettings);
@@ -50,12 +48,10 @@ export function SportChoice(): ReactNode {
       <ScreenFooter>
         <Row isJustified>
           <AppText variant="bodyStrong">{translate('onboarding.sport.hand')}</AppText>
-          <SegmentedControl
+          <HandednessControl
             accessibilityLabel={translate('onboarding.sport.hand')}
-            options={handednessOptions}
-            selectedValue={handed}
+            handed={handed}
             onSelect={selectHandedness}
-            isInline
           />
         </Row>
         <Button

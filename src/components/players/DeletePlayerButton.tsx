@@ -1,7 +1,6 @@
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { useLocalization } from '@/hooks/useLocalization';
 import { useSportSwings } from '@/hooks/useSportSwings';
@@ -9,13 +8,11 @@ import { useSwingStore } from '@/hooks/useStores';
 import type { Player } from '@/logic/models/player';
 
 import { OtherPlayerList } from './OtherPlayerList';
-import { PlayerAvatar } from './PlayerAvatar';
-import { PlayerName } from './PlayerName';
+import { PlayerIdentity } from './PlayerIdentity';
 import { StorageNotice } from '../storage/StorageNotice';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/cards/Card';
-import { layoutStyles } from '../ui/layoutStyles';
 import { Row } from '../ui/Row';
 import { HeaderAction } from '../ui/screen/HeaderAction';
 import { Sheet } from '../ui/screen/Sheet';
@@ -55,21 +52,20 @@ function ConfirmationPage({
   const count = useSportSwings(null, player.id).length;
 
   // `count` is too low until every swing has loaded.
-  if (loadStatus === 'loading')
+  if (loadStatus === 'loading') {
     return <AppText color="textSecondary">{translate('common.loading')}</AppText>;
+  }
   if (loadStatus !== 'ready') return <StorageNotice />;
 
   return (
     <>
       <Card>
         <Row gap="md">
-          <PlayerAvatar player={player} size="lg" />
-          <View style={layoutStyles.fill}>
-            <PlayerName player={player} numberOfLines={2} />
-            <AppText variant="caption" color="textSecondary">
-              {translate('common.swingCount', { count })}
-            </AppText>
-          </View>
+          <PlayerIdentity
+            player={player}
+            caption={translate('common.swingCount', { count })}
+            avatarSize="lg"
+          />
         </Row>
       </Card>
       <AppText color="textSecondary">

@@ -1,31 +1,30 @@
 import type { ReactNode } from 'react';
 
-import { useHandednessOptions } from '@/hooks/useHandednessOptions';
 import { useLocalization } from '@/hooks/useLocalization';
-import { joinSpokenDetails } from '@/i18n/joinDetails';
 import type { Handedness } from '@/logic/models/settings';
 
 import { SegmentedControl } from '../ui/inputs/SegmentedControl';
 
 interface HandednessControlProps {
-  playerName: string;
+  accessibilityLabel: string;
   handed: Handedness;
   onSelect: (handed: Handedness) => void;
 }
 
 export function HandednessControl({
-  playerName,
+  accessibilityLabel,
   handed,
   onSelect,
 }: HandednessControlProps): ReactNode {
-  const { translate } = useLocalization();
-  const options = useHandednessOptions();
+  const { translate, direction } = useLocalization();
+  // The order puts Left on the left in every language.
+  const hands: Handedness[] = direction === 'rtl' ? ['right', 'left'] : ['left', 'right'];
 
   return (
     <SegmentedControl
       isInline
-      accessibilityLabel={joinSpokenDetails(translate('settings.handedness'), playerName)}
-      options={options}
+      accessibilityLabel={accessibilityLabel}
+      options={hands.map((value) => ({ value, label: translate(`settings.hands.${value}`) }))}
       selectedValue={handed}
       onSelect={onSelect}
     />

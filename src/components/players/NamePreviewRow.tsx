@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLocalization } from '@/hooks/useLocalization';
+import { joinSpokenDetails } from '@/i18n/joinDetails';
 import { isolateUserText } from '@/i18n/userTextScript';
 import type { PlayerColor } from '@/logic/models/player';
 import type { Handedness } from '@/logic/models/settings';
@@ -53,7 +54,11 @@ export function NamePreviewRow({
           )}
         </TextColumn>
         {color && (
-          <HandednessControl playerName={name} handed={handed} onSelect={onSelectHandedness} />
+          <HandednessControl
+            accessibilityLabel={joinSpokenDetails(translate('settings.handedness'), name)}
+            handed={handed}
+            onSelect={onSelectHandedness}
+          />
         )}
       </Row>
     </Row>

@@ -8,6 +8,7 @@ import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
 import { useLocalization } from '@/hooks/useLocalization';
 import { usePlayerId } from '@/hooks/useSelectedPlayer';
 import { useMeasurementStore, usePlayerStore, useContestStore } from '@/hooks/useStores';
+import { joinSpokenDetails } from '@/i18n/joinDetails';
 import { FIRST_PLAYER_ID, type Player } from '@/logic/models/player';
 import type { Handedness } from '@/logic/models/settings';
 import { MAX_NAME_LENGTH } from '@/logic/players/playerNames';
@@ -91,7 +92,10 @@ export function PlayerEditor({ player, onDelete }: PlayerEditorProps): ReactNode
           <CardList>
             <ListRow glyph={Hand} label={translate('settings.handedness')}>
               <HandednessControl
-                playerName={getDisplayName(player)}
+                accessibilityLabel={joinSpokenDetails(
+                  translate('settings.handedness'),
+                  getDisplayName(player),
+                )}
                 handed={player.handed}
                 onSelect={saveHandedness}
               />

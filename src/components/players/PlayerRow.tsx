@@ -1,6 +1,5 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { useDisplayName } from '@/hooks/useDisplayName';
 import { useLocalization } from '@/hooks/useLocalization';
@@ -9,11 +8,8 @@ import { joinSpokenDetails } from '@/i18n/joinDetails';
 import type { Player } from '@/logic/models/player';
 import { SPACING } from '@/theme/metrics';
 
-import { PlayerAvatar } from './PlayerAvatar';
-import { PlayerName } from './PlayerName';
-import { AppText } from '../ui/AppText';
+import { PlayerIdentity } from './PlayerIdentity';
 import { Icon } from '../ui/Icon';
-import { layoutStyles } from '../ui/layoutStyles';
 import { Row } from '../ui/Row';
 import { Touchable } from '../ui/Touchable';
 
@@ -49,13 +45,7 @@ export function PlayerRow({
         onPress={onPress}
         style={styles.option}
       >
-        <PlayerAvatar player={player} />
-        <View style={layoutStyles.fill}>
-          <PlayerName player={player} numberOfLines={2} />
-          <AppText variant="caption" color="textSecondary">
-            {details}
-          </AppText>
-        </View>
+        <PlayerIdentity player={player} caption={details} />
         {isSelected && <Icon glyph={CircleCheck} color="accentText" />}
       </Touchable>
       {accessory}

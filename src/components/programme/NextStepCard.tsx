@@ -1,7 +1,7 @@
 import Moon from 'lucide-react-native/icons/moon';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useLocalization } from '@/hooks/useLocalization';
 import { joinDetails } from '@/i18n/joinDetails';
@@ -10,12 +10,11 @@ import type { ProgrammeProgress } from '@/logic/programme/programmeProgress';
 import { SPACING } from '@/theme/metrics';
 
 import { describeReadiness } from './programmeTexts';
-import { AppText } from '../ui/AppText';
 import { AccentCard } from '../ui/cards/AccentCard';
 import { GlyphTile } from '../ui/GlyphTile';
 import type { Glyph } from '../ui/Icon';
-import { layoutStyles } from '../ui/layoutStyles';
 import { Row } from '../ui/Row';
+import { TitledText } from '../ui/TitledText';
 import { WORKOUT_GLYPHS } from '../workout/workoutGlyphs';
 import { describePlan } from '../workout/workoutTexts';
 
@@ -49,12 +48,7 @@ export function NextStepCard({ progress }: { progress: ProgrammeProgress }): Rea
     <AccentCard>
       <Row accessible gap="md" style={styles.content}>
         <GlyphTile glyph={glyph} />
-        <View style={layoutStyles.fill}>
-          <AppText variant="bodyStrong">{title}</AppText>
-          <AppText variant="caption" color="textSecondary">
-            {message}
-          </AppText>
-        </View>
+        <TitledText title={title} text={message} />
       </Row>
     </AccentCard>
   );

@@ -3,20 +3,19 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
+import { useIsHistoryAvailable } from '@/hooks/useIsHistoryAvailable';
 import { useLocalization } from '@/hooks/useLocalization';
-import { useSwingStore } from '@/hooks/useStores';
 import { joinDetails, joinSpokenDetails } from '@/i18n/joinDetails';
 import { SPACING, TIGHT_SPACING } from '@/theme/metrics';
 
 import { describeChange, describeReadiness, describeStage } from './programmeTexts';
 import { useProgrammeProgress } from './useProgramme';
 import { WorkoutPips } from './WorkoutPips';
-import { AppText } from '../ui/AppText';
 import { AccentCard } from '../ui/cards/AccentCard';
 import { Chevron } from '../ui/Chevron';
 import { GlyphTile } from '../ui/GlyphTile';
-import { layoutStyles } from '../ui/layoutStyles';
 import { Row } from '../ui/Row';
+import { TitledText } from '../ui/TitledText';
 import { Touchable } from '../ui/Touchable';
 
 interface ProgrammeCardProps {
@@ -30,14 +29,12 @@ export function ProgrammeCard({ variant, onPress }: ProgrammeCardProps): ReactNo
   const localization = useLocalization();
   const { translate } = localization;
   const isCompact = useIsCompactScreen();
-  const isHistoryLoaded = useSwingStore(({ loadStatus }) =>
-    ['ready', 'partial'].includes(loadStatus),
-  );
+  const isHistoryAvailable = useIsHistoryAvailable();
   const progress = useProgrammeProgress();
   const title = translate('programme.title');
 
   function getDetails(): (string | null)[] {
-    if (!progress || !isHistoryLoaded) return [translate('programme.outline')];
+    if (!progress || !isHistoryAvailable) return [translate('programme.outline')];
     return [
       describeStage(progress, translate),
       variant === 'next' && progress.nextWorkout
@@ -56,17 +53,13 @@ export function ProgrammeCard({ variant, onPress }: ProgrammeCardProps): ReactNo
       <AccentCard style={styles.card}>
         <Row gap="md" style={isCompact ? styles.compactContent : styles.content}>
           {!(isCompact && variant === 'next') && <GlyphTile glyph={CalendarCheck} />}
-          <View style={layoutStyles.fill}>
-            <AppText variant="bodyStrong">{title}</AppText>
-            <AppText variant="caption" color="textSecondary">
-              {joinDetails(...details)}
-            </AppText>
+          <TitledText title={title} text={joinDetails(...details)}>
             {variant === 'next' && progress && (
               <View style={styles.pips}>
                 <WorkoutPips isThin doneCount={progress.doneCount} />
               </View>
             )}
-          </View>
+          </TitledText>
           <Chevron />
         </Row>
       </AccentCard>

@@ -9,10 +9,9 @@ import type { Progress } from '@/logic/stats/progress';
 import { MIN_TREND_DAY_COUNT } from '@/logic/stats/trend';
 import { RADIUS, SPACING } from '@/theme/metrics';
 
-import { AppText } from '../ui/AppText';
 import { Icon, type Glyph } from '../ui/Icon';
-import { layoutStyles } from '../ui/layoutStyles';
 import { Row } from '../ui/Row';
+import { TitledText } from '../ui/TitledText';
 
 /** Explains charts that are empty, or that hold only the player's first day. */
 export function ChartNotice({ progress }: { progress: Progress }): ReactNode {
@@ -62,13 +61,9 @@ function Notice({ glyph, title, message, children }: NoticeProps): ReactNode {
   return (
     <Row accessible gap="md" style={styles.notice}>
       <Icon glyph={glyph} color="accentText" />
-      <View style={layoutStyles.fill}>
-        <AppText variant="bodyStrong">{title}</AppText>
-        <AppText variant="caption" color="textSecondary">
-          {message}
-        </AppText>
+      <TitledText title={title} text={message}>
         {children}
-      </View>
+      </TitledText>
     </Row>
   );
 }

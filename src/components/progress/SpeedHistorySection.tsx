@@ -6,8 +6,8 @@ import { joinDetails } from '@/i18n/joinDetails';
 import type { SportId } from '@/logic/models/sport';
 import type { Progress } from '@/logic/stats/progress';
 
-import { ChartHeading } from './ChartHeading';
 import { SpeedHistoryChart } from './SpeedHistoryChart';
+import { CardHeading } from '../ui/cards/Card';
 import { Legend, LegendItem } from '../ui/charts/Legend';
 import { SpeedDifference } from '../ui/stats/SpeedDifference';
 
@@ -25,18 +25,21 @@ export function SpeedHistorySection({
 
   return (
     <>
-      <ChartHeading title={translate(`progress.bestTitle.${periodUnit}`)}>
-        {trend && (
-          <SpeedDifference
-            speedKmh={trend.changeKmh}
-            baselineKmh={0}
-            label={translate('progress.trend', {
-              change: formatSpeedDifference(trend.changeKmh, 0).text,
-              count: trend.dayCount,
-            })}
-          />
-        )}
-      </ChartHeading>
+      <CardHeading
+        title={translate(`progress.bestTitle.${periodUnit}`)}
+        accessory={
+          trend && (
+            <SpeedDifference
+              speedKmh={trend.changeKmh}
+              baselineKmh={0}
+              label={translate('progress.trend', {
+                change: formatSpeedDifference(trend.changeKmh, 0).text,
+                count: trend.dayCount,
+              })}
+            />
+          )
+        }
+      />
       <Legend>
         <LegendItem
           color="accentText"

@@ -11,8 +11,7 @@ import {
   getSwingCountDomain,
   getTimeDomain,
 } from './chartAxes';
-import { ChartHeading } from './ChartHeading';
-import { AppText } from '../ui/AppText';
+import { CardHeading } from '../ui/cards/Card';
 import { Bars } from '../ui/charts/Bars';
 import { Chart } from '../ui/charts/Chart';
 
@@ -28,11 +27,10 @@ export function SwingCountSection({ progress }: { progress: Progress }): ReactNo
 
   return (
     <>
-      <ChartHeading title={translate(`progress.countTitle.${periodUnit}`)}>
-        <AppText variant="caption" color="textSecondary">
-          {translate('progress.total', { total: totalCount })}
-        </AppText>
-      </ChartHeading>
+      <CardHeading
+        title={translate(`progress.countTitle.${periodUnit}`)}
+        accessory={translate('progress.total', { total: totalCount })}
+      />
       <Chart
         accessibilityLabel={translate('progress.countSummary', {
           total: totalCount,

@@ -13,9 +13,8 @@ import { useMeasurementStore } from '@/hooks/useStores';
 
 import { openProgress, openReports } from './navigation';
 import { openPlayerEditor } from '../players/navigation';
-import { CardList } from '../ui/cards/CardList';
-import { LinkRow } from '../ui/cards/ListRow';
-import { Sheet, type SheetVisibilityProps } from '../ui/screen/Sheet';
+import { ActionSheet } from '../ui/screen/ActionMenu';
+import { type SheetVisibilityProps } from '../ui/screen/Sheet';
 
 interface PlayerLinksSheetProps extends SheetVisibilityProps {
   playerId: string;
@@ -30,7 +29,6 @@ export function PlayerLinksSheet({
   playerId,
   selection,
   hasReport,
-  closeSheet,
   ...sheetProps
 }: PlayerLinksSheetProps): ReactNode {
   const { translate } = useLocalization();
@@ -44,33 +42,25 @@ export function PlayerLinksSheet({
     openProgress(selection);
   }
 
-  const links = compact([
+  const actions = compact([
     hasReport && {
       glyph: FileChartLine,
       label: translate('report.title'),
       description: translate('ranking.reportHint'),
-      openScreen: () => openReports(selection, playerId),
+      onPress: () => openReports(selection, playerId),
     },
     {
       glyph: ChartLine,
       label: translate('tabs.progress'),
       description: isSelected ? undefined : translate('ranking.progressHint'),
-      openScreen: openPlayerProgress,
+      onPress: openPlayerProgress,
     },
     {
       glyph: UserRoundPen,
       label: translate('ranking.edit'),
-      openScreen: () => openPlayerEditor(playerId),
+      onPress: () => openPlayerEditor(playerId),
     },
   ]);
 
-  return (
-    <Sheet title={getDisplayName(player)} {...sheetProps}>
-      <CardList>
-        {links.map(({ openScreen, ...rowProps }) => (
-          <LinkRow key={rowProps.label} {...rowProps} onPress={() => closeSheet(openScreen)} />
-        ))}
-      </CardList>
-    </Sheet>
-  );
+  return <ActionSheet title={getDisplayName(player)} actions={actions} {...sheetProps} />;
 }

@@ -2,8 +2,9 @@ import { useMemo } from 'react';
 
 import { useTodayIndex } from '@/hooks/useClock';
 import { useFocusedSummaries } from '@/hooks/useFocusedSummaries';
+import { useIsHistoryAvailable } from '@/hooks/useIsHistoryAvailable';
+import { useRosterIds } from '@/hooks/usePlayer';
 import type { SportAndRange } from '@/hooks/useSportAndRangeParams';
-import { usePlayerStore, useSwingStore } from '@/hooks/useStores';
 import {
   createScoreFilter,
   rankPlayers,
@@ -17,14 +18,12 @@ export function usePlayerRanking({
   range,
 }: SportAndRange): PlayerRanking & { filter: ScoreFilter } {
   const summaries = useFocusedSummaries();
-  const players = usePlayerStore((state) => state.players);
-  const loadStatus = useSwingStore((state) => state.loadStatus);
-  const hasHistory = loadStatus === 'ready' || loadStatus === 'partial';
+  const playerIds = useRosterIds();
+  const isHistoryAvailable = useIsHistoryAvailable();
   const todayIndex = useTodayIndex();
 
   return useMemo(() => {
     const filter = createScoreFilter(sportId, range, todayIndex);
-    const playerIds = players.map(({ id }) => id);
-    return { ...rankPlayers(hasHistory ? summaries : [], playerIds, filter), filter };
-  }, [hasHistory, summaries, players, sportId, range, todayIndex]);
+    return { ...rankPlayers(isHistoryAvailable ? summaries : [], playerIds, filter), filter };
+  }, [isHistoryAvailable, summaries, playerIds, sportId, range, todayIndex]);
 }

@@ -5,6 +5,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactNode } from 'react';
 
 import { useLocalization } from '@/hooks/useLocalization';
+import { useSession } from '@/hooks/useSession';
 import { useSessionStore, useStores } from '@/hooks/useStores';
 import type { SessionStats } from '@/logic/stats/sessionStats';
 
@@ -21,7 +22,7 @@ export function SessionActions({ stats }: { stats: SessionStats }): ReactNode {
   const { translate } = useLocalization();
   const navigation = useNavigation<{ setParams: (params: { id: string }) => void }>();
   const { moveSession, deleteSession } = useStores().correctionStore.getState();
-  const session = useSessionStore((state) => state.sessionsById.get(sessionId));
+  const session = useSession(sessionId);
   const setSessionTitle = useSessionStore((state) => state.setSessionTitle);
   const titleSheet = useSheet();
   // Kept here, so that closing the sheet loses no typed text.

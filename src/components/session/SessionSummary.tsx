@@ -5,8 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDayFormatter } from '@/hooks/useDayFormatter';
 import { useOwnerName } from '@/hooks/useDisplayName';
 import { useLocalization } from '@/hooks/useLocalization';
+import { useSession } from '@/hooks/useSession';
 import { useSessionTitle } from '@/hooks/useSessionTitle';
-import { useSessionStore } from '@/hooks/useStores';
 import { joinDetails } from '@/i18n/joinDetails';
 import { computeSessionMinutes, type SessionStats } from '@/logic/stats/sessionStats';
 import { createBarScale } from '@/logic/stats/speedScales';
@@ -27,7 +27,7 @@ export function SessionSummary({ stats }: { stats: SessionStats }): ReactNode {
   const { translate, formatDate } = useLocalization();
   const formatDay = useDayFormatter();
   const insets = useSafeAreaInsets();
-  const session = useSessionStore((state) => state.sessionsById.get(stats.sessionId));
+  const session = useSession(stats.sessionId);
   const title = useSessionTitle(stats.sessionId);
   const ownerName = useOwnerName(stats.playerId);
   const getBarRatio = useMemo(() => createBarScale(stats.swings), [stats.swings]);

@@ -8,7 +8,6 @@ import type { ReactNode } from 'react';
 import { useTimeZone } from '@/hooks/useClock';
 import { useDayFormatter } from '@/hooks/useDayFormatter';
 import { useOwnerName } from '@/hooks/useDisplayName';
-import { useHandednessOptions } from '@/hooks/useHandednessOptions';
 import { useHasOfflineVoice } from '@/hooks/useHasOfflineVoice';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useSelectedPlayer } from '@/hooks/useSelectedPlayer';
@@ -18,6 +17,7 @@ import { getTimeInZone } from '@/logic/time/timeZones';
 
 import { SettingsSection } from './SettingsSection';
 import { SwitchRow } from './SwitchRow';
+import { HandednessControl } from '../players/HandednessControl';
 import { RadarSettingsRow } from '../radar/RadarSettingsRow';
 import { openCalibration } from '../shell/navigation';
 import { LinkRow, ListRow } from '../ui/cards/ListRow';
@@ -39,7 +39,6 @@ export function MeasuringSettings(): ReactNode {
     value,
     label: translate(`units.${value}`),
   }));
-  const handOptions = useHandednessOptions();
 
   return (
     <SettingsSection title={translate('settings.sections.measuring')}>
@@ -53,11 +52,9 @@ export function MeasuringSettings(): ReactNode {
         />
       </ListRow>
       <ListRow glyph={Hand} label={translate('settings.handedness')} description={playerName}>
-        <SegmentedControl
-          isInline
+        <HandednessControl
           accessibilityLabel={translate('settings.handedness')}
-          options={handOptions}
-          selectedValue={handed}
+          handed={handed}
           onSelect={selectHandedness}
         />
       </ListRow>

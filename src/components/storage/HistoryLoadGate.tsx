@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { PropsWithChildren, ReactNode } from 'react';
 
+import { useIsHistoryAvailable } from '@/hooks/useIsHistoryAvailable';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useStorageStore, useSwingStore } from '@/hooks/useStores';
 
@@ -11,9 +12,10 @@ import { LoadingState } from '../ui/screen/LoadingState';
 export function HistoryLoadGate({ children }: PropsWithChildren): ReactNode {
   const { translate } = useLocalization();
   const loadStatus = useSwingStore((state) => state.loadStatus);
+  const isHistoryAvailable = useIsHistoryAvailable();
   const retryStorage = useStorageStore((state) => state.retryStorage);
 
-  if (loadStatus === 'ready' || loadStatus === 'partial') return children;
+  if (isHistoryAvailable) return children;
   if (loadStatus === 'loading') return <LoadingState />;
   return (
     <EmptyState

@@ -2,7 +2,7 @@ import type { RadarMatch } from '../models/player';
 import type { SpeedUnit } from '../models/settings';
 import { isRegularSwing, type SwingSummary } from '../models/swing';
 import { convertFromKmh, convertToKmh } from '../speedUnits';
-import { selectSwingsInRange } from '../stats/periods';
+import { getTrailingDays, selectSwingsInRange } from '../stats/periods';
 
 export const MIN_BASELINE_SWING_COUNT = 5;
 const MAX_BASELINE_SWING_COUNT = 10;
@@ -25,7 +25,7 @@ export function selectBaselineSwings(
   swings: readonly SwingSummary[],
   todayIndex: number,
 ): SwingSummary[] {
-  const days = { firstDayIndex: todayIndex - BASELINE_DAY_COUNT + 1, lastDayIndex: todayIndex };
+  const days = getTrailingDays(todayIndex, BASELINE_DAY_COUNT);
   return selectSwingsInRange(swings, days).filter(isRegularSwing).slice(-MAX_BASELINE_SWING_COUNT);
 }
 

@@ -30,6 +30,11 @@ export function getSwingDayIndex(swing: SwingSummary): number {
   return getDayIndex(getLocalStartTime(swing));
 }
 
+/** Returns the `dayCount` days that end with `lastDayIndex`. */
+export function getTrailingDays(lastDayIndex: number, dayCount: number): DayRange {
+  return { firstDayIndex: lastDayIndex - dayCount + 1, lastDayIndex };
+}
+
 /** Returns the day, the week from Monday or the month that contains `dayIndex`. */
 export function getPeriod(dayIndex: number, unit: PeriodUnit): DayRange {
   const start = INTERVALS[unit].floor(new Date(getDayStart(dayIndex)));

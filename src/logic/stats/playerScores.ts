@@ -1,4 +1,4 @@
-import { getSwingDayIndex, type DayRange } from './periods';
+import { getSwingDayIndex, getTrailingDays, type DayRange } from './periods';
 import { RANGE_DAY_COUNTS, type ProgressRange } from './progress';
 import { rankScores, type RankedScore, type Score } from './ranking';
 import type { DailyBest } from './trend';
@@ -32,11 +32,7 @@ export function createScoreFilter(
 ): ScoreFilter {
   return range === 'all'
     ? { sportId, firstDayIndex: -Infinity, lastDayIndex: Infinity }
-    : {
-        sportId,
-        firstDayIndex: todayIndex - RANGE_DAY_COUNTS[range] + 1,
-        lastDayIndex: todayIndex,
-      };
+    : { sportId, ...getTrailingDays(todayIndex, RANGE_DAY_COUNTS[range]) };
 }
 
 /** Accepts days in any order, because a later swing can have an earlier day after a flight west. */
@@ -78,8 +74,9 @@ function compareLastDays(
   { latestDay, previousDay }: ScoreAccumulator,
   { firstDayIndex }: ScoreFilter,
 ): Pick<Score, 'change' | 'hasNoRegularSwing'> {
-  if (!latestDay || latestDay.dayIndex < firstDayIndex)
+  if (!latestDay || latestDay.dayIndex < firstDayIndex) {
     return { change: null, hasNoRegularSwing: true };
+  }
   if (!previousDay) return { change: null };
   return {
     change: {

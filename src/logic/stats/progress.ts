@@ -3,13 +3,14 @@ import { max } from 'd3-array';
 import {
   getPeriod,
   getSwingDayIndex,
+  getTrailingDays,
   groupByPeriod,
   selectSwingsInRange,
   type DayRange,
   type PeriodUnit,
 } from './periods';
 import { computeSpeedStats, selectRegularSwings, type SpeedStats } from './speedStats';
-import { computeTrend, countMissingTrendDays, omitRemoteDays, type Trend } from './trend';
+import { computeTrend, countMissingTrendDays, omitOutlierDays, type Trend } from './trend';
 import type { SwingSummary } from '../models/swing';
 import { DAYS_PER_WEEK } from '../timeUnits';
 
@@ -48,7 +49,7 @@ export interface Progress {
 /** Omits a day far from both today and the others: a wrong clock would compress the whole axis. */
 function getChartedDayIndexes(swings: readonly SwingSummary[], todayIndex: number): number[] {
   const days = Array.from(new Set(swings.map(getSwingDayIndex)), (dayIndex) => ({ dayIndex }));
-  const clusteredDays = new Set(omitRemoteDays(days));
+  const clusteredDays = new Set(omitOutlierDays(days));
   return days
     .filter(
       (day) =>
@@ -64,12 +65,12 @@ export function getDayRange(
   range: ProgressRange,
   todayIndex: number,
 ): DayRange {
-  const firstDayIndex = todayIndex - RANGE_DAY_COUNTS[range] + 1;
-  if (range !== 'all') return { firstDayIndex, lastDayIndex: todayIndex };
+  const trailingDays = getTrailingDays(todayIndex, RANGE_DAY_COUNTS[range]);
+  if (range !== 'all') return trailingDays;
 
   const dayIndexes = getChartedDayIndexes(swings, todayIndex);
   return {
-    firstDayIndex: Math.min(firstDayIndex, ...dayIndexes),
+    firstDayIndex: Math.min(trailingDays.firstDayIndex, ...dayIndexes),
     lastDayIndex: Math.max(todayIndex, ...dayIndexes),
   };
 }

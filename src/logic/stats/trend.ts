@@ -21,7 +21,7 @@ export interface Trend {
 }
 
 /** A day far from all the others, such as one dated by a wrong clock, would decide the slope. */
-export function omitRemoteDays<Day extends { dayIndex: number }>(days: readonly Day[]): Day[] {
+export function omitOutlierDays<Day extends { dayIndex: number }>(days: readonly Day[]): Day[] {
   const dayIndexes = sort(days.map((day) => day.dayIndex));
   const lowerQuartile = quantileSorted(dayIndexes, 0.25) ?? 0;
   const upperQuartile = quantileSorted(dayIndexes, 0.75) ?? 0;
@@ -37,12 +37,12 @@ export function omitRemoteDays<Day extends { dayIndex: number }>(days: readonly 
 
 /** Returns how many more days `computeTrend` needs. */
 export function countMissingTrendDays(days: readonly DailyBest[]): number {
-  return Math.max(MIN_TREND_DAY_COUNT - omitRemoteDays(days).length, 0);
+  return Math.max(MIN_TREND_DAY_COUNT - omitOutlierDays(days).length, 0);
 }
 
 /** Fits a least-squares line to `allDays`, which must be ascending. Returns null for too few days. */
 export function computeTrend(allDays: readonly DailyBest[]): Trend | null {
-  const days = omitRemoteDays(allDays);
+  const days = omitOutlierDays(allDays);
   if (days.length < MIN_TREND_DAY_COUNT) return null;
 
   const meanDayIndex = mean(days, (day) => day.dayIndex) ?? 0;

@@ -2,6 +2,7 @@ import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import type { ReactNode } from 'react';
 
 import { useLocalization } from '@/hooks/useLocalization';
+import { useRosterIds } from '@/hooks/usePlayer';
 import { useContestStore, usePlayerStore } from '@/hooks/useStores';
 import { getCandidateStatus, selectCandidateIds } from '@/logic/contests/turnCandidates';
 import { MAX_CONTESTANT_COUNT } from '@/logic/models/contest';
@@ -14,7 +15,6 @@ import { PlayerRow } from '../../players/PlayerRow';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Banner } from '../../ui/cards/Banner';
-import { useRosterIds } from '../useContestHistory';
 
 interface NextPlayerOptionsProps extends ActiveContestProps {
   closeSheet: (afterDismiss: () => void) => void;

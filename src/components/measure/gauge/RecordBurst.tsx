@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { useSwingStore, useToastStore } from '@/hooks/useStores';
+import { useIsRecord } from '@/hooks/useIsRecord';
+import { useToastStore } from '@/hooks/useStores';
 
 import { ParticleBurst } from '../../ui/ParticleBurst';
 
@@ -9,7 +10,7 @@ export function RecordBurst({ radius }: { radius: number }): ReactNode {
   const swingId = useToastStore(
     ({ toasts }) => toasts.find((toast) => toast.kind === 'swing')?.swingId,
   );
-  const isNewRecord = useSwingStore(({ records }) => records.some(({ id }) => id === swingId));
+  const isNewRecord = useIsRecord(swingId);
 
   return isNewRecord && <ParticleBurst key={swingId} radius={radius} />;
 }

@@ -1,17 +1,15 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { joinDetails, joinSpokenDetails } from '@/i18n/joinDetails';
 import { SPACING, TIGHT_SPACING } from '@/theme/metrics';
 
-import { AppText } from '../AppText';
 import { Chevron } from '../Chevron';
 import { GlyphTile } from '../GlyphTile';
 import { Icon, type Glyph } from '../Icon';
-import { layoutStyles } from '../layoutStyles';
+import { TitledText } from '../TitledText';
 import { Touchable } from '../Touchable';
-import { UserText } from '../UserText';
 
 interface DetailRowProps {
   glyph: Glyph;
@@ -41,12 +39,7 @@ export function DetailRow({
       style={[styles.row, style]}
     >
       <GlyphTile glyph={glyph} />
-      <View style={layoutStyles.fill}>
-        <UserText variant="bodyStrong">{title}</UserText>
-        <AppText variant="caption" color="textSecondary">
-          {joinDetails(...details)}
-        </AppText>
-      </View>
+      <TitledText title={title} text={joinDetails(...details)} />
       {isSelected ? <Icon glyph={CircleCheck} color="accentText" /> : <Chevron />}
     </Touchable>
   );

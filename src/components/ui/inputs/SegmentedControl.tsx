@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 
 import { createStylesHook } from '@/hooks/useTheme';
 import { BORDER_WIDTH, BUTTON_HEIGHT, RADIUS, SPACING } from '@/theme/metrics';
@@ -17,7 +17,6 @@ interface SegmentedControlProps<Value> extends ChoiceProps<Value> {
    * children the whole available width.
    */
   isInline?: boolean;
-  style?: StyleProp<ViewStyle>;
 }
 
 export function SegmentedControl<Value>({
@@ -26,7 +25,6 @@ export function SegmentedControl<Value>({
   selectedValue,
   onSelect,
   isInline,
-  style,
 }: SegmentedControlProps<Value>): ReactNode {
   const surfaceStyles = useSurfaceStyles();
   const styles = useStyles();
@@ -35,7 +33,7 @@ export function SegmentedControl<Value>({
     <View
       role="radiogroup"
       accessibilityLabel={accessibilityLabel}
-      style={[surfaceStyles.surface, styles.track, style]}
+      style={[surfaceStyles.surface, styles.track]}
     >
       {options.map(({ value, label }) => {
         const isSelected = value === selectedValue;

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useLocalization } from '@/hooks/useLocalization';
 
 import { HeaderAction } from './HeaderAction';
-import { Sheet } from './Sheet';
+import { Sheet, type SheetVisibilityProps } from './Sheet';
 import { useSheet } from './useSheet';
 import { CardList } from '../cards/CardList';
 import { LinkRow, type ListRowProps } from '../cards/ListRow';
@@ -19,6 +19,22 @@ interface ActionMenuProps {
   actions: readonly MenuAction[];
 }
 
+interface ActionSheetProps extends ActionMenuProps, SheetVisibilityProps {
+  closeSheet: (afterDismiss: () => void) => void;
+}
+
+export function ActionSheet({ actions, closeSheet, ...sheetProps }: ActionSheetProps): ReactNode {
+  return (
+    <Sheet {...sheetProps}>
+      <CardList>
+        {actions.map((action) => (
+          <LinkRow key={action.label} {...action} onPress={() => closeSheet(action.onPress)} />
+        ))}
+      </CardList>
+    </Sheet>
+  );
+}
+
 /** A header button that opens a sheet of actions. */
 export function ActionMenu({ title, actions }: ActionMenuProps): ReactNode {
   const { translate } = useLocalization();
@@ -31,13 +47,7 @@ export function ActionMenu({ title, actions }: ActionMenuProps): ReactNode {
         accessibilityLabel={translate('common.moreActions')}
         onPress={openSheet}
       />
-      <Sheet title={title} {...sheetProps}>
-        <CardList>
-          {actions.map((action) => (
-            <LinkRow key={action.label} {...action} onPress={() => closeSheet(action.onPress)} />
-          ))}
-        </CardList>
-      </Sheet>
+      <ActionSheet title={title} actions={actions} closeSheet={closeSheet} {...sheetProps} />
     </>
   );
 }

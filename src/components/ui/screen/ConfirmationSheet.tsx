@@ -10,23 +10,36 @@ interface ConfirmationSheetProps extends SheetVisibilityProps {
   title: string;
   message: string;
   confirmLabel: string;
+  confirmVariant?: 'danger' | 'primary';
+  /** Defaults to "Cancel". */
+  cancelLabel?: string;
   onConfirm: () => void;
+  /** Shown above `message`. */
+  children?: ReactNode;
 }
 
-/** Asks before a destructive action. */
+/** Asks for the confirmation of an action. */
 export function ConfirmationSheet({
   message,
   confirmLabel,
+  confirmVariant = 'danger',
+  cancelLabel,
   onConfirm,
+  children,
   ...sheetProps
 }: ConfirmationSheetProps): ReactNode {
   const { translate } = useLocalization();
 
   return (
     <Sheet {...sheetProps}>
+      {children}
       <AppText color="textSecondary">{message}</AppText>
-      <Button variant="danger" label={confirmLabel} onPress={onConfirm} />
-      <Button variant="secondary" label={translate('common.cancel')} onPress={sheetProps.onClose} />
+      <Button variant={confirmVariant} label={confirmLabel} onPress={onConfirm} />
+      <Button
+        variant="secondary"
+        label={cancelLabel ?? translate('common.cancel')}
+        onPress={sheetProps.onClose}
+      />
     </Sheet>
   );
 }
