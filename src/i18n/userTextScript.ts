@@ -13,8 +13,8 @@ const SCRIPT_PATTERNS: readonly [WritingSystem, RegExp][] = [
   // Includes Armenian, Georgian and Ethiopic, which no bundled font has either.
   ['greek', /[\u0370-\u03FF\u0531-\u058F\u10A0-\u139F]/],
   ['cyrillic', /[\u0400-\u052F]/],
-  // The Latin letters beyond Latin Extended-A.
-  ['vietnamese', /[\u0180-\u02AF\u1E00-\u1EFF]/],
+  // The Latin letters beyond Latin Extended-A, except the Romanian Ș and Ț, which every font has.
+  ['vietnamese', /[\u0180-\u0217\u021C-\u02AF\u1E00-\u1EFF]/],
 ];
 
 const RIGHT_TO_LEFT_PATTERN = /[\u05D0-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;

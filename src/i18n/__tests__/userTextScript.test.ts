@@ -3,6 +3,7 @@ import { detectWritingSystem, isolateUserText } from '../userTextScript';
 describe('detectWritingSystem', () => {
   it.each([
     ['Zoë Łukasik', undefined],
+    ['Ștefan Țiriac', undefined],
     ['Nguyễn', 'vietnamese'],
     ['Ольга', 'cyrillic'],
     ['佐藤', 'cjk'],
