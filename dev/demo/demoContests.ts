@@ -9,10 +9,10 @@ import {
   type ContestSeed,
 } from '@dev/fixtures/contestBuilders';
 import { createRandom } from '@dev/simulator/random';
-import { SPORT_TECHNIQUES } from '@dev/simulator/sportTechniques';
 
 import { createMeasurementFactory } from './demoMeasurements';
 import { createDemoPlayers } from './demoPlayers';
+import { convertLevelToKmh } from './speedLevels';
 import { drawStrokeType } from './strokeTypes';
 
 interface DemoContest extends Pick<ContestSetup, 'sportId' | 'roundCount' | 'scoring'> {
@@ -40,16 +40,13 @@ function drawSpeedsKmh(
   { ageDays, sportId, roundCount }: DemoContest,
   playerIndex: number,
 ): number[] {
-  const { minSpeedKmh, maxSpeedKmh } = SPORT_TECHNIQUES[sportId];
   const random = createRandom(playerIndex);
   const swingRandom = createRandom(playerIndex * ageDays);
   const level =
     random.drawUniform(MIN_CURRENT_LEVEL, MAX_CURRENT_LEVEL) -
     ageDays * random.drawUniform(MIN_DAILY_IMPROVEMENT, MAX_DAILY_IMPROVEMENT);
-  return range(roundCount * TURN_SWING_COUNT).map(
-    () =>
-      minSpeedKmh +
-      (maxSpeedKmh - minSpeedKmh) * (level + swingRandom.drawUniform(0, SWING_VARIATION)),
+  return range(roundCount * TURN_SWING_COUNT).map(() =>
+    convertLevelToKmh(level + swingRandom.drawUniform(0, SWING_VARIATION), sportId),
   );
 }
 

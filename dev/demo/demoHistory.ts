@@ -6,10 +6,10 @@ import type { Swing } from '@/logic/models/swing';
 import { getUtcOffsetMinutes } from '@/logic/time/timeZones';
 import { buildId } from '@dev/fixtures/builders';
 import { createRandom, type Random } from '@dev/simulator/random';
-import { SPORT_TECHNIQUES } from '@dev/simulator/sportTechniques';
 
 import { createMeasurementFactory, type MeasurementFactory } from './demoMeasurements';
 import { MAX_SWING_INTERVAL_MS, scheduleSessions, type ScheduledSession } from './demoSchedule';
+import { convertLevelToKmh } from './speedLevels';
 import { drawStrokeType } from './strokeTypes';
 
 const RANDOM_SEED = 1;
@@ -44,7 +44,6 @@ function createSessionSwings(
   random: Random,
   getMeasurement: MeasurementFactory,
 ): Swing[] {
-  const { minSpeedKmh, maxSpeedKmh } = SPORT_TECHNIQUES[sportId];
   const sessionLevel =
     IMPROVEMENT_WEIGHT * historyFraction + random.drawUniform(0, SESSION_VARIATION_WEIGHT);
   const offsetsMs = cumsum(range(swingCount), () =>
@@ -53,7 +52,7 @@ function createSessionSwings(
 
   return Array.from(offsetsMs, (offsetMs, swingIndex) => {
     const swingLevel = sessionLevel + random.drawUniform(0, SWING_VARIATION_WEIGHT);
-    const speedKmh = minSpeedKmh + (maxSpeedKmh - minSpeedKmh) * swingLevel;
+    const speedKmh = convertLevelToKmh(swingLevel, sportId);
     return {
       id: buildId(`demoSwing${sessionIndex}-${swingIndex}`),
       sessionId: buildId(`demoSession${sessionIndex}`),

@@ -13,12 +13,14 @@ import { DAYS_PER_WEEK, MS_PER_DAY, MS_PER_MINUTE } from '@/logic/timeUnits';
 import { createId } from '@/services/createId';
 import { buildWorkoutSeed } from '@dev/fixtures/workoutBuilders';
 import { createRandom } from '@dev/simulator/random';
-import { SPORT_TECHNIQUES } from '@dev/simulator/sportTechniques';
 
 import { createMeasurementFactory } from './demoMeasurements';
+import { convertLevelToKmh } from './speedLevels';
 import { drawStrokeType } from './strokeTypes';
 
 const RANDOM_SEED = 1;
+/** A fraction of the sport's speed range. */
+const INITIAL_LEVEL = 0.5;
 const SPEED_RATIOS: Record<SetKind, number> = { regular: 1, warmUp: 0.8, nonDominant: 0.8 };
 const NOISE_RATIO = 0.02;
 
@@ -54,8 +56,7 @@ export function createDemoProgramme(
   const random = createRandom(RANDOM_SEED);
   const getMeasurement = createMeasurementFactory();
   const strokeType = drawStrokeType(sportId, random);
-  const { minSpeedKmh, maxSpeedKmh } = SPORT_TECHNIQUES[sportId];
-  const initialKmh = (minSpeedKmh + maxSpeedKmh) / 2;
+  const initialKmh = convertLevelToKmh(INITIAL_LEVEL, sportId);
   const programmeId = createId();
 
   const plans = createProgrammePlans(sportId).slice(0, doneCount);

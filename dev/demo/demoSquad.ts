@@ -7,11 +7,11 @@ import type { Swing } from '@/logic/models/swing';
 import { MS_PER_DAY, MS_PER_MINUTE } from '@/logic/timeUnits';
 import { buildId, buildSession, buildSwing } from '@dev/fixtures/builders';
 import { createRandom } from '@dev/simulator/random';
-import { SPORT_TECHNIQUES } from '@dev/simulator/sportTechniques';
 
 import { createMeasurementFactory, type MeasurementFactory } from './demoMeasurements';
 import { createDemoPlayers } from './demoPlayers';
 import { MAX_SWING_INTERVAL_MS } from './demoSchedule';
+import { convertLevelToKmh } from './speedLevels';
 import { drawStrokeType } from './strokeTypes';
 
 /** The days on which a coach measured the squad, latest first. */
@@ -54,13 +54,12 @@ function createPlayerSessions(
   const isAbsent = (playerIndex + 1) % ABSENCE_INTERVAL === 0;
 
   return TRAINING_DAYS.slice(isAbsent ? 1 : 0).map(({ ageDays, sportId }) => {
-    const { minSpeedKmh, maxSpeedKmh } = SPORT_TECHNIQUES[sportId];
     const sessionId = buildId(`squadSession${playerIndex}-${ageDays}`);
     const startedAtMs = nowMs - ageDays * MS_PER_DAY - playerIndex * MS_PER_MINUTE;
     const swings = range(1, SESSION_SWING_COUNT + 1).map((swingNumber) => {
       const level =
         currentLevel - ageDays * dailyImprovement + random.drawUniform(0, SWING_VARIATION);
-      const speedKmh = minSpeedKmh + (maxSpeedKmh - minSpeedKmh) * level;
+      const speedKmh = convertLevelToKmh(level, sportId);
       return buildSwing({
         id: buildId(`squadSwing${playerIndex}-${ageDays}-${swingNumber}`),
         sessionId,

@@ -1,6 +1,8 @@
 import type { Stores } from '@/store/createStores';
 import { createDemoProgramme } from '@dev/demo/demoProgramme';
 
+import { importSeed } from './importSeed';
+
 /** One past the halfway test. */
 const DONE_WORKOUT_COUNT = 10;
 
@@ -15,6 +17,5 @@ export async function importDemoProgramme(stores: Stores): Promise<void> {
   await updatePlayer(selectedPlayer.id, ({ programmeIds }) => ({
     programmeIds: { ...programmeIds, ...player.programmeIds },
   }));
-  await stores.sessionStore.getState().importSessions(sessions);
-  await stores.swingStore.getState().importSwings(swings);
+  await importSeed(stores, { sessions, swings });
 }
