@@ -1,4 +1,6 @@
 // Text that a user has typed can be in any script, whatever the app's language.
+import { countGraphemes } from 'unicode-segmenter/grapheme';
+
 import type { LayoutDirection, WritingSystem } from './languages';
 
 /** The first match applies, so the scripts that need the tallest lines come first. */
@@ -30,4 +32,9 @@ export function detectWritingSystem(text: string): WritingSystem | undefined {
 export function isolateUserText(text: string, direction: LayoutDirection): string {
   if (direction === 'ltr' && !RIGHT_TO_LEFT_PATTERN.test(text)) return text;
   return FIRST_STRONG_ISOLATE + text + POP_DIRECTIONAL_ISOLATE;
+}
+
+/** In Latin letters. A CJK character is as wide as two. */
+export function estimateNameWidth(name: string): number {
+  return countGraphemes(name) * (detectWritingSystem(name) === 'cjk' ? 2 : 1);
 }

@@ -12,9 +12,9 @@ export function ModeGuard(): ReactNode {
   const { pendingChange, confirmChange, cancelChange } = useModeStore((state) => state);
   const { sheetProps, openSheet, closeSheet } = useSheet();
 
-  const showQuestion = useEffectEvent(openSheet);
+  const showConfirmation = useEffectEvent(openSheet);
   useEffect(() => {
-    if (pendingChange) showQuestion();
+    if (pendingChange) showConfirmation();
   }, [pendingChange]);
 
   return (

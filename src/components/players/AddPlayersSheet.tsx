@@ -37,8 +37,8 @@ function AddPlayersForm({ draft, onChange, onSubmit }: AddPlayersFormProps): Rea
   const { translate } = useLocalization();
   const getDisplayName = useDisplayName();
   const players = usePlayerStore((state) => state.players);
-  const freeCount = MAX_PLAYER_COUNT - players.length;
-  if (freeCount <= 0) {
+  const remainingCapacity = MAX_PLAYER_COUNT - players.length;
+  if (remainingCapacity <= 0) {
     return <Banner message={translate('player.add.full', { limit: MAX_PLAYER_COUNT })} />;
   }
 
@@ -50,7 +50,7 @@ function AddPlayersForm({ draft, onChange, onSubmit }: AddPlayersFormProps): Rea
   const newEntries = entries.filter((entry) => entry.duplicateSource === null);
   const duplicateCount = entries.length - newEntries.length;
   const colors = getNextColors(players, newEntries.length);
-  const excessCount = newEntries.length - freeCount;
+  const excessCount = newEntries.length - remainingCapacity;
 
   function getHandedness(name: string): Handedness {
     return draft.handednessByName.get(name) ?? 'right';

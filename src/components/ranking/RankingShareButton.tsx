@@ -9,7 +9,7 @@ import { SPACING } from '@/theme/metrics';
 
 import { ShareScores } from './ShareScores';
 import { ShareTable } from './ShareTable';
-import { layOutTable } from './tableLayout';
+import { computeTableLayout } from './tableLayout';
 import { ShareButton } from '../share/ShareButton';
 import { ShareCardFrame } from '../share/ShareCardFrame';
 import { SportHeading, type SportHeadingProps } from '../share/ShareCardHeading';
@@ -40,7 +40,7 @@ export function RankingShareButton({
   const { translate, formatSpeed } = useLocalization();
   if (scores.length === 0) return null;
 
-  const { density, pages } = layOutTable(scores);
+  const { density, pages } = computeTableLayout(scores);
   const isTable = scores.length >= MIN_TABLE_ROW_COUNT;
   const details = joinDetails(
     translate('ranking.playerCount', { count: scores.length + unrankedPlayerIds.length }),

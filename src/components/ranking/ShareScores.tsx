@@ -11,7 +11,13 @@ import { SharedName } from './SharedName';
 import { PlayerAvatar } from '../players/PlayerAvatar';
 import { AppText } from '../ui/AppText';
 
-function LargeScore({ score, isAlone }: { score: RankedScore; isAlone: boolean }): ReactNode {
+function LargeScore({
+  score,
+  isOnlyScore,
+}: {
+  score: RankedScore;
+  isOnlyScore: boolean;
+}): ReactNode {
   const { formatSpeed } = useLocalization();
   const player = usePlayer(score.playerId);
 
@@ -19,7 +25,7 @@ function LargeScore({ score, isAlone }: { score: RankedScore; isAlone: boolean }
     <View style={styles.score}>
       <PlayerAvatar player={player} size="xl" />
       <AppText
-        variant={isAlone ? 'reading' : 'valueLarge'}
+        variant={isOnlyScore ? 'reading' : 'valueLarge'}
         color={score.rank === 1 ? 'accentText' : 'textPrimary'}
       >
         {formatSpeed(score.speedKmh).value}
@@ -36,7 +42,7 @@ export function ShareScores({ scores }: { scores: readonly RankedScore[] }): Rea
     <View style={styles.container}>
       <View style={styles.scores}>
         {scores.map((score) => (
-          <LargeScore key={score.playerId} score={score} isAlone={scores.length === 1} />
+          <LargeScore key={score.playerId} score={score} isOnlyScore={scores.length === 1} />
         ))}
       </View>
     </View>

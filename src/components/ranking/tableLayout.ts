@@ -23,7 +23,7 @@ function splitEvenly<Row>(rows: readonly Row[], partCount: number): Row[][] {
 }
 
 /** Distributes all of `rows`, in order, over as few share cards as can hold them. */
-export function layOutTable<Row>(rows: readonly Row[]): TableLayout<Row> {
+export function computeTableLayout<Row>(rows: readonly Row[]): TableLayout<Row> {
   const density = getDensity(rows.length);
   const columnCount = density === 'compact' ? COMPACT_COLUMN_COUNT : 1;
   const pageCount = Math.ceil(rows.length / MAX_PAGE_ROW_COUNT);

@@ -25,7 +25,7 @@ const SWING_INTERVALS_MS: Record<SportId, number> = {
 /** A two-handed swing can be mirrored without a change of technique. */
 const TWO_SIDED_SPORT_IDS: readonly SportId[] = ['baseball', 'golf'];
 
-export const SPEED_TEST_SWING_COUNT = 5;
+const SPEED_TEST_SWING_COUNT = 5;
 const WARM_UP_SET: WorkoutSet = { kind: 'warmUp', swingCount: 5, restMs: 30_000 };
 const CONSISTENCY_SWING_COUNT = 10;
 

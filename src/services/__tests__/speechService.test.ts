@@ -74,10 +74,27 @@ describe('findOfflineVoice', () => {
     expect(await speech.findOfflineVoice(languageTag)).toBeNull();
   });
 
-  it('finds no voice when the engine cannot list its voices', async () => {
-    jest.mocked(Speech.getAvailableVoicesAsync).mockRejectedValue(new Error('No voice list'));
+  describe('when the engine cannot list its voices', () => {
+    const error = new Error('No voice list');
 
-    expect(await createSpeechService().findOfflineVoice('en')).toBeNull();
+    beforeEach(() => {
+      jest.mocked(Speech.getAvailableVoicesAsync).mockRejectedValue(error);
+    });
+
+    it('finds no voice', async () => {
+      const [, voice] = await Promise.all([
+        waitForWarning(),
+        createSpeechService().findOfflineVoice('en'),
+      ]);
+
+      expect(voice).toBeNull();
+    });
+
+    it('logs the error', async () => {
+      void createSpeechService().findOfflineVoice('en');
+
+      expect(await waitForWarning()).toContain(error);
+    });
   });
 });
 

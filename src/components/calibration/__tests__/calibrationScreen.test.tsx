@@ -146,7 +146,7 @@ describe('leaving during the sampling', () => {
     expect(keepAwake.getWakeLockCount()).toBe(0);
   });
 
-  it('starts over after the app was in the background', async () => {
+  it('resets after the app was in the background', async () => {
     const { appLifecycle } = await startSampling();
 
     act(appLifecycle.enterBackground);

@@ -58,7 +58,7 @@ describe('the handover', () => {
     expect(getButton('Skip this round')).toBeOnTheScreen();
   });
 
-  it('gives the next turn to a late arrival', async () => {
+  it('gives the next turn to a player who joins late', async () => {
     await renderHandover([[], []]);
 
     await pressButton(/^Change who/);
@@ -152,7 +152,7 @@ describe('ending early', () => {
     expect(screen.getByText('Ended early')).toBeOnTheScreen();
   });
 
-  it('returns to the handover if the user keeps going', async () => {
+  it('returns to the handover if the confirmation is cancelled', async () => {
     await renderTurn([[80, 81], []]);
 
     await pressButton('End contest');

@@ -85,7 +85,7 @@ it('cannot start without motion sensors', async () => {
   expect(getButton('Start contest')).toBeDisabled();
 });
 
-it('selects the names that are added on the spot', async () => {
+it('selects the players that are added in the set-up', async () => {
   await renderApp({ url: SETUP_URL });
 
   await pressButton('Add');
@@ -95,7 +95,7 @@ it('selects the names that are added on the spot', async () => {
   expect(getSelectedNames()).toEqual(['You', 'Ana', 'Bo']);
 });
 
-it('remembers the last set-up', async () => {
+it('restores the last set-up', async () => {
   await renderApp({
     url: SETUP_URL,
     ...buildSquadContestSeed([[], []], { sportId: 'golf', scoring: 'average' }),

@@ -16,16 +16,20 @@ export function EndContestButton(): ReactNode {
   const endContest = useContestStore((state) => state.endContest);
   const { sheetProps, openSheet, closeSheet } = useSheet();
 
-  function askToEnd(): void {
+  function requestConfirmation(): void {
     pauseTurn();
     openSheet();
   }
 
-  useBackPress(askToEnd);
+  useBackPress(requestConfirmation);
 
   return (
     <>
-      <IconButton glyph={X} accessibilityLabel={translate('contest.end')} onPress={askToEnd} />
+      <IconButton
+        glyph={X}
+        accessibilityLabel={translate('contest.end')}
+        onPress={requestConfirmation}
+      />
       <EndModeSheet
         {...sheetProps}
         modeKind="contest"

@@ -5,13 +5,13 @@ import Animated, { ZoomIn } from 'react-native-reanimated';
 import { useDisplayName } from '@/hooks/useDisplayName';
 import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
 import { usePlayerColors } from '@/hooks/usePlayerColors';
+import { estimateNameWidth } from '@/i18n/userTextScript';
 import type { Player } from '@/logic/models/player';
 import { RADIUS, SPACING, TRANSITION_DURATION_MS } from '@/theme/metrics';
 import type { TextVariant } from '@/theme/typography';
 
 import { PlayerAvatar } from '../../players/PlayerAvatar';
 import { PlayerName } from '../../players/PlayerName';
-import { estimateNameWidth } from '../../players/PlayerTitle';
 import { AppText } from '../../ui/AppText';
 import { layoutStyles } from '../../ui/layoutStyles';
 

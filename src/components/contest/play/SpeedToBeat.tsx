@@ -19,9 +19,9 @@ export function SpeedToBeat({ contest, swings }: ActiveContestProps): ReactNode 
   const [{ playerId }] = contest.pendingTurns;
   const standings = computeStandings(swings, contest.scoring);
   const ownStanding = standings.find((standing) => standing.playerId === playerId);
-  const rivalStanding = standings.find((standing) => standing.playerId !== playerId);
+  const opponentStanding = standings.find((standing) => standing.playerId !== playerId);
 
-  if (!rivalStanding) {
+  if (!opponentStanding) {
     return (
       <AppText variant="bodyStrong" color="accentText" align="center">
         {translate('contest.handover.noRival')}
@@ -29,15 +29,15 @@ export function SpeedToBeat({ contest, swings }: ActiveContestProps): ReactNode 
     );
   }
 
-  const isLeading = rivalStanding.rank > 1;
+  const isLeading = opponentStanding.rank > 1;
   return (
     <Card>
       <StatRow
         stats={[
           {
             label: translate(isLeading ? 'contest.handover.closest' : 'contest.handover.toBeat'),
-            playerName: getDisplayName(getPlayer(players, rivalStanding.playerId)),
-            quantity: formatSpeed(rivalStanding.speedKmh),
+            playerName: getDisplayName(getPlayer(players, opponentStanding.playerId)),
+            quantity: formatSpeed(opponentStanding.speedKmh),
             color: isLeading ? 'textPrimary' : 'accentText',
           },
           {

@@ -13,7 +13,7 @@ import { PodiumPlayers } from './PodiumPlayers';
 import { AppText, FontScalingContext } from '../../ui/AppText';
 
 /** By rank, from the first. */
-const STEP_LOOKS = [
+const STEP_APPEARANCES = [
   { fill: 'accent', text: 'accentText', extraHeight: 64 },
   { fill: 'silver', text: 'silver', extraHeight: 28 },
   { fill: 'bronze', text: 'bronze', extraHeight: 0 },
@@ -25,7 +25,7 @@ const MAX_STEP_WIDTH = 176;
 function Step({ rank, speedKmh }: PodiumStep): ReactNode {
   const colors = useColors();
   const { formatNumber, formatSpeed } = useLocalization();
-  const { fill, text, extraHeight } = STEP_LOOKS[rank - 1];
+  const { fill, text, extraHeight } = STEP_APPEARANCES[rank - 1];
   const minHeight = BASE_STEP_HEIGHT + extraHeight * (useIsCompactScreen() ? 0.5 : 1);
   const speed = formatSpeed(speedKmh);
 

@@ -195,7 +195,7 @@ describe('deleting with a screen reader', () => {
     expect(getListedSpeeds()).toEqual([80, 95, 110]);
   });
 
-  it('passes the record to the next fastest swing', async () => {
+  it('promotes the next fastest swing to record', async () => {
     await deleteWithScreenReader(/^Tennis, 95.0 km\/h, Record/);
 
     expect(getButton(/^Tennis, 80.0 km\/h, Record/)).toBeOnTheScreen();
@@ -212,7 +212,7 @@ describe('deleting with a screen reader', () => {
     expect(getListedSpeeds()).toEqual([80, 95, 110]);
   });
 
-  it('withdraws Undo after 5 s', async () => {
+  it('removes Undo after 5 s', async () => {
     await deleteWithScreenReader(/^Golf, 110/);
 
     await advanceTime(5000);

@@ -27,11 +27,10 @@ describe('before Start', () => {
     buildSwing({ maxSpeedKmh: 80, startedAt: '2026-03-14T10:01:00.000Z' }),
   ];
 
-  it('shows the last swing and the record of the sport', async () => {
+  it.each(['Last swing, 80.0 km/h', 'Record, 95.0 km/h'])('shows the tile "%s"', async (label) => {
     await renderApp({ swings });
 
-    expect(screen.getByLabelText('Last swing, 80.0 km/h')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Record, 95.0 km/h')).toBeOnTheScreen();
+    expect(screen.getByLabelText(label)).toBeOnTheScreen();
   });
 
   it('shows no values from another sport', async () => {
@@ -49,15 +48,21 @@ describe('before Start', () => {
     expect(screen.getByTestId('gauge-record-legend')).toHaveTextContent('Record');
     expect(screen.getByTestId('gauge-goal-legend')).toHaveTextContent('Goal 100 km/h');
   });
+});
 
-  it('disables Start without motion sensors, and says why', async () => {
+describe('without motion sensors', () => {
+  beforeEach(async () => {
     const motionSource = createFakeMotionSource();
     motionSource.setAvailable(false);
-
     await renderApp({ services: { motionSource } });
+  });
 
-    expect(screen.getByText('Motion sensors not available on this device')).toBeOnTheScreen();
+  it('disables Start', () => {
     expect(getButton('Start')).toBeDisabled();
+  });
+
+  it('shows the reason', () => {
+    expect(screen.getByText('Motion sensors not available on this device')).toBeOnTheScreen();
   });
 });
 
@@ -79,22 +84,42 @@ describe('the status line', () => {
   });
 });
 
-describe('a firm swing', () => {
-  it('is saved once, with four metrics and phases that add up to its duration', async () => {
+describe('a saved swing of 90 km/h', () => {
+  async function measureStoredSwings() {
     const services = await renderMeasuringApp();
-
     await playMotion(services, TENNIS_SWING);
+    return (await readStorage(services.storage)).swings;
+  }
 
-    const { swings } = await readStorage(services.storage);
-    expect(swings).toHaveLength(1);
-    const [{ maxSpeedKmh, avgSpeedKmh, peakAccelMs2, durationMs, phases }] = swings;
-    expect(maxSpeedKmh).toBeCloseTo(90, -1);
-    expect(avgSpeedKmh).toBeGreaterThan(0);
-    expect(peakAccelMs2).toBeGreaterThan(20);
-    expect(durationMs).toBeGreaterThanOrEqual(150);
-    expect(phases.prepMs + phases.accelMs + phases.followMs).toBe(durationMs);
+  it('is stored once', async () => {
+    expect(await measureStoredSwings()).toHaveLength(1);
   });
 
+  it('has a max speed within 5 km/h of the simulated speed', async () => {
+    const [{ maxSpeedKmh }] = await measureStoredSwings();
+
+    expect(maxSpeedKmh).toBeCloseTo(90, -1);
+  });
+
+  // The last two bounds are the tennis trigger threshold and the minimum duration of a swing.
+  it.each([
+    ['avgSpeedKmh', 0],
+    ['peakAccelMs2', 20],
+    ['durationMs', 150],
+  ] as const)('has %s above %i', async (metricName, lowerBound) => {
+    const [swing] = await measureStoredSwings();
+
+    expect(swing[metricName]).toBeGreaterThan(lowerBound);
+  });
+
+  it('has phases that add up to its duration', async () => {
+    const [{ phases, durationMs }] = await measureStoredSwings();
+
+    expect(phases.prepMs + phases.accelMs + phases.followMs).toBe(durationMs);
+  });
+});
+
+describe('a measured swing', () => {
   it('shows its max speed without a flag below the record', async () => {
     const services = await renderMeasuringApp({ swings: [buildSwing({ maxSpeedKmh: 120 })] });
 
@@ -244,7 +269,7 @@ describe('after ten minutes without a swing', () => {
     await act(async () => appLifecycle.enterForeground());
   }
 
-  it('shows a notice that outlasts a toast', async () => {
+  it('still shows the notice after 10 s', async () => {
     await reachIdleTimeout(await renderMeasuringApp());
 
     await advanceTime(10_000);
@@ -272,10 +297,15 @@ describe('before the history has loaded', () => {
     return finishLoading;
   }
 
-  it('measures a swing and claims no record', async () => {
+  it('shows the toast of a swing', async () => {
     await measureSwingDuringLoad(120);
 
     expect(getButton(SWING_TOAST_NAME)).toBeOnTheScreen();
+  });
+
+  it('flags no record', async () => {
+    await measureSwingDuringLoad(120);
+
     expect(screen.queryByText('New record')).not.toBeOnTheScreen();
   });
 
@@ -288,7 +318,7 @@ describe('before the history has loaded', () => {
     expect(screen.queryByText('Your first session in this sport')).not.toBeOnTheScreen();
   });
 
-  it('flags a true record once the history arrives', async () => {
+  it('flags a true record once the history has loaded', async () => {
     const finishLoading = await measureSwingDuringLoad(60);
 
     finishLoading();

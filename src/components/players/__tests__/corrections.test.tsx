@@ -87,7 +87,7 @@ describe('the session menu', () => {
     expect((await readStorage(storage)).sessions[0].title).toBeUndefined();
   });
 
-  it('refuses a title of more than 30 characters', async () => {
+  it('rejects a title of more than 30 characters', async () => {
     await renderSession();
 
     await enterTitle('a'.repeat(31));
@@ -95,10 +95,15 @@ describe('the session menu', () => {
     expect(getButton('Save')).toBeDisabled();
   });
 
-  it('returns to History after a deletion, where Undo restores the session', async () => {
+  it('returns to History after a deletion', async () => {
     await renderSession();
     await selectAction('Delete session');
     expect(screen.getByText(/^No swings yet/)).toBeVisible();
+  });
+
+  it('restores a deleted session on Undo', async () => {
+    await renderSession();
+    await selectAction('Delete session');
 
     await pressButton('Undo');
 

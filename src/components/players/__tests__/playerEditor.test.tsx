@@ -39,18 +39,27 @@ describe('editing a player', () => {
     expect((await readStorage(storage)).player.name).toBe('Coach Kim');
   });
 
-  it.each([
+  describe.each([
     ['', 'Enter a name.'],
     ['you', 'Another player has this name. Add an initial.'],
     ['a'.repeat(31), 'Use at most 30 characters.'],
-  ])('rejects the name %j', async (text, expectedMessage) => {
-    const storage = await renderEditor('Maya');
+  ])('with the invalid name %j', (text, expectedMessage) => {
+    it('shows the error', async () => {
+      await renderEditor('Maya');
 
-    enterName(text);
-    expect(screen.getByText(expectedMessage)).toBeVisible();
-    await pressButton('Back');
+      enterName(text);
 
-    expect((await readStorage(storage)).otherPlayers).toEqual([maya]);
+      expect(screen.getByText(expectedMessage)).toBeVisible();
+    });
+
+    it('keeps the stored name on leaving', async () => {
+      const storage = await renderEditor('Maya');
+      enterName(text);
+
+      await pressButton('Back');
+
+      expect((await readStorage(storage)).otherPlayers).toEqual([maya]);
+    });
   });
 
   it('announces an error on iOS, which has no live regions', async () => {

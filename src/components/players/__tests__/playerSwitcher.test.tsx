@@ -104,7 +104,7 @@ describe('adding', () => {
     expect(otherPlayers).toMatchObject([{ id: selectedPlayerId, name: 'Leo', handed: 'left' }]);
   });
 
-  it('points out repeated names', async () => {
+  it('flags duplicate names', async () => {
     await renderApp(FAMILY);
 
     await enterNames('maya, Leo, LEO');
@@ -133,7 +133,7 @@ describe('adding', () => {
     expect(screen.getByLabelText('Names')).toHaveDisplayValue('Leo');
   });
 
-  it('refuses a list that exceeds the limit', async () => {
+  it('rejects a list that exceeds the limit', async () => {
     await renderApp({ otherPlayers: createDemoPlayers(198) });
 
     await enterNames('Zoë, Ravi, Jean-Luc');

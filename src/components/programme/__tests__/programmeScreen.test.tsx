@@ -148,12 +148,20 @@ describe('the programme screen', () => {
     expect(card.getByText('+8.5')).toBeOnTheScreen();
   });
 
-  it('restarts after a confirmation', async () => {
+  it('asks for confirmation of a restart', async () => {
     await renderProgramme(4);
+    await pressButton('More actions');
 
+    await pressButton('Restart programme');
+
+    expect(getHeading('Restart the programme?')).toBeOnTheScreen();
+  });
+
+  it('restarts after the confirmation', async () => {
+    await renderProgramme(4);
     await pressButton('More actions');
     await pressButton('Restart programme');
-    expect(getHeading('Restart the programme?')).toBeOnTheScreen();
+
     await pressButton('Restart programme');
 
     expect(screen.getByText('0 of 18 workouts')).toBeOnTheScreen();

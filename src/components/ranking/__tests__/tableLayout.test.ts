@@ -1,10 +1,10 @@
 import { range } from 'd3-array';
 
-import { layOutTable } from '../tableLayout';
+import { computeTableLayout } from '../tableLayout';
 
 it('keeps every row, in order, for every roster size', () => {
   for (const rowCount of range(1, 201)) {
-    const { pages } = layOutTable(range(rowCount));
+    const { pages } = computeTableLayout(range(rowCount));
 
     expect(pages.flatMap((page) => page.columns.flat())).toEqual(range(rowCount));
   }
@@ -23,7 +23,7 @@ it.each([
   ],
   [200, Array(5).fill([20, 20])],
 ])('splits %i rows into pages with columns of %j rows', (rowCount, expectedRowCounts) => {
-  const { pages } = layOutTable(range(rowCount));
+  const { pages } = computeTableLayout(range(rowCount));
 
   expect(pages.map((page) => page.columns.map((rows) => rows.length))).toEqual(expectedRowCounts);
 });

@@ -77,7 +77,7 @@ describe('a report', () => {
 });
 
 describe('a comment', () => {
-  it('is not carried over to the next player', async () => {
+  it('is not shown for the next player', async () => {
     await renderReports();
     typeComment('Turn earlier.');
 
@@ -97,7 +97,7 @@ describe('a comment', () => {
     expect(getCard()).toHaveTextContent(/“Turn earlier\.”/);
   });
 
-  it('survives a cancelled attempt to leave', async () => {
+  it('is kept when leaving is cancelled', async () => {
     await renderReports();
     typeComment('Turn earlier.');
 
@@ -117,7 +117,7 @@ describe('a comment', () => {
     expect(getHeading('Players')).toBeOnTheScreen();
   });
 
-  it('needs no confirmation to leave once it is shared', async () => {
+  it('requires no confirmation to leave once it is shared', async () => {
     await renderReports();
     typeComment('Turn earlier.');
     await pressButton('Share image');

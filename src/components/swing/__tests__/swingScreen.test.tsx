@@ -80,7 +80,7 @@ describe('the analysis', () => {
   it.each([
     [url, 'Ties your record'],
     [recordUrl, 'Ties your next best'],
-  ])('words a tie on %s as "%s"', async (swingUrl, expectedText) => {
+  ])('labels a tie on %s as "%s"', async (swingUrl, expectedText) => {
     const tiedSwings = [
       { ...recordSwing, maxSpeedKmh: 80.1 },
       { ...swing, maxSpeedKmh: 80.14, startedAt: '2026-03-14T10:01:00.000Z' },

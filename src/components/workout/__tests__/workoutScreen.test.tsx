@@ -46,7 +46,7 @@ describe('the mode sheet', () => {
     expect(screen.getByText('Swing easily to warm up')).toBeOnTheScreen();
   });
 
-  it("remembers the player's own workout after a restart", async () => {
+  it('persists the custom workout across a restart', async () => {
     const { services } = await renderApp();
     await pressButton('Free swings');
     await pressButton(/^Your own/);

@@ -19,7 +19,7 @@ function buildSetSwing(kind: SetKind, maxSpeedKmh: number, dayIndex = 0) {
 describe.each(['warmUp', 'nonDominant'] as const)('a %s swing', (kind) => {
   const regularSwings = [98, 100, 102].map((speedKmh) => buildSetSwing('regular', speedKmh));
 
-  it("stays out of a session's average, spread and slowest speed", () => {
+  it("is excluded from a session's average, spread and slowest speed", () => {
     expect(summarizeSession([buildSetSwing(kind, 60), ...regularSwings])).toMatchObject({
       averageKmh: 100,
       spreadKmh: 2,
@@ -34,7 +34,7 @@ describe.each(['warmUp', 'nonDominant'] as const)('a %s swing', (kind) => {
     });
   });
 
-  it('stays out of the average of its stroke side', () => {
+  it('is excluded from the average of its stroke side', () => {
     expect(computeStrokeSideStats([buildSetSwing(kind, 60), ...regularSwings])).toMatchObject([
       { averageKmh: 100 },
     ]);
@@ -46,7 +46,7 @@ describe.each(['warmUp', 'nonDominant'] as const)('a %s swing', (kind) => {
     ]);
   });
 
-  it('stays out of the trend', () => {
+  it('is excluded from the trend', () => {
     const levelDays = [0, 1, 2, 3, 4].map((dayIndex) => buildSetSwing('regular', 100, dayIndex));
     const swings = [...levelDays, buildSetSwing(kind, 130, 4), buildSetSwing(kind, 60, 5)];
 

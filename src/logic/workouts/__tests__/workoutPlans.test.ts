@@ -27,7 +27,7 @@ it('changes sides both to and from a non-dominant set', () => {
   expect([0, 1, 2].map((setIndex) => isSideChange(plan, setIndex))).toEqual([false, true, true]);
 });
 
-it('leaves the rest after the last set out of the length', () => {
+it('excludes the rest after the last set from the duration', () => {
   const plan = createWorkoutPlan('custom', 'golf', { setCount: 2, swingCount: 1, restMs: 300_000 });
 
   expect(estimateWorkoutMinutes(plan, 'golf')).toBe(6);
