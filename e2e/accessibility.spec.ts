@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { getExpectedButton, SCREEN_GROUPS, tapControls } from './support/screenStates';
-import { expect, test } from './support/test';
-import { SMALL_PHONE_VIEWPORT } from './support/viewports';
+import { SCREEN_STATES } from './states/allStates';
+import { openScreenState } from './states/screenState';
+import { expect, screenStateTest as test } from './support/test';
 
 const MIN_TARGET_SIZE = 44;
 const CONTROL_ROLES = ['button', 'checkbox', 'radio', 'slider', 'switch', 'tab'];
@@ -28,25 +28,19 @@ function readControls(page: Page) {
   );
 }
 
-test.use({ viewport: SMALL_PHONE_VIEWPORT });
+for (const state of SCREEN_STATES) {
+  test(`every control of ${state.name} has a role, a name and a 44 pt target`, async ({
+    app,
+    page,
+  }) => {
+    await openScreenState({ app, page }, state);
 
-for (const { seed, states } of Object.values(SCREEN_GROUPS)) {
-  for (const [name, url, controlsToTap, expectedButton] of states) {
-    test(`every control of ${name} has a role, a name and a 44 pt target`, async ({
-      app,
-      page,
-    }) => {
-      await app.openApp({ ...seed, url });
-      await tapControls(page, controlsToTap);
-      await getExpectedButton(page, expectedButton).waitFor();
+    const controls = await readControls(page);
 
-      const controls = await readControls(page);
-
-      const validRoles = [...CONTROL_ROLES, ...FORM_TAG_NAMES];
-      expect(controls).not.toEqual([]);
-      expect(controls.filter((control) => !validRoles.includes(control.role))).toEqual([]);
-      expect(controls.filter((control) => !control.name)).toEqual([]);
-      expect(controls.filter((control) => control.size < MIN_TARGET_SIZE)).toEqual([]);
-    });
-  }
+    const validRoles = [...CONTROL_ROLES, ...FORM_TAG_NAMES];
+    expect(controls).not.toEqual([]);
+    expect(controls.filter((control) => !validRoles.includes(control.role))).toEqual([]);
+    expect(controls.filter((control) => !control.name)).toEqual([]);
+    expect(controls.filter((control) => control.size < MIN_TARGET_SIZE)).toEqual([]);
+  });
 }

@@ -1,40 +1,39 @@
-import type { Page } from '@playwright/test';
-
-import { tapControl } from './support/gestures';
-import { getExpectedButton, SCREEN_GROUPS, tapControls } from './support/screenStates';
+import { SCREEN_STATES } from './states/allStates';
+import { getExpectedButton, openScreenState } from './states/screenState';
 import { getButton, pressButton } from './support/steps';
-import { expect, test } from './support/test';
+import { expect, screenStateTest as test } from './support/test';
 import { findOverflowingTexts } from './support/textOverflow';
-import { SMALL_PHONE_VIEWPORT } from './support/viewports';
 
 const fontScale = 2;
 
 /** Allows for a fractional scroll offset. */
 const MIN_VISIBLE_RATIO = 0.98;
 
-async function closeOpenSheet(page: Page): Promise<void> {
-  const closeButton = page.getByRole('dialog').getByRole('button', { name: 'Close' });
-  if (!(await closeButton.isVisible())) return;
-  await tapControl(closeButton);
-  await closeButton.waitFor({ state: 'detached' });
-}
+test.describe('the emulation of 200 % text', () => {
+  test('doubles the 14/20 pt size and line height of body text', async ({ app, page }) => {
+    await app.openApp({ url: '/settings', fontScale });
 
-test.use({ viewport: SMALL_PHONE_VIEWPORT, contextOptions: { reducedMotion: 'reduce' } });
+    await expect(page.getByText('Language')).toHaveCSS('font-size', '28px');
+    await expect(page.getByText('Language')).toHaveCSS('line-height', '40px');
+  });
 
-test('the emulation scales text as a phone does at 200 %', async ({ app, page }) => {
-  const tile = page.getByRole('group', { name: /^This week/ });
+  test('limits a 16 pt button label to its maxFontSizeMultiplier of 1.6', async ({ app, page }) => {
+    await app.openApp({ fontScale });
 
-  await app.openApp({ fontScale });
+    await expect(getButton(page, 'Start').getByText('Start')).toHaveCSS('font-size', '25.6px');
+  });
 
-  // A label is 11 pt on a 16 pt line.
-  await expect(tile.getByText('This week')).toHaveCSS('font-size', '22px');
-  await expect(tile.getByText('This week')).toHaveCSS('line-height', '32px');
-  // A button is 16 pt, with a maxFontSizeMultiplier of 1.6.
-  await expect(getButton(page, 'Start').getByText('Start')).toHaveCSS('font-size', '25.6px');
-  // A tab is 11 pt, without allowFontScaling.
-  await expect(page.getByRole('tab').getByText('History')).toHaveCSS('font-size', '11px');
-  // A tile multiplies 90 pt by the fontScale of useWindowDimensions.
-  await expect(tile).toHaveCSS('flex-basis', '180px');
+  test('keeps the 11 pt of a tab label, which disallows font scaling', async ({ app, page }) => {
+    await app.openApp({ fontScale });
+
+    await expect(page.getByRole('tab').getByText('History')).toHaveCSS('font-size', '11px');
+  });
+
+  test('doubles the 90 pt basis that a tile derives from fontScale', async ({ app, page }) => {
+    await app.openApp({ fontScale });
+
+    await expect(page.getByRole('group', { name: /^This week/ })).toHaveCSS('flex-basis', '180px');
+  });
 });
 
 test('Start works without scrolling at 200 % text', async ({ app, page }) => {
@@ -52,22 +51,14 @@ test('the gauge is in view at 200 % text, before calibration too', async ({ app,
   await expect(page.getByRole('img', { name: /^Live speed, / })).toBeInViewport({ ratio: 1 });
 });
 
-for (const [groupName, { seed, states }] of Object.entries(SCREEN_GROUPS)) {
-  test(`the screens of ${groupName} fit 200 % text`, async ({ app, page }) => {
-    test.slow();
-    await app.openApp({ ...seed, fontScale });
+for (const state of SCREEN_STATES) {
+  test(`200 % text fits in ${state.name}`, async ({ app, page }) => {
+    await openScreenState({ app, page }, state, { fontScale });
+    const button = getExpectedButton(page, state);
 
-    for (const [name, url, controlsToTap, expectedButton] of states) {
-      const button = getExpectedButton(page, expectedButton);
-      await app.openRoute(url);
-      await tapControls(page, controlsToTap);
-      await button.scrollIntoViewIfNeeded();
-      await app.waitForTransition();
+    await button.scrollIntoViewIfNeeded();
 
-      expect.soft(await findOverflowingTexts(page), name).toEqual([]);
-      await expect.soft(button, name).toBeInViewport({ ratio: MIN_VISIBLE_RATIO });
-
-      await closeOpenSheet(page);
-    }
+    expect(await findOverflowingTexts(page)).toEqual([]);
+    await expect(button).toBeInViewport({ ratio: MIN_VISIBLE_RATIO });
   });
 }

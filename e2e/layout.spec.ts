@@ -4,13 +4,10 @@ import { SCREEN_STATES } from './states/allStates';
 import { getExpectedButton, openScreenState } from './states/screenState';
 import { readLanguageFilter } from './support/languageFilter';
 import { getButton } from './support/steps';
-import { expect, test } from './support/test';
+import { expect, screenStateTest as test } from './support/test';
 import { findOverflowingTexts } from './support/textOverflow';
-import { SMALL_PHONE_VIEWPORT } from './support/viewports';
 
 const languages = readLanguageFilter() ?? LANGUAGE_TAGS;
-
-test.use({ viewport: SMALL_PHONE_VIEWPORT, contextOptions: { reducedMotion: 'reduce' } });
 
 for (const state of SCREEN_STATES.filter(({ isTransient }) => !isTransient)) {
   test(`no text overflows in ${state.name}, in any language`, async ({ app, page }) => {

@@ -15,7 +15,7 @@ export interface ScreenState {
   steps?: Step[];
   /** Any part of the English name of a button that shows that the state is reached. */
   expectedButton: string;
-  /** True if the app leaves the state by itself within seconds. */
+  /** True if the state ends by itself before every language can be checked. */
   isTransient?: boolean;
 }
 
@@ -30,7 +30,7 @@ export async function openScreenState(
   launchOptions: OpenAppOptions = {},
 ): Promise<void> {
   const { seed, url, steps = [] } = state;
-  await app.openApp({ ...seed, ...launchOptions, url });
+  await app.openApp({ ...seed, ...launchOptions, url, isStorageInMemory: true });
   for (const step of steps) {
     if (typeof step === 'function') await step({ app, page });
     // A control in a sheet comes after a control of the same name behind the sheet.

@@ -86,7 +86,7 @@ export const SETTINGS_STATES: ScreenState[] = [
     steps: [
       ({ page }) => chooseBackupFile(page, otherPhoneBackup),
       'Same person',
-      ({ page }) => page.getByText('Restore finished').waitFor(),
+      ({ page }) => page.getByText('Added: 0').waitFor(),
     ],
     expectedButton: 'Choose backup file',
   },

@@ -64,6 +64,27 @@ interface AppDriverOptions {
   assertNoErrors: () => void;
 }
 
+/** A frame calls `onLayout`, which can render again, so this repeats until nothing has changed. */
+function waitForLayout(page: Page): Promise<void> {
+  return page.evaluate(async () => {
+    // Chromium can postpone an idle period until the next frame, which a still page never draws.
+    const idleOptions = { timeout: 100 };
+    let hasChanged = true;
+    const observer = new MutationObserver(() => (hasChanged = true));
+    observer.observe(document.body, {
+      subtree: true,
+      childList: true,
+      attributeFilter: ['class', 'style'],
+    });
+    while (hasChanged) {
+      hasChanged = false;
+      await new Promise(requestAnimationFrame);
+      await new Promise((resolve) => requestIdleCallback(resolve, idleOptions));
+    }
+    observer.disconnect();
+  });
+}
+
 async function createLaunchControls({
   page,
   defaultSettings,
@@ -80,16 +101,6 @@ async function createLaunchControls({
 
   function waitForTransition(): Promise<void> {
     return page.waitForTimeout(TRANSITION_TIMEOUT_MS);
-  }
-
-  // `onLayout` runs in a timer that the first frame sets, and the second frame shows its render.
-  function waitForLayout(): Promise<void> {
-    return page.evaluate(async () => {
-      await document.fonts.ready;
-      await new Promise(requestAnimationFrame);
-      await new Promise((resolve) => setTimeout(resolve));
-      await new Promise(requestAnimationFrame);
-    });
   }
 
   return {
@@ -113,10 +124,10 @@ async function createLaunchControls({
       await waitForTransition();
     },
     waitForTransition,
-    waitForLayout,
+    waitForLayout: () => waitForLayout(page),
     async setLanguage(language) {
       await page.evaluate((tag) => window.testBridge.setLanguage(tag), language);
-      await waitForLayout();
+      await waitForLayout(page);
     },
     async setDevOptions(patch) {
       launchConfig.devOptions = { ...launchConfig.devOptions, ...patch };

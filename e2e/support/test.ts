@@ -1,8 +1,9 @@
-import { test as baseTest, expect } from '@playwright/test';
+import { test as baseTest, expect, type Page } from '@playwright/test';
 
 import type { Settings } from '@/logic/models/settings';
 
-import { createAppDriver, type AppDriver } from './appDriver';
+import { createAppDriver, type AppDriver, type AppFixtures } from './appDriver';
+import { SMALL_PHONE_VIEWPORT } from './viewports';
 
 export { expect };
 
@@ -11,25 +12,62 @@ export interface AppOptions {
   defaultSettings: Partial<Settings>;
 }
 
+interface MonitoredApp extends AppFixtures {
+  /** Fails if the page has had a page error or a console error. */
+  assertNoErrors: () => void;
+}
+
+async function createMonitoredApp(
+  page: Page,
+  defaultSettings: Partial<Settings> = {},
+): Promise<MonitoredApp> {
+  // Disconnects Fast Refresh, so that saving a file cannot reload the page during a test.
+  await page.routeWebSocket(/\/(hot|message)$/, () => {});
+
+  const errorMessages: string[] = [];
+  page.on('pageerror', (error) => errorMessages.push(error.stack ?? error.message));
+  page.on('console', (message) => {
+    if (message.type() !== 'error') return;
+    errorMessages.push(`${message.text()} (${message.location().url})`);
+  });
+
+  function assertNoErrors(): void {
+    expect(errorMessages, 'page errors and console errors').toEqual([]);
+  }
+
+  const app = await createAppDriver({ page, defaultSettings, assertNoErrors });
+  return { app, page, assertNoErrors };
+}
+
 /** Adds the `app` fixture, which fails the test on any page error or console error. */
 export const test = baseTest.extend<AppOptions & { app: AppDriver }>({
   defaultSettings: [{}, { option: true }],
   async app({ page, defaultSettings }, runTest) {
-    // Disconnects Fast Refresh, so that saving a file cannot reload the page during a test.
-    await page.routeWebSocket(/\/(hot|message)$/, () => {});
-
-    const errorMessages: string[] = [];
-    page.on('pageerror', (error) => errorMessages.push(error.stack ?? error.message));
-    page.on('console', (message) => {
-      if (message.type() !== 'error') return;
-      errorMessages.push(`${message.text()} (${message.location().url})`);
-    });
-
-    function assertNoErrors(): void {
-      expect(errorMessages, 'page errors and console errors').toEqual([]);
-    }
-
-    await runTest(await createAppDriver({ page, defaultSettings, assertNoErrors }));
+    const { app, assertNoErrors } = await createMonitoredApp(page, defaultSettings);
+    await runTest(app);
     assertNoErrors();
+  },
+});
+
+/**
+ * Like `test`, for the checks that run on every screen state: a small phone with reduced motion.
+ * The tests of a worker share one page, whose compiled bundle halves the cost of a launch. They
+ * stay independent, because `openScreenState` reloads the page on a new in-memory storage.
+ */
+export const screenStateTest = baseTest.extend<{ app: AppDriver }, { workerApp: MonitoredApp }>({
+  workerApp: [
+    async ({ browser }, runTests, { project }) => {
+      const { baseURL, locale } = project.use;
+      const viewport = SMALL_PHONE_VIEWPORT;
+      const page = await browser.newPage({ baseURL, locale, viewport, reducedMotion: 'reduce' });
+      await runTests(await createMonitoredApp(page));
+      await page.close();
+    },
+    { scope: 'worker' },
+  ],
+  page: ({ workerApp }, runTest) => runTest(workerApp.page),
+  async app({ workerApp }, runTest) {
+    await runTest(workerApp.app);
+    workerApp.assertNoErrors();
   },
 });
