@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import Compass from 'lucide-react-native/icons/compass';
 import type { ReactNode } from 'react';
 
+import { returnToMeasure } from '@/components/shell/navigation';
 import { EmptyState } from '@/components/ui/screen/EmptyState';
 import { Screen } from '@/components/ui/screen/Screen';
 import { useLocalization } from '@/hooks/useLocalization';
@@ -14,7 +14,7 @@ export default function NotFoundScreen(): ReactNode {
       <EmptyState
         glyph={Compass}
         title={translate('errors.notFound')}
-        action={{ label: translate('common.goToMeasure'), onPress: () => router.dismissTo('/') }}
+        action={{ label: translate('common.goToMeasure'), onPress: returnToMeasure }}
       />
     </Screen>
   );

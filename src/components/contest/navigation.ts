@@ -9,11 +9,6 @@ export function openRematchSetup(contestId: string): void {
   router.navigate({ pathname: '/contest/new', params: { rematchId: contestId } });
 }
 
-/** Measure shows the active contest, so this closes the screens above it. */
-export function openActiveContest(): void {
-  router.dismissTo('/');
-}
-
 export function openContestResult(contestId: string): void {
   router.navigate(`/contest/${contestId}`);
 }

@@ -5,7 +5,7 @@ import { useWorkoutStore } from '@/hooks/useStores';
 import type { SportId } from '@/logic/models/sport';
 import type { WorkoutPlan } from '@/logic/models/workout';
 
-import { returnToMeasure } from './navigation';
+import { returnToMeasure } from '../shell/navigation';
 import { Sheet, type SheetVisibilityProps } from '../ui/screen/Sheet';
 import { WorkoutPreview } from '../workout/WorkoutPreview';
 

@@ -13,12 +13,10 @@ import { PlayerName } from '../players/PlayerName';
 import { AppText } from '../ui/AppText';
 import { layoutStyles } from '../ui/layoutStyles';
 import { Row } from '../ui/Row';
-import { QuantityText } from '../ui/stats/QuantityText';
+import { NO_VALUE, QuantityText } from '../ui/stats/QuantityText';
 import { RecordBadge } from '../ui/stats/RecordBadge';
 import { TextColumn } from '../ui/TextColumn';
 import { Touchable } from '../ui/Touchable';
-
-const NO_RANK = '–';
 
 /** Fits three digits. */
 const RANK_WIDTH = 28;
@@ -69,7 +67,7 @@ export function RankingRow({
         align="center"
         style={styles.rank}
       >
-        {score ? formatNumber(score.rank) : NO_RANK}
+        {score ? formatNumber(score.rank) : NO_VALUE}
       </AppText>
       <PlayerAvatar player={player} />
       <Row isJustified style={[layoutStyles.fill, styles.details]}>

@@ -7,7 +7,7 @@ import type { RankedScore } from '@/logic/stats/ranking';
 import { SPACING } from '@/theme/metrics';
 
 import { ChangeText } from './ChangeText';
-import { SharedName } from './SharedName';
+import { ShareCardName } from './ShareCardName';
 import { PlayerAvatar } from '../players/PlayerAvatar';
 import { AppText } from '../ui/AppText';
 
@@ -30,7 +30,7 @@ function LargeScore({
       >
         {formatSpeed(score.speedKmh).value}
       </AppText>
-      <SharedName player={player} variant="button" align="center" numberOfLines={3} />
+      <ShareCardName player={player} variant="button" align="center" numberOfLines={3} />
       {score.change && <ChangeText change={score.change} variant="body" />}
     </View>
   );

@@ -8,7 +8,7 @@ import type { RankedScore } from '@/logic/stats/ranking';
 import { BORDER_WIDTH, SPACING } from '@/theme/metrics';
 
 import { ChangeText } from './ChangeText';
-import { SharedName } from './SharedName';
+import { ShareCardName } from './ShareCardName';
 import type { TableDensity } from './tableLayout';
 import { PlayerAvatar } from '../players/PlayerAvatar';
 import { AppText } from '../ui/AppText';
@@ -63,7 +63,7 @@ function ShareTableRow({
       </AppText>
       {isSpacious && <PlayerAvatar player={player} size="sm" />}
       <View style={layoutStyles.fill}>
-        <SharedName player={player} variant={nameVariant} numberOfLines={isSpacious ? 2 : 1} />
+        <ShareCardName player={player} variant={nameVariant} numberOfLines={isSpacious ? 2 : 1} />
       </View>
       {change && density === 'regular' && <ChangeText change={change} variant="caption" />}
       <View style={{ minWidth: speedWidth }}>

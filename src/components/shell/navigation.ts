@@ -16,6 +16,11 @@ export function openMeasure(): void {
   router.navigate('/');
 }
 
+/** Closes every screen above the tabs. */
+export function returnToMeasure(): void {
+  router.dismissTo('/');
+}
+
 /** A screen opened by a link has nothing behind it, and returns to Measure. */
 export function closeScreen(): void {
   if (router.canGoBack()) router.back();

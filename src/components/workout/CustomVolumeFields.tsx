@@ -9,7 +9,7 @@ import { CUSTOM_VOLUME_RANGES, DEFAULT_CUSTOM_VOLUME } from '@/logic/workouts/wo
 import { formatRestTime } from './workoutTexts';
 import { StorageNotice } from '../storage/StorageNotice';
 import { CardList } from '../ui/cards/CardList';
-import { StepperRow } from '../ui/inputs/StepperRow';
+import { NumberStepper } from '../ui/inputs/NumberStepper';
 
 /** Edits the selected player's own workout. Each change is stored at once. */
 export function CustomVolumeFields(): ReactNode {
@@ -24,19 +24,19 @@ export function CustomVolumeFields(): ReactNode {
   return (
     <>
       <CardList>
-        <StepperRow
+        <NumberStepper
           label={translate('workout.sets')}
           value={volume.setCount}
           range={CUSTOM_VOLUME_RANGES.setCount}
           onChange={(setCount) => updateVolume({ setCount })}
         />
-        <StepperRow
+        <NumberStepper
           label={translate('workout.swingsPerSet')}
           value={volume.swingCount}
           range={CUSTOM_VOLUME_RANGES.swingCount}
           onChange={(swingCount) => updateVolume({ swingCount })}
         />
-        <StepperRow
+        <NumberStepper
           label={translate('workout.restBetweenSets')}
           value={volume.restMs}
           valueText={formatRestTime(volume.restMs, formatNumber)}

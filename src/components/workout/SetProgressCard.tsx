@@ -45,7 +45,7 @@ export function SetProgressCard({ workout, stats }: SetProgressCardProps): React
     <View>
       {range(startIndex, endIndex).map((setIndex) => (
         <CardSegment key={setIndex} isFirst={setIndex === startIndex}>
-          <SetRow
+          <SetProgressRow
             workout={workout}
             setIndex={setIndex}
             result={results.find((result) => result.setIndex === setIndex)}
@@ -65,14 +65,19 @@ export function SetProgressCard({ workout, stats }: SetProgressCardProps): React
   );
 }
 
-interface SetRowProps {
+interface SetProgressRowProps {
   workout: Workout;
   setIndex: number;
   result: SetResult | undefined;
   workoutBestKmh: number | undefined;
 }
 
-function SetRow({ workout, setIndex, result, workoutBestKmh }: SetRowProps): ReactNode {
+function SetProgressRow({
+  workout,
+  setIndex,
+  result,
+  workoutBestKmh,
+}: SetProgressRowProps): ReactNode {
   const { translate, formatSpeed, direction } = useLocalization();
   const currentGlyph = direction === 'rtl' ? CircleArrowLeft : CircleArrowRight;
 

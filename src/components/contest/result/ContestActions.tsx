@@ -8,11 +8,10 @@ import { useStores } from '@/hooks/useStores';
 import { selectContestSwings } from '@/logic/contests/contestSwings';
 import type { Contest } from '@/logic/models/contest';
 
-import { closeScreen } from '../../shell/navigation';
+import { closeScreen, returnToMeasure } from '../../shell/navigation';
 import { ActionMenu } from '../../ui/screen/ActionMenu';
 import { ConfirmationSheet } from '../../ui/screen/ConfirmationSheet';
 import { useSheet } from '../../ui/screen/useSheet';
-import { openActiveContest } from '../navigation';
 import { RedoSheet } from '../RedoSheet';
 import { useContestHistory } from '../useContestHistory';
 
@@ -56,7 +55,7 @@ export function ContestActions({ contest, isNew }: ContestActionsProps): ReactNo
       />
       <RedoSheet
         swings={swings}
-        onConfirm={() => redoSheet.closeSheet(() => reopenContest(contest, openActiveContest))}
+        onConfirm={() => redoSheet.closeSheet(() => reopenContest(contest, returnToMeasure))}
         {...redoSheet.sheetProps}
       />
       <ConfirmationSheet

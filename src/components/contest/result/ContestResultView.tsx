@@ -8,10 +8,11 @@ import { joinDetails } from '@/i18n/joinDetails';
 import { getContestTime, type ContestResult } from '@/logic/contests/contestResult';
 
 import { ContestActions } from './ContestActions';
+import { ContestantList } from './ContestantList';
 import { Podium } from './Podium';
-import { StandingsTable } from './StandingsTable';
 import { MostImprovedCard } from '../../ranking/MostImprovedCard';
 import { RankingShareButton } from '../../ranking/RankingShareButton';
+import { returnToMeasure } from '../../shell/navigation';
 import { StorageNotice } from '../../storage/StorageNotice';
 import { ToastSpacer } from '../../toasts/ToastSpacer';
 import { AppText } from '../../ui/AppText';
@@ -22,7 +23,7 @@ import { EmptyState } from '../../ui/screen/EmptyState';
 import { ScreenFooter, ScreenScrollView } from '../../ui/screen/Screen';
 import { BackHeader } from '../../ui/screen/ScreenHeader';
 import { describeLength } from '../contestTexts';
-import { openActiveContest, openContestReports, openRematchSetup } from '../navigation';
+import { openContestReports, openRematchSetup } from '../navigation';
 import { useOutcomeText } from '../useOutcomeText';
 
 interface ContestResultViewProps {
@@ -47,7 +48,7 @@ export function ContestResultView({ result, isNew }: ContestResultViewProps): Re
         label: translate('contest.result.rematch'),
         onPress: () => openRematchSetup(contest.id),
       }
-    : { label: translate('contest.continue'), onPress: openActiveContest };
+    : { label: translate('contest.continue'), onPress: returnToMeasure };
 
   return (
     <>
@@ -89,7 +90,7 @@ export function ContestResultView({ result, isNew }: ContestResultViewProps): Re
                 {describeLength(contest, translate)}
               </AppText>
             </Row>
-            <StandingsTable {...result} />
+            <ContestantList {...result} />
             <ToastSpacer />
           </ScreenScrollView>
           <ScreenFooter>

@@ -8,15 +8,15 @@ import { ROUND_COUNT_RANGE, TURN_SWING_COUNT_RANGE } from '@/logic/contests/cont
 import { MIN_CONTESTANT_COUNT, SCORING_METHODS, type ContestSetup } from '@/logic/models/contest';
 
 import { ContestantPicker } from './ContestantPicker';
+import { returnToMeasure } from '../../shell/navigation';
 import { StorageNotice } from '../../storage/StorageNotice';
 import { ToastSpacer } from '../../toasts/ToastSpacer';
 import { Button } from '../../ui/Button';
 import { CardList } from '../../ui/cards/CardList';
+import { NumberStepper } from '../../ui/inputs/NumberStepper';
 import { SegmentedControl } from '../../ui/inputs/SegmentedControl';
 import { SportFilter } from '../../ui/inputs/SportFilter';
-import { StepperRow } from '../../ui/inputs/StepperRow';
 import { AndroidKeyboardInset, ScreenFooter, ScreenScrollView } from '../../ui/screen/Screen';
-import { openActiveContest } from '../navigation';
 import { SensorNotice, useHasSensors } from '../SensorNotice';
 
 export function ContestSetupForm({ initialSetup }: { initialSetup: ContestSetup }): ReactNode {
@@ -36,7 +36,7 @@ export function ContestSetupForm({ initialSetup }: { initialSetup: ContestSetup 
     if (hasStartedRef.current) return;
     startContest(setup, () => {
       hasStartedRef.current = true;
-      openActiveContest();
+      returnToMeasure();
     });
   }
 
@@ -52,13 +52,13 @@ export function ContestSetupForm({ initialSetup }: { initialSetup: ContestSetup 
             onSelect={(sportId) => updateSetup({ sportId })}
           />
           <CardList>
-            <StepperRow
+            <NumberStepper
               label={translate('contest.setup.rounds')}
               value={setup.roundCount}
               range={ROUND_COUNT_RANGE}
               onChange={(roundCount) => updateSetup({ roundCount })}
             />
-            <StepperRow
+            <NumberStepper
               label={translate('contest.setup.turnSwings')}
               value={setup.turnSwingCount}
               range={TURN_SWING_COUNT_RANGE}

@@ -8,6 +8,8 @@ import { SPACING } from '@/theme/metrics';
 import { AppText } from '../AppText';
 
 export const NO_VALUE = '–';
+/** As many as in "148.8" and "km/h". */
+const MAX_SHORT_CHARACTER_COUNT = 9;
 
 const LARGE_UNIT = { variant: 'bodyLarge', gap: SPACING.sm } as const;
 const SMALL_UNIT = { variant: 'unit', gap: SPACING.xs } as const;
@@ -17,6 +19,12 @@ const UNIT_LAYOUTS = {
   value: SMALL_UNIT,
   valueSmall: SMALL_UNIT,
 };
+
+/** Returns true if `quantity` needs the variant `valueSmall` to fit a third of the screen. */
+export function isLongQuantity(quantity: Quantity | undefined): boolean {
+  if (!quantity) return false;
+  return quantity.value.length + quantity.unit.length > MAX_SHORT_CHARACTER_COUNT;
+}
 
 interface QuantityTextProps {
   /** Renders as a dash when absent. */

@@ -9,15 +9,12 @@ import type { ColorName } from '@/theme/colors';
 import { BORDER_WIDTH, SPACING, TIGHT_SPACING } from '@/theme/metrics';
 
 import { UserText } from '../UserText';
-import { QuantityText } from './QuantityText';
+import { isLongQuantity, QuantityText } from './QuantityText';
 import { AppText } from '../AppText';
 import { TextColumn } from '../TextColumn';
 
 /** Three columns fit on the narrowest phone. */
 const MIN_COLUMN_WIDTH = 90;
-
-/** More characters than in "148.8" and "km/h" need the small value size. */
-const MAX_LARGE_CHARACTER_COUNT = 9;
 
 export interface Stat {
   label: string;
@@ -41,10 +38,7 @@ function StatLabel({ label, playerName }: Pick<Stat, 'label' | 'playerName'>): R
 export function StatRow({ stats }: { stats: Stat[] }): ReactNode {
   const styles = useStyles();
   const { translate } = useLocalization();
-  const hasLongQuantity = stats.some(
-    ({ quantity }) =>
-      quantity && (quantity.value + quantity.unit).length > MAX_LARGE_CHARACTER_COUNT,
-  );
+  const hasLongQuantity = stats.some(({ quantity }) => isLongQuantity(quantity));
 
   return (
     <View style={styles.row}>

@@ -10,7 +10,7 @@ import type { ColorName } from '@/theme/colors';
 import { SPACING, TIGHT_SPACING } from '@/theme/metrics';
 
 import { AppText } from '../AppText';
-import { QuantityText } from './QuantityText';
+import { isLongQuantity, QuantityText } from './QuantityText';
 import { useSurfaceStyles } from '../cards/useSurfaceStyles';
 import { TextColumn } from '../TextColumn';
 
@@ -19,9 +19,6 @@ const MIN_TILE_WIDTH = 90;
 
 /** On a narrower screen, a three-digit speed and its unit need the small value size. */
 const MIN_REGULAR_SCREEN_WIDTH = 390;
-
-/** More characters than in "148.8" and "km/h" need the small value size on any screen. */
-const MAX_REGULAR_CHARACTER_COUNT = 9;
 
 interface StatTileProps {
   label: string;
@@ -34,8 +31,7 @@ export function StatTile({ label, quantity, color }: StatTileProps): ReactNode {
   const { translate } = useLocalization();
   const isNarrow = useSafeAreaFrame().width < MIN_REGULAR_SCREEN_WIDTH;
   const isCompact = useIsCompactScreen();
-  const characterCount = quantity ? quantity.value.length + quantity.unit.length : 0;
-  const variant = isNarrow || characterCount > MAX_REGULAR_CHARACTER_COUNT ? 'valueSmall' : 'value';
+  const variant = isNarrow || isLongQuantity(quantity) ? 'valueSmall' : 'value';
 
   return (
     <TextColumn

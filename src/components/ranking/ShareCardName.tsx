@@ -6,7 +6,10 @@ import { FIRST_PLAYER_ID } from '@/logic/models/player';
 import { PlayerName } from '../players/PlayerName';
 
 /** `PlayerName` for a shared image, where "You" would mean the recipient. */
-export function SharedName({ player, ...textProps }: ComponentProps<typeof PlayerName>): ReactNode {
+export function ShareCardName({
+  player,
+  ...textProps
+}: ComponentProps<typeof PlayerName>): ReactNode {
   const { translate } = useLocalization();
   const defaultName = player.id === FIRST_PLAYER_ID ? translate('ranking.me') : null;
 

@@ -8,7 +8,7 @@ import { openSession } from '../../shell/navigation';
 import { CardList } from '../../ui/cards/CardList';
 
 /** Every contestant. A ranked player's row opens their session. */
-export function StandingsTable({ scores, unrankedPlayerIds }: ContestResult): ReactNode {
+export function ContestantList({ scores, unrankedPlayerIds }: ContestResult): ReactNode {
   const { translate } = useLocalization();
 
   return (

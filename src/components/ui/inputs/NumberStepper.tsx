@@ -16,7 +16,7 @@ import { Row } from '../Row';
 import { TextColumn } from '../TextColumn';
 import { Touchable } from '../Touchable';
 
-interface StepperRowProps {
+interface NumberStepperProps {
   label: string;
   value: number;
   /** Defaults to `value` as a whole number. */
@@ -26,13 +26,13 @@ interface StepperRowProps {
 }
 
 /** A row of a `CardList` that changes a number with a minus and a plus button. */
-export function StepperRow({
+export function NumberStepper({
   label,
   value,
   valueText,
   range: { min, max, step },
   onChange,
-}: StepperRowProps): ReactNode {
+}: NumberStepperProps): ReactNode {
   const styles = useStyles();
   const { translate, formatNumber } = useLocalization();
 
