@@ -2,7 +2,7 @@ import arabic from '@/i18n/locales/ar.json';
 
 import { SCREEN_STATES } from './states/allStates';
 import { getPoint } from './support/gestures';
-import { getOption } from './support/steps';
+import { getOption, pressButton } from './support/steps';
 import { expect, test } from './support/test';
 
 // Egypt uses Arabic-Indic digits.
@@ -27,4 +27,14 @@ test('the handedness control has Left on the left', async ({ app, page }) => {
   const rightPoint = await getPoint(getOption(page, arabic.settings.hands.right));
 
   expect(leftPoint.x).toBeLessThan(rightPoint.x);
+});
+
+test('the fraction of the gauge reading runs left to right', async ({ app, page }) => {
+  await app.openApp();
+  await pressButton(page, arabic.measure.start);
+
+  await app.playSwing({ speedKmh: 108 });
+
+  const gauge = page.getByRole('img', { name: arabic.measure.lastSwing });
+  await expect(gauge.getByText(/^٫/)).toHaveCSS('direction', 'ltr');
 });

@@ -1,4 +1,5 @@
 import type { ComponentProps, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useLocalization } from '@/hooks/useLocalization';
 import { getTextStyle, TEXT_VARIANTS } from '@/theme/typography';
@@ -21,5 +22,10 @@ export function ReadingText({ scale, ...textProps }: ReadingTextProps): ReactNod
     letterSpacing: letterSpacing * scale,
   };
 
-  return <AppText variant="reading" style={sizeStyle} {...textProps} />;
+  return <AppText variant="reading" style={[styles.text, sizeStyle]} {...textProps} />;
 }
+
+const styles = StyleSheet.create({
+  // A right-to-left paragraph would show the fraction ".9" as "9.".
+  text: { writingDirection: 'ltr' },
+});

@@ -59,7 +59,7 @@ export function GaugeTexts({ label, speedKmh, maximum, scale }: GaugeTextsProps)
 const styles = StyleSheet.create({
   reading: {
     position: 'absolute',
-    top: '40%',
+    minHeight: '60%',
     bottom: 0,
     left: 0,
     right: 0,
