@@ -7,6 +7,7 @@ import { useOwnerName } from '@/hooks/useDisplayName';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useSession } from '@/hooks/useSession';
 import { useSessionTitle } from '@/hooks/useSessionTitle';
+import { formatMinutes } from '@/i18n/formatMinutes';
 import { joinDetails } from '@/i18n/joinDetails';
 import { computeSessionMinutes, type SessionStats } from '@/logic/stats/sessionStats';
 import { createBarScale } from '@/logic/stats/speedScales';
@@ -48,7 +49,7 @@ export function SessionSummary({ stats }: { stats: SessionStats }): ReactNode {
           title && translate(`sports.${stats.sportId}`),
           formatDay(stats.startTime),
           formatDate(stats.startTime, 'time'),
-          translate('units.minutes', { minutes: computeSessionMinutes(stats, session) }),
+          formatMinutes(computeSessionMinutes(stats, session), translate),
         )}
         accessory={
           <>
