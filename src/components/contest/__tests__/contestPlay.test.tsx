@@ -111,6 +111,14 @@ describe('a turn', () => {
     expect(getButton(/New record, \+10\.\d/)).toBeOnTheScreen();
   });
 
+  it('leaves no swing toast on the next handover', async () => {
+    await playMotion(await renderTurn([[80], []]), TENNIS_SWING);
+
+    await pressButton('Continue');
+
+    expect(screen.queryByRole('button', { name: /New record/ })).toBeNull();
+  });
+
   it('leads to the next handover without a tap', async () => {
     await playMotion(await renderTurn([[80], []]), TENNIS_SWING);
 

@@ -1,13 +1,14 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useLocalization } from '@/hooks/useLocalization';
 import { usePlayer } from '@/hooks/usePlayer';
-import { useContestStore, useMeasurementStore } from '@/hooks/useStores';
+import { useContestStore, useMeasurementStore, useToastStore } from '@/hooks/useStores';
 import { joinDetails } from '@/i18n/joinDetails';
 import type { TranslationKey } from '@/i18n/translator';
 import { canDeferTurn, countRemainingSwings } from '@/logic/contests/turns';
 import type { Contest } from '@/logic/models/contest';
+import { SWING_TOAST_KEY } from '@/store/toasts/toastStore';
 import { SPACING } from '@/theme/metrics';
 
 import type { ActiveContestProps } from './activeContestProps';
@@ -51,10 +52,14 @@ export function Handover({ contest, swings }: ActiveContestProps): ReactNode {
   const hasSensors = useHasSensors();
   const startTurn = useContestStore((state) => state.startTurn);
   const skipTurn = useContestStore((state) => state.skipTurn);
+  const dismissToast = useToastStore((state) => state.dismissToast);
   const [turn] = contest.pendingTurns;
   const player = usePlayer(turn.playerId);
   const count = countRemainingSwings(contest, swings, turn);
   const hasStarted = count < contest.turnSwingCount;
+
+  // The previous player's last swing would cover the header.
+  useEffect(() => dismissToast(SWING_TOAST_KEY), [dismissToast]);
 
   return (
     <>
