@@ -8,12 +8,12 @@ import { IconButton } from '@/components/ui/IconButton';
 import { EmptyState } from '@/components/ui/screen/EmptyState';
 import { Screen } from '@/components/ui/screen/Screen';
 import { ScreenHeader } from '@/components/ui/screen/ScreenHeader';
+import { useHasSensors } from '@/hooks/useHasSensors';
 import { useLocalization } from '@/hooks/useLocalization';
-import { useMeasurementStore } from '@/hooks/useStores';
 
 export default function CalibrationScreen(): ReactNode {
   const { translate } = useLocalization();
-  const sensorAvailability = useMeasurementStore((state) => state.sensorAvailability);
+  const hasSensors = useHasSensors();
 
   return (
     <Screen>
@@ -27,15 +27,15 @@ export default function CalibrationScreen(): ReactNode {
           />
         }
       />
-      {sensorAvailability === 'unavailable' ? (
+      {hasSensors ? (
+        <CalibrationSteps />
+      ) : (
         <EmptyState
           glyph={CircleOff}
           title={translate('measure.sensorsUnavailable')}
           message={translate('measure.sensorsUnavailableHint')}
           action={{ label: translate('common.goBack'), onPress: closeScreen }}
         />
-      ) : (
-        <CalibrationSteps />
       )}
     </Screen>
   );

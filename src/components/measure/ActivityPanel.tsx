@@ -15,6 +15,7 @@ import { isWorkoutError } from '@/logic/watch/linkState';
 import { IDLE_TIMEOUT_MINUTES } from '@/store/measurement/sessionController';
 
 import { ActivityCard } from './ActivityCard';
+import { SensorNotice } from './SensorNotice';
 import { openProgramme } from '../programme/navigation';
 import { ProgrammeCard } from '../programme/ProgrammeCard';
 import { useProgrammeId } from '../programme/useProgramme';
@@ -67,16 +68,7 @@ function SessionNotice({ sessionStats }: ActivityPanelProps): ReactNode {
     ? { label: translate('measure.summary'), onPress: () => openSession(sessionStats.sessionId) }
     : undefined;
 
-  if (status === 'unavailable') {
-    return (
-      <Banner
-        tone="error"
-        title={translate('measure.sensorsUnavailable')}
-        message={translate('measure.sensorsUnavailableHint')}
-        style={styles.notice}
-      />
-    );
-  }
+  if (status === 'unavailable') return <SensorNotice style={styles.notice} />;
   if (interruption !== null) {
     return (
       <Banner

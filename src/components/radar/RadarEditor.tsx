@@ -1,9 +1,9 @@
 import Radar from 'lucide-react-native/icons/radar';
 import type { ReactNode } from 'react';
 
+import { useRadarMatch, useRadarMatchSetter } from '@/components/radar/useRadarMatch';
 import { useTodayIndex } from '@/hooks/useClock';
 import { useLocalization } from '@/hooks/useLocalization';
-import { useRadarMatch, useRadarMatchSetter } from '@/hooks/useRadarMatch';
 import { useSportSwings } from '@/hooks/useSportSwings';
 import type { RadarMatch } from '@/logic/models/player';
 import type { SportId } from '@/logic/models/sport';

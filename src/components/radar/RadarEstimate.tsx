@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { useRadarMatch } from '@/components/radar/useRadarMatch';
 import { useLocalization } from '@/hooks/useLocalization';
-import { useRadarMatch } from '@/hooks/useRadarMatch';
 import type { SportId } from '@/logic/models/sport';
 import { estimateRadarKmh } from '@/logic/radar/radarMatch';
 

@@ -1,9 +1,9 @@
 import Radar from 'lucide-react-native/icons/radar';
 import type { ReactNode } from 'react';
 
+import { useRadarMatch } from '@/components/radar/useRadarMatch';
 import { useOwnerName } from '@/hooks/useDisplayName';
 import { useLocalization } from '@/hooks/useLocalization';
-import { useRadarMatch } from '@/hooks/useRadarMatch';
 import { joinDetails } from '@/i18n/joinDetails';
 import type { Swing } from '@/logic/models/swing';
 

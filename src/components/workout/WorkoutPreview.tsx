@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useHasSensors } from '@/hooks/useHasSensors';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useMeasurementStore } from '@/hooks/useStores';
 import { formatMinutes } from '@/i18n/formatMinutes';
@@ -33,7 +34,7 @@ interface WorkoutPreviewProps extends PlanProps {
 /** The contents of a sheet that shows a workout's purpose, length and sets before it starts. */
 export function WorkoutPreview({ plan, sportId, editor, onStart }: WorkoutPreviewProps): ReactNode {
   const { translate } = useLocalization();
-  const hasNoSensors = useMeasurementStore((state) => state.sensorAvailability === 'unavailable');
+  const hasSensors = useHasSensors();
   const isWatchSource = useMeasurementStore((state) => state.source === 'watch');
 
   return (
@@ -52,9 +53,9 @@ export function WorkoutPreview({ plan, sportId, editor, onStart }: WorkoutPrevie
           ))}
         </CardList>
       )}
-      {hasNoSensors && <Banner tone="error" message={translate('measure.sensorsUnavailable')} />}
-      {isWatchSource && !hasNoSensors && <Banner message={translate('workout.usesPhone')} />}
-      <Button label={translate('workout.start')} isDisabled={hasNoSensors} onPress={onStart} />
+      {!hasSensors && <Banner tone="error" message={translate('measure.sensorsUnavailable')} />}
+      {isWatchSource && hasSensors && <Banner message={translate('workout.usesPhone')} />}
+      <Button label={translate('workout.start')} isDisabled={!hasSensors} onPress={onStart} />
     </>
   );
 }

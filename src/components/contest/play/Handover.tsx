@@ -1,6 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useHasSensors } from '@/hooks/useHasSensors';
 import { useLocalization } from '@/hooks/useLocalization';
 import { usePlayer } from '@/hooks/usePlayer';
 import { useContestStore, useMeasurementStore, useToastStore } from '@/hooks/useStores';
@@ -12,11 +13,12 @@ import { SWING_TOAST_KEY } from '@/store/toasts/toastStore';
 import { SPACING } from '@/theme/metrics';
 
 import type { ActiveContestProps } from './activeContestProps';
-import { PlayerSpotlight } from './PlayerSpotlight';
+import { PlayerHeadline } from './PlayerHeadline';
 import { RedoButton } from './RedoButton';
 import { SpeedToBeat } from './SpeedToBeat';
 import { TurnOrder } from './TurnOrder';
 import { MeasureScrollView } from '../../measure/MeasureScrollView';
+import { SensorNotice } from '../../measure/SensorNotice';
 import { StorageNotice } from '../../storage/StorageNotice';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
@@ -25,7 +27,6 @@ import { Row } from '../../ui/Row';
 import { ScreenFooter } from '../../ui/screen/Screen';
 import { TextButton } from '../../ui/TextButton';
 import { isCalledYou } from '../contestTexts';
-import { SensorNotice, useHasSensors } from '../SensorNotice';
 
 function getSkipLabelKey(contest: Contest): TranslationKey {
   if (canDeferTurn(contest)) return 'contest.skip.forNow';
@@ -68,7 +69,7 @@ export function Handover({ contest, swings }: ActiveContestProps): ReactNode {
         <StorageNotice />
         <SensorNotice />
         <SensorFaultNotice />
-        <PlayerSpotlight
+        <PlayerHeadline
           player={player}
           label={translate(
             hasStarted || isCalledYou(player) ? 'contest.handover.upNext' : 'contest.handover.pass',

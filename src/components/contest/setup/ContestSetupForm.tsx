@@ -1,6 +1,7 @@
 import Podium from 'lucide-react-native/icons/podium';
 import { useRef, useState, type ReactNode } from 'react';
 
+import { useHasSensors } from '@/hooks/useHasSensors';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useSportOptions } from '@/hooks/useSportOptions';
 import { useContestStore } from '@/hooks/useStores';
@@ -8,6 +9,7 @@ import { ROUND_COUNT_RANGE, TURN_SWING_COUNT_RANGE } from '@/logic/contests/cont
 import { MIN_CONTESTANT_COUNT, SCORING_METHODS, type ContestSetup } from '@/logic/models/contest';
 
 import { ContestantPicker } from './ContestantPicker';
+import { SensorNotice } from '../../measure/SensorNotice';
 import { returnToMeasure } from '../../shell/navigation';
 import { StorageNotice } from '../../storage/StorageNotice';
 import { ToastSpacer } from '../../toasts/ToastSpacer';
@@ -17,7 +19,6 @@ import { NumberStepper } from '../../ui/inputs/NumberStepper';
 import { SegmentedControl } from '../../ui/inputs/SegmentedControl';
 import { SportFilter } from '../../ui/inputs/SportFilter';
 import { AndroidKeyboardInset, ScreenFooter, ScreenScrollView } from '../../ui/screen/Screen';
-import { SensorNotice, useHasSensors } from '../SensorNotice';
 
 export function ContestSetupForm({ initialSetup }: { initialSetup: ContestSetup }): ReactNode {
   const { translate } = useLocalization();

@@ -28,7 +28,7 @@ function getNameVariant(name: string): TextVariant {
   return width <= MAX_SCREEN_TITLE_WIDTH ? 'screenTitle' : 'headerTitle';
 }
 
-interface PlayerSpotlightProps {
+interface PlayerHeadlineProps {
   player: Player;
   /** Above the name. */
   label: string;
@@ -37,14 +37,14 @@ interface PlayerSpotlightProps {
 }
 
 /** A player's avatar and name, large enough to read from across a room. */
-export function PlayerSpotlight({ player, label, details }: PlayerSpotlightProps): ReactNode {
+export function PlayerHeadline({ player, label, details }: PlayerHeadlineProps): ReactNode {
   const isCompact = useIsCompactScreen();
   const { foreground } = usePlayerColors(player.color);
   const getDisplayName = useDisplayName();
   const haloWidth = isCompact ? SPACING.xl : SPACING.xxl;
 
   return (
-    <View style={[layoutStyles.centered, styles.spotlight]}>
+    <View style={[layoutStyles.centered, styles.headline]}>
       <Animated.View
         key={player.id}
         entering={ZoomIn.duration(TRANSITION_DURATION_MS)}
@@ -77,7 +77,7 @@ export function PlayerSpotlight({ player, label, details }: PlayerSpotlightProps
 }
 
 const styles = StyleSheet.create({
-  spotlight: { flexGrow: 1 },
+  headline: { flexGrow: 1 },
   halo: { marginBottom: SPACING.md },
   ring: { position: 'absolute', borderRadius: RADIUS.full, opacity: 0.08 },
   name: { alignSelf: 'stretch', flexShrink: 0 },

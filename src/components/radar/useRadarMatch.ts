@@ -3,8 +3,8 @@ import omit from 'lodash/omit';
 import { getPlayer, type RadarMatch } from '@/logic/models/player';
 import type { SportId } from '@/logic/models/sport';
 
-import { usePlayerId } from './useSelectedPlayer';
-import { usePlayerStore } from './useStores';
+import { usePlayerId } from '../../hooks/useSelectedPlayer';
+import { usePlayerStore } from '../../hooks/useStores';
 
 /** `playerId` defaults to the selected player. */
 export function useRadarMatch(sportId: SportId, playerId?: string): RadarMatch | undefined {
