@@ -2,7 +2,8 @@ import { Accelerometer, Gyroscope } from 'expo-sensors';
 import { Platform } from 'react-native';
 
 import { MS_PER_S } from '@/logic/motion/physics';
-import { createSampleMerger, type SensorReading } from '@/logic/motion/sampleMerger';
+import { createSampleMerger } from '@/logic/motion/sampleMerger';
+import type { SensorReading } from '@/logic/motion/types';
 
 import type { MotionSource } from './types';
 

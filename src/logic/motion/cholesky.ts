@@ -6,6 +6,17 @@ export function computeDotProduct(left: readonly number[], right: readonly numbe
   return product;
 }
 
+/** Returns the product of a symmetric matrix, given by its lower triangle, and `values`. */
+export function multiplySymmetric(lower: Matrix, values: readonly number[]): number[] {
+  return lower.map((row, index) => {
+    let product = computeDotProduct(row, values);
+    for (let rowIndex = index + 1; rowIndex < lower.length; rowIndex++) {
+      product += lower[rowIndex][index] * values[rowIndex];
+    }
+    return product;
+  });
+}
+
 /** Solves L x = `values`. */
 export function substituteForward(lower: Matrix, values: readonly number[]): number[] {
   const solution = [...values];

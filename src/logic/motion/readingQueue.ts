@@ -1,4 +1,4 @@
-import type { SensorReading } from './sampleMerger';
+import type { SensorReading } from './types';
 
 /** About 10 s of readings. Bounds the memory of one stream while the other has no readings. */
 const MAX_QUEUE_LENGTH = 1000;

@@ -5,15 +5,7 @@ import {
   insertReading,
   type ReadingQueue,
 } from './readingQueue';
-import type { MotionSample } from './types';
-
-/** One sensor's reading, in the units of `MotionSample`. */
-export interface SensorReading {
-  t: number;
-  x: number;
-  y: number;
-  z: number;
-}
+import type { MotionSample, SensorReading } from './types';
 
 export interface SampleMerger {
   pushAccelReading: (reading: SensorReading) => void;

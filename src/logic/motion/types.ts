@@ -18,6 +18,14 @@ export interface MotionSample {
   gz: number;
 }
 
+/** One sensor's reading, in the units of `MotionSample`. */
+export interface SensorReading {
+  t: number;
+  x: number;
+  y: number;
+  z: number;
+}
+
 export interface DetectedSwing extends SwingMeasurement {
   /** On the sensor clock. */
   startMs: number;

@@ -1,4 +1,9 @@
-import { factorizeMatrix, substituteBackward, substituteForward } from '../cholesky';
+import {
+  factorizeMatrix,
+  multiplySymmetric,
+  substituteBackward,
+  substituteForward,
+} from '../cholesky';
 
 const LOWER = [[2], [1, 3], [-1, 2, 1]];
 
@@ -18,4 +23,8 @@ it('solves a lower triangular system', () => {
 
 it('solves the transposed system', () => {
   expect(substituteBackward(LOWER, [1, 12, 3])).toEqual([1, 2, 3]);
+});
+
+it('multiplies by a symmetric matrix that is given by its lower triangle', () => {
+  expect(multiplySymmetric([[1], [2, 3]], [10, 100])).toEqual([1 * 10 + 2 * 100, 2 * 10 + 3 * 100]);
 });

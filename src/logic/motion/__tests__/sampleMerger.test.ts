@@ -1,8 +1,8 @@
 import { max, pairs, range } from 'd3-array';
 import fc from 'fast-check';
 
-import { createSampleMerger, type SensorReading } from '../sampleMerger';
-import type { MotionSample } from '../types';
+import { createSampleMerger } from '../sampleMerger';
+import type { MotionSample, SensorReading } from '../types';
 
 interface Delivery {
   sensor: 'accel' | 'gyro';

@@ -71,10 +71,11 @@ export function createSwingDetector(options: MotionPipelineOptions): SwingDetect
     recordFrame(frame);
     submitStroke(segmenter.pushFrame(frame));
 
+    const strokeStartMs = getStrokeStartMs();
     const earliestValidStartMs = frame.timeMs - profile.maxDurationMs;
-    arbiter.expirePending(Math.max(getStrokeStartMs() ?? frame.timeMs, earliestValidStartMs));
+    arbiter.expirePending(Math.max(strokeStartMs ?? frame.timeMs, earliestValidStartMs));
 
-    if (isUnreliable || segmenter.getOpenStroke()) {
+    if (isUnreliable || strokeStartMs !== null) {
       gentleStrokeDetector.ignoreArcsAround(frame.timeMs);
     } else {
       gentleStrokeDetector.processLatestFrame(frames);

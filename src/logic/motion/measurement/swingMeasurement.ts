@@ -10,7 +10,7 @@ import { computeTempo, findBackswing } from '../tempo/golfTempo';
 import type { DetectedSwing } from '../types';
 import { computeSwingCurve, CURVE_STEP_MS, type CurvePoint } from './speedModel';
 import { classifyStrokeSide } from './strokeSide';
-import { computePhases } from './swingPhases';
+import { computePhases, type CurvePeaks } from './swingPhases';
 
 /** About the sensor's interval. The longest swing, 2.5 s, stays under the 400 stored samples. */
 const STORED_INTERVAL_MS = 12;
@@ -29,11 +29,15 @@ function convertToSample({ elapsedMs, accelMs2, speedKmh }: CurvePoint): SwingSa
 
 function selectSamples(
   curve: readonly CurvePoint[],
-  requiredPoints: readonly CurvePoint[],
+  { accelPeak, speedPeak }: CurvePeaks,
 ): SwingSample[] {
   const stride = Math.round(STORED_INTERVAL_MS / CURVE_STEP_MS);
+  const lastIndex = curve.length - 1;
   return curve
-    .filter((point, index) => index % stride === 0 || requiredPoints.includes(point))
+    .filter(
+      (point, index) =>
+        index % stride === 0 || index === lastIndex || point === accelPeak || point === speedPeak,
+    )
     .map(convertToSample);
 }
 
@@ -53,8 +57,7 @@ export function measureSwing(
   const curve = computeSwingCurve(frames, span, profile);
   const accelPeak = curve[maxIndex(curve, (point) => point.accelMs2)];
   const speedPeak = curve[maxIndex(curve, (point) => point.speedKmh)];
-  const lastPoint = curve[curve.length - 1];
-  const durationMs = Math.round(lastPoint.elapsedMs);
+  const durationMs = Math.round(curve[curve.length - 1].elapsedMs);
   const peakTimeMs = span.startMs + accelPeak.elapsedMs;
   const peakSpeedMs = span.startMs + speedPeak.elapsedMs;
   const backswing = profile.id === 'golf' ? findBackswing(frames, peakSpeedMs) : null;
@@ -71,6 +74,6 @@ export function measureSwing(
     phases: computePhases(curve, { accelPeak, speedPeak }, durationMs),
     ...measureHandPath(frames, span, backswing?.startMs),
     tempo: backswing && computeTempo(backswing, peakSpeedMs),
-    samples: selectSamples(curve, [accelPeak, speedPeak, lastPoint]),
+    samples: selectSamples(curve, { accelPeak, speedPeak }),
   };
 }

@@ -3,6 +3,7 @@ import chunk from 'lodash/chunk';
 import {
   computeDotProduct,
   factorizeMatrix,
+  multiplySymmetric,
   substituteBackward,
   substituteForward,
   type Matrix,
@@ -78,9 +79,8 @@ export function fitDrift(intervals: readonly MotionInterval[]): DriftFit {
   // The drift is the share of the residuals that its covariance explains, plus the tilt term.
   const driftsByAxis = chunk(residuals, intervals.length).map((axisResiduals, axis) => {
     const weights = substituteBackward(covarianceFactor, axisResiduals);
-    return driftCovariance.map(
-      (row, index) =>
-        computeDotProduct(row, weights) + tiltCoefficient * tiltRegressor[axis][index],
+    return multiplySymmetric(driftCovariance, weights).map(
+      (drift, index) => drift + tiltCoefficient * tiltRegressor[axis][index],
     );
   });
   return {

@@ -1,5 +1,6 @@
 // How large each unknown part of the raw velocity is, and how it varies with time. Every constant
-// is a standard deviation on one axis, and every matrix a covariance between intervals, in (m/s)².
+// is a standard deviation on one axis, and every matrix the lower triangle of a covariance between
+// intervals, in (m/s)².
 import { cumsum } from 'd3-array';
 
 import type { Matrix } from '../cholesky';
@@ -40,25 +41,24 @@ export function computeDriftCovariance(intervals: readonly MotionInterval[]): Ma
   );
   const walkVariances = cumsum(intervals, computeImpulseVariance);
   const initialVariance = INITIAL_VELOCITY_MPS ** 2;
-  return rampsMps.map((rowRampMps, row) =>
-    rampsMps.map((columnRampMps, column) => {
-      const sharedWalkVariance = walkVariances[row < column ? row : column];
-      return initialVariance + rowRampMps * columnRampMps + sharedWalkVariance;
-    }),
-  );
+  return rampsMps.map((rampMps, row) => {
+    // Two intervals share the steps of the walk up to the earlier one.
+    const covariances = new Array<number>(row + 1);
+    for (let column = 0; column <= row; column++) {
+      covariances[column] = initialVariance + rampMps * rampsMps[column] + walkVariances[column];
+    }
+    return covariances;
+  });
 }
 
-/**
- * Adds the hand's velocity that a rigid arm on a fixed pivot does not explain to `covariance`.
- * Returns only the lower triangle of the sum.
- */
+/** Adds the hand's velocity that a rigid arm on a fixed pivot does not explain to `covariance`. */
 export function addBodyCovariance(
   covariance: Matrix,
   intervals: readonly MotionInterval[],
 ): Matrix {
   const bodyVariance = BODY_VELOCITY_MPS ** 2;
   return intervals.map((interval, row) => {
-    const sums = covariance[row].slice(0, row + 1);
+    const sums = [...covariance[row]];
     for (let column = 0; column <= row; column++) {
       const lagMs = interval.middleMs - intervals[column].middleMs;
       sums[column] += bodyVariance * Math.exp(-lagMs / BODY_CORRELATION_MS);

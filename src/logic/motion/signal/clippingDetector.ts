@@ -96,10 +96,14 @@ function createSensorDetector(sensor: Sensor): ClippingDetector {
     const minLimit = minRange * (1 - LIMIT_TOLERANCE);
     if (maxMagnitude < minLimit) return NO_AXES;
 
-    const peaks = sensor.axes
-      .filter((axis) => Math.abs(sample[axis]) >= minLimit)
-      .map((axis) => ({ axis, previous: previous[axis], reading: sample[axis], next: next[axis] }))
-      .filter(isPeak);
+    const peaks: ReadingWindow[] = [];
+    for (const axis of sensor.axes) {
+      if (Math.abs(sample[axis]) < minLimit) continue;
+      const readings = { axis, previous: previous[axis], reading: sample[axis], next: next[axis] };
+      if (isPeak(readings)) peaks.push(readings);
+    }
+    if (peaks.length === 0) return NO_AXES;
+
     const limitPeaks = peaks.filter((peak) => isEvidenceOfLimit(peak, sensor));
     if (limitPeaks.length > 0) observedLimit = Math.abs(limitPeaks[0].reading);
     return peaks

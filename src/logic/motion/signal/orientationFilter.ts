@@ -123,6 +123,7 @@ export function createOrientationFilter(): OrientationFilter {
     });
     const accelWeight = 1 - GYRO_WEIGHT ** (uncorrectedMs / GYRO_WEIGHT_INTERVAL_MS);
     correctTilt(gravity, accelWeight);
+    linearAccel = computeLinearAccel(sample, orientation);
     accelIntegral = { x: 0, y: 0, z: 0 };
     rotationErrorRad = 0;
     uncorrectedMs = 0;

@@ -15,10 +15,6 @@ export interface SaturationRepair {
   flushSamples: () => void;
 }
 
-function isUnclipped({ clippedAxes }: CheckedSample): boolean {
-  return clippedAxes.length === 0;
-}
-
 /**
  * Passes each sample on when the next one arrives. Clipped samples are held until their plateau
  * has ended, so that the orientation filter integrates reconstructed values.
@@ -33,6 +29,8 @@ export function createSaturationRepair(
   let latestReleased: CheckedSample[] = [];
   let releasedCount = 0;
   let held: CheckedSample[] = [];
+  /** The number of samples since the latest clipped one. */
+  let unclippedCount = 0;
 
   function releaseEntry(entry: CheckedSample): void {
     latestReleased[releasedCount++ % CONTEXT_SAMPLE_COUNT] = entry;
@@ -49,10 +47,11 @@ export function createSaturationRepair(
   function checkSample(sample: MotionSample, next: MotionSample): void {
     const clippedAxes = clippingDetector.pushSample(previous ?? next, sample, next);
     const entry = { sample, clippedAxes };
-    if (held.length === 0 && isUnclipped(entry)) return releaseEntry(entry);
+    unclippedCount = clippedAxes.length === 0 ? unclippedCount + 1 : 0;
+    if (held.length === 0 && unclippedCount > 0) return releaseEntry(entry);
 
     held.push(entry);
-    const hasContext = held.slice(-CONTEXT_SAMPLE_COUNT).every(isUnclipped);
+    const hasContext = unclippedCount >= CONTEXT_SAMPLE_COUNT;
     if (hasContext || sample.t - held[0].sample.t > MAX_HOLD_DURATION_MS) releaseHeldEntries();
   }
 
