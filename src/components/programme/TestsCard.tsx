@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { useLocalization } from '@/hooks/useLocalization';
 import type { Quantity } from '@/i18n/quantity';
@@ -9,6 +10,7 @@ import { compareSpeeds } from '@/logic/speedUnits';
 import { TestChart } from './TestChart';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/cards/Card';
+import { LEFT_TO_RIGHT_STYLE } from '../ui/layoutStyles';
 import { StatRow } from '../ui/stats/StatRow';
 
 export function TestsCard({ progress }: { progress: ProgrammeProgress }): ReactNode {
@@ -25,12 +27,15 @@ export function TestsCard({ progress }: { progress: ProgrammeProgress }): ReactN
   return (
     <Card title={translate('programme.tests.title')} accessory={translate(`units.${unit}`)}>
       {tests.length > 0 && <TestChart tests={tests} />}
-      <StatRow
-        stats={TEST_NAMES.map((name) => ({
-          label: translate(`programme.tests.${name}`),
-          quantity: formatResult(name),
-        }))}
-      />
+      {/* Each result stays under its point of the chart. */}
+      <View style={LEFT_TO_RIGHT_STYLE}>
+        <StatRow
+          stats={TEST_NAMES.map((name) => ({
+            label: translate(`programme.tests.${name}`),
+            quantity: formatResult(name),
+          }))}
+        />
+      </View>
       <AppText variant="caption" color="textSecondary" align="center">
         {translate(isSlower ? 'programme.slowerHint' : 'programme.tests.hint')}
       </AppText>
