@@ -8,3 +8,8 @@
   /* Unlike 100%, it accounts for the margins, as Yoga does. */
   max-width: -webkit-fill-available;
 }
+
+/* The browser clips a placeholder to the line of its Latin font, which cuts off Hindi vowel marks. */
+input::placeholder {
+  overflow: visible;
+}
