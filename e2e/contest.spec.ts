@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { DOUBLE_TAP_INTERVAL_MS } from '@/logic/doubleTap';
 import { createDemoPlayers } from '@dev/demo/demoPlayers';
 import { buildSquadContestSeed } from '@dev/fixtures/contestBuilders';
 
@@ -36,7 +37,8 @@ test('the simulated player swings in a turn, in the sport of the contest', async
 test('a long press does not pause a turn', async ({ app, page }) => {
   await app.openApp(buildSquadContestSeed([[], []], { isActive: true }));
   await pressButton(page, 'I’m ready');
-  await app.waitForTransition();
+  // Otherwise the press would be ignored as the second half of a double tap.
+  await page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
 
   await getButton(page, 'Pause').click({ delay: 700 });
 

@@ -9,10 +9,12 @@ import { pressButton } from './support/steps';
 import { expect, test } from './support/test';
 import { LARGE_PHONE_VIEWPORT, SMALL_PHONE_VIEWPORT } from './support/viewports';
 
-// The narrowest phone scales the preview down the most.
 test.use({
+  // The narrowest phone scales the preview down the most.
   viewport: SMALL_PHONE_VIEWPORT,
   deviceScaleFactor: 2,
+  // The browser captures a clone of the page, in which the sheet's animation would start again.
+  contextOptions: { reducedMotion: 'reduce' },
   defaultSettings: { appearance: 'light' },
 });
 

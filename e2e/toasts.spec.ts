@@ -35,7 +35,8 @@ test('Undo does not cover the last row of History', async ({ app, page }) => {
   const lastRow = getSwingRows(page).filter({ hasText: '50.0' });
   await getSwingRows(page).first().waitFor();
   await scrollToEnd(page);
-  await app.waitForTransition();
+  await expect(lastRow).toBeInViewport({ ratio: 1 });
+  await app.waitForLayout();
 
   await deleteSwingRow(getSwingRows(page).filter({ hasText: '52.0' }));
 

@@ -30,7 +30,7 @@ export async function openScreenState(
   launchOptions: OpenAppOptions = {},
 ): Promise<void> {
   const { seed, url, steps = [] } = state;
-  await app.openApp({ ...seed, ...launchOptions, url, isStorageInMemory: true });
+  await app.openApp({ ...seed, ...launchOptions, url });
   for (const step of steps) {
     if (typeof step === 'function') await step({ app, page });
     // A control in a sheet comes after a control of the same name behind the sheet.

@@ -28,6 +28,7 @@ interface LaunchControls {
   reloadApp: () => Promise<void>;
   /** Navigates without a reload, and resolves after the transition. */
   openRoute: (url: string) => Promise<void>;
+  /** A fixed delay, for a screenshot or for an assertion that nothing happens. */
   waitForTransition: () => Promise<void>;
   /** Resolves when the latest render is laid out. With reduced motion, that layout is final. */
   waitForLayout: () => Promise<void>;

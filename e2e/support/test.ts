@@ -49,17 +49,26 @@ export const test = baseTest.extend<AppOptions & { app: AppDriver }>({
   },
 });
 
+interface WorkerFixtures {
+  deviceLocale: string;
+  workerApp: MonitoredApp;
+}
+
 /**
  * Like `test`, for the checks that run on every screen state: a small phone with reduced motion.
  * The tests of a worker share one page, whose compiled bundle halves the cost of a launch. They
- * stay independent, because `openScreenState` reloads the page on a new in-memory storage.
+ * stay independent, because `openApp` reloads the page on a new in-memory storage.
  */
-export const screenStateTest = baseTest.extend<{ app: AppDriver }, { workerApp: MonitoredApp }>({
+export const screenStateTest = baseTest.extend<{ app: AppDriver }, WorkerFixtures>({
+  deviceLocale: ['en', { option: true, scope: 'worker' }],
   workerApp: [
-    async ({ browser }, runTests, { project }) => {
-      const { baseURL, locale } = project.use;
-      const viewport = SMALL_PHONE_VIEWPORT;
-      const page = await browser.newPage({ baseURL, locale, viewport, reducedMotion: 'reduce' });
+    async ({ browser, deviceLocale }, runTests, { project }) => {
+      const page = await browser.newPage({
+        baseURL: project.use.baseURL,
+        locale: deviceLocale,
+        viewport: SMALL_PHONE_VIEWPORT,
+        reducedMotion: 'reduce',
+      });
       await runTests(await createMonitoredApp(page));
       await page.close();
     },
@@ -67,7 +76,11 @@ export const screenStateTest = baseTest.extend<{ app: AppDriver }, { workerApp: 
   ],
   page: ({ workerApp }, runTest) => runTest(workerApp.page),
   async app({ workerApp }, runTest) {
-    await runTest(workerApp.app);
-    workerApp.assertNoErrors();
+    const { app, assertNoErrors } = workerApp;
+    await runTest({
+      ...app,
+      openApp: (options) => app.openApp({ ...options, isStorageInMemory: true }),
+    });
+    assertNoErrors();
   },
 });
