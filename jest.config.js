@@ -60,5 +60,6 @@ module.exports = {
   testTimeout: 300_000,
   // Restarts a worker before the modules of its earlier test files exhaust the heap.
   workerIdleMemoryLimit: '1500MB',
+  maxWorkers: '100%',
   projects: [nodeProject, ...platformProjects],
 };
