@@ -71,8 +71,9 @@ export function createFakeStorage(
   }
 
   function keepDurableValue(key: string): void {
-    if (!durableValues.has(key))
+    if (!durableValues.has(key)) {
       durableValues.set(key, filelessKeys.has(key) ? null : values.get(key));
+    }
     filelessKeys.delete(key);
   }
 

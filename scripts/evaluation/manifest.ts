@@ -76,8 +76,9 @@ function readManifest(manifestPath: string): ManifestEntry[] {
 
 function parseSportId(filePath: string): SportId {
   const sportId = SPORT_IDS.find((id) => path.basename(filePath).includes(id));
-  if (!sportId)
+  if (!sportId) {
     throw new Error(`${filePath}: the name must contain one of ${SPORT_IDS.join(', ')}`);
+  }
   return sportId;
 }
 

@@ -19,8 +19,9 @@ function checkResolution(stepCount: number, intervalCount: number): void {
 }
 
 function checkDirection(medianStep: number): void {
-  if (medianStep < 0)
+  if (medianStep < 0) {
     throw new Error('the rows are ordered newest first; sort them by ascending t');
+  }
 }
 
 function inferTimeUnit(medianStep: number): string {

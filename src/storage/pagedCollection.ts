@@ -183,8 +183,9 @@ export function createPagedCollection<Item extends Identified>(
         items.every(
           (item, index) => index === 0 || getSortKey(items[index - 1]) <= getSortKey(item),
         )
-      )
+      ) {
         return;
+      }
 
       items.sort((first, second) => getSortKey(first) - getSortKey(second));
       for (const page of pages) {

@@ -161,8 +161,9 @@ export async function launchWatchController(
       const isResumed =
         lastSession && isMatch(lastSession, { state: 'interrupted', sportId, playerId });
       const session = isResumed ? lastSession : undefined;
-      if (error === 'none')
+      if (error === 'none') {
         sessionController.startSession({ sportId, playerId, handedness, session });
+      }
     }
     sendPing();
   }

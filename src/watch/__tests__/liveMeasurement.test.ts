@@ -3,8 +3,9 @@ import { range } from 'd3-array';
 import { advanceTime, startSession, type TestDevices } from './testDevices';
 
 async function emitSpeed({ watch }: TestDevices, speedKmh: number) {
-  for (const timeMs of range(0, 200, 20))
+  for (const timeMs of range(0, 200, 20)) {
     watch.getCapture().onLiveSpeed({ timeMs, speedKmh, isSwinging: true });
+  }
   await advanceTime();
 }
 

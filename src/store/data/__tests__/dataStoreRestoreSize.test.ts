@@ -17,8 +17,9 @@ describe('restoring 10,000 swings on iOS', () => {
     const backupText = await createBackupText(createDemoHistory(10_000, Date.now()));
     app = await launchApp();
     app.dataStore.subscribe(({ transfer }) => {
-      if (transfer)
+      if (transfer) {
         progressSteps.push({ ...transfer, wakeLockCount: app.keepAwake.getWakeLockCount() });
+      }
     });
     await restoreBackup(app, backupText);
   });
