@@ -25,6 +25,13 @@ const transformIgnorePatterns = [
   '/node_modules/@react-native/babel-preset/',
 ];
 
+/** Compiles for Hermes, as Metro does. Babel's default also transforms classes, which is slower. */
+function createTransform(callerOptions) {
+  return {
+    '\\.(mjs|[jt]sx?)$': ['babel-jest', { caller: { engine: 'hermes', ...callerOptions } }],
+  };
+}
+
 // Code without React or native modules runs once, in plain Node.
 const nodeProject = {
   displayName: 'node',
@@ -32,7 +39,7 @@ const nodeProject = {
   testMatch: ['**/__tests__/**/*.test.ts'],
   testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/services/'],
   moduleNameMapper: PATH_ALIASES,
-  transform: { '\\.(ts|js|mjs)$': 'babel-jest' },
+  transform: createTransform(),
   transformIgnorePatterns,
   // Global lookups are slow in Jest's sandbox, and the motion tests call Math in hot loops.
   sandboxInjectedGlobals: ['Math'],
@@ -51,7 +58,7 @@ const platformProjects = ['ios', 'android'].map((platform) => ({
     '^react-native-gesture-handler/ReanimatedSwipeable$':
       'react-native-gesture-handler/src/components/ReanimatedSwipeable',
   },
-  transform: { '\\.mjs$': 'babel-jest' },
+  transform: createTransform({ name: 'metro', bundler: 'jest', platform }),
   transformIgnorePatterns,
 }));
 
@@ -61,5 +68,6 @@ module.exports = {
   // Restarts a worker before the modules of its earlier test files exhaust the heap.
   workerIdleMemoryLimit: '1500MB',
   maxWorkers: '100%',
+  testSequencer: '<rootDir>/jest.sequencer.js',
   projects: [nodeProject, ...platformProjects],
 };

@@ -8,6 +8,20 @@ export function findOverflowingTexts(page: Page): Promise<string[]> {
   return page.evaluate(() => {
     const TOLERANCE_PX = 1;
 
+    function measureBox(element: Element) {
+      const { overflowX, overflowY } = getComputedStyle(element);
+      return { overflowX, overflowY, bounds: element.getBoundingClientRect() };
+    }
+
+    // Most ancestors are shared by many texts.
+    const boxesByElement = new Map<Element, ReturnType<typeof measureBox>>();
+
+    function getBox(element: Element) {
+      const box = boxesByElement.get(element) ?? measureBox(element);
+      boxesByElement.set(element, box);
+      return box;
+    }
+
     function isOverflowing(element: Element): boolean {
       const textRange = document.createRange();
       textRange.selectNodeContents(element);
@@ -17,8 +31,7 @@ export function findOverflowingTexts(page: Page): Promise<string[]> {
       let isHeightLimited = true;
 
       for (let ancestor: Element | null = element; ancestor; ancestor = ancestor.parentElement) {
-        const { overflowX, overflowY } = getComputedStyle(ancestor);
-        const bounds = ancestor.getBoundingClientRect();
+        const { overflowX, overflowY, bounds } = getBox(ancestor);
         isWidthLimited &&= !['auto', 'scroll'].includes(overflowX);
         isHeightLimited &&= !['auto', 'scroll'].includes(overflowY);
         const excessWidth = isWidthLimited ? Math.max(bounds.left - left, right - bounds.right) : 0;
