@@ -37,7 +37,8 @@ function findChromiumPath(): string {
 const exportServer: PlaywrightTestConfig['webServer'] = {
   command: [
     'npx expo export --platform web --output-dir dist dev',
-    `npx sirv dev/dist --single --quiet --host ${HOST} --port ${PORT}`,
+    // A cached bundle keeps its compiled code when a page reloads.
+    `npx sirv dev/dist --single --quiet --maxage 3600 --immutable --host ${HOST} --port ${PORT}`,
   ].join(' && '),
   cwd: path.resolve(__dirname, '../..'),
   env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
