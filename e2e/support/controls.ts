@@ -13,7 +13,14 @@ const CONTROL_SELECTOR = [
   ...FORM_TAG_NAMES,
 ].join(',');
 
-export function readControls(page: Page) {
+interface Control {
+  role: string;
+  name: string | null;
+  /** The shorter side, in pt. */
+  size: number;
+}
+
+export function readControls(page: Page): Promise<Control[]> {
   return page.locator(CONTROL_SELECTOR).evaluateAll((elements: HTMLElement[]) =>
     elements
       .filter((element) => element.checkVisibility() && !element.closest('[aria-hidden="true"]'))

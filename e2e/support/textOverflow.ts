@@ -1,5 +1,11 @@
 import type { Page } from '@playwright/test';
 
+interface Box {
+  overflowX: string;
+  overflowY: string;
+  bounds: DOMRect;
+}
+
 /**
  * Returns each visible text that extends beyond an element around it. A scroll view ends the
  * comparison along its axis. A word that only fits by breaking counts as overflowing.
@@ -8,15 +14,15 @@ export function findOverflowingTexts(page: Page): Promise<string[]> {
   return page.evaluate(() => {
     const TOLERANCE_PX = 1;
 
-    function measureBox(element: Element) {
+    function measureBox(element: Element): Box {
       const { overflowX, overflowY } = getComputedStyle(element);
       return { overflowX, overflowY, bounds: element.getBoundingClientRect() };
     }
 
     // Most ancestors are shared by many texts.
-    const boxesByElement = new Map<Element, ReturnType<typeof measureBox>>();
+    const boxesByElement = new Map<Element, Box>();
 
-    function getBox(element: Element) {
+    function getBox(element: Element): Box {
       const box = boxesByElement.get(element) ?? measureBox(element);
       boxesByElement.set(element, box);
       return box;
