@@ -58,8 +58,8 @@ export interface PagedCollection<Item> {
   /** Replaces the item with the same id in its page, or appends `item` to the last page. */
   putItem: (item: Item) => void;
   removeItem: (id: string) => void;
-  /** Puts the items in ascending order across the pages. Costs one pass if they already are. */
-  sortItems: (getSortKey: (item: Item) => number) => void;
+  /** Puts the items in ascending order across the pages, and returns them. */
+  sortItems: (getSortKey: (item: Item) => number) => Item[];
   /** True if `id` was removed, and a stored page may still hold it. */
   isRemovalUnwritten: (id: string) => boolean;
   /** After a failure, the pages stay dirty for the next call. */
@@ -179,13 +179,10 @@ export function createPagedCollection<Item extends Identified>(
     },
     sortItems(getSortKey) {
       const items = listItems();
-      if (
-        items.every(
-          (item, index) => index === 0 || getSortKey(items[index - 1]) <= getSortKey(item),
-        )
-      ) {
-        return;
-      }
+      const isSorted = items.every(
+        (item, index) => index === 0 || getSortKey(items[index - 1]) <= getSortKey(item),
+      );
+      if (isSorted) return items;
 
       items.sort((first, second) => getSortKey(first) - getSortKey(second));
       for (const page of pages) {
@@ -194,6 +191,7 @@ export function createPagedCollection<Item extends Identified>(
         page.items = pageItems;
         for (const { id } of pageItems) pagesByItemId.set(id, page);
       }
+      return listItems();
     },
     isRemovalUnwritten: (id) => unwrittenRemovalIds.has(id),
     async writeDirtyPages() {

@@ -1,7 +1,7 @@
 import { summarizeSwing, type Swing, type SwingSummary } from '@/logic/models/swing';
 
 import { SUMMARY_FORMAT, SWING_FORMAT } from '../formats/entityFormats';
-import { createPagedCollection } from '../pagedCollection';
+import { createPagedCollection, type PagedCollection } from '../pagedCollection';
 import type { StorageContext } from '../repository';
 import {
   getKeySuffixes,
@@ -40,6 +40,27 @@ export function writeSwingValues(
   );
 }
 
+/** Removes the summaries of deleted swings, and returns those `storedIds` that must be read. */
+function reconcileSummaries(
+  pages: PagedCollection<SwingSummary>,
+  storedIds: readonly string[],
+): Set<string> {
+  const summaries = pages.listItems();
+  // A set of every id takes a fifth of a launch with 100,000 swings, so the usual case builds none.
+  const isEverySwingVerified =
+    summaries.length === storedIds.length &&
+    storedIds.every(pages.hasItem) &&
+    !summaries.some((summary) => summary.hasReadFailed);
+  if (isEverySwingVerified) return new Set();
+
+  const unverifiedIds = new Set(storedIds);
+  for (const { id, hasReadFailed } of summaries) {
+    // iOS drops a key whose read has failed. Any other summary without a key was being deleted.
+    if (!hasReadFailed && !unverifiedIds.delete(id)) pages.removeItem(id);
+  }
+  return unverifiedIds;
+}
+
 /** Reads the pages and compares them with the keys. Call the index's methods in the write queue. */
 export async function openSwingIndex(
   { storage, reportError }: StorageContext,
@@ -52,12 +73,8 @@ export async function openSwingIndex(
   await pages.readPages();
   pages.discardDamagedPages();
 
-  const unverifiedIds = new Set(getKeySuffixes(storedKeys, SWING_KEY_PREFIX));
+  const unverifiedIds = reconcileSummaries(pages, getKeySuffixes(storedKeys, SWING_KEY_PREFIX));
   const invalidIds = new Set<string>();
-  for (const { id, hasReadFailed } of pages.listItems()) {
-    // iOS drops a key whose read has failed. Any other summary without a key was being deleted.
-    if (!hasReadFailed && !unverifiedIds.delete(id)) pages.removeItem(id);
-  }
 
   function isStored(id: string): boolean {
     return pages.hasItem(id) || unverifiedIds.has(id) || invalidIds.has(id);
@@ -94,7 +111,7 @@ export async function openSwingIndex(
     return result;
   }
 
-  function removeSummaries(ids: readonly string[]): void {
+  function invalidateSummaries(ids: readonly string[]): void {
     for (const id of ids.filter(pages.hasItem)) {
       pages.removeItem(id);
       unverifiedIds.add(id);
@@ -107,10 +124,7 @@ export async function openSwingIndex(
   }
 
   return {
-    listSummaries() {
-      pages.sortItems((summary) => summary.startedAtMs);
-      return pages.listItems();
-    },
+    listSummaries: () => pages.sortItems((summary) => summary.startedAtMs),
     unverifiedIds,
     invalidIds,
     async readSwings(ids) {
@@ -120,14 +134,14 @@ export async function openSwingIndex(
     },
     async writeSwings(swings) {
       const ids = swings.map((swing) => swing.id);
-      removeSummaries(ids);
+      invalidateSummaries(ids);
       if (ids.some(pages.isRemovalUnwritten)) await pages.writeDirtyPages();
       await writeSwingValues(storage, swings);
       swings.forEach(indexSwing);
       await tryWritePages();
     },
     async removeSwings(ids) {
-      removeSummaries(ids);
+      invalidateSummaries(ids);
       // On a full disk, the pages may fit only after the removal.
       await tryWritePages();
       await storage.removeKeys(ids.map(getSwingKey));

@@ -84,6 +84,15 @@ describe('loading the swing index', () => {
     expect(await loadSummaries(storage)).toEqual([summaries[1]]);
   });
 
+  it('corrects an index that has as many summaries as keys, but other ids', async () => {
+    const { storage, summaries } = await createSeededStorage(2);
+    const swing = buildSwing();
+    await writeUnindexedSwing(storage, swing);
+    storage.values.delete(getSwingKey(summaries[1].id));
+
+    expect(await loadSummaries(storage)).toEqual([summaries[0], summarizeSwing(swing)]);
+  });
+
   it.each<[string, (storage: FakeStorage) => unknown]>([
     ['is missing', (storage) => storage.values.delete(FIRST_PAGE_KEY)],
     ['is corrupt', (storage) => storage.values.set(FIRST_PAGE_KEY, CORRUPT_VALUE)],
