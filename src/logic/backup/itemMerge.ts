@@ -5,8 +5,16 @@ import union from 'lodash/union';
 import { endContestEarly } from '../contests/contestMachine';
 import type { Contest } from '../models/contest';
 import { interruptIfMeasuring, type Session } from '../models/session';
+import type { Swing } from '../models/swing';
 import type { Workout } from '../models/workout';
 import { endWorkoutEarly } from '../workouts/workoutMachine';
+
+/** Returns `stored` itself if `imported` adds nothing. */
+export function mergeSwing(stored: Swing | undefined, imported: Swing): Swing {
+  if (!stored) return imported;
+  const isNoteAdded = stored.note === null && imported.note !== null;
+  return isNoteAdded ? { ...stored, note: imported.note } : stored;
+}
 
 /** `stored` can come from an earlier backup, which was made during the workout. */
 function mergeWorkout(stored?: Workout, imported?: Workout): Workout | undefined {

@@ -3,6 +3,7 @@ import compact from 'lodash/compact';
 import uniqBy from 'lodash/uniqBy';
 import { createStore } from 'zustand/vanilla';
 
+import { mergeSwing } from '@/logic/backup/itemMerge';
 import { applySwingEdit, summarizeSwing, type Swing, type SwingEdit } from '@/logic/models/swing';
 
 import { openSwingIndex, writeSwingValues, type SwingIndex } from './swingIndex';
@@ -52,7 +53,7 @@ export interface SwingRepository extends Repository<SwingRepositoryState> {
   /** Resolves to the deleted swings that were readable. Rejects, and deletes none, on a read error. */
   deleteSwings: (ids: readonly string[]) => Promise<Swing[]>;
   /**
-   * Adds the swings that have no readable copy, and the notes that a copy lacks. Resolves to the
+   * Saves the result of `mergeSwing` for each of `swings` and its readable copy. Resolves to the
    * number of swings added. Rejects if a write fails, and then keeps nothing pending.
    */
   importSwings: (swings: readonly Swing[]) => Promise<number>;
@@ -252,23 +253,17 @@ export function createSwingRepository(context: StorageContext): SwingRepository 
     );
     assertNoneMatches(results, isTransientFailure);
 
-    const addedSwings: Swing[] = [];
-    const annotatedSwings: Swing[] = [];
-    for (const swing of swings) {
-      const { status, value: copy } = results.get(swing.id) ?? {};
-      if (!copy && status !== 'newerVersion') addedSwings.push(swing);
-      else if (copy?.note === null && swing.note !== null) {
-        annotatedSwings.push({ ...copy, note: swing.note });
-      }
-    }
-
-    const writtenSwings = addedSwings.concat(annotatedSwings);
+    const getCopy = ({ id }: Swing): Swing | undefined => results.get(id)?.value;
+    const writtenSwings = swings
+      .filter(({ id }) => results.get(id)?.status !== 'newerVersion')
+      .map((swing) => mergeSwing(getCopy(swing), swing))
+      .filter((swing) => swing !== getCopy(swing));
     const ids = writtenSwings.map((swing) => swing.id);
     await settlePendingChanges(ids, () => index.writeSwings(writtenSwings));
     state.setState((list) =>
       applyPendingChanges(upsertSummaries(list, writtenSwings.map(summarizeSwing)), ids),
     );
-    return addedSwings.length;
+    return writtenSwings.filter((swing) => !getCopy(swing)).length;
   }
 
   writeQueue.state.subscribe(({ writeStatus }) => {
