@@ -13,6 +13,11 @@ export interface DayRange {
   lastDayIndex: number;
 }
 
+export interface DayGroup {
+  dayIndex: number;
+  swings: SwingSummary[];
+}
+
 interface PeriodGroup extends DayRange {
   swings: SwingSummary[];
 }
@@ -60,13 +65,20 @@ export function selectSwingsInRange(
   });
 }
 
-/** Returns the periods that have swings, oldest first. Each keeps the order of `swings`. */
-export function groupByPeriod(swings: readonly SwingSummary[], unit: PeriodUnit): PeriodGroup[] {
-  const days = groups(swings, getSwingDayIndex).sort(([first], [second]) => first - second);
-  return groups(days, ([dayIndex]) => getPeriod(dayIndex, unit).firstDayIndex).map(
-    ([firstDayIndex, periodDays]) => ({
-      ...getPeriod(firstDayIndex, unit),
-      swings: periodDays.flatMap(([, daySwings]) => daySwings),
-    }),
-  );
+/** Returns the days that have swings, oldest first. Each keeps the order of `swings`. */
+export function groupByDay(swings: readonly SwingSummary[]): DayGroup[] {
+  return groups(swings, getSwingDayIndex)
+    .map(([dayIndex, daySwings]) => ({ dayIndex, swings: daySwings }))
+    .sort((first, second) => first.dayIndex - second.dayIndex);
+}
+
+/** Returns the periods that contain `days`, which must be ascending. */
+export function groupByPeriod(days: readonly DayGroup[], unit: PeriodUnit): PeriodGroup[] {
+  const periods: PeriodGroup[] = [];
+  for (const { dayIndex, swings } of days) {
+    const period = periods.at(-1);
+    if (period && dayIndex <= period.lastDayIndex) period.swings = period.swings.concat(swings);
+    else periods.push({ ...getPeriod(dayIndex, unit), swings });
+  }
+  return periods;
 }

@@ -1,11 +1,11 @@
 import { extent, greatest } from 'd3-array';
 import chunk from 'lodash/chunk';
 
-import { getSwingDayIndex, groupByPeriod, selectSwingsInRange, type DayRange } from './periods';
+import { getSwingDayIndex, groupByDay, selectSwingsInRange, type DayRange } from './periods';
 import { getDayRange } from './progress';
 import type { SpeedChange } from './ranking';
-import { computeSpeedStats, selectRegularSwings, type SpeedStats } from './speedStats';
-import type { DailyBest } from './trend';
+import { computeSpeedStats, type SpeedStats } from './speedStats';
+import { getDailyBests, type DailyBest } from './trend';
 import type { SwingSummary } from '../models/swing';
 
 /** A report of fewer days also charts the days before it, up to this many in all. */
@@ -26,16 +26,11 @@ function selectDailyBests(sportSwings: readonly SwingSummary[], period: DayRange
   const { lastDayIndex } = period;
   const { firstDayIndex } = getDayRange(sportSwings, 'all', lastDayIndex);
   const swings = selectSwingsInRange(sportSwings, { firstDayIndex, lastDayIndex });
-  const days = groupByPeriod(selectRegularSwings(swings), 'day');
-  const dailyBests = days
-    .filter(
-      (day, index) =>
-        day.firstDayIndex >= period.firstDayIndex || index >= days.length - MIN_CHART_DAY_COUNT,
-    )
-    .map((day) => ({
-      dayIndex: day.firstDayIndex,
-      bestKmh: computeSpeedStats(day.swings).bestKmh,
-    }));
+  const days = getDailyBests(groupByDay(swings));
+  const dailyBests = days.filter(
+    (day, index) =>
+      day.dayIndex >= period.firstDayIndex || index >= days.length - MIN_CHART_DAY_COUNT,
+  );
 
   return chunk(dailyBests, Math.ceil(dailyBests.length / MAX_CHART_POINT_COUNT)).flatMap(
     (bucket) => greatest(bucket, (day) => day.bestKmh) ?? [],

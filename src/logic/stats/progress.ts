@@ -4,13 +4,21 @@ import {
   getPeriod,
   getSwingDayIndex,
   getTrailingDays,
+  groupByDay,
   groupByPeriod,
   selectSwingsInRange,
+  type DayGroup,
   type DayRange,
   type PeriodUnit,
 } from './periods';
-import { computeSpeedStats, selectRegularSwings, type SpeedStats } from './speedStats';
-import { computeTrend, countMissingTrendDays, omitOutlierDays, type Trend } from './trend';
+import { computeSpeedStats, type SpeedStats } from './speedStats';
+import {
+  computeTrend,
+  countMissingTrendDays,
+  getDailyBests,
+  omitOutlierDays,
+  type Trend,
+} from './trend';
 import type { SwingSummary } from '../models/swing';
 import { DAYS_PER_WEEK } from '../timeUnits';
 
@@ -81,10 +89,10 @@ function choosePeriodUnit({ firstDayIndex, lastDayIndex }: DayRange): PeriodUnit
   return dayCount <= MAX_PERIOD_COUNT * DAYS_PER_WEEK ? 'week' : 'month';
 }
 
-function computePeriodStats(swings: readonly SwingSummary[], unit: PeriodUnit): PeriodStats[] {
-  return groupByPeriod(swings, unit).map(({ swings: periodSwings, ...period }) => ({
+function computePeriodStats(days: readonly DayGroup[], unit: PeriodUnit): PeriodStats[] {
+  return groupByPeriod(days, unit).map(({ swings, ...period }) => ({
     ...period,
-    ...computeSpeedStats(periodSwings),
+    ...computeSpeedStats(swings),
   }));
 }
 
@@ -97,12 +105,9 @@ export function computeProgress(
   const dayRange = getDayRange(sportSwings, range, todayIndex);
   const swings = selectSwingsInRange(sportSwings, dayRange);
   const periodUnit = choosePeriodUnit(dayRange);
-  const days = computePeriodStats(swings, 'day');
-  const periods = periodUnit === 'day' ? days : computePeriodStats(swings, periodUnit);
-  const dailyBests = computePeriodStats(selectRegularSwings(swings), 'day').map((day) => ({
-    dayIndex: day.firstDayIndex,
-    bestKmh: day.bestKmh,
-  }));
+  const days = groupByDay(swings);
+  const periods = computePeriodStats(days, periodUnit);
+  const dailyBests = getDailyBests(days);
   const outOfRangeSwingCount = sportSwings.length - swings.length;
 
   return {

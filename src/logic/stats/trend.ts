@@ -1,4 +1,7 @@
-import { mean, quantileSorted, sort, sum } from 'd3-array';
+import { max, mean, quantileSorted, sort, sum } from 'd3-array';
+
+import type { DayGroup } from './periods';
+import { selectRegularSwings } from './speedStats';
 
 /** With fewer days, one good or bad day decides the slope. */
 export const MIN_TREND_DAY_COUNT = 5;
@@ -18,6 +21,14 @@ export interface DailyBest {
 export interface Trend {
   changeKmh: number;
   dayCount: number;
+}
+
+/** Returns the best regular swing's speed for each of `days` that has a regular swing. */
+export function getDailyBests(days: readonly DayGroup[]): DailyBest[] {
+  return days.flatMap(({ dayIndex, swings }) => {
+    const bestKmh = max(selectRegularSwings(swings), (swing) => swing.maxSpeedKmh);
+    return bestKmh === undefined ? [] : [{ dayIndex, bestKmh }];
+  });
 }
 
 /** A day far from all the others, such as one dated by a wrong clock, would decide the slope. */

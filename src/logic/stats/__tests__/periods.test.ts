@@ -1,6 +1,6 @@
 import { buildSwingSummary } from '@dev/fixtures/builders';
 
-import { getPeriod, groupByPeriod, selectSwingsInRange } from '../periods';
+import { getPeriod, groupByDay, selectSwingsInRange } from '../periods';
 
 const parseDayIndex = (date: string) => Date.parse(date) / 86_400_000;
 
@@ -11,10 +11,10 @@ function buildSwingAt(timestamp: string) {
 }
 
 function countSwingsPerDay(...timestamps: string[]) {
-  return groupByPeriod(timestamps.map(buildSwingAt), 'day').map((day) => day.swings.length);
+  return groupByDay(timestamps.map(buildSwingAt)).map((day) => day.swings.length);
 }
 
-describe('groupByPeriod', () => {
+describe('groupByDay', () => {
   it('starts a new day at local midnight', () => {
     expect(countSwingsPerDay('2026-05-01T23:59:59.999+09:00', '2026-05-02T00:00:00+09:00')).toEqual(
       [1, 1],
