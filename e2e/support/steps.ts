@@ -13,6 +13,9 @@ const SCROLL_DISTANCE = 5000;
 /** Far enough to delete a swing row. */
 export const SWIPE_DISTANCE = 150;
 
+/** Matches the English name of a swing row, which includes the swing's duration. */
+export const SWING_ROW_NAME = /, \d+\sms/;
+
 export function getButton(page: Page, name: string | RegExp): Locator {
   return page.getByRole('button', { name, exact: true });
 }
@@ -60,7 +63,7 @@ export async function selectTab(page: Page, name: string): Promise<void> {
 
 /** The mounted swing rows of History or of a session summary, in English. */
 export function getSwingRows(page: Page): Locator {
-  return page.getByRole('button', { name: /, \d+\sms/ });
+  return page.getByRole('button', { name: SWING_ROW_NAME });
 }
 
 /** Swipes `row` to the left, and resolves when Undo is offered. Needs the `hasTouch` option. */
