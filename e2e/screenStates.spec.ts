@@ -2,7 +2,7 @@ import { LANGUAGE_TAGS } from '@/i18n/languages';
 
 import { SCREEN_STATES } from './states/allStates';
 import { getExpectedButton, openScreenState } from './states/screenState';
-import { readControls, VALID_ROLES } from './support/controls';
+import { readControls, VALID_ROLES, type Control } from './support/controls';
 import { readLanguageFilter } from './support/languageFilter';
 import { getButton } from './support/steps';
 import { expect, screenStateTest as test } from './support/test';
@@ -16,14 +16,23 @@ for (const state of SCREEN_STATES) {
   test.describe(state.name, () => {
     // The tests run in one worker, so that the state opens once.
     test.describe.configure({ mode: 'default' });
-    test.beforeAll(({ app, page }) => openScreenState({ app, page }, state));
+    let controls: Control[];
 
-    test('every control has a role, a name and a 44 pt target', async ({ page }) => {
-      const controls = await readControls(page);
-
+    test.beforeAll(async ({ app, page }) => {
+      await openScreenState({ app, page }, state);
+      controls = await readControls(page);
       expect(controls).not.toEqual([]);
+    });
+
+    test('every control has a role', () => {
       expect(controls.filter((control) => !VALID_ROLES.includes(control.role))).toEqual([]);
+    });
+
+    test('every control has a name', () => {
       expect(controls.filter((control) => !control.name)).toEqual([]);
+    });
+
+    test('every control has a 44 pt target', () => {
       expect(controls.filter((control) => control.size < MIN_TARGET_SIZE)).toEqual([]);
     });
 

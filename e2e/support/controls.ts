@@ -13,7 +13,7 @@ const CONTROL_SELECTOR = [
   ...FORM_TAG_NAMES,
 ].join(',');
 
-interface Control {
+export interface Control {
   role: string;
   name: string | null;
   /** The shorter side, in pt. */

@@ -75,12 +75,16 @@ export const screenStateTest = baseTest.extend<{ app: AppDriver }, WorkerFixture
     { scope: 'worker' },
   ],
   page: ({ workerApp }, runTest) => runTest(workerApp.page),
-  async app({ workerApp }, runTest) {
-    const { app, assertNoErrors } = workerApp;
-    await runTest({
-      ...app,
-      openApp: (options) => app.openApp({ ...options, isStorageInMemory: true }),
-    });
-    assertNoErrors();
-  },
+  app: [
+    async ({ workerApp }, runTest) => {
+      const { app, assertNoErrors } = workerApp;
+      await runTest({
+        ...app,
+        openApp: (options) => app.openApp({ ...options, isStorageInMemory: true }),
+      });
+      assertNoErrors();
+    },
+    // Also fails a test on a state that `beforeAll` has opened.
+    { auto: true },
+  ],
 });
