@@ -2,7 +2,6 @@ import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { SessionExpansion } from '@/components/history/useSessionExpansion';
 import type { SwingSummary } from '@/logic/models/swing';
 import { buildHistoryItems, groupHistoryDays, type HistoryItem } from '@/logic/stats/historyItems';
 import { SPACING } from '@/theme/metrics';
@@ -10,6 +9,7 @@ import { SPACING } from '@/theme/metrics';
 import { DayHeader } from './DayHeader';
 import { DeletableSwingRow } from './DeletableSwingRow';
 import { SessionHeader } from './SessionHeader';
+import type { SessionExpansion } from './useSessionExpansion';
 import { PastContestsLink } from '../contest/PastContestsLink';
 import { ToastSpacer } from '../toasts/ToastSpacer';
 import { CardSegment } from '../ui/cards/CardSegment';

@@ -20,7 +20,7 @@ const MAX_POINT_COUNT = 8;
 /** Keeps the round caps of the line inside the `Svg`. */
 const LINE_CAP_INSET = 2;
 
-/** The course of a session's speeds. It scales down when the text beside it needs the width. */
+/** A session's speeds in swing order. It scales down when the text beside it needs the width. */
 export function SessionSparkline({ swings }: { swings: readonly SwingSummary[] }): ReactNode {
   const regularSwings = selectRegularSwings(swings);
   const drawnSwings = regularSwings.length > 0 ? regularSwings : swings;

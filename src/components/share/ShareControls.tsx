@@ -4,10 +4,10 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactNode, RefObject } from 'react';
 import { StyleSheet, type View } from 'react-native';
 
-import { useImageShare } from '@/components/share/useImageShare';
 import { useLocalization } from '@/hooks/useLocalization';
 import { BUTTON_HEIGHT, RADIUS } from '@/theme/metrics';
 
+import { useImageShare } from './useImageShare';
 import { Button } from '../ui/Button';
 import { useSurfaceStyles } from '../ui/cards/useSurfaceStyles';
 import { Icon } from '../ui/Icon';

@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import type { View } from 'react-native';
 
+import { useServices } from '@/hooks/useServices';
+import { useToastStore } from '@/hooks/useStores';
 import type { ImageSize } from '@/services/types';
-
-import { useServices } from '../../hooks/useServices';
-import { useToastStore } from '../../hooks/useStores';
 
 interface ImageShare {
   isSharing: boolean;

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useNoteDraft } from '@/components/swing/useNoteDraft';
 import { useLocalization } from '@/hooks/useLocalization';
 import { MAX_NOTE_LENGTH, type Swing } from '@/logic/models/swing';
 
+import { useNoteDraft } from './useNoteDraft';
 import { ParagraphField } from '../ui/inputs/ParagraphField';
 
 interface NoteFieldProps {

@@ -1,9 +1,8 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 
+import { useServices } from '@/hooks/useServices';
+import { useSwingStore } from '@/hooks/useStores';
 import type { Swing } from '@/logic/models/swing';
-
-import { useServices } from '../../hooks/useServices';
-import { useSwingStore } from '../../hooks/useStores';
 
 /** Saves after a pause in typing, rather than rewriting the swing for each character. */
 const AUTOSAVE_DELAY_MS = 600;

@@ -47,7 +47,9 @@ it.each([
     'Your backhand was 20% slower than your forehand.',
     'Try starting with the slower stroke, while you’re fresh.',
     buildSwings((index) =>
-      index < 12 ? { strokeSide: 'forehand', maxSpeedKmh: 100 } : { strokeSide: 'backhand' },
+      index < 12
+        ? { strokeSide: 'forehand', maxSpeedKmh: 100 }
+        : { strokeSide: 'backhand', maxSpeedKmh: 80 },
     ),
   ],
   [

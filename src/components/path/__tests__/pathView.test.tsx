@@ -56,6 +56,7 @@ describe('the Path segment', () => {
   });
 });
 
+// `buildArcPath()` has a tilt of 54°, a length of 1.53 m and a hand speed of 25.2 km/h.
 describe('the figures', () => {
   it.each([
     ['kmh', ['Plane tilt, 54°', 'Hand path, 1.5 m', 'Hand speed, 25.2 km/h']],
@@ -84,6 +85,7 @@ it('projects the scene again for the next viewpoint', async () => {
   expect(getShadowData()).not.toBe(faceOnShadowData);
 });
 
+// The path lasts 0.70 s, and its speed peaks after 0.54 s.
 describe('the replay', () => {
   it('starts paused at peak speed', async () => {
     await renderPathView();

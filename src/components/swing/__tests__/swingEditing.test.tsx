@@ -131,12 +131,19 @@ describe('the note', () => {
 });
 
 describe('the stroke side', () => {
+  it('shows a correction', async () => {
+    await openSwing({ strokeSide: 'forehand' });
+
+    await selectOption('Backhand');
+
+    expect(screen.getByRole('radio', { name: 'Backhand' })).toBeChecked();
+  });
+
   it('stores a correction', async () => {
     const { readStoredSwing } = await openSwing({ strokeSide: 'forehand' });
 
     await selectOption('Backhand');
 
-    expect(screen.getByRole('radio', { name: 'Backhand' })).toBeChecked();
     expect(await readStoredSwing()).toMatchObject({ strokeSide: 'backhand' });
   });
 
@@ -151,7 +158,7 @@ describe('the stroke side', () => {
     expect(getButton('Retry')).toBeOnTheScreen();
   });
 
-  it.each(['badminton', 'tableTennis'] as const)('can be set by hand in %s', async (sportId) => {
+  it.each(['badminton', 'tableTennis'] as const)('can be set manually in %s', async (sportId) => {
     const { readStoredSwing } = await openSwing({ sportId });
 
     await selectOption('Forehand');
@@ -176,12 +183,19 @@ describe('Delete', () => {
     expect(await readStoredSwing()).toBeDefined();
   });
 
-  it('removes the swing and returns to History', async () => {
+  it('removes the swing from storage', async () => {
     const { readStoredSwing } = await openSwing();
 
     await deleteSwing();
 
     expect(await readStoredSwing()).toBeUndefined();
+  });
+
+  it('returns to History', async () => {
+    await openSwing();
+
+    await deleteSwing();
+
     expect(getHeading('History')).toBeOnTheScreen();
   });
 

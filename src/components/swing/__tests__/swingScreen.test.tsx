@@ -66,7 +66,7 @@ describe('the analysis', () => {
   });
 
   it('subtracts the displayed values in mph', async () => {
-    // 46.54 and 61.45 mph.
+    // 46.54 and 61.45 mph differ by 14.9, but are displayed as 46.5 and 61.5.
     const comparedSwings = [
       { ...swing, maxSpeedKmh: 74.9 },
       { ...recordSwing, maxSpeedKmh: 98.9 },
@@ -135,7 +135,7 @@ describe('sharing', () => {
     await pressButton('Share image');
   }
 
-  it('hands over a card with the sport, date, speed and record flag', async () => {
+  it('captures a card with the sport, date, speed and record flag', async () => {
     const { services } = await renderApp({ url: recordUrl, swings });
 
     const card = await captureSharedView(services, 'Share');

@@ -26,7 +26,7 @@ export interface Scenario {
   fadeRatio?: number;
   /** The loss of speed between the first half of the swings and the second. */
   stepRatio?: number;
-  /** Puts every second set of three on the other side, at the same speed. */
+  /** Makes every second set of three non-dominant, at the same speed. */
   hasBothSides?: boolean;
 }
 
@@ -88,7 +88,7 @@ export function drawInsights(scenario: Scenario, seed: number): Insight[] {
   });
 }
 
-/** Returns the fraction of the seeds from 0 to `seedCount` − 1 for which `isHit` holds. */
-export function measureRate(seedCount: number, isHit: (seed: number) => boolean): number {
-  return range(seedCount).filter(isHit).length / seedCount;
+/** Returns the fraction of the seeds from 0 to `seedCount` − 1 for which `predicate` holds. */
+export function measureRate(seedCount: number, predicate: (seed: number) => boolean): number {
+  return range(seedCount).filter(predicate).length / seedCount;
 }

@@ -3,7 +3,7 @@ import { range } from 'd3-array';
 import type { SwingSummary } from '@/logic/models/swing';
 
 import { findInsights } from '../sessionInsights';
-import { buildBlock, buildSpeeds, OTHER_SIDE, WARM_UP } from './buildBlocks';
+import { buildBlock, buildSwings, NON_DOMINANT, WARM_UP } from './buildBlocks';
 
 /** From 100 to 89 km/h. */
 const FADING_KMH = range(100, 88, -1);
@@ -27,14 +27,14 @@ it.each([
   ['one mishit at the end', [101, 99, 99, 101, 101, 99, 99, 101, 101, 99, 99, 60]],
   ['a swing without speed', [101, 99, 99, 101, 101, 99, 99, 0]],
 ])('finds nothing in %s', (_name, speedsKmh) => {
-  expect(getInsights(buildSpeeds(speedsKmh))).toEqual([]);
+  expect(getInsights(buildSwings(speedsKmh))).toEqual([]);
 });
 
 it('returns only the first two insights', () => {
   const quickTempo = { backswingMs: 600, downswingMs: 300 };
   const swings = [
-    ...buildSpeeds(FADING_KMH, { tempo: quickTempo }),
-    ...buildBlock(4, 60, OTHER_SIDE),
+    ...buildSwings(FADING_KMH, { tempo: quickTempo }),
+    ...buildBlock(4, 60, NON_DOMINANT),
   ];
   const earlierSwings = buildBlock(24, 100, { ...EARLIER, tempo: USUAL_TEMPO });
 
@@ -43,23 +43,23 @@ it('returns only the first two insights', () => {
 
 describe('a fade', () => {
   it('has the drop from the first swing to the last', () => {
-    expect(getInsights(buildSpeeds(FADING_KMH))).toMatchObject([
+    expect(getInsights(buildSwings(FADING_KMH))).toMatchObject([
       { kind: 'fade', dropRatio: expect.closeTo(0.11), swingCount: 12 },
     ]);
   });
 
   it('is found after a slow start', () => {
-    expect(getKinds(buildSpeeds([78, 80, 79, ...FADING_KMH]))).toEqual(['fade', 'slowStart']);
+    expect(getKinds(buildSwings([78, 80, 79, ...FADING_KMH]))).toEqual(['fade', 'slowStart']);
   });
 
   it('is not reported under 4 %, however significant', () => {
-    expect(getInsights(buildSpeeds(range(100, 97, -0.01)))).toEqual([]);
+    expect(getInsights(buildSwings(range(100, 97, -0.01)))).toEqual([]);
   });
 
   it.each<[string, Partial<SwingSummary>, Partial<SwingSummary>]>([
     ['backhands after forehands', { strokeSide: 'forehand' }, { strokeSide: 'backhand' }],
     ['a step between unlabelled strokes', { sportId: 'badminton' }, { sportId: 'badminton' }],
-    ['a set on the other side', {}, OTHER_SIDE],
+    ['a non-dominant set', {}, NON_DOMINANT],
     ['a faster warm-up', WARM_UP, {}],
   ])('is not found in %s', (_name, firstFields, secondFields) => {
     const swings = [...buildBlock(8, 100, firstFields), ...buildBlock(8, 80, secondFields)];
@@ -68,7 +68,7 @@ describe('a fade', () => {
   });
 
   it('says when the strokes are unknown', () => {
-    expect(getInsights(buildSpeeds(FADING_KMH, { sportId: 'tableTennis' }))).toMatchObject([
+    expect(getInsights(buildSwings(FADING_KMH, { sportId: 'tableTennis' }))).toMatchObject([
       { kind: 'fade', hasUnknownStrokes: true },
     ]);
   });
@@ -76,7 +76,7 @@ describe('a fade', () => {
 
 describe('a slow start', () => {
   it('has the deficit of the first three swings', () => {
-    expect(getInsights([...buildSpeeds([85, 85, 85]), ...buildBlock(8, 100)])).toEqual([
+    expect(getInsights([...buildSwings([85, 85, 85]), ...buildBlock(8, 100)])).toEqual([
       { kind: 'slowStart', deficitRatio: expect.closeTo(0.15), swingCount: 3 },
     ]);
   });
@@ -90,8 +90,8 @@ describe('a gap', () => {
   it.each<[string, Partial<SwingSummary>, Partial<SwingSummary>]>([
     ['backhand', { strokeSide: 'forehand' }, { strokeSide: 'backhand' }],
     ['forehand', { strokeSide: 'backhand' }, { strokeSide: 'forehand' }],
-    ['otherSide', {}, OTHER_SIDE],
-    ['usualSide', OTHER_SIDE, {}],
+    ['otherSide', {}, NON_DOMINANT],
+    ['usualSide', NON_DOMINANT, {}],
   ])('names the slower group %s', (slowerGroup, fasterFields, slowerFields) => {
     const swings = [...buildBlock(4, 100, fasterFields), ...buildBlock(4, 80, slowerFields)];
 
@@ -101,7 +101,7 @@ describe('a gap', () => {
   });
 
   it('needs three swings in each group', () => {
-    expect(getInsights([...buildBlock(8, 100), ...buildBlock(2, 60, OTHER_SIDE)])).toEqual([]);
+    expect(getInsights([...buildBlock(8, 100), ...buildBlock(2, 60, NON_DOMINANT)])).toEqual([]);
   });
 });
 

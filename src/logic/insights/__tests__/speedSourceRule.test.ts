@@ -13,6 +13,7 @@ function buildSplits(armStepKmh: number, wristStepKmh: number) {
 
 describe('findSpeedSource', () => {
   it('names the wrist, with its term in the fastest and the slowest third', () => {
+    // The wrist terms are 70, 72 and 74 km/h in the slowest third, and 82, 84 and 86 in the fastest.
     expect(findSpeedSource(buildSplits(0, 2))).toMatchObject({
       source: 'wrist',
       fastestKmh: 84,

@@ -26,6 +26,7 @@ describe('hasReachedGoal', () => {
 
 describe('stepGoal', () => {
   it('steps a goal set in km/h to a whole number of mph', () => {
+    // 100 km/h is 62.1 mph.
     expect(stepGoal(100, 1, 'tennis', 'mph') / KMH_PER_MPH).toBeCloseTo(63, 1);
   });
 

@@ -36,7 +36,7 @@ describe('groupHistoryDays', () => {
 });
 
 describe('buildHistoryItems', () => {
-  function listRows(isExpandedBySessionId: Record<string, boolean>) {
+  function formatRows(isExpandedBySessionId: Record<string, boolean>) {
     return buildHistoryItems(
       groupHistoryDays(swings),
       new Map(Object.entries(isExpandedBySessionId)),
@@ -46,15 +46,15 @@ describe('buildHistoryItems', () => {
   }
 
   it('expands only the latest day by default, newest swing first', () => {
-    expect(listRows({})).toBe('day session fifth fourth session third day session');
+    expect(formatRows({})).toBe('day session fifth fourth session third day session');
   });
 
   it('omits the swings of a collapsed session', () => {
-    expect(listRows({ evening: false })).toBe('day session session third day session');
+    expect(formatRows({ evening: false })).toBe('day session session third day session');
   });
 
   it('lists the swings of an expanded session on an earlier day', () => {
-    expect(listRows({ night: true })).toMatch(/day session second first$/);
+    expect(formatRows({ night: true })).toMatch(/day session second first$/);
   });
 
   it('leaves the order of its input unchanged', () => {

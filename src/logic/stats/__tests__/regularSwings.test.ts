@@ -47,8 +47,14 @@ describe.each(['warmUp', 'nonDominant'] as const)('a %s swing', (kind) => {
   });
 
   it('is excluded from the trend', () => {
-    const levelDays = [0, 1, 2, 3, 4].map((dayIndex) => buildSetSwing('regular', 100, dayIndex));
-    const swings = [...levelDays, buildSetSwing(kind, 130, 4), buildSetSwing(kind, 60, 5)];
+    const constantSpeedSwings = [0, 1, 2, 3, 4].map((dayIndex) =>
+      buildSetSwing('regular', 100, dayIndex),
+    );
+    const swings = [
+      ...constantSpeedSwings,
+      buildSetSwing(kind, 130, 4),
+      buildSetSwing(kind, 60, 5),
+    ];
 
     expect(computeProgress(swings, 'week', 5).trend).toEqual({ changeKmh: 0, dayCount: 5 });
   });

@@ -11,6 +11,7 @@ function buildGolfSwing(backswingMs: number, downswingMs: number, kind?: SetKind
 }
 
 it('averages the durations and the ratios, and gives the ratios’ sample deviation', () => {
+  // The ratios are 2, 3 and 4.
   const swings = [buildGolfSwing(800, 400), buildGolfSwing(900, 300), buildGolfSwing(1040, 260)];
 
   expect(computeTempoStats(swings)).toEqual({
