@@ -4,8 +4,7 @@ import { usePlayerStore } from '@/hooks/useStores';
 import type { Standing } from '@/logic/contests/standings';
 import type { Contest } from '@/logic/models/contest';
 import { getPlayer } from '@/logic/models/player';
-
-import { isCalledYou } from './contestTexts';
+import { isUnnamedFirstPlayer } from '@/logic/players/playerNames';
 
 /** Returns the headline of a contest's standings, such as "Maya wins". */
 export function useOutcomeText({ status }: Contest, standings: readonly Standing[]): string {
@@ -19,7 +18,7 @@ export function useOutcomeText({ status }: Contest, standings: readonly Standing
   if (winnerCount > 1) return translate('contest.result.sharedWin', { count: winnerCount });
 
   const winner = getPlayer(players, standings[0].playerId);
-  return isCalledYou(winner)
+  return isUnnamedFirstPlayer(winner)
     ? translate('contest.result.youWin')
     : translate('contest.result.winner', { name: getDisplayName(winner) });
 }

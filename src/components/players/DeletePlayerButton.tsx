@@ -26,12 +26,14 @@ interface DeletePlayerProps {
 
 function NewOwnerPage({ player, onDelete }: DeletePlayerProps): ReactNode {
   const { translate } = useLocalization();
-  const count = useSportSwings(null, player.id).length;
+  const swingCount = useSportSwings(null, player.id).length;
   const [newOwnerId, setNewOwnerId] = useState<string>();
 
   return (
     <>
-      <AppText color="textSecondary">{translate('player.move.hint', { count })}</AppText>
+      <AppText color="textSecondary">
+        {translate('player.move.hint', { count: swingCount })}
+      </AppText>
       <OtherPlayerList ownerId={player.id} selectedId={newOwnerId} onSelect={setNewOwnerId} />
       <Button
         label={translate('player.delete.afterMove')}
@@ -49,9 +51,9 @@ function ConfirmationPage({
 }: DeletePlayerProps & { onMoveInstead: () => void }): ReactNode {
   const { translate } = useLocalization();
   const loadStatus = useSwingStore((state) => state.loadStatus);
-  const count = useSportSwings(null, player.id).length;
+  const swingCount = useSportSwings(null, player.id).length;
 
-  // `count` is too low until every swing has loaded.
+  // `swingCount` is too low until every swing has loaded.
   if (loadStatus === 'loading') {
     return <AppText color="textSecondary">{translate('common.loading')}</AppText>;
   }
@@ -63,17 +65,17 @@ function ConfirmationPage({
         <Row gap="md">
           <PlayerIdentity
             player={player}
-            caption={translate('common.swingCount', { count })}
+            caption={translate('common.swingCount', { count: swingCount })}
             avatarSize="lg"
           />
         </Row>
       </Card>
       <AppText color="textSecondary">
-        {count > 0
-          ? translate('player.delete.body', { count })
+        {swingCount > 0
+          ? translate('player.delete.body', { count: swingCount })
           : translate('player.delete.noSwings')}
       </AppText>
-      {count > 0 && (
+      {swingCount > 0 && (
         <Button
           variant="secondary"
           glyph={ArrowRightLeft}
@@ -83,14 +85,14 @@ function ConfirmationPage({
       )}
       <Button
         variant="danger"
-        label={translate(count > 0 ? 'player.delete.withSwings' : 'player.delete.action')}
+        label={translate(swingCount > 0 ? 'player.delete.withSwings' : 'player.delete.action')}
         onPress={() => onDelete(null)}
       />
     </>
   );
 }
 
-/** Says how many swings go with `player`, and offers to move them to another player instead. */
+/** Opens a confirmation that either deletes the swings of `player` or moves them to another. */
 export function DeletePlayerButton({ player, onDelete }: DeletePlayerProps): ReactNode {
   const { translate } = useLocalization();
   const { sheetProps, openSheet, closeSheet } = useSheet();

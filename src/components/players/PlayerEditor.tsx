@@ -2,7 +2,6 @@ import Hand from 'lucide-react-native/icons/hand';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 
-import { useNameDraft } from '@/components/players/useNameDraft';
 import { useDisplayName } from '@/hooks/useDisplayName';
 import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
 import { useLocalization } from '@/hooks/useLocalization';
@@ -17,6 +16,7 @@ import { ColorChoice } from './ColorChoice';
 import { DeletePlayerButton } from './DeletePlayerButton';
 import { HandednessControl } from './HandednessControl';
 import { PlayerAvatar } from './PlayerAvatar';
+import { useNameDraft } from './useNameDraft';
 import { closeScreen } from '../shell/navigation';
 import { StorageNotice } from '../storage/StorageNotice';
 import { ToastSpacer } from '../toasts/ToastSpacer';

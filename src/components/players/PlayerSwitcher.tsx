@@ -68,7 +68,7 @@ export function PlayerSwitcher({ variant }: PlayerSwitcherProps): ReactNode {
   const switchSheet = useSheet();
   const addSheet = useSheet();
 
-  // One added player is about to swing. After a list, the user picks who does.
+  /** Selects a single added player. With several, it reopens the switch sheet. */
   function handleAdded(players: Player[]): void {
     addSheet.closeSheet(
       players.length === 1 ? () => selectPlayer(players[0].id) : switchSheet.openSheet,

@@ -5,6 +5,7 @@ import type { Player } from '@/logic/models/player';
 
 import { PlayerName } from './PlayerName';
 
+/** In Latin letters. */
 const MAX_LARGE_NAME_WIDTH = 18;
 
 /** A player's name as the title of a card. A long name is set smaller, to fit in two lines. */

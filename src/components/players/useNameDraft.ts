@@ -1,14 +1,13 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { FIRST_PLAYER_ID, type Player } from '@/logic/models/player';
-import { validateName, type NameError } from '@/logic/players/playerNames';
+import { useDisplayName } from '@/hooks/useDisplayName';
+import { useServices } from '@/hooks/useServices';
+import { usePlayerStore } from '@/hooks/useStores';
+import type { Player } from '@/logic/models/player';
+import { isUnnamedFirstPlayer, validateName, type NameError } from '@/logic/players/playerNames';
 import { normalizeLine } from '@/logic/userText';
 
-import { useDisplayName } from '../../hooks/useDisplayName';
-import { useServices } from '../../hooks/useServices';
-import { usePlayerStore } from '../../hooks/useStores';
-
-export interface NameDraft {
+interface NameDraft {
   text: string;
   /** The normalized `text`, or null if it is empty. */
   name: string | null;
@@ -17,7 +16,7 @@ export interface NameDraft {
   saveDraft: () => void;
 }
 
-/** Holds the name being typed. A valid one is also saved in the background and on unmount. */
+/** Holds the name being typed. Saves a valid one on unmount and when the app is backgrounded. */
 export function useNameDraft(player: Player): NameDraft {
   const { appLifecycle } = useServices();
   const getDisplayName = useDisplayName();
@@ -27,9 +26,9 @@ export function useNameDraft(player: Player): NameDraft {
 
   const name = normalizeLine(text) || null;
   const isChanged = name !== player.name;
-  const isFirstPlayerUnnamed = name === null && player.id === FIRST_PLAYER_ID;
+  const isDefaultName = isUnnamedFirstPlayer({ id: player.id, name });
   const otherNames = players.filter(({ id }) => id !== player.id).map(getDisplayName);
-  const error = isChanged && !isFirstPlayerUnnamed ? validateName(name ?? '', otherNames) : null;
+  const error = isChanged && !isDefaultName ? validateName(name ?? '', otherNames) : null;
 
   function saveDraft(): void {
     if (isChanged && error === null) void updatePlayer(player.id, () => ({ name }));

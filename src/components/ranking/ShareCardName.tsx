@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
 
 import { useLocalization } from '@/hooks/useLocalization';
-import { FIRST_PLAYER_ID } from '@/logic/models/player';
+import { isUnnamedFirstPlayer } from '@/logic/players/playerNames';
 
 import { PlayerName } from '../players/PlayerName';
 
@@ -11,7 +11,7 @@ export function ShareCardName({
   ...textProps
 }: ComponentProps<typeof PlayerName>): ReactNode {
   const { translate } = useLocalization();
-  const defaultName = player.id === FIRST_PLAYER_ID ? translate('ranking.me') : null;
+  const name = isUnnamedFirstPlayer(player) ? translate('ranking.me') : player.name;
 
-  return <PlayerName player={{ id: player.id, name: player.name ?? defaultName }} {...textProps} />;
+  return <PlayerName player={{ id: player.id, name }} {...textProps} />;
 }

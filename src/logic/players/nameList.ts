@@ -1,4 +1,4 @@
-// Reads a list of names as people write or paste one.
+// Parses a typed or pasted list of player names.
 import { getNameKey, MAX_NAME_LENGTH } from './playerNames';
 import { normalizeLine, truncateGraphemes } from '../userText';
 

@@ -1,12 +1,18 @@
 import deburr from 'lodash/deburr';
 import { collectGraphemes, countGraphemes } from 'unicode-segmenter/grapheme';
 
+import { FIRST_PLAYER_ID, type Player } from '../models/player';
 import { normalizeLine } from '../userText';
 
 /** In graphemes. */
 export const MAX_NAME_LENGTH = 30;
 
 export type NameError = 'empty' | 'tooLong' | 'duplicate';
+
+/** True for the player whose display name is "You". */
+export function isUnnamedFirstPlayer({ id, name }: Pick<Player, 'id' | 'name'>): boolean {
+  return id === FIRST_PLAYER_ID && !name;
+}
 
 /** Returns a key that is equal for names that differ only in case, Unicode form or apostrophe. */
 export function getNameKey(name: string): string {

@@ -8,14 +8,14 @@ export interface NewPlayer extends Pick<Player, 'handed'> {
   name: string;
 }
 
-/** Returns the colours of the next `count` players. Each is the least used one at that point. */
-export function getNextColors(players: readonly Player[], count: number): PlayerColor[] {
+/** Returns the colours of the next `newPlayerCount` players, each the least used at that point. */
+export function getNextColors(players: readonly Player[], newPlayerCount: number): PlayerColor[] {
   const usages = PLAYER_COLORS.map((color) => ({
     color,
     playerCount: players.filter((player) => player.color === color).length,
   }));
 
-  return Array.from({ length: count }, () => {
+  return Array.from({ length: newPlayerCount }, () => {
     const usage = least(usages, ({ playerCount }) => playerCount) ?? usages[0];
     usage.playerCount += 1;
     return usage.color;

@@ -9,6 +9,7 @@ import { joinDetails } from '@/i18n/joinDetails';
 import type { TranslationKey } from '@/i18n/translator';
 import { canDeferTurn, countRemainingSwings } from '@/logic/contests/turns';
 import type { Contest } from '@/logic/models/contest';
+import { isUnnamedFirstPlayer } from '@/logic/players/playerNames';
 import { SWING_TOAST_KEY } from '@/store/toasts/toastStore';
 import { SPACING } from '@/theme/metrics';
 
@@ -26,7 +27,6 @@ import { Banner } from '../../ui/cards/Banner';
 import { Row } from '../../ui/Row';
 import { ScreenFooter } from '../../ui/screen/Screen';
 import { TextButton } from '../../ui/TextButton';
-import { isCalledYou } from '../contestTexts';
 
 function getSkipLabelKey(contest: Contest): TranslationKey {
   if (canDeferTurn(contest)) return 'contest.skip.forNow';
@@ -56,10 +56,10 @@ export function Handover({ contest, swings }: ActiveContestProps): ReactNode {
   const dismissToast = useToastStore((state) => state.dismissToast);
   const [turn] = contest.pendingTurns;
   const player = usePlayer(turn.playerId);
-  const count = countRemainingSwings(contest, swings, turn);
-  const hasStarted = count < contest.turnSwingCount;
+  const remainingSwingCount = countRemainingSwings(contest, swings, turn);
+  const hasStarted = remainingSwingCount < contest.turnSwingCount;
 
-  // The previous player's last swing would cover the header.
+  // The toast of the previous player's last swing would cover the header.
   useEffect(() => dismissToast(SWING_TOAST_KEY), [dismissToast]);
 
   return (
@@ -72,10 +72,14 @@ export function Handover({ contest, swings }: ActiveContestProps): ReactNode {
         <PlayerHeadline
           player={player}
           label={translate(
-            hasStarted || isCalledYou(player) ? 'contest.handover.upNext' : 'contest.handover.pass',
+            hasStarted || isUnnamedFirstPlayer(player)
+              ? 'contest.handover.upNext'
+              : 'contest.handover.pass',
           )}
           details={joinDetails(
-            translate(hasStarted ? 'workout.swingsLeft' : 'common.swingCount', { count }),
+            translate(hasStarted ? 'workout.swingsLeft' : 'common.swingCount', {
+              count: remainingSwingCount,
+            }),
             translate(`player.hands.${player.handed}`),
           )}
         />

@@ -20,7 +20,7 @@ import { LiveText } from '../../ui/LiveText';
 import { Row } from '../../ui/Row';
 import { ScreenFooter } from '../../ui/screen/Screen';
 
-/** The current turn, while it is measured and for a moment after its last swing. */
+/** The current turn, in the phases `measuring` and `turnResult`. */
 export function TurnView({ contest, swings }: ActiveContestProps): ReactNode {
   const { translate } = useLocalization();
   const isMeasuring = useContestStore((state) => state.phase === 'measuring');
@@ -28,7 +28,7 @@ export function TurnView({ contest, swings }: ActiveContestProps): ReactNode {
   const [turn] = contest.pendingTurns;
   const turnSwings = selectTurnSwings(swings, turn);
   const lastSpeedKmh = turnSwings.at(-1)?.maxSpeedKmh ?? null;
-  const count = countRemainingSwings(contest, swings, turn);
+  const remainingSwingCount = countRemainingSwings(contest, swings, turn);
 
   return (
     <>
@@ -39,7 +39,7 @@ export function TurnView({ contest, swings }: ActiveContestProps): ReactNode {
         >
           <LiveText variant="button" color={isMeasuring ? 'success' : 'accentText'} align="center">
             {isMeasuring
-              ? translate('workout.swingsLeft', { count })
+              ? translate('workout.swingsLeft', { count: remainingSwingCount })
               : translate('contest.turn.done')}
           </LiveText>
         </GaugeFrame>

@@ -22,7 +22,6 @@ import { Row } from '../../ui/Row';
 import { EmptyState } from '../../ui/screen/EmptyState';
 import { ScreenFooter, ScreenScrollView } from '../../ui/screen/Screen';
 import { BackHeader } from '../../ui/screen/ScreenHeader';
-import { describeLength } from '../contestTexts';
 import { openContestReports, openRematchSetup } from '../navigation';
 import { useOutcomeText } from '../useOutcomeText';
 
@@ -87,7 +86,9 @@ export function ContestResultView({ result, isNew }: ContestResultViewProps): Re
                 {scoringText}
               </AppText>
               <AppText variant="caption" color="textSecondary">
-                {describeLength(contest, translate)}
+                {contest.status === 'endedEarly'
+                  ? translate('contest.endedEarly')
+                  : translate('contest.roundCount', { count: contest.roundCount })}
               </AppText>
             </Row>
             <ContestantList {...result} />

@@ -8,6 +8,7 @@ import { useLocalization } from '@/hooks/useLocalization';
 import { usePlayerStore } from '@/hooks/useStores';
 import { MAX_CONTESTANT_COUNT, MIN_CONTESTANT_COUNT } from '@/logic/models/contest';
 import type { Player } from '@/logic/models/player';
+import { isUnnamedFirstPlayer } from '@/logic/players/playerNames';
 import { SPACING } from '@/theme/metrics';
 
 import { AddContestantTile, ContestantTile } from './ContestantTile';
@@ -20,7 +21,6 @@ import { LiveText } from '../../ui/LiveText';
 import { Row } from '../../ui/Row';
 import { useSheet } from '../../ui/screen/useSheet';
 import { TextButton } from '../../ui/TextButton';
-import { isCalledYou } from '../contestTexts';
 
 interface ContestantPickerProps {
   /** In the order of their turns. */
@@ -78,7 +78,7 @@ export function ContestantPicker({ playerIds, onChange }: ContestantPickerProps)
         ))}
       </View>
       {search.matches.length === 0 && <NoMatchMessage />}
-      {isCalledYou(firstPlayer) && playerIds.includes(firstPlayer.id) && (
+      {isUnnamedFirstPlayer(firstPlayer) && playerIds.includes(firstPlayer.id) && (
         <Banner
           glyph={UserRound}
           message={translate('contest.setup.nameHint')}
