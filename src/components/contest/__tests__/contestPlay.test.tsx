@@ -14,6 +14,7 @@ import {
 } from '@dev/testing/screenSteps';
 
 const HIDDEN = { includeHiddenElements: true };
+const TURN_RESULT_DURATION_MS = 4000;
 
 /** Golf is selected in the app, and the contest is in tennis with two swings in a turn. */
 async function renderHandover(speedsKmh: number[][]) {
@@ -34,11 +35,21 @@ async function renderTurn(speedsKmh: number[][]) {
 }
 
 describe('the handover', () => {
-  it('names the next player and the speed to beat, without the tab bar', async () => {
+  it('names the next player', async () => {
     await renderHandover([[80, 96.4], []]);
 
     expect(getHeading('Leo')).toBeOnTheScreen();
+  });
+
+  it('shows the speed to beat', async () => {
+    await renderHandover([[80, 96.4], []]);
+
     expect(screen.getByLabelText(/^To beat.+Maya, 96\.4/)).toBeOnTheScreen();
+  });
+
+  it('hides the tab bar', async () => {
+    await renderHandover([[80, 96.4], []]);
+
     expect(screen.queryByRole('tab')).toBeNull();
   });
 
@@ -108,6 +119,7 @@ describe('a turn', () => {
   it('shows the margin over the record of its own player', async () => {
     await playMotion(await renderTurn([[79.5], [95, 96]]), TENNIS_SWING);
 
+    // TENNIS_SWING is 90 km/h, and Maya's record is 79.5 km/h.
     expect(getButton(/New record, \+10\.\d/)).toBeOnTheScreen();
   });
 
@@ -122,7 +134,7 @@ describe('a turn', () => {
   it('leads to the next handover without a tap', async () => {
     await playMotion(await renderTurn([[80], []]), TENNIS_SWING);
 
-    await advanceTime(4000);
+    await advanceTime(TURN_RESULT_DURATION_MS);
 
     expect(getHeading('Leo')).toBeOnTheScreen();
   });
@@ -131,12 +143,16 @@ describe('a turn', () => {
 describe('the last turn', () => {
   beforeEach(async () => {
     await playMotion(await renderTurn([[70, 71], [60]]), TENNIS_SWING);
-    await advanceTime(4000);
+    await advanceTime(TURN_RESULT_DURATION_MS);
   });
 
-  it('leads to the result, and celebrates the winner', () => {
+  it('opens the result', () => {
     expect(getHeading('Leo wins')).toBeOnTheScreen();
+  });
+
+  it('plays the particle burst on the podium', () => {
     const podium = screen.getByTestId('podium', HIDDEN);
+
     expect(within(podium).getByTestId('particle-burst', HIDDEN)).toBeOnTheScreen();
   });
 

@@ -20,6 +20,7 @@ function renderResult(seed: typeof MARCH, contestIndex = 0) {
 it('shows each player’s change and new record', async () => {
   await renderResult(BOTH_MONTHS);
 
+  // 96.4 − 97 = −0.6 and 93.1 − 86.3 = +6.8.
   expect(getButton(/^Place 1, Maya, .+0\.6 since last time$/)).toBeOnTheScreen();
   expect(getButton(/^Place 2, Leo, .+\+6\.8 since last time, New record$/)).toBeOnTheScreen();
   expect(getButton(/^Place 3, Noor, .+First time$/)).toBeOnTheScreen();
@@ -79,6 +80,7 @@ it('compares best speeds in the report of an average contest', async () => {
 
   await pressButton('Player reports');
 
+  // 100 − 97. The average, 90, would give −7.0.
   expect(screen.getByText(/\+3\.0/)).toBeOnTheScreen();
 });
 

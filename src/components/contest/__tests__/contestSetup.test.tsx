@@ -21,18 +21,29 @@ function getSelectedNames() {
     .map(({ props }) => props.accessibilityLabel);
 }
 
-it('opens from the mode sheet, and starts with the defaults', async () => {
-  await renderApp({ player: { name: 'Coach' }, otherPlayers: createDemoPlayers(1) });
+it('opens from the mode sheet', async () => {
+  await renderApp();
 
   await pressButton('Free swings');
   await pressButton(/^Contest/);
+
+  expect(getHeading('New contest')).toBeOnTheScreen();
+});
+
+it('starts by default with a turn of 3 swings for the first player', async () => {
+  await renderApp({
+    url: SETUP_URL,
+    player: { name: 'Coach' },
+    otherPlayers: createDemoPlayers(1),
+  });
+
   await pressButton('Start contest');
 
   expect(getHeading('Coach')).toBeOnTheScreen();
   expect(screen.getByText(/^3 swings/)).toBeOnTheScreen();
 });
 
-it('opens from Players, and leads to the handover', async () => {
+it('shows the handover of a contest that is started from Players', async () => {
   await renderApp({ url: '/settings', otherPlayers: createDemoPlayers(1) });
 
   await pressButton(/^Players/);

@@ -97,7 +97,9 @@ describe('the session menu', () => {
 
   it('returns to History after a deletion', async () => {
     await renderSession();
+
     await selectAction('Delete session');
+
     expect(screen.getByText(/^No swings yet/)).toBeVisible();
   });
 

@@ -104,7 +104,7 @@ describe('deleting a player', () => {
     expect(screen.queryByRole('button', { name: 'Delete' })).toBeNull();
   });
 
-  it('says how many swings go with the player', async () => {
+  it('shows the count of swings to be deleted', async () => {
     await renderEditor('Maya');
 
     await pressButton('Delete');
@@ -112,13 +112,21 @@ describe('deleting a player', () => {
     expect(screen.getByText(/^2 swings will be deleted too/)).toBeOnTheScreen();
   });
 
-  it('removes the player and the swings, and closes the editor', async () => {
+  it('removes the player and the swings from storage', async () => {
     const storage = await renderEditor('Maya');
 
     await pressButton('Delete');
     await pressButton('Delete player and swings');
 
     expect(await readStorage(storage)).toMatchObject({ otherPlayers: [], swings: [] });
+  });
+
+  it('closes the editor', async () => {
+    await renderEditor('Maya');
+
+    await pressButton('Delete');
+    await pressButton('Delete player and swings');
+
     expect(getHeading('Measure')).toBeVisible();
   });
 

@@ -157,6 +157,7 @@ describe('the shared table', () => {
     await pressButton('Share image');
     await pressButton('Next');
 
+    // The 42nd player's speed is 120 − 41 / 10.
     expect(screen.getByTestId('share-card')).toHaveTextContent(/2 of 2.*42Yuki Costa115\.9/);
   });
 });

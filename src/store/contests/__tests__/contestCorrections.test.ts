@@ -19,23 +19,37 @@ const FASTEST_SWING = SEED.swings[1];
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
 
-it('drops a deleted swing from the standings, and keeps the current turn', async () => {
+it('drops a deleted swing from the standings', async () => {
   const app = await launchSeededApp(SEED);
 
   await app.undoStore.getState().deleteSwingWithUndo(FASTEST_SWING.id);
 
   expect(getCountedSpeeds(app)).toEqual({ [MAYA.id]: [80], [LEO.id]: [90, 91] });
+});
+
+it('keeps the current turn if a swing of an earlier turn is deleted', async () => {
+  const app = await launchSeededApp(SEED);
+
+  await app.undoStore.getState().deleteSwingWithUndo(FASTEST_SWING.id);
+
   expect(getCurrentTurn(app)).toEqual({ playerId: MAYA.id, roundIndex: 1 });
 });
 
-it('counts a moved swing for its new player, in their one session', async () => {
+it('counts a moved swing for its new player', async () => {
   const app = await launchSeededApp(SEED);
 
   await app.correctionStore.getState().moveSwing(FASTEST_SWING.id, LEO.id);
 
   const relaunchedApp = await restartApp(app);
   expect(getCountedSpeeds(relaunchedApp)).toEqual({ [MAYA.id]: [80], [LEO.id]: [95, 90, 91] });
-  expect(getSessions(relaunchedApp)).toHaveLength(2);
+});
+
+it('keeps one session for each player after a swing is moved', async () => {
+  const app = await launchSeededApp(SEED);
+
+  await app.correctionStore.getState().moveSwing(FASTEST_SWING.id, LEO.id);
+
+  expect(getSessions(await restartApp(app))).toHaveLength(2);
 });
 
 it('ranks the new player of a moved swing, even if they had not joined', async () => {
@@ -66,13 +80,21 @@ it('lets the current player continue after their session is deleted', async () =
   expect(getCurrentTurn(app)?.playerId).toBe(LEO.id);
 });
 
-it('hands over if the current player is deleted during their turn', async () => {
+it('drops a deleted player from the standings', async () => {
   const app = await launchSeededApp(SEED);
   await startTurn(app);
 
   await app.correctionStore.getState().deletePlayer(MAYA.id, null);
 
   expect(getCountedSpeeds(app)).toEqual({ [LEO.id]: [90, 91] });
+});
+
+it('hands over if the current player is deleted during their turn', async () => {
+  const app = await launchSeededApp(SEED);
+  await startTurn(app);
+
+  await app.correctionStore.getState().deletePlayer(MAYA.id, null);
+
   expect([getPhase(app), getCurrentTurn(app)?.playerId]).toEqual(['handover', LEO.id]);
 });
 

@@ -148,7 +148,7 @@ describe('moveSession', () => {
     ]);
   });
 
-  it('leaves another running session alone', async () => {
+  it('does not stop another running session', async () => {
     const app = await launchMeasuringApp(seed);
 
     await app.correctionStore.getState().moveSession(MAYA_SESSION.id, LEO.id);
@@ -156,7 +156,7 @@ describe('moveSession', () => {
     expect(app.measurementStore.getState().session?.state).toBe('measuring');
   });
 
-  it('writes thousands of swings in batches', async () => {
+  it('writes 2000 swings in batches of at most 250', async () => {
     const app = await launchSeededApp(buildFamilySeed(2000));
     const multiSet = jest.spyOn(app.storage, 'multiSet');
 
