@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useRemainingRestMs } from '@/components/workout/useRemainingRestMs';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useColors } from '@/hooks/useTheme';
 import { joinSpokenDetails } from '@/i18n/joinDetails';
 import type { WorkoutRest } from '@/logic/models/workout';
 
+import { useRemainingRestMs } from './useRemainingRestMs';
 import { formatRestTime } from './workoutTexts';
 import { GaugeArc } from '../measure/gauge/GaugeArc';
 import { GaugeFace } from '../measure/gauge/GaugeFace';

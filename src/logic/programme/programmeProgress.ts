@@ -29,7 +29,7 @@ export interface TestResult {
 }
 
 /** A suggestion only: the next workout can start in every state. */
-export type Readiness = 'doneToday' | 'restDay' | 'due';
+type Readiness = 'doneToday' | 'restDay' | 'due';
 
 export interface ProgrammeProgress {
   sportId: SportId;

@@ -13,7 +13,7 @@ const SET_KINDS_BY_SIDE = { usualSide: 'regular', otherSide: 'nonDominant' } sat
   SetKind
 >;
 
-export interface SideResult extends GroupStats {
+interface SideResult extends GroupStats {
   side: keyof typeof SET_KINDS_BY_SIDE;
 }
 

@@ -23,7 +23,6 @@ import { createRemoteControl, type CommandAction } from './remoteControl';
 import { createSwingInbox, type SwingInboxDependencies } from './swingInbox';
 import type { LiveSpeedStore } from '../liveSpeed/liveSpeedStore';
 import type { EndReason } from '../measurement/sessionController';
-import type { PlayerStore } from '../players/playerStore';
 import type { SettingsStore } from '../settings/settingsStore';
 
 /** The phone's copy of the watch's state, and its commands to the watch. */
@@ -58,7 +57,6 @@ export type WatchStore = StoreApi<WatchState>;
 interface WatchStoreDependencies extends SwingInboxDependencies {
   services: Pick<Services, 'watchLink' | 'locale' | 'reportError'>;
   settingsStore: SettingsStore;
-  playerStore: PlayerStore;
   liveSpeedStore: LiveSpeedStore;
   selectSport: (sportId: SportId) => void;
 }

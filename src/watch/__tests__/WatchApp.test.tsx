@@ -28,7 +28,7 @@ it('offers Stop after Start', async () => {
 it.each([
   ['Next sport', 'Badminton'],
   ['Previous sport', 'Golf'],
-])('goes from Tennis with %s to %s', async (buttonName, expectedSport) => {
+])('changes from Tennis with "%s" to %s', async (buttonName, expectedSport) => {
   await renderFace();
 
   pressButton(buttonName);
@@ -66,7 +66,7 @@ it('names a lost connection after 6 s of silence', async () => {
   expect(screen.getByLabelText('Phone, Not connected')).toBeOnTheScreen();
 });
 
-it('counts the swings that wait for the phone', async () => {
+it('shows the number of queued swings while disconnected', async () => {
   const { watch, transport } = await renderFace();
   transport.setState('unreachable');
   await act(() => advanceTime(6000));

@@ -12,7 +12,7 @@ async function connectDuringWorkout() {
 }
 
 describe('during a workout', () => {
-  it("the phone ignores the watch's sport without a question", async () => {
+  it("the phone ignores the watch's sport without requesting confirmation", async () => {
     const { phone, watch } = await connectDuringWorkout();
 
     watch.selectSport('golf');

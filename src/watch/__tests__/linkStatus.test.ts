@@ -1,4 +1,15 @@
+import { FORMAT_VERSION } from '@/storage/formats/format';
+import { buildId } from '@dev/fixtures/builders';
+
 import { advanceTime, connectDevices } from './testDevices';
+
+/** Valid except for `version`. */
+const NEWER_VERSION_MESSAGE = {
+  version: FORMAT_VERSION + 1,
+  senderId: buildId('watch'),
+  sequence: 1,
+  body: { type: 'rejection', reason: 'tooShort' },
+};
 
 describe('the link status', () => {
   it('is connected on both ends after a ping and its reply', async () => {
@@ -8,7 +19,7 @@ describe('the link status', () => {
     expect(watch.getFaceState().isPhoneConnected).toBe(true);
   });
 
-  it('is kept up by one ping every 2 s', async () => {
+  it('is maintained by one ping every 2 s', async () => {
     const { transport } = await connectDevices();
     const messageTypes: string[] = [];
     transport.phoneLink.onMessage((text) => messageTypes.push(JSON.parse(text).body.type));
@@ -50,13 +61,16 @@ describe('the link status', () => {
     expect(phone.getWatchState().status).toBe('connected');
   });
 
-  it('is not connected after malformed and newer-version messages alone', async () => {
+  it.each([
+    ['truncated JSON', '{"version":2,'],
+    ['a ping without its fields', '{"version":2,"body":{"type":"ping"}}'],
+    ['a message of a newer version', JSON.stringify(NEWER_VERSION_MESSAGE)],
+  ])('stays not connected after %s', async (_description, text) => {
     const { phone, watch, transport } = await connectDevices();
     watch.killApp();
     await advanceTime(6000);
 
-    transport.watchLink.sendMessage('{"version":1,');
-    transport.watchLink.sendMessage('{"version":2,"body":{"type":"ping"}}');
+    transport.watchLink.sendMessage(text);
     await advanceTime();
 
     expect(phone.getWatchState().status).toBe('notConnected');

@@ -6,6 +6,9 @@ import { advanceTime, connectDevices, startSession, type TestDevices } from './t
 
 const HOUR_MS = 3_600_000;
 
+/** A reconnection with two queued swings writes 7 keys, and the manifest at most 6 times. */
+const MAX_BATCH_WRITE_COUNT = 13;
+
 function dropPhoneMessages({ transport }: TestDevices) {
   transport.setDeliveryPolicy((_message, sender) =>
     sender === 'phone' ? [] : [DEFAULT_LATENCY_MS],
@@ -38,7 +41,7 @@ describe('a deleted swing', () => {
     expect(devices.phone.getSwingIds()).toEqual([]);
   });
 
-  it.each(range(14))(
+  it.each(range(MAX_BATCH_WRITE_COUNT + 1))(
     'does not return, and an unsaved one arrives, after a kill at write %d of their batch',
     async (writeCount) => {
       const devices = await connectDevices();

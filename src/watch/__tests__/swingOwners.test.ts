@@ -79,7 +79,7 @@ describe('the queued swings of a deleted player', () => {
   });
 });
 
-it("gives the first player the later swings of a guest's session that outlasts Delete all data", async () => {
+it("gives the first player the later swings of a guest's session that continues after Delete all data", async () => {
   const devices = await connectWithGuest();
   await selectGuest(devices);
   devices.transport.setState('unreachable');

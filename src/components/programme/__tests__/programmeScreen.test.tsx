@@ -15,6 +15,7 @@ import {
 } from '@dev/testing/screenSteps';
 import { resetClock } from '@dev/testing/testClock';
 
+/** With the default `speedStepKmh`, the three tests are at 80, 84 and 88.5 km/h. */
 function renderProgramme(...parameters: Parameters<typeof buildProgrammeSeed>) {
   return renderApp({ ...buildProgrammeSeed(...parameters), url: '/programme' });
 }

@@ -73,6 +73,7 @@ describe("a workout's summary", () => {
       }),
     );
 
+    // The mean of the usual side, 102 km/h, minus 99 km/h.
     expect(screen.getByText(/^Average \+3\.0\skm\/h vs last time/)).toBeOnTheScreen();
   });
 });

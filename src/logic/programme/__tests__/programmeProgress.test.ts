@@ -47,6 +47,7 @@ it('has no next workout after the eighteenth', () => {
   expect(getProgress(buildProgrammeSeed(18)).nextWorkout).toBeUndefined();
 });
 
+// The seed adds 0.5 km/h a workout, so the tests at indexes 0, 8 and 17 are 80, 84 and 88.5 km/h.
 describe('the change', () => {
   it('is null until the second test', () => {
     expect(getProgress(buildProgrammeSeed(8)).change).toBeNull();

@@ -30,5 +30,6 @@ it('changes sides both to and from a non-dominant set', () => {
 it('excludes the rest after the last set from the duration', () => {
   const plan = createWorkoutPlan('custom', 'golf', { setCount: 2, swingCount: 1, restMs: 300_000 });
 
+  // One rest of 5 min and two swings of 15 s, rounded up.
   expect(estimateWorkoutMinutes(plan, 'golf')).toBe(6);
 });

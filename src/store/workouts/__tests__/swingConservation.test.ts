@@ -89,7 +89,7 @@ const restartApp: Step = async (run) => {
   run.app = await killAndRelaunch(run.app);
 };
 
-/** The step that the kill cuts short must apply either completely or not at all. */
+/** The step that the kill interrupts must apply either completely or not at all. */
 const killBetweenWrites: Step = async (run, random) => {
   const previousIds = run.expectedIds;
   run.app.storage.haltAfterWrites(drawInteger(random, 0, MAX_WRITE_COUNT));

@@ -165,7 +165,7 @@ describe('cues', () => {
 });
 
 describe('resuming', () => {
-  it('continues a rest from the same moment after a call', async () => {
+  it('continues a rest with the same remaining time after a call', async () => {
     const app = await launchWorkout(2);
     const restMs = getRestMs(app);
     app.appLifecycle.enterBackground();
@@ -178,7 +178,7 @@ describe('resuming', () => {
     expect(getRestMs(app)).toBe(restMs - 1000);
   });
 
-  it('continues a rest from the same moment after a kill in the background', async () => {
+  it('continues a rest with the same remaining time after a kill in the background', async () => {
     const app = await launchWorkout(2);
     const restMs = getRestMs(app);
     app.appLifecycle.enterBackground();
@@ -267,7 +267,7 @@ describe('ending', () => {
       'its player is merged',
       (app) => app.correctionStore.getState().deletePlayer(otherPlayer.id, 'first'),
     ],
-  ])('ends for good when %s', async (_description, applyChange) => {
+  ])('ends permanently when %s', async (_description, applyChange) => {
     const app = await launchWorkout(2, {
       otherPlayers: [otherPlayer],
       selectedPlayerId: otherPlayer.id,

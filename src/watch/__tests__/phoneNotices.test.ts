@@ -19,7 +19,7 @@ describe('the phone', () => {
     expect(devices.phone.measurementStore.getState().interruption).toBe('background');
   });
 
-  it('says while it measures why Start is blocked on the watch', async () => {
+  it('shows a toast for a blocked Start on the watch while it is measuring', async () => {
     const { phone, watch } = await connectDevices();
     phone.measurementStore.getState().startMeasuring();
     watch.setWorkoutError('otherWorkoutActive');
