@@ -90,7 +90,7 @@ function buildRow(swing: Swing, { recordIds, playersById, sessionsById }: CsvLoo
     is_record: recordIds.has(swing.id),
     sensor_limit_reached: swing.isSaturated,
     source: swing.source,
-    note: swing.note,
+    note: markAsText(swing.note),
     started_at_utc: swing.startedAt,
     session_id: swing.sessionId,
     swing_id: swing.id,

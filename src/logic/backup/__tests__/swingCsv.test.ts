@@ -139,7 +139,7 @@ describe('swing CSV', () => {
     expect(exportAndParse(buildSwing({ note }))[0].note).toBe(note);
   });
 
-  it.each(['=1+1', '+5 km/h', '-2 on Monday', '@coach', '=1+1\nsecond line'])(
+  it.each(['=1+1', '+5 km/h', '-2 on Monday', '@coach', '=1+1\nsecond line', '7/10', '007'])(
     'keeps the note %j as text',
     (note) => {
       expect(exportAndParse(buildSwing({ note }))[0].note).toBe(`'${note}`);
