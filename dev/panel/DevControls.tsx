@@ -17,15 +17,17 @@ import { useStore } from 'zustand';
 import { Row } from '@/components/ui/Row';
 import { useMeasuredSelection } from '@/hooks/useMeasuredSelection';
 import { useStores } from '@/hooks/useStores';
+import type { Stores } from '@/store/createStores';
 import type { DevEnvironmentProps } from '@dev/environment/devEnvironment';
 import type { DevOptions } from '@dev/environment/devOptions';
 import { WatchDevControls } from '@dev/watch/WatchDevControls';
 
 import { DevSection } from './DevSection';
 import { DevTile } from './DevTile';
+import { importDemoContests } from './importDemoContests';
 import { importDemoHistory } from './importDemoHistory';
 import { importDemoProgramme } from './importDemoProgramme';
-import { importDemoContests, importDemoSquad } from './importDemoSquad';
+import { importDemoSquad } from './importDemoSquad';
 import { RecorderControls } from './RecorderControls';
 
 export const DEV_PANEL_TITLE = 'Dev tools';
@@ -36,7 +38,7 @@ interface DevControlsProps extends DevEnvironmentProps {
 }
 
 export function DevControls({ environment, onAction }: DevControlsProps): ReactNode {
-  const { optionsStore, motionPlayer, interruptApp } = environment;
+  const { services, optionsStore, motionPlayer, interruptApp } = environment;
   const options = useStore(optionsStore);
   const stores = useStores();
   const { player, sportId } = useMeasuredSelection();
@@ -48,6 +50,10 @@ export function DevControls({ environment, onAction }: DevControlsProps): ReactN
         onAction?.();
       },
     };
+  }
+
+  function getSeedProps(importData: (stores: Stores) => Promise<void>): { onPress: () => void } {
+    return getButtonProps(() => void importData(stores).catch(services.reportError));
   }
 
   function getSwitchProps(name: keyof DevOptions): { isChecked: boolean; onPress: () => void } {
@@ -104,26 +110,14 @@ export function DevControls({ environment, onAction }: DevControlsProps): ReactN
       <DevSection title="App">
         <Row>
           <DevTile glyph={PhoneIncoming} label="Interrupt" {...getButtonProps(interruptApp)} />
-          <DevTile
-            glyph={DatabaseZap}
-            label="Seed history"
-            {...getButtonProps(() => void importDemoHistory(stores))}
-          />
-          <DevTile
-            glyph={UsersRound}
-            label="Seed squad"
-            {...getButtonProps(() => void importDemoSquad(stores))}
-          />
+          <DevTile glyph={DatabaseZap} label="Seed history" {...getSeedProps(importDemoHistory)} />
+          <DevTile glyph={UsersRound} label="Seed squad" {...getSeedProps(importDemoSquad)} />
           <DevTile
             glyph={CalendarCheck}
             label="Seed builder"
-            {...getButtonProps(() => void importDemoProgramme(stores))}
+            {...getSeedProps(importDemoProgramme)}
           />
-          <DevTile
-            glyph={Podium}
-            label="Seed contests"
-            {...getButtonProps(() => void importDemoContests(stores))}
-          />
+          <DevTile glyph={Podium} label="Seed contests" {...getSeedProps(importDemoContests)} />
         </Row>
       </DevSection>
       <RecorderControls environment={environment} />

@@ -1,13 +1,19 @@
 import { computeContestResult, selectPlayedContests } from '@/logic/contests/contestResult';
 import { findMostImproved } from '@/logic/stats/ranking';
 import { launchApp, relaunchApp } from '@/store/__tests__/testApp';
-import { importDemoContests } from '@dev/panel/importDemoSquad';
+import { importDemoContests } from '@dev/panel/importDemoContests';
 
 async function loadDemoHistory() {
   const app = await launchApp();
   await importDemoContests(app);
   const { contestStore, sessionStore, swingStore } = await relaunchApp(app);
   return { ...contestStore.getState(), ...sessionStore.getState(), ...swingStore.getState() };
+}
+
+async function loadLatestScores() {
+  const history = await loadDemoHistory();
+  const [contest] = selectPlayedContests(history);
+  return computeContestResult(contest, history, contest.playerIds).scores;
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -18,12 +24,16 @@ it('stores three completed contests', async () => {
   expect(contests.map(({ status }) => status)).toEqual(['completed', 'completed', 'completed']);
 });
 
-it('has a new record and a most improved player in the latest result', async () => {
-  const history = await loadDemoHistory();
-  const [contest] = selectPlayedContests(history);
+it('ends each session after its start', async () => {
+  const sessions = [...(await loadDemoHistory()).sessionsById.values()];
 
-  const { scores } = computeContestResult(contest, history, contest.playerIds);
+  expect(sessions.filter(({ startedAt, endedAt }) => !endedAt || endedAt <= startedAt)).toEqual([]);
+});
 
-  expect(scores.some((score) => score.hasNewRecord)).toBe(true);
-  expect(findMostImproved(scores)).toBeDefined();
+it('has a new record in the latest result', async () => {
+  expect((await loadLatestScores()).some((score) => score.hasNewRecord)).toBe(true);
+});
+
+it('has a most improved player in the latest result', async () => {
+  expect(findMostImproved(await loadLatestScores())).toBeDefined();
 });

@@ -1,10 +1,11 @@
 import { render } from '@testing-library/react-native';
 
 import { AppProviders } from '@/AppProviders';
+import { SWING_KEY_PREFIX } from '@/storage/storageKeys';
 import { createDevEnvironment } from '@dev/environment/devEnvironment';
 import { createFakeServices } from '@dev/fakes/fakeServices';
 import { advanceTime } from '@dev/testing/renderApp';
-import { getButton, pressControl } from '@dev/testing/screenSteps';
+import { getButton, pressButton, pressControl } from '@dev/testing/screenSteps';
 
 import { DevControls } from '../DevControls';
 
@@ -43,4 +44,13 @@ it('switches to the fake sensors', async () => {
   environment.services.motionSource.onSample(jest.fn());
 
   expect(environment.fakeMotionSource.getListenerCount()).toBe(1);
+});
+
+it('reports the error of a seed whose write fails', async () => {
+  const { deviceServices } = await renderPhoneControls();
+  deviceServices.storage.failWrites(new RegExp(`^${SWING_KEY_PREFIX}`));
+
+  await pressButton('Seed builder');
+
+  expect(deviceServices.reportError.errors).toHaveLength(1);
 });
