@@ -1,7 +1,10 @@
+import memoize from 'lodash/memoize';
+
 import type { SportId } from '@/logic/models/sport';
 import type { SwingMeasurement, SwingPath, SwingTempo } from '@/logic/models/swing';
-import { createMotionPipeline } from '@/logic/motion/motionPipeline';
+import { roundToDecimals } from '@/logic/motion/rounding';
 import { concatenateMotions, createRest } from '@dev/simulator/motion';
+import { replaySamples } from '@dev/simulator/replaySamples';
 import { recordMotion } from '@dev/simulator/sensorModel';
 import type { StrokeOptions, StrokeType } from '@dev/simulator/stroke';
 import { createSwing } from '@dev/simulator/swings';
@@ -20,25 +23,19 @@ export type MeasurementFactory = (
 
 /** Runs one simulated swing through the app's motion pipeline. */
 export function measureSimulatedSwing(options: StrokeOptions): SwingMeasurement {
-  const measurements: SwingMeasurement[] = [];
-  const pipeline = createMotionPipeline({
-    sportId: options.sportId,
-    handedness: options.handedness ?? 'right',
-    onSwing: ({ startMs, ...measurement }) => measurements.push(measurement),
-  });
+  const { sportId, handedness = 'right' } = options;
   const motion = concatenateMotions([createRest(INITIAL_REST_MS), createSwing(options)]);
-  for (const sample of recordMotion(motion)) pipeline.pushSample(sample);
-  pipeline.flushPendingSwing();
-
-  if (measurements.length !== 1) {
+  const { swings } = replaySamples(recordMotion(motion), { sportId, handedness });
+  if (swings.length !== 1) {
     const description = JSON.stringify(options);
-    throw new Error(`Expected 1 swing for options ${description}, found ${measurements.length}`);
+    throw new Error(`Expected 1 swing for options ${description}, found ${swings.length}`);
   }
-  return measurements[0];
+  const [{ startMs, emittedAtMs, ...measurement }] = swings;
+  return measurement;
 }
 
 function roundToTenth(value: number): number {
-  return Math.round(value * 10) / 10;
+  return roundToDecimals(value, 1);
 }
 
 function scaleTimeMs(timeMs: number, speedRatio: number): number {
@@ -85,13 +82,7 @@ function scaleToSpeed(measurement: SwingMeasurement, speedKmh: number): SwingMea
 }
 
 function memoizeFactory(createMeasurement: MeasurementFactory): MeasurementFactory {
-  const measurementsByKey = new Map<string, SwingMeasurement>();
-  return (...parameters) => {
-    const key = parameters.join();
-    const measurement = measurementsByKey.get(key) ?? createMeasurement(...parameters);
-    measurementsByKey.set(key, measurement);
-    return measurement;
-  };
+  return memoize(createMeasurement, (...parameters) => parameters.join());
 }
 
 /** Equal speeds share one measurement, so the samples of 100,000 swings fit in memory. */

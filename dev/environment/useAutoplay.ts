@@ -35,9 +35,10 @@ export function useAutoplay({
 
     function playSwingIfIdle(): void {
       if (fakeMotionSource.isPlaying()) return;
-      if (!workout) motionPlayer.playRandomSwing(swingOptions);
-      else {
+      if (workout) {
         motionPlayer.playSwing(drawWorkoutStroke(workout, { ...swingOptions, seed: Date.now() }));
+      } else {
+        motionPlayer.playRandomSwing(swingOptions);
       }
     }
 

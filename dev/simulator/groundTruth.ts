@@ -15,7 +15,6 @@ const EVALUATION_STEP_MS = 1;
 export interface StrokeTruth {
   startMs: number;
   durationMs: number;
-  peakSpeedTimeMs: number;
   maxSpeedKmh: number;
   avgSpeedKmh: number;
   handSpeedAtPeakKmh: number;
@@ -70,7 +69,6 @@ export function computeStrokeTruth(
   return {
     startMs,
     durationMs: endMs - startMs,
-    peakSpeedTimeMs: fastestPoint.timeMs,
     maxSpeedKmh: fastestPoint.speedKmh,
     avgSpeedKmh: sum(points, (point) => point.speedKmh) / points.length,
     handSpeedAtPeakKmh: fastestPoint.handSpeedKmh,

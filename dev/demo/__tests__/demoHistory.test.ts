@@ -1,4 +1,4 @@
-import { extent, mean } from 'd3-array';
+import { max, mean, min } from 'd3-array';
 
 import { SPORT_IDS } from '@/logic/models/sport';
 import { SESSION_FORMAT, SWING_FORMAT } from '@/storage/formats/entityFormats';
@@ -13,8 +13,11 @@ it('creates the requested number of distinct swings', () => {
   expect(new Set(swings.map((swing) => swing.id)).size).toBe(300);
 });
 
-it('creates values that satisfy the storage schemas', () => {
+it('creates swings that satisfy the storage schema', () => {
   expect(swings.map((swing) => roundTripValue(swing, SWING_FORMAT))).toEqual(swings);
+});
+
+it('creates sessions that satisfy the storage schema', () => {
   expect(sessions.map((session) => roundTripValue(session, SESSION_FORMAT))).toEqual(sessions);
 });
 
@@ -22,11 +25,14 @@ it('includes every sport', () => {
   expect(new Set(swings.map((swing) => swing.sportId))).toEqual(new Set(SPORT_IDS));
 });
 
-it('spans months and ends before the current time', () => {
-  const [firstMs, lastMs] = extent(swings, (swing) => Date.parse(swing.startedAt));
+it('starts over two months before the current time', () => {
+  expect(min(swings, (swing) => Date.parse(swing.startedAt))).toBeLessThan(
+    Date.parse('2026-01-01'),
+  );
+});
 
-  expect(firstMs).toBeLessThan(Date.parse('2026-01-01'));
-  expect(lastMs).toBeLessThan(NOW_MS);
+it('ends before the current time', () => {
+  expect(max(swings, (swing) => Date.parse(swing.startedAt))).toBeLessThan(NOW_MS);
 });
 
 it('records the number of swings in each session', () => {

@@ -16,14 +16,18 @@ it('gives each player of a full roster a distinct name', () => {
   expect(new Set(createDemoPlayers(199).map((player) => player.name)).size).toBe(199);
 });
 
-it('spans over three months and ends before the current time', () => {
+describe('the swings', () => {
   const nowMs = Date.parse('2026-03-14T09:00:00Z');
-
   const { swings } = createDemoSquad(2, nowMs);
-
   const [firstMs, lastMs] = extent(swings, (swing) => Date.parse(swing.startedAt));
-  expect(firstMs).toBeLessThan(Date.parse('2025-12-14'));
-  expect(lastMs).toBeLessThan(nowMs);
+
+  it('start over three months before the current time', () => {
+    expect(firstMs).toBeLessThan(Date.parse('2025-12-14'));
+  });
+
+  it('end before the current time', () => {
+    expect(lastMs).toBeLessThan(nowMs);
+  });
 });
 
 it('stores a squad of twelve when it is imported twice', async () => {

@@ -80,6 +80,7 @@ it.each([
 });
 
 it('reads no specific force in free fall', () => {
+  // Sample 40 is at 400 ms, and the fall of 1 m lasts from 180 ms to 632 ms.
   const { ax, ay, az } = recordMotion(createDrop({ spinRadS: 0 }))[40];
 
   expect(Math.hypot(ax, ay, az)).toBeCloseTo(0, 4);
@@ -87,6 +88,7 @@ it('reads no specific force in free fall', () => {
 
 it('reads a specific force in flight that grows with the square of the spin', () => {
   const [slowMs2, fastMs2] = [10, 20].map((spinRadS) => {
+    // A toss of 6 m is in flight from 180 ms to 2392 ms, which includes samples 20 to 230.
     const flightSamples = recordMotion(createToss({ heightM: 6, spinRadS })).slice(20, 230);
     return Math.max(...flightSamples.map(({ ax, ay, az }) => Math.hypot(ax, ay, az)));
   });

@@ -29,7 +29,7 @@ it('reads only gravity, on +z, at rest', () => {
 
 it('reads ω²r toward the pivot in uniform circular motion', () => {
   expect(recordMotion(UNIFORM_CIRCLE)[5]).toMatchObject({
-    ax: expect.closeTo(-50, 4),
+    ax: expect.closeTo(-(10 ** 2) * 0.5, 4),
     ay: expect.closeTo(0, 4),
     az: expect.closeTo(9.81, 4),
     gz: expect.closeTo(10, 4),
@@ -79,6 +79,7 @@ it('jitters the sample interval within the configured fraction', () => {
   const intervalsMs = pairs(samples, (previous, next) => next.t - previous.t);
 
   expect(deviation(intervalsMs)).toBeGreaterThan(1);
+  // Each end of a 20 ms interval moves by up to 4 ms.
   expect(min(intervalsMs)).toBeGreaterThan(12);
   expect(max(intervalsMs)).toBeLessThan(28);
 });
