@@ -15,8 +15,8 @@ type MeasuredMetric = Metric & { value: number };
 
 export const PERCENT_FORMAT = { unit: '%', decimalCount: 1 };
 
-/** Returns the fields of a metric that is a share of `totalCount`. */
-export function describeShare(count: number, totalCount: number): Omit<Metric, 'name'> {
+/** Returns the fields of a metric that is `count` as a percentage of `totalCount`. */
+export function describePercentage(count: number, totalCount: number): Omit<Metric, 'name'> {
   return {
     value: (100 * count) / totalCount,
     ...PERCENT_FORMAT,

@@ -17,12 +17,10 @@ const expectedSwingSchema = z.object({
   isSaturated: z.boolean(),
 });
 
-/** A swing as optical motion capture measured it. The last three fields are for golf only. */
+/** A swing as optical motion capture measured it. The last two fields are for golf only. */
 const referenceSwingSchema = z.object({
   peakMs: z.number(),
-  modelSpeedKmh: z.number().positive(),
   maxHandSpeedKmh: z.number().positive(),
-  clubheadSpeedKmh: z.number().positive().optional(),
   backswingMs: z.number().positive().optional(),
   downswingMs: z.number().positive().optional(),
 });
@@ -49,6 +47,7 @@ const entrySchema = z.discriminatedUnion('category', [
   recordingSchema.extend({ category: z.literal('stationary') }),
 ]);
 
+/** Applies the default `category`, which the discriminator of `entrySchema` cannot have. */
 const categorizedEntrySchema = z.looseObject({ category: z.string().default('simulated') });
 
 type InferredEntry =

@@ -15,7 +15,7 @@ function containsTime({ startMs, durationMs }: SwingSpan, timeMs: number): boole
   );
 }
 
-/** Pairs swings with labels one to one. A swing at an ambiguous time counts neither way. */
+/** Pairs swings with labels one to one. An unmatched swing at an ambiguous time is ignored. */
 export function matchSwings<Swing extends SwingSpan>(
   swings: readonly Swing[],
   labelTimesMs: readonly number[],

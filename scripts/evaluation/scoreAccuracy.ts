@@ -4,7 +4,7 @@ import { replaySamples } from '@dev/simulator/replaySamples';
 
 import { matchSwings } from './matchSwings';
 import type { Recording } from './recordings';
-import { describeShare, type Metric } from '../cli/metrics';
+import { describePercentage, type Metric } from '../cli/metrics';
 
 interface SwingError {
   speedErrorPercent: number;
@@ -36,8 +36,8 @@ function describeSpeedError(errors: readonly SwingError[]): Omit<Metric, 'name'>
   return { value, unit: '%', decimalCount: 2, detail: `${errors.length} swings` };
 }
 
-function describeFlaggedShare(errors: readonly SwingError[]): Omit<Metric, 'name'> {
-  return describeShare(errors.filter((error) => error.isFlagged).length, errors.length);
+function describeFlaggedPercentage(errors: readonly SwingError[]): Omit<Metric, 'name'> {
+  return describePercentage(errors.filter((error) => error.isFlagged).length, errors.length);
 }
 
 export function scoreAccuracy(recordings: readonly Recording<'simulated'>[]): Metric[] {
@@ -49,7 +49,7 @@ export function scoreAccuracy(recordings: readonly Recording<'simulated'>[]): Me
   return [
     {
       name: 'Simulated swings found',
-      ...describeShare(errors.length, expectedCount),
+      ...describePercentage(errors.length, expectedCount),
       target: { min: 100 },
     },
     {
@@ -62,8 +62,12 @@ export function scoreAccuracy(recordings: readonly Recording<'simulated'>[]): Me
       ...describeSpeedError(saturated),
       target: { max: 2.5 },
     },
-    { name: 'Saturated swings flagged', ...describeFlaggedShare(saturated), target: { min: 100 } },
-    { name: 'In-range swings flagged', ...describeFlaggedShare(inRange) },
+    {
+      name: 'Saturated swings flagged',
+      ...describeFlaggedPercentage(saturated),
+      target: { min: 100 },
+    },
+    { name: 'In-range swings flagged', ...describeFlaggedPercentage(inRange) },
     {
       name: 'Mean duration error',
       value: durationErrorMs,

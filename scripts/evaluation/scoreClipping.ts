@@ -9,7 +9,7 @@ import { replaySamples } from '@dev/simulator/replaySamples';
 
 import { matchSwings } from './matchSwings';
 import type { Recording } from './recordings';
-import { describeShare, PERCENT_FORMAT, type Metric } from '../cli/metrics';
+import { describePercentage, PERCENT_FORMAT, type Metric } from '../cli/metrics';
 
 interface SensorRange {
   name: string;
@@ -140,18 +140,18 @@ function scoreFlags(baselines: readonly Baseline[]): Metric[] {
   return [
     {
       name: `Swings flagged at ${name}`,
-      ...describeFlaggedShare(clippedSwings),
+      ...describeFlaggedPercentage(clippedSwings),
       target: { min: 100 },
     },
     {
       name: 'Unclipped swings flagged',
-      ...describeFlaggedShare(inRangeSwings),
+      ...describeFlaggedPercentage(inRangeSwings),
     },
   ];
 }
 
-function describeFlaggedShare(swings: readonly DetectedSwing[]): Omit<Metric, 'name'> {
-  return describeShare(swings.filter((swing) => swing.isSaturated).length, swings.length);
+function describeFlaggedPercentage(swings: readonly DetectedSwing[]): Omit<Metric, 'name'> {
+  return describePercentage(swings.filter((swing) => swing.isSaturated).length, swings.length);
 }
 
 /** Clips the gyroscope at half its peak during the first swing, and compares the second swing. */

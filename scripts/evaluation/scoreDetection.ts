@@ -9,7 +9,7 @@ import { replaySamples, type ReplayedSwing } from '@dev/simulator/replaySamples'
 
 import { matchSwings } from './matchSwings';
 import type { Recording } from './recordings';
-import { describeShare, PERCENT_FORMAT, type Metric } from '../cli/metrics';
+import { describePercentage, PERCENT_FORMAT, type Metric } from '../cli/metrics';
 
 const OVERHEAD_FILE_PATTERN = /serve|overhead/;
 /** The files of one golfer differ only in this suffix. */
@@ -54,7 +54,7 @@ function scoreRecall(results: readonly DetectionResult[]): Metric[] {
     const labelCount = sum(sportResults, ({ recording }) => recording.swingTimesMs.length);
     return {
       name: `Recall, ${sportId}`,
-      ...describeShare(getFoundSwings(sportResults).length, labelCount),
+      ...describePercentage(getFoundSwings(sportResults).length, labelCount),
     };
   });
   const recalls = sportMetrics.map((metric) => metric.value ?? NaN);
@@ -73,7 +73,11 @@ function scoreRecall(results: readonly DetectionResult[]): Metric[] {
 function scorePrecision(results: readonly DetectionResult[]): Metric {
   const foundCount = getFoundSwings(results).length;
   const detectedCount = foundCount + sum(results, (result) => result.falseSwingCount);
-  return { name: 'Precision', ...describeShare(foundCount, detectedCount), target: { min: 99.5 } };
+  return {
+    name: 'Precision',
+    ...describePercentage(foundCount, detectedCount),
+    target: { min: 99.5 },
+  };
 }
 
 function scoreDurationRatio(results: readonly DetectionResult[]): Metric {
@@ -145,17 +149,17 @@ function scoreStrokeSide(results: readonly DetectionResult[]): Metric[] {
   return [
     {
       name: 'Groundstrokes labelled with a side',
-      ...describeShare(labelled.length, groundstrokes.length),
+      ...describePercentage(labelled.length, groundstrokes.length),
       target: { min: 90 },
     },
     {
       name: 'Side labels correct',
-      ...describeShare(correct.length, labelled.length),
+      ...describePercentage(correct.length, labelled.length),
       target: { min: 98 },
     },
     {
       name: 'Serves and overheads unlabelled',
-      ...describeShare(unlabelledOverheads.length, overheads.length),
+      ...describePercentage(unlabelledOverheads.length, overheads.length),
     },
   ];
 }

@@ -5,7 +5,7 @@ import { SPORT_IDS } from '@/logic/models/sport';
 import { replaySamples, type ReplayResult } from '@dev/simulator/replaySamples';
 
 import type { Recording } from './recordings';
-import { describeShare, type Metric } from '../cli/metrics';
+import { describePercentage, type Metric } from '../cli/metrics';
 
 /** The negative files of this data set are gestures. All others are locomotion. */
 const GESTURE_DIRECTORY = 'utd_mhad/';
@@ -69,8 +69,8 @@ export function scoreNegatives(recordings: readonly Recording<'negative'>[]): Me
 export function scoreHandling(recordings: readonly Recording<'handling'>[]): Metric[] {
   const results = replayInEverySport(recordings);
   const savedCount = results.filter(({ swings }) => swings.length > 0).length;
-  const share = describeShare(savedCount, results.length);
-  return [{ name: 'Handling replays that save a swing', ...share, target: { max: 1 } }];
+  const percentage = describePercentage(savedCount, results.length);
+  return [{ name: 'Handling replays that save a swing', ...percentage, target: { max: 1 } }];
 }
 
 function isRejectedAsGentle({ samples, sport }: Recording<'gentle'>): boolean {
@@ -79,6 +79,9 @@ function isRejectedAsGentle({ samples, sport }: Recording<'gentle'>): boolean {
 }
 
 export function scoreGentleStrokes(recordings: readonly Recording<'gentle'>[]): Metric[] {
-  const share = describeShare(recordings.filter(isRejectedAsGentle).length, recordings.length);
-  return [{ name: 'Gentle strokes with a hint', ...share, target: { min: 100 } }];
+  const percentage = describePercentage(
+    recordings.filter(isRejectedAsGentle).length,
+    recordings.length,
+  );
+  return [{ name: 'Gentle strokes with a hint', ...percentage, target: { min: 100 } }];
 }

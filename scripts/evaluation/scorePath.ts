@@ -5,7 +5,7 @@ import type { SwingPath } from '@/logic/models/swing';
 import { computePathErrorM } from '@dev/simulator/pathError';
 
 import type { OpticalSwing } from './opticalSwings';
-import { describeShare, PERCENT_FORMAT, type Metric } from '../cli/metrics';
+import { describePercentage, PERCENT_FORMAT, type Metric } from '../cli/metrics';
 
 const CM_PER_M = 100;
 
@@ -46,7 +46,7 @@ export function scorePath(opticalSwings: readonly OpticalSwing[]): Metric[] {
   return [
     {
       name: 'Optical swings with a path',
-      ...describeShare(swingsWithPath.length, opticalSwings.length),
+      ...describePercentage(swingsWithPath.length, opticalSwings.length),
       target: { min: 95 },
     },
     ...groups(swingsWithPath, ({ sport }) => sport).map(([sport, swings]) =>

@@ -1,7 +1,7 @@
 import { CALIBRATION_DURATION_MS, evaluateCalibration } from '@/logic/motion/calibration';
 
 import type { Recording } from './recordings';
-import { describeShare, type Metric } from '../cli/metrics';
+import { describePercentage, type Metric } from '../cli/metrics';
 
 /** A device can still move in the first seconds of a recording. */
 const CALIBRATION_DELAY_MS = 2000;
@@ -15,6 +15,8 @@ function isStill({ samples }: Recording<'stationary'>): boolean {
 }
 
 export function scoreStillness(recordings: readonly Recording<'stationary'>[]): Metric[] {
-  const share = describeShare(recordings.filter(isStill).length, recordings.length);
-  return [{ name: 'Stationary recordings still from 2 s to 4 s', ...share, target: { min: 100 } }];
+  const percentage = describePercentage(recordings.filter(isStill).length, recordings.length);
+  return [
+    { name: 'Stationary recordings still from 2 s to 4 s', ...percentage, target: { min: 100 } },
+  ];
 }

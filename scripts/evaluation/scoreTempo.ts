@@ -3,7 +3,7 @@ import { mean } from 'd3-array';
 import type { SwingTempo } from '@/logic/models/swing';
 
 import type { OpticalSwing } from './opticalSwings';
-import { describeShare, type Metric } from '../cli/metrics';
+import { describePercentage, type Metric } from '../cli/metrics';
 
 /** Ignores the swings in which the tempo or its reference is absent. */
 function computeMeanErrorMs(
@@ -22,7 +22,7 @@ export function scoreTempo(opticalSwings: readonly OpticalSwing[]): Metric[] {
   return [
     {
       name: 'Optical golf swings with a tempo',
-      ...describeShare(tempoCount, golfSwings.length),
+      ...describePercentage(tempoCount, golfSwings.length),
       target: { min: 100 },
     },
     {

@@ -21,6 +21,6 @@ it('counts a second swing at the same label as false', () => {
   expect(matchSwings([SWING, secondSwing], [1400]).falseSwings).toEqual([secondSwing]);
 });
 
-it('counts a swing at an ambiguous time neither way', () => {
+it('ignores a swing at an ambiguous time', () => {
   expect(matchSwings([SWING], [], [1200])).toEqual({ matches: [], falseSwings: [] });
 });

@@ -13,7 +13,6 @@ const MEASURED_SWING: OpticalSwing = {
   ],
   reference: {
     peakMs: 1100,
-    modelSpeedKmh: 90,
     maxHandSpeedKmh: 20,
     backswingMs: 900,
     downswingMs: 300,
@@ -40,11 +39,12 @@ const SWINGS = [
 
 it.each([
   ['Optical swings with a path', 50],
+  // Once the paths are centred, each end is 10 cm from its true position.
   ['Mean path error, golf', 10],
-  ['Mean error of the top hand speed', 5],
+  ['Mean error of the top hand speed', 100 * (21 / 20 - 1)],
   ['Optical golf swings with a tempo', 50],
-  ['Mean backswing error', 30],
-  ['Mean downswing error', 10],
+  ['Mean backswing error', 900 - 870],
+  ['Mean downswing error', 310 - 300],
 ])('scores "%s" as %d', (name, expectedValue) => {
   const metrics = [...scorePath(SWINGS), ...scoreTempo(SWINGS)];
 

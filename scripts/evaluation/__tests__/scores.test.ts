@@ -56,10 +56,10 @@ it('compares durations only within the files of one golfer', () => {
     return buildRecording({ file, sport: 'golf', samples });
   });
 
-  expect(getValue(scoreDetection(recordings), 'One golfer')).toBeCloseTo(1.5, 1);
+  expect(getValue(scoreDetection(recordings), 'One golfer')).toBeCloseTo(600 / 400, 1);
 });
 
-it('leaves a swing under twice the trigger out of the median latency', () => {
+it('excludes a swing under twice the trigger from the median latency', () => {
   const samples = recordPulses([{ startMs: 2000, durationMs: 400, peakAccelMs2: 35 }]);
 
   const metrics = scoreDetection([buildRecording({ samples })]);
@@ -69,7 +69,7 @@ it('leaves a swing under twice the trigger out of the median latency', () => {
   );
 });
 
-it('scores handling as the share of replays that save a swing', () => {
+it('scores handling as the percentage of replays that save a swing', () => {
   const metrics = scoreHandling([buildRecording(), buildRecording({ samples: REST_SAMPLES })]);
 
   expect(getValue(metrics, 'Handling')).toBe(50);
@@ -117,10 +117,11 @@ it('takes the duration error as an absolute value', () => {
 
   const metrics = scoreAccuracy([{ ...buildRecording(), expectedSwings }]);
 
-  expect(getValue(metrics, 'Mean duration error')).toBeCloseTo(52, -1);
+  expect(getValue(metrics, 'Mean duration error')).toBeCloseTo(400 - 348, -1);
 });
 
 it('scores tilt only on reference rows with movement and a finite quaternion', () => {
+  // The first row is a rotation of 90° about x, and the samples are level.
   const referenceRows = [
     { t: 100, qw: Math.SQRT1_2, qx: Math.SQRT1_2, qy: 0, qz: 0, movement: 1 },
     { t: 110, qw: 1, qx: 0, qy: 0, qz: 0, movement: 0 },
