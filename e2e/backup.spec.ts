@@ -49,7 +49,7 @@ for (const { screenName, url, buttonName } of [
   });
 }
 
-test('a file that is not a backup is refused', async ({ app, page }) => {
+test('a file that is not a backup is rejected', async ({ app, page }) => {
   await app.openApp({ url: '/data' });
 
   await chooseBackupFile(page, 'notes');

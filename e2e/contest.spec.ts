@@ -4,7 +4,7 @@ import { DOUBLE_TAP_INTERVAL_MS } from '@/logic/doubleTap';
 import { createDemoPlayers } from '@dev/demo/demoPlayers';
 import { buildSquadContestSeed } from '@dev/fixtures/contestBuilders';
 
-import { doubleTapControl } from './support/gestures';
+import { doubleTapControl, LONG_PRESS_DURATION_MS } from './support/gestures';
 import { getButton, pressButton } from './support/steps';
 import { expect, test } from './support/test';
 import { SMALL_PHONE_VIEWPORT } from './support/viewports';
@@ -40,7 +40,7 @@ test('a long press does not pause a turn', async ({ app, page }) => {
   // Otherwise the press would be ignored as the second half of a double tap.
   await page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
 
-  await getButton(page, 'Pause').click({ delay: 700 });
+  await getButton(page, 'Pause').click({ delay: LONG_PRESS_DURATION_MS });
 
   await expect(getButton(page, 'Pause')).toBeVisible();
 });

@@ -67,7 +67,7 @@ test('a replay of 700 ms lasts four times as long', async ({ page }) => {
   await pressButton(page, 'Replay in slow motion');
 
   await expect(page.getByRole('slider')).toHaveAttribute('aria-valuenow', '700');
-  expect(Date.now() - startMs).toBeGreaterThan(2800);
+  expect(Date.now() - startMs).toBeGreaterThan(4 * 700);
 });
 
 test('a replay can be paused before its end', async ({ page }) => {

@@ -5,6 +5,7 @@ import { buildSwing } from '@dev/fixtures/builders';
 import {
   deleteSwingRow,
   getButton,
+  getOption,
   getSwingRows,
   pressButton,
   scrollToEnd,
@@ -53,7 +54,7 @@ test('two toasts at once do not cover the sport chips', async ({ app, page }) =>
   await app.playSwing({ speedKmh: 108 });
 
   const toast = page.getByRole('alert').filter({ hasText: 'New record' });
-  const chip = page.getByRole('radio', { name: 'Tennis', exact: true });
+  const chip = getOption(page, 'Tennis');
   expect(await getVerticalGap(toast, chip)).toBeGreaterThanOrEqual(0);
 });
 

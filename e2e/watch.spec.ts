@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
+import type { AppFixtures } from './support/appDriver';
 import { tapControl } from './support/gestures';
-import { getOption, pressButton, selectOption, selectTab } from './support/steps';
+import { getButton, getOption, pressButton, selectOption, selectTab } from './support/steps';
 import { expect, test } from './support/test';
 import { DESKTOP_VIEWPORT, SMALL_PHONE_VIEWPORT } from './support/viewports';
 
@@ -15,7 +16,20 @@ async function pressWatchButton(page: Page, name: string) {
 
 /** Both faces have a Start and a Stop. */
 function getPhoneButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).and(page.locator(':not(aside *)'));
+  return getButton(page, name).and(page.locator(':not(aside *)'));
+}
+
+/** Measures two swings while the watch is unreachable, and resolves when the phone has both. */
+async function deliverQueuedSwings({ app, page }: AppFixtures) {
+  await pressWatchButton(page, 'Start');
+  await app.setWatchTransportState('unreachable');
+  await app.queueWatchSwing(80);
+  await app.queueWatchSwing(95);
+  await getWatchFace(page)
+    .getByText(/^2 swings/)
+    .waitFor();
+  await app.setWatchTransportState('reachable');
+  await expect(page.getByText('2 swings received from your watch')).toBeVisible();
 }
 
 test.describe('beside the phone', () => {
@@ -27,13 +41,21 @@ test.describe('beside the phone', () => {
     await expect(getOption(page, 'Watch: Connected')).toBeVisible();
   });
 
-  test('both faces show a denied workout permission and stay connected', async ({ app, page }) => {
+  test('both faces show a denied workout permission', async ({ app, page }) => {
     await app.setWatchWorkoutError('workoutPermissionDenied');
 
     await pressWatchButton(page, 'Start');
 
     await expect(getWatchFace(page).getByText('Allow Workouts')).toBeVisible();
     await expect(page.getByText('Your watch needs the Workouts permission.')).toBeVisible();
+  });
+
+  test('both faces stay connected after a denied workout permission', async ({ app, page }) => {
+    await app.setWatchWorkoutError('workoutPermissionDenied');
+
+    await pressWatchButton(page, 'Start');
+    await page.getByText('Your watch needs the Workouts permission.').waitFor();
+
     await expect(getWatchFace(page).getByLabel('Phone, Connected')).toBeVisible();
     await expect(getOption(page, 'Watch: Connected')).toBeVisible();
   });
@@ -47,20 +69,12 @@ test.describe('beside the phone', () => {
     await expect(page.getByText('Another workout is running on your watch.')).toBeVisible();
   });
 
-  test('swings made out of range are saved when the watch returns', async ({ app, page }) => {
-    await pressWatchButton(page, 'Start');
-    await app.setWatchTransportState('unreachable');
-    await app.queueWatchSwing(80);
-    await app.queueWatchSwing(95);
-    await getWatchFace(page)
-      .getByText(/^2 swings/)
-      .waitFor();
+  test('swings queued while unreachable are stored after a reconnection', async ({ app, page }) => {
+    await deliverQueuedSwings({ app, page });
 
-    await app.setWatchTransportState('reachable');
-
-    await expect(page.getByText('2 swings received from your watch')).toBeVisible();
     await app.reloadApp();
     await selectTab(page, 'History');
+
     await expect(page.getByRole('button', { name: 'Tennis session, 2 swings' })).toBeVisible();
   });
 
@@ -76,7 +90,7 @@ test.describe('beside the phone', () => {
     await expect(page.getByRole('button', { name: /New record/ })).toBeVisible();
   });
 
-  test('both faces show Not connected after silence', async ({ app, page }) => {
+  test('both faces show Not connected after the link times out', async ({ app, page }) => {
     await app.setWatchTransportState('unreachable');
 
     await expect(getOption(page, 'Watch: Not connected')).toBeVisible();

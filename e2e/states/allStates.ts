@@ -6,7 +6,7 @@ import type { ScreenState } from './screenState';
 import { SETTINGS_STATES } from './settingsStates';
 import { WORKOUT_STATES } from './workoutStates';
 
-/** Every screen and main sheet. Each is checked in all languages, at 200 % text and for access. */
+/** Every screen and main sheet. Checked in all languages, at 200 % text and for accessibility. */
 export const SCREEN_STATES: ScreenState[] = [
   ...MEASURE_STATES,
   ...HISTORY_STATES,

@@ -63,7 +63,7 @@ export const SETTINGS_STATES: ScreenState[] = [
     expectedButton: 'Create backup file',
   },
   {
-    name: 'a refused backup file',
+    name: 'a rejected backup file',
     seed,
     url: '/data',
     steps: [

@@ -11,6 +11,9 @@ const TAP_DURATION_MS = 40;
 /** An ignored tap has no effect to wait for. An accepted one has shown its effect by this time. */
 const TAP_EFFECT_TIMEOUT_MS = 400;
 
+/** Longer than the 500 ms above which a press is ignored while measuring. */
+export const LONG_PRESS_DURATION_MS = 700;
+
 export const POINTER_TYPES = ['mouse', 'touch'] as const;
 
 interface Point {

@@ -12,7 +12,7 @@ export interface SportProfile {
   maxTailMs: number;
   /** Distance from the hand to the point of impact. */
   leverM: number;
-  /** Share of the rotation about the hand that reaches the point of impact, from 0 to 1. */
+  /** Fraction of the rotation about the hand that reaches the point of impact, from 0 to 1. */
   wristWeight: number;
   /** A faster reading means that the device moved in the hand. */
   maxPlausibleSpeedKmh: number;

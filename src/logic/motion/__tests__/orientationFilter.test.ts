@@ -55,7 +55,7 @@ it('bounds the tilt error that gyroscope bias causes', () => {
   expect(Math.max(...computeTiltErrorsDeg(motion, samples))).toBeLessThan(4);
 });
 
-it('recovers within three seconds at rest from a rotation that was measured wrongly', () => {
+it('recovers within three seconds at rest from a spurious rotation', () => {
   const motion = createRest(8100);
   const samples = recordMotion(motion).map((sample) =>
     sample.t > 5000 && sample.t <= 5100 ? { ...sample, gx: 8 } : sample,

@@ -13,7 +13,6 @@ import {
   surroundWithRest,
 } from './scenarios';
 import { SPORT_IDS } from '../../models/sport';
-import { MAX_SWING_SAMPLE_COUNT } from '../../models/swing';
 
 describe.each(SPORT_IDS)('a %s swing', (sportId) => {
   const motion = surroundWithRest(createSwing({ sportId }));
@@ -112,6 +111,6 @@ describe('the stored samples', () => {
     const { swings } = replayPulses([pulse], 'golf');
 
     expect(swings[0].durationMs).toBeGreaterThan(2400);
-    expect(swings[0].samples.length).toBeLessThanOrEqual(MAX_SWING_SAMPLE_COUNT);
+    expect(swings[0].samples.length).toBeLessThanOrEqual(400);
   });
 });

@@ -9,7 +9,7 @@ import { extendStroke, findDecayedFrame, isNearPeak, startStroke, type Stroke } 
 const END_HOLD_MS = 150;
 /** Acceleration that returns this soon has dipped inside one stroke. No recovery is this fast. */
 const MAX_DIP_MS = 200;
-/** The decay level sinks with the trough, so a tail that still falls reads this much too long. */
+/** The decay level follows the trough, so a tail that still falls is overestimated by this ratio. */
 const UNFINISHED_TAIL_RATIO = 1.3;
 /** Twice the longest swing. Unbroken motion is cut here, so a stroke fits in the frame history. */
 const STROKE_TIMEOUT_MS = 5000;
