@@ -5,8 +5,8 @@ import { selectStrokeSpeedKmh, type LiveSpeedStore } from '@/store/liveSpeed/liv
 
 interface StrokeSpeedOptions {
   liveSpeedStore: LiveSpeedStore;
-  /** The max speed of the session's last swing. A new value ends the stroke. */
-  lastSpeedKmh: number | null;
+  /** The id of the session's last swing. A new id ends the stroke. */
+  lastSwingId: string | undefined;
   /** Keeps a hidden screen from rendering for each speed. */
   isPaused?: boolean;
 }
@@ -14,12 +14,12 @@ interface StrokeSpeedOptions {
 /** Returns the live speed from a stroke's start until its result, and null at any other time. */
 export function useStrokeSpeedKmh({
   liveSpeedStore,
-  lastSpeedKmh,
+  lastSwingId,
   isPaused,
 }: StrokeSpeedOptions): number | null {
   useEffect(() => {
-    if (lastSpeedKmh !== null) liveSpeedStore.getState().markResult();
-  }, [liveSpeedStore, lastSpeedKmh]);
+    if (lastSwingId !== undefined) liveSpeedStore.getState().markResult();
+  }, [liveSpeedStore, lastSwingId]);
 
   return useStore(liveSpeedStore, (state) => (isPaused ? null : selectStrokeSpeedKmh(state)));
 }

@@ -36,7 +36,7 @@ interface WorkoutGaugeProps {
 export function WorkoutGauge(props: WorkoutGaugeProps): ReactNode {
   const { workout, swings } = props;
   const sportId = useSelectedSport();
-  const lastSpeedKmh = swings.at(-1)?.maxSpeedKmh;
+  const lastSwing = swings.at(-1);
 
   return (
     <GaugeFrame
@@ -44,16 +44,16 @@ export function WorkoutGauge(props: WorkoutGaugeProps): ReactNode {
         workout.rest ? (
           <RestGauge rest={workout.rest} scale={scale} />
         ) : (
-          <SpeedGauge lastSpeedKmh={lastSpeedKmh ?? null} scale={scale} />
+          <SpeedGauge lastSwing={lastSwing} scale={scale} />
         )
       }
     >
       <RadarEstimate
-        speedKmh={workout.rest ? undefined : lastSpeedKmh}
+        speedKmh={workout.rest ? undefined : lastSwing?.maxSpeedKmh}
         sportId={sportId}
         align="center"
       />
-      {sportId === 'golf' && <TempoCaption tempo={swings.at(-1)?.tempo} />}
+      {sportId === 'golf' && <TempoCaption tempo={lastSwing?.tempo} />}
       <PhasePrompt {...props} />
     </GaugeFrame>
   );

@@ -34,14 +34,14 @@ export function SpeedReading({ controller }: ControllerProps): ReactNode {
   const { faceStore, liveSpeedStore } = controller;
   const { translate, unit } = useLocalization();
   const statusText = useStore(faceStore, (state) => getStatusText(state, translate));
-  const lastSpeedKmh = useStore(faceStore, (state) => state.lastSwing?.maxSpeedKmh ?? null);
-  const strokeSpeedKmh = useStrokeSpeedKmh({ liveSpeedStore, lastSpeedKmh });
+  const lastSwing = useStore(faceStore, (state) => state.lastSwing);
+  const strokeSpeedKmh = useStrokeSpeedKmh({ liveSpeedStore, lastSwingId: lastSwing?.id });
 
   return (
     <View accessible style={styles.reading}>
       <View style={styles.speed}>
         <SpeedDigits
-          speedKmh={strokeSpeedKmh ?? lastSpeedKmh}
+          speedKmh={strokeSpeedKmh ?? lastSwing?.maxSpeedKmh ?? null}
           color="accentText"
           scale={READING_SCALE}
         />

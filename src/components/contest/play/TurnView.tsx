@@ -27,7 +27,6 @@ export function TurnView({ contest, swings }: ActiveContestProps): ReactNode {
   const pauseTurn = useContestStore((state) => state.pauseTurn);
   const [turn] = contest.pendingTurns;
   const turnSwings = selectTurnSwings(swings, turn);
-  const lastSpeedKmh = turnSwings.at(-1)?.maxSpeedKmh ?? null;
   const remainingSwingCount = countRemainingSwings(contest, swings, turn);
 
   return (
@@ -35,7 +34,7 @@ export function TurnView({ contest, swings }: ActiveContestProps): ReactNode {
       <MeasureScrollView>
         <StorageNotice />
         <GaugeFrame
-          renderGauge={(scale) => <SpeedGauge lastSpeedKmh={lastSpeedKmh} scale={scale} />}
+          renderGauge={(scale) => <SpeedGauge lastSwing={turnSwings.at(-1)} scale={scale} />}
         >
           <LiveText variant="button" color={isMeasuring ? 'success' : 'accentText'} align="center">
             {isMeasuring

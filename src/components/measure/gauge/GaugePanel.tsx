@@ -14,11 +14,7 @@ export function GaugePanel({ lastSwing }: { lastSwing: SwingSummary | undefined 
   const sportId = useSelectedSport();
 
   return (
-    <GaugeFrame
-      renderGauge={(scale) => (
-        <SpeedGauge lastSpeedKmh={lastSwing?.maxSpeedKmh ?? null} scale={scale} />
-      )}
-    >
+    <GaugeFrame renderGauge={(scale) => <SpeedGauge lastSwing={lastSwing} scale={scale} />}>
       <RadarEstimate speedKmh={lastSwing?.maxSpeedKmh} sportId={sportId} align="center" />
       <StatusLine />
       <GaugeLegend lastSwing={lastSwing} />

@@ -10,6 +10,7 @@ import { useStrokeSpeedKmh } from '@/hooks/useStrokeSpeedKmh';
 import { useColors } from '@/hooks/useTheme';
 import { joinSpokenDetails } from '@/i18n/joinDetails';
 import { getGaugeMaximum } from '@/logic/gaugeRange';
+import type { SwingSummary } from '@/logic/models/swing';
 import { convertFromKmh } from '@/logic/speedUnits';
 
 import { GaugeArc } from './GaugeArc';
@@ -18,14 +19,13 @@ import { GaugeMarkers } from './GaugeMarkers';
 import { GaugeTexts } from './GaugeTexts';
 
 interface SpeedGaugeProps {
-  /** The max speed of the session's last swing. */
-  lastSpeedKmh: number | null;
+  lastSwing: SwingSummary | undefined;
   /** Relative to `GAUGE_SIZE`. */
   scale: number;
 }
 
-/** Shows the live speed during a stroke, and `lastSpeedKmh` at any other time. */
-export function SpeedGauge({ lastSpeedKmh, scale }: SpeedGaugeProps): ReactNode {
+/** Shows the live speed during a stroke, and the max speed of `lastSwing` at any other time. */
+export function SpeedGauge({ lastSwing, scale }: SpeedGaugeProps): ReactNode {
   const colors = useColors();
   const { translate, formatSpeed, unit } = useLocalization();
   const { player, sportId } = useMeasuredSelection();
@@ -33,12 +33,12 @@ export function SpeedGauge({ lastSpeedKmh, scale }: SpeedGaugeProps): ReactNode 
   const goalKmh = useGoalKmh(sportId, player.id);
   const strokeSpeedKmh = useStrokeSpeedKmh({
     liveSpeedStore: useStores().liveSpeedStore,
-    lastSpeedKmh,
+    lastSwingId: lastSwing?.id,
     isPaused: !useIsFocused(),
   });
 
-  const speedKmh = strokeSpeedKmh ?? lastSpeedKmh;
-  const isHeld = strokeSpeedKmh === null && lastSpeedKmh !== null;
+  const speedKmh = strokeSpeedKmh ?? lastSwing?.maxSpeedKmh ?? null;
+  const isHeld = strokeSpeedKmh === null && lastSwing !== undefined;
   const label = translate(isHeld ? 'measure.lastSwing' : 'measure.liveSpeed');
   const maximum = getGaugeMaximum(sportId, unit, Math.max(recordKmh ?? 0, goalKmh ?? 0));
 
