@@ -42,6 +42,13 @@ defineScene('calibration-stalled', async ({ app, page }) => {
   await page.getByRole('button', { name: 'Retry' }).waitFor();
 });
 
+defineScene('calibration-save-failed', async ({ app, page }) => {
+  await app.openApp({ url });
+  await app.setDevOptions({ isWriteFailing: true });
+  await pressButton(page, 'Calibrate');
+  await page.getByText('Calibration not saved').waitFor();
+});
+
 defineScene('calibration-no-sensors', ({ app }) =>
   app.openApp({ url, devOptions: { isSensorAvailable: false } }),
 );

@@ -35,7 +35,7 @@ defineScene('radar-matched', async ({ app, page }) => {
   await pressButton(page, RADAR_ROW_NAME);
 });
 
-defineScene('radar-refused', async ({ app, page }) => {
+defineScene('radar-rejected', async ({ app, page }) => {
   await app.openApp({ ...GOLFER, url: `/swing/${swings[0].id}` });
   await pressButton(page, RADAR_ROW_NAME);
   await page.getByRole('textbox', { name: 'on a radar' }).fill('150');

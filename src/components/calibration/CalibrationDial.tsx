@@ -4,12 +4,12 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
-import type { CalibrationStatus } from '@/components/calibration/useCalibrationFlow';
 import { useColors } from '@/hooks/useTheme';
 import type { ColorName } from '@/theme/colors';
 
 import { LevelBubble } from './LevelBubble';
 import { DIAL_RADIUS, ProgressRing, RING_PROPS } from './ProgressRing';
+import type { CalibrationStatus } from './useCalibrationFlow';
 import { Icon, type Glyph } from '../ui/Icon';
 import { layoutStyles } from '../ui/layoutStyles';
 

@@ -1,13 +1,13 @@
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
-import { useCalibrationFlow } from '@/components/calibration/useCalibrationFlow';
 import { useLocalization } from '@/hooks/useLocalization';
 import { CALIBRATION_DURATION_MS } from '@/logic/motion/calibration';
 import { MS_PER_S } from '@/logic/motion/physics';
 import { SPACING } from '@/theme/metrics';
 
 import { CalibrationDial } from './CalibrationDial';
+import { useCalibrationFlow } from './useCalibrationFlow';
 import { closeScreen } from '../shell/navigation';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';

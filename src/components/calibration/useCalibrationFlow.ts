@@ -1,10 +1,9 @@
 import { useEffect, useState } from 'react';
 
+import { useServices } from '@/hooks/useServices';
+import { useCalibrationStore, useMeasurementStore } from '@/hooks/useStores';
 import type { CalibrationResult } from '@/logic/motion/calibration';
 import { startCalibrationCapture } from '@/store/measurement/calibrationCapture';
-
-import { useServices } from '../../hooks/useServices';
-import { useCalibrationStore, useMeasurementStore } from '../../hooks/useStores';
 
 export type CalibrationStatus =
   'ready' | 'sampling' | 'saved' | 'saveFailed' | Exclude<CalibrationResult['outcome'], 'valid'>;

@@ -45,7 +45,7 @@ export function ActivityPanel({ sessionStats }: ActivityPanelProps): ReactNode {
   if (!hasProblem && !sessionStats) return programmeCard || <ActivityCard swings={sportSwings} />;
   if (!hasProblem && programmeCard && isProgrammeSession) return programmeCard;
 
-  // A watch error can outlast many phone sessions, so it does not replace their notices.
+  // A watch error can persist across phone sessions, so it does not replace their notices.
   return (
     <>
       <WatchErrorCard />

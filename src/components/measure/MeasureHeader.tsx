@@ -15,10 +15,10 @@ export function MeasureHeader(): ReactNode {
   const { translate } = useLocalization();
   const hasSeveralPlayers = useHasSeveralPlayers();
   const isCompact = useIsCompactScreen();
-  const isTextEnlarged = useWindowDimensions().fontScale > 1;
+  const hasLargeText = useWindowDimensions().fontScale > 1;
 
   return (
-    <HeaderBar style={!isTextEnlarged && styles.singleLine}>
+    <HeaderBar style={!hasLargeText && styles.singleLine}>
       <PlayerSwitcher variant="title" />
       {!hasSeveralPlayers && (
         <AppText

@@ -42,12 +42,7 @@ export function SpeedDigits({ speedKmh, color, scale }: SpeedDigitsProps): React
       <ReadingText aria-hidden color={color} scale={scale}>
         {value.slice(0, -FRACTION_LENGTH)}
       </ReadingText>
-      <ReadingText
-        aria-hidden
-
-        color={color}
-        scale={scale * FRACTION_SCALE}
-      >
+      <ReadingText aria-hidden color={color} scale={scale * FRACTION_SCALE}>
         {value.slice(-FRACTION_LENGTH)}
       </ReadingText>
     </View>

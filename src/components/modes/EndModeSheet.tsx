@@ -4,7 +4,7 @@ import { useLocalization } from '@/hooks/useLocalization';
 import type { GuidedMode } from '@/store/modes/modeStore';
 
 import { ConfirmationSheet } from '../ui/screen/ConfirmationSheet';
-import { type SheetVisibilityProps } from '../ui/screen/Sheet';
+import type { SheetVisibilityProps } from '../ui/screen/Sheet';
 
 interface EndModeSheetProps extends SheetVisibilityProps {
   modeKind: GuidedMode['kind'];
@@ -13,11 +13,7 @@ interface EndModeSheetProps extends SheetVisibilityProps {
 }
 
 /** Asks whether to end a workout or a contest early. */
-export function EndModeSheet({
-  modeKind,
-
-  ...sheetProps
-}: EndModeSheetProps): ReactNode {
+export function EndModeSheet({ modeKind, ...sheetProps }: EndModeSheetProps): ReactNode {
   const { translate } = useLocalization();
 
   return (

@@ -18,8 +18,8 @@ import { ScreenFooter, ScreenScrollView } from '../ui/screen/Screen';
 const MIN_ILLUSTRATION_HEIGHT = 130;
 
 /**
- * The last step. Each choice is stored when it is made, so it outlasts Back and a restart. Setting
- * `onboardingDone` makes the root layout show Measure.
+ * The last step. Each choice is stored when it is made, so it persists across Back and a restart.
+ * Setting `onboardingDone` makes the root layout show Measure.
  */
 export function SportChoice(): ReactNode {
   const { translate } = useLocalization();

@@ -1,7 +1,6 @@
 import Radar from 'lucide-react-native/icons/radar';
 import type { ReactNode } from 'react';
 
-import { useRadarMatch, useRadarMatchSetter } from '@/components/radar/useRadarMatch';
 import { useTodayIndex } from '@/hooks/useClock';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useSportSwings } from '@/hooks/useSportSwings';
@@ -11,6 +10,7 @@ import { MIN_BASELINE_SWING_COUNT, selectBaselineSwings } from '@/logic/radar/ra
 import { computeGroupStats } from '@/logic/stats/speedStats';
 
 import { RadarForm } from './RadarForm';
+import { useRadarMatch, useRadarMatchSetter } from './useRadarMatch';
 import { HistoryLoadGate } from '../storage/HistoryLoadGate';
 import { StorageNotice } from '../storage/StorageNotice';
 import { AppText } from '../ui/AppText';

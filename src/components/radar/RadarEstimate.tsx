@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { useRadarMatch } from '@/components/radar/useRadarMatch';
 import { useLocalization } from '@/hooks/useLocalization';
 import type { SportId } from '@/logic/models/sport';
 import { estimateRadarKmh } from '@/logic/radar/radarMatch';
 
+import { useRadarMatch } from './useRadarMatch';
 import { AppText } from '../ui/AppText';
 
 interface RadarEstimateProps {

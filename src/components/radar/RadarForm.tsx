@@ -23,7 +23,7 @@ interface RadarFormProps {
   onSubmit: (match: RadarMatch) => void;
 }
 
-/** Takes a typed radar speed, and refuses an implausible one with the reason. */
+/** Takes a typed radar speed, and rejects an implausible one with the reason. */
 export function RadarForm({ measuredKmh, swingCount, onSubmit }: RadarFormProps): ReactNode {
   const styles = useStyles();
   const { translate, formatSpeed, formatWholeSpeed, unit } = useLocalization();

@@ -1,13 +1,13 @@
 import Radar from 'lucide-react-native/icons/radar';
 import type { ReactNode } from 'react';
 
-import { useRadarMatch } from '@/components/radar/useRadarMatch';
 import { useOwnerName } from '@/hooks/useDisplayName';
 import { useLocalization } from '@/hooks/useLocalization';
 import { joinDetails } from '@/i18n/joinDetails';
 import type { Swing } from '@/logic/models/swing';
 
 import { RadarEditor } from './RadarEditor';
+import { useRadarMatch } from './useRadarMatch';
 import { CardList } from '../ui/cards/CardList';
 import { LinkRow } from '../ui/cards/ListRow';
 import { Sheet } from '../ui/screen/Sheet';

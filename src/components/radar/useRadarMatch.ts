@@ -1,10 +1,9 @@
 import omit from 'lodash/omit';
 
+import { usePlayerId } from '@/hooks/useSelectedPlayer';
+import { usePlayerStore } from '@/hooks/useStores';
 import { getPlayer, type RadarMatch } from '@/logic/models/player';
 import type { SportId } from '@/logic/models/sport';
-
-import { usePlayerId } from '../../hooks/useSelectedPlayer';
-import { usePlayerStore } from '../../hooks/useStores';
 
 /** `playerId` defaults to the selected player. */
 export function useRadarMatch(sportId: SportId, playerId?: string): RadarMatch | undefined {

@@ -50,7 +50,10 @@ export interface SessionController {
   state: Observable<SessionControllerState>;
   /** Listeners run in the order of their subscription. */
   onEvent: (listener: (event: SessionEvent) => void) => Unsubscribe;
-  /** Ends a running session first. A paused one of the same sport passes on its sensors and pause. */
+  /**
+   * Ends a running session first. If that one is paused and has the same `sportId`, the new session
+   * reuses its capture and starts paused.
+   */
   startSession: (options: SessionOptions) => void;
   /** Ignores strokes, while the sensors and the orientation filter keep running. */
   pauseDetection: () => void;

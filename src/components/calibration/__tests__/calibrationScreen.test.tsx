@@ -79,12 +79,19 @@ describe('with the phone flat and still', () => {
 });
 
 describe('a failed calibration', () => {
-  it('asks to keep the device still after a shake, and saves nothing', async () => {
+  it('asks to keep the device still after a shake', async () => {
     const services = await startSampling();
 
     await playMotion(services, createShake());
 
     expect(getHeading('Keep the device still')).toBeOnTheScreen();
+  });
+
+  it('saves nothing after a shake', async () => {
+    const services = await startSampling();
+
+    await playMotion(services, createShake());
+
     expect((await readStorage(services.storage)).calibration).toBeNull();
   });
 

@@ -14,10 +14,15 @@ async function finishOnboarding(optionName = 'Tennis') {
 }
 
 describe('the introduction', () => {
-  it('opens on the grip and its safety advice, without the tabs', async () => {
+  it('opens on the grip and its safety advice', async () => {
     await renderApp({ settings });
 
     expect(screen.getByText(/firmly.*strap.*clear/)).toBeOnTheScreen();
+  });
+
+  it('has no tab bar', async () => {
+    await renderApp({ settings });
+
     expect(screen.queryByRole('tab')).not.toBeOnTheScreen();
   });
 

@@ -6,6 +6,7 @@ import { renderMeasuringApp, TENNIS_SWING } from '@dev/testing/renderMeasuringAp
 import { getButton, playMotion, pressButton, selectOption } from '@dev/testing/screenSteps';
 
 const startedAt = new Date().toISOString();
+/** They average 100 km/h, and `url` opens the one of 110 km/h. */
 const swings = [110, 90, 100, 95, 105].map((maxSpeedKmh) => buildSwing({ maxSpeedKmh, startedAt }));
 const url = `/swing/${swings[0].id}`;
 const player = { radarMatches: { tennis: { radarKmh: 120, measuredKmh: 100 } } };
@@ -24,6 +25,7 @@ describe('on a swing', () => {
 
     await submitRadarSpeed('130,0 km/h');
 
+    // 110 km/h × 130 / 100
     expect(screen.getByText('about 143 km/h on your radar')).toBeOnTheScreen();
   });
 
@@ -32,6 +34,7 @@ describe('on a swing', () => {
 
     await submitRadarSpeed('80');
 
+    // 80 mph × 110 / 100
     expect(screen.getByText('about 88 mph on your radar')).toBeOnTheScreen();
   });
 
@@ -45,7 +48,7 @@ describe('on a swing', () => {
     ['fast', /as a number, such as 100/],
     ['49', /too far below.*at least 50 km\/h/],
     ['201', /too far above.*at most 200 km\/h/],
-  ])('refuses "%s" with a reason', async (text, expectedReason) => {
+  ])('rejects "%s" with a reason', async (text, expectedReason) => {
     await renderApp({ url, swings });
 
     await submitRadarSpeed(text);
@@ -106,5 +109,6 @@ it('adds the estimate to the last swing on Measure', async () => {
 
   await playMotion(services, TENNIS_SWING);
 
+  // 90 km/h × 120 / 100 is 108 km/h, before the measurement error.
   expect(screen.getByText(/^about 1[01]\d km\/h on your radar$/)).toBeOnTheScreen();
 });

@@ -29,6 +29,7 @@ describe('selectBaselineSwings', () => {
   });
 });
 
+// The limits are half and twice the measured speed.
 describe('validateRadarMatch', () => {
   it.each([69, 185, 276])('accepts %d km/h for a measured 138 km/h', (radarKmh) => {
     expect(validateRadarMatch({ radarKmh, measuredKmh: 138 }, 'kmh')).toBeNull();
@@ -44,6 +45,7 @@ describe('validateRadarMatch', () => {
   it('reports a limit that is a whole number of mph', () => {
     const rejection = validateRadarMatch({ radarKmh: 300, measuredKmh: 100 }, 'mph');
 
+    // Twice the measured 100 km/h is 124.3 mph.
     expect(rejection?.limitKmh).toBeCloseTo(124 * 1.609344);
   });
 });

@@ -37,11 +37,19 @@ describe('calibration', () => {
     });
   });
 
-  it('reports a failed write', async () => {
+  it('resolves to false for a failed write', async () => {
     const app = await launchSeededApp({ calibration });
     app.storage.failWrites();
 
     expect(await app.calibrationStore.getState().saveCalibration(OFFSETS)).toBe(false);
+  });
+
+  it('shows the retry toast for a failed write', async () => {
+    const app = await launchSeededApp({ calibration });
+    app.storage.failWrites();
+
+    await app.calibrationStore.getState().saveCalibration(OFFSETS);
+
     expect(getToastKeys(app)).toEqual(['storage.saveRetrying']);
   });
 

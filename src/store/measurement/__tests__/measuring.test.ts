@@ -105,7 +105,7 @@ describe('a phone session', () => {
     expect(getSessions(await relaunchApp(app))).toEqual([]);
   });
 
-  it('gives the swings after a change of player to that player', async () => {
+  it('assigns the swings after a change of player to that player', async () => {
     const guest = buildPlayer();
     const app = await launchMeasuringApp({ otherPlayers: [guest] });
     await playMotion(app, TENNIS_SWING);
@@ -140,7 +140,7 @@ describe('a phone session', () => {
     expect(getListedIds(await relaunchApp(app))).toHaveLength(3);
   });
 
-  it('lets the screen sleep after ten minutes without a swing', async () => {
+  it('releases the wake lock after ten minutes without a swing', async () => {
     const app = await launchMeasuringApp();
 
     jest.advanceTimersByTime(600_000);
@@ -180,13 +180,13 @@ describe('a phone session', () => {
     expect(app.measurementStore.getState().session).toBeNull();
   });
 
-  it('keeps the screen awake', async () => {
+  it('holds one wake lock', async () => {
     const app = await launchMeasuringApp();
 
     expect(app.keepAwake.getWakeLockCount()).toBe(1);
   });
 
-  it('leaks nothing through rapid Start, Stop and sport changes', async () => {
+  it('leaks no listener, wake lock or timer on rapid Start, Stop and sport changes', async () => {
     const app = await launchMeasuringApp();
     const { startMeasuring, stopMeasuring } = app.measurementStore.getState();
 

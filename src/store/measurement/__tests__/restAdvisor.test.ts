@@ -41,7 +41,7 @@ async function playSwings(app: TestApp, speedsKmh: number[]) {
 
 beforeEach(() => jest.useFakeTimers());
 
-it('shows the suggestion while measuring, and keeps it through the next swing', async () => {
+it('still shows the suggestion after the next swing', async () => {
   const app = await launchMeasuringApp();
 
   await playSwings(app, [...DROPPING_KMH, 80]);

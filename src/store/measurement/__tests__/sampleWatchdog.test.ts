@@ -4,7 +4,7 @@ describe('startSampleWatchdog', () => {
   beforeEach(() => jest.useFakeTimers());
   afterEach(() => jest.useRealTimers());
 
-  it('gives the sensors more than 500 ms to start', () => {
+  it('does not fire within 1.5 s while the sensors start', () => {
     const onTimeout = jest.fn();
     startSampleWatchdog(onTimeout);
 

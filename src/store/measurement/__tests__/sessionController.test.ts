@@ -86,7 +86,7 @@ describe('a pause', () => {
     expect(capture.startCapture).toHaveBeenCalledTimes(1);
   });
 
-  it('applies the handedness of that player', () => {
+  it('mirrors the stroke side for a next player of the other handedness', () => {
     const { controller, capture, swings } = startSession();
     controller.pauseDetection();
     controller.startSession({ ...OPTIONS, playerId: 'guest', handedness: 'left' });

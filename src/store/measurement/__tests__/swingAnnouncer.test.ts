@@ -32,7 +32,7 @@ describe('announceSwing', () => {
     expect(app.haptics.playedFeedback).toEqual([expectedFeedback]);
   });
 
-  it('claims no record before the history has loaded', async () => {
+  it('plays no record haptic before the history has loaded', async () => {
     const app = startApp();
     app.storage.pauseKeyListing();
 
@@ -79,7 +79,7 @@ describe('announceSwing', () => {
     ]);
   });
 
-  it('stays silent without an on-device voice', async () => {
+  it('does not speak without an on-device voice', async () => {
     const app = await launchAppWithRecord({ isSpeechEnabled: true });
     app.speech.setVoiceAvailable(false);
 
