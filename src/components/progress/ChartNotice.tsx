@@ -30,6 +30,9 @@ export function ChartNotice({ progress }: { progress: Progress }): ReactNode {
   }
   if (!isFirstDay) return null;
 
+  // A day without a regular swing is active, but does not count toward the trend.
+  const trendDayCount = MIN_TREND_DAY_COUNT - missingTrendDayCount;
+
   return (
     <Notice
       glyph={Flag}
@@ -40,7 +43,7 @@ export function ChartNotice({ progress }: { progress: Progress }): ReactNode {
         {Array.from({ length: MIN_TREND_DAY_COUNT }, (_, dayIndex) => (
           <View
             key={dayIndex}
-            style={[styles.day, dayIndex < activeDayCount && styles.activeDay]}
+            style={[styles.day, dayIndex < trendDayCount && styles.countedDay]}
           />
         ))}
       </Row>
@@ -77,5 +80,5 @@ const useStyles = createStylesHook((colors) => ({
   },
   days: { marginTop: SPACING.sm },
   day: { flex: 1, height: SPACING.xs, backgroundColor: colors.border, borderRadius: RADIUS.full },
-  activeDay: { backgroundColor: colors.accent },
+  countedDay: { backgroundColor: colors.accent },
 }));

@@ -46,6 +46,10 @@ describe.each(['warmUp', 'nonDominant'] as const)('a %s swing', (kind) => {
     ]);
   });
 
+  it('does not count toward the five days that a trend needs', () => {
+    expect(computeProgress([buildSetSwing(kind, 60)], 'week', 0).missingTrendDayCount).toBe(5);
+  });
+
   it('is excluded from the trend', () => {
     const constantSpeedSwings = [0, 1, 2, 3, 4].map((dayIndex) =>
       buildSetSwing('regular', 100, dayIndex),

@@ -3,6 +3,7 @@ import { MS_PER_MINUTE } from '@/logic/timeUnits';
 import { buildSession, buildSwingSummary } from '@dev/fixtures/builders';
 
 import { computeSessionMinutes, computeSessionStats, findPreviousSession } from '../sessionStats';
+import { WARM_UP } from './playerFixtures';
 
 /** Builds one swing a minute. */
 function buildHistory(...swings: [sessionId: string, maxSpeedKmh: number, sportId?: SportId][]) {
@@ -66,6 +67,13 @@ describe('findPreviousSession', () => {
   it('skips the sessions of other players', () => {
     const [otherSwing, currentSwing] = buildHistory(['other', 120], ['current', 78]);
     const history = [{ ...otherSwing, playerId: 'other' }, currentSwing];
+
+    expect(findPreviousSession(history, computeSessionStats(history, 'current')!)).toBeNull();
+  });
+
+  it('skips a session without regular swings', () => {
+    const [earlierSwing, currentSwing] = buildHistory(['earlier', 60], ['current', 78]);
+    const history = [{ ...earlierSwing, ...WARM_UP }, currentSwing];
 
     expect(findPreviousSession(history, computeSessionStats(history, 'current')!)).toBeNull();
   });
