@@ -73,7 +73,7 @@ export const DeletableSwingRow = memo(function DeletableSwingRow({
       containerStyle={LEFT_TO_RIGHT_STYLE}
       childrenContainerStyle={{ direction }}
     >
-      <View onTouchStart={() => (touchStartMsRef.current = Date.now())}>
+      <View onTouchStart={() => (touchStartMsRef.current = Date.now())} style={styles.background}>
         <TapFilterContext value={isTapWithoutSwipe}>
           <SwingRow
             swing={swing}
@@ -88,5 +88,7 @@ export const DeletableSwingRow = memo(function DeletableSwingRow({
 });
 
 const useStyles = createStylesHook((colors) => ({
+  // A pressed row is translucent, and would show the delete action under it.
+  background: { backgroundColor: colors.surface },
   deleteAction: { width: DELETE_ACTION_WIDTH, backgroundColor: colors.danger },
 }));

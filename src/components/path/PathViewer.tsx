@@ -135,10 +135,10 @@ export function PathViewer({ swing, path, recordSwing }: PathViewerProps): React
               label={translate(getPartLabelKey(part, swing.sportId))}
             />
           ))}
-          {recordSwing && referenceCurve && (
-            <RecordLegendItem speedKmh={recordSwing.maxSpeedKmh} color="textPrimary" />
-          )}
         </Legend>
+        {recordSwing && referenceCurve && (
+          <RecordLegendItem speedKmh={recordSwing.maxSpeedKmh} color="textPrimary" />
+        )}
       </View>
       <StatRow
         stats={[
