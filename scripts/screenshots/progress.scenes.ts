@@ -52,4 +52,5 @@ defineScene('progress-wrong-clock', async ({ app, page }) => {
     player: { goalsKmh: { tennis: 90 } },
   });
   await selectOption(page, 'All time');
+  await page.getByText(/dated years away/).scrollIntoViewIfNeeded();
 });

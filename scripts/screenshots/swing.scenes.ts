@@ -40,6 +40,7 @@ defineScene('swing-delete', async ({ app, page }) => {
 defineScene('swing-share', async ({ app, page }) => {
   await app.openApp(RECORD_SWING);
   await pressButton(page, 'Share');
+  await selectOption(page, 'Speed curve');
 });
 
 defineScene('swing-share-unavailable', async ({ app, page }) => {
