@@ -31,7 +31,8 @@ interface ReportCardProps {
 
 export function ReportCard({ report, title, comment }: ReportCardProps): ReactNode {
   const { translate, direction, formatDate, formatSpeed } = useLocalization();
-  const { playerId, sportId, period, swingCount, averageKmh, change, dailyBests } = report;
+  const { playerId, sportId, period, swingCount, averageKmh, change, changeDay, dailyBests } =
+    report;
 
   // "Today" and "Yesterday" would be wrong by the time that the image is read.
   function formatDay(dayIndex: number): string {
@@ -53,9 +54,16 @@ export function ReportCard({ report, title, comment }: ReportCardProps): ReactNo
         <ShareCardHeading playerId={playerId} sportId={sportId} title={title} />
       </View>
       <View>
-        <AppText variant="label" color="textSecondary">
-          {translate('common.best')}
-        </AppText>
+        <Row isJustified>
+          <AppText variant="label" color="textSecondary">
+            {translate('common.best')}
+          </AppText>
+          {changeDay && (
+            <AppText variant="label" color="textSecondary">
+              {joinDetails(formatDay(changeDay.dayIndex), formatSpeed(changeDay.bestKmh).value)}
+            </AppText>
+          )}
+        </Row>
         <Row>
           <QuantityText
             quantity={formatSpeed(report.bestKmh)}

@@ -7,6 +7,7 @@ import type { SpeedChange } from './ranking';
 import { computeSpeedStats, type SpeedStats } from './speedStats';
 import { getDailyBests, type DailyBest } from './trend';
 import type { SwingSummary } from '../models/swing';
+import { compareSpeeds } from '../speedUnits';
 
 /** A report of fewer days also charts the days before it, up to this many in all. */
 const MIN_CHART_DAY_COUNT = 6;
@@ -18,15 +19,22 @@ export interface PlayerReport extends SpeedStats, Pick<SwingSummary, 'playerId' 
   /** From the first to the last of the reported swings. */
   period: DayRange;
   change: SpeedChange | null;
+  /** The day of `change.speedKmh`. Undefined without `change`, or if that speed is `bestKmh`. */
+  changeDay: DailyBest | undefined;
   /** Of regular swings, oldest first. None is later than `period`. */
   dailyBests: DailyBest[];
 }
 
-function selectDailyBests(sportSwings: readonly SwingSummary[], period: DayRange): DailyBest[] {
-  const { lastDayIndex } = period;
+function computeDailyBests(
+  sportSwings: readonly SwingSummary[],
+  lastDayIndex: number,
+): DailyBest[] {
   const { firstDayIndex } = getDayRange(sportSwings, 'all', lastDayIndex);
   const swings = selectSwingsInRange(sportSwings, { firstDayIndex, lastDayIndex });
-  const days = getDailyBests(groupByDay(swings));
+  return getDailyBests(groupByDay(swings));
+}
+
+function selectChartDays(days: readonly DailyBest[], period: DayRange): DailyBest[] {
   const dailyBests = days.filter(
     (day, index) =>
       day.dayIndex >= period.firstDayIndex || index >= days.length - MIN_CHART_DAY_COUNT,
@@ -49,13 +57,17 @@ export function computePlayerReport(
   const [{ playerId, sportId }] = reportedSwings;
   const [firstDayIndex = 0, lastDayIndex = 0] = extent(reportedSwings, getSwingDayIndex);
   const period = { firstDayIndex, lastDayIndex };
+  const stats = computeSpeedStats(reportedSwings);
+  const days = computeDailyBests(sportSwings, lastDayIndex);
+  const isChangeBelowBest = change !== null && compareSpeeds(change.speedKmh, stats.bestKmh) < 0;
 
   return {
-    ...computeSpeedStats(reportedSwings),
+    ...stats,
     playerId,
     sportId,
     period,
     change,
-    dailyBests: selectDailyBests(sportSwings, period),
+    changeDay: isChangeBelowBest ? days.at(-1) : undefined,
+    dailyBests: selectChartDays(days, period),
   };
 }

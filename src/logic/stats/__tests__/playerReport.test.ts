@@ -2,6 +2,7 @@ import { range } from 'd3-array';
 
 import { buildPastSwing, TODAY_INDEX, WARM_UP } from './playerFixtures';
 import type { SwingSummary } from '../../models/swing';
+import { getDayStart } from '../../time/localTime';
 import { computePlayerReport } from '../playerReport';
 
 function getChartedSpeeds(reportedSwings: SwingSummary[], sportSwings = reportedSwings) {
@@ -18,6 +19,27 @@ it('takes its figures from the reported swings only', () => {
     bestKmh: 90,
     averageKmh: 85,
     period: { firstDayIndex: TODAY_INDEX - 2, lastDayIndex: TODAY_INDEX - 1 },
+  });
+});
+
+describe('changeDay', () => {
+  const baselineSwing = buildPastSwing(2, 90);
+  const baseline = { baselineKmh: 90, baselineTime: getDayStart(TODAY_INDEX - 2) };
+
+  it('is the latest day with a regular swing, if that was slower than the best', () => {
+    const swings = [baselineSwing, buildPastSwing(1, 85), buildPastSwing(0, 60, WARM_UP)];
+
+    const { changeDay } = computePlayerReport(swings, swings, { ...baseline, speedKmh: 85 });
+
+    expect(changeDay).toMatchObject({ dayIndex: TODAY_INDEX - 1, bestKmh: 85 });
+  });
+
+  it('is undefined if the latest day has the best speed', () => {
+    const swings = [baselineSwing, buildPastSwing(1, 95)];
+
+    const { changeDay } = computePlayerReport(swings, swings, { ...baseline, speedKmh: 95 });
+
+    expect(changeDay).toBeUndefined();
   });
 });
 
