@@ -28,7 +28,7 @@ export interface ContestProgress {
   phase: ContestPhase;
 }
 
-export interface ContestContext {
+interface ContestContext {
   /** The swings that count in the contest, oldest first. */
   swings: readonly SwingSummary[];
   /** The ids of the players on the phone. */

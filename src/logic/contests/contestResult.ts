@@ -15,7 +15,7 @@ export interface ContestHistory extends SwingHistory {
   contestsById: ReadonlyMap<string, Contest>;
 }
 
-export interface ContestScore extends Standing, RankedScore {
+interface ContestScore extends Standing, RankedScore {
   /** True if a swing of the contest beat the record that the player had before it. */
   hasNewRecord: boolean;
 }

@@ -103,7 +103,7 @@ describe('deletePlayer', () => {
     expect(app.measurementStore.getState().session?.state).toBe('stopped');
   });
 
-  it('refuses the first player', async () => {
+  it('rejects the first player', async () => {
     const app = await launchSeededApp({ player: { name: 'Coach' } });
 
     await app.correctionStore.getState().deletePlayer(FIRST_PLAYER_ID, null);

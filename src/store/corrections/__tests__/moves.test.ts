@@ -227,7 +227,7 @@ describe('moveSession', () => {
     expect(getSessions(app)).toEqual([MAYA_SESSION]);
   });
 
-  it('refuses a player who is not in the roster', async () => {
+  it('rejects a player who is not in the roster', async () => {
     const app = await launchSeededApp(seed);
 
     await app.correctionStore.getState().moveSession(MAYA_SESSION.id, buildId('deleted'));
