@@ -112,6 +112,8 @@ export function DevControls({ environment, onAction }: DevControlsProps): ReactN
           <DevTile glyph={PhoneIncoming} label="Interrupt" {...getButtonProps(interruptApp)} />
           <DevTile glyph={DatabaseZap} label="Seed history" {...getSeedProps(importDemoHistory)} />
           <DevTile glyph={UsersRound} label="Seed squad" {...getSeedProps(importDemoSquad)} />
+        </Row>
+        <Row>
           <DevTile
             glyph={CalendarCheck}
             label="Seed builder"
