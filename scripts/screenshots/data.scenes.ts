@@ -41,5 +41,5 @@ defineScene('data-identity-question', async ({ app, page }) => {
     chooser.setFiles({ name: 'backup.jsonl', mimeType: 'text/plain', buffer }),
   );
   await pressButton(page, 'Choose backup file');
-  await page.getByText('Cancel').scrollIntoViewIfNeeded();
+  await page.getByText('Is this the same person?').waitFor();
 });

@@ -1,6 +1,7 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLocalization } from '@/hooks/useLocalization';
 import { CALIBRATION_DURATION_MS } from '@/logic/motion/calibration';
 import { MS_PER_S } from '@/logic/motion/physics';
@@ -18,9 +19,7 @@ export function CalibrationSteps(): ReactNode {
   const { status, startSampling } = useCalibrationFlow();
   const title = translate(`calibration.${status}.title`);
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   function renderButton(): ReactNode {
     switch (status) {

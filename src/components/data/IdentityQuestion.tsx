@@ -2,12 +2,13 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLocalization } from '@/hooks/useLocalization';
 import type { IdentityQuestion as Question } from '@/store/data/dataStore';
 
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
-import { Banner } from '../ui/cards/Banner';
+import { TopicCard } from '../ui/cards/TopicCard';
 import { layoutStyles } from '../ui/layoutStyles';
 import { TextButton } from '../ui/TextButton';
 
@@ -18,18 +19,20 @@ export function IdentityQuestion({
   question: Question;
 }): ReactNode {
   const { translate } = useLocalization();
+  const title = translate('data.identity.title');
+
+  useAnnouncement(title);
 
   return (
-    <>
-      <Banner
-        glyph={Users}
-        title={translate('data.identity.title')}
-        message={
-          backupPlayerName === null
-            ? translate('data.identity.unnamed')
-            : translate('data.identity.named', { name: backupPlayerName })
-        }
-      />
+    <TopicCard
+      glyph={Users}
+      title={title}
+      description={
+        backupPlayerName === null
+          ? translate('data.identity.unnamed')
+          : translate('data.identity.named', { name: backupPlayerName })
+      }
+    >
       <AppText variant="caption" color="textSecondary">
         {translate('data.identity.hint')}
       </AppText>
@@ -45,6 +48,6 @@ export function IdentityQuestion({
       <View style={layoutStyles.centered}>
         <TextButton label={translate('common.cancel')} onPress={() => submitAnswer('cancel')} />
       </View>
-    </>
+    </TopicCard>
   );
 }

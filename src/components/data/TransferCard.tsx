@@ -4,7 +4,6 @@ import { useLocalization } from '@/hooks/useLocalization';
 import { useDataStore, useSwingStore } from '@/hooks/useStores';
 import type { TransferKind } from '@/logic/backup/transferResults';
 
-import { IdentityQuestion } from './IdentityQuestion';
 import { TransferResultBanner } from './TransferResultBanner';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
@@ -32,7 +31,6 @@ export function TransferCard({
   const isHistoryEmpty = useSwingStore(
     (state) => state.loadStatus === 'ready' && state.summaries.length === 0,
   );
-  const identityQuestion = useDataStore((state) => state.identityQuestion);
   const lastTransfer = useDataStore((state) => state.lastTransfer);
   // Also covers the file picker and the share sheet, during which there is no `transfer`.
   const [isRunning, setIsRunning] = useState(false);
@@ -43,14 +41,6 @@ export function TransferCard({
     setIsRunning(true);
     await startTransfer();
     setIsRunning(false);
-  }
-
-  if (identityQuestion && transfer?.kind === kind) {
-    return (
-      <TopicCard glyph={glyph} title={translate(`data.${kind}.title`)}>
-        <IdentityQuestion question={identityQuestion} />
-      </TopicCard>
-    );
   }
 
   return (

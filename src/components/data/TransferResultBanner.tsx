@@ -18,6 +18,7 @@ export function TransferResultBanner({ result }: { result: TransferResult }): Re
     case 'shared':
       return (
         <Banner
+          isAnnounced
           {...(result.unreadableCount === 0 && COMPLETE_BANNER_PROPS)}
           title={joinDetails(
             translate('data.shared', { count: result.swingCount }),
@@ -30,6 +31,7 @@ export function TransferResultBanner({ result }: { result: TransferResult }): Re
     case 'restored':
       return (
         <Banner
+          isAnnounced
           {...(result.unreadableCount === 0 && !result.isTruncated && COMPLETE_BANNER_PROPS)}
           title={translate(result.isTruncated ? 'data.truncated' : 'data.restored')}
           message={joinDetails(
@@ -40,10 +42,11 @@ export function TransferResultBanner({ result }: { result: TransferResult }): Re
         />
       );
     case 'sharingUnavailable':
-      return <Banner tone="error" message={translate('share.unavailable')} />;
+      return <Banner isAnnounced tone="error" message={translate('share.unavailable')} />;
     default:
       return (
         <Banner
+          isAnnounced
           tone="error"
           message={translate(`data.errors.${result.outcome}`, { size: MAX_BACKUP_SIZE_GB })}
         />

@@ -64,7 +64,7 @@ export function DeleteAllRow(): ReactNode {
           returnKeyType="done"
         />
         {status === 'failed' && (
-          <Banner tone="error" message={translate('settings.deleteAll.failed')} />
+          <Banner isAnnounced tone="error" message={translate('settings.deleteAll.failed')} />
         )}
         <Button
           variant="danger"

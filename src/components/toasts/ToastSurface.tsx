@@ -1,7 +1,7 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactNode } from 'react';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { createStylesHook, useColors } from '@/hooks/useTheme';
 import type { ColorName } from '@/theme/colors';
 import { BORDER_WIDTH, RADIUS, SPACING, TRANSITION_DURATION_MS } from '@/theme/metrics';
@@ -23,9 +23,7 @@ export function ToastSurface({
   const colors = useColors();
   const styles = useStyles();
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(announcement);
-  }, [announcement]);
+  useAnnouncement(announcement);
 
   return (
     <Animated.View

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { getSwingKey } from '@/storage/storageKeys';
 import { createFakeStorage } from '@dev/fakes/fakeStorage';
@@ -25,7 +26,7 @@ describe('exporting', () => {
   it.each([
     ['Create backup file', /\.jsonl$/],
     ['Export CSV', /\.csv$/],
-  ])('hands a file to the share sheet on "%s"', async (buttonName, expectedUri) => {
+  ])('passes a file to the share sheet on "%s"', async (buttonName, expectedUri) => {
     const { services } = await renderApp({ url, swings });
 
     await runTransfer(buttonName);
@@ -108,6 +109,12 @@ describe('restoring', () => {
     expect(screen.getByText('Is this the same person?')).toBeOnTheScreen();
   });
 
+  it('hides the transfer cards until the identity question is answered', async () => {
+    await restoreFile(await createBackup());
+
+    expect(screen.queryByText('Create backup file')).not.toBeOnTheScreen();
+  });
+
   it('reports the added, existing and unreadable swings', async () => {
     await restoreFile(await createBackup());
 
@@ -129,6 +136,22 @@ describe('restoring', () => {
     await restoreFile('date,speed');
 
     expect(screen.getByText(/^That isn’t a Velarc backup file/)).toBeOnTheScreen();
+  });
+
+  it('announces the identity question to a screen reader', async () => {
+    await restoreFile(await createBackup());
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Is this the same person?',
+    );
+  });
+
+  it('announces the result to a screen reader', async () => {
+    await restoreFile('date,speed');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'That isn’t a Velarc backup file. Nothing was changed.',
+    );
   });
 
   it('reports nothing when the picker is cancelled', async () => {

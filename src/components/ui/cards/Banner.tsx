@@ -2,7 +2,9 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { createStylesHook } from '@/hooks/useTheme';
+import { joinSpokenDetails } from '@/i18n/joinDetails';
 import { SPACING } from '@/theme/metrics';
 
 import { AppText } from '../AppText';
@@ -23,6 +25,8 @@ export interface BannerProps {
   tone?: keyof typeof ICON_COLORS;
   glyph?: Glyph;
   action?: LabelledAction;
+  /** Has a screen reader announce the banner, for a result that the user is waiting for. */
+  isAnnounced?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -33,10 +37,13 @@ export function Banner({
   tone = 'info',
   glyph = CircleAlert,
   action,
+  isAnnounced,
   style,
 }: BannerProps): ReactNode {
   const surfaceStyles = useSurfaceStyles();
   const styles = useStyles();
+
+  useAnnouncement(isAnnounced ? joinSpokenDetails(title, message) : null);
 
   return (
     <Row
