@@ -5,7 +5,7 @@ import { useLocalization } from '@/hooks/useLocalization';
 import { createStylesHook } from '@/hooks/useTheme';
 import { joinSpokenDetails } from '@/i18n/joinDetails';
 import type { RadarMatch } from '@/logic/models/player';
-import { validateRadarMatch } from '@/logic/radar/radarMatch';
+import { validateRadarMatch, type RadarRejection } from '@/logic/radar/radarMatch';
 import { parseSpeedKmh } from '@/logic/radar/speedInput';
 import { SPACING } from '@/theme/metrics';
 import { TEXT_VARIANTS } from '@/theme/typography';
@@ -15,6 +15,8 @@ import { Button } from '../ui/Button';
 import { TextField } from '../ui/inputs/TextField';
 import { LiveText } from '../ui/LiveText';
 import { Row } from '../ui/Row';
+
+type InputRejection = RadarRejection | { reason: 'notANumber' };
 
 interface RadarFormProps {
   /** The average of the last `swingCount` swings, which the radar speed is related to. */
@@ -28,12 +30,21 @@ export function RadarForm({ measuredKmh, swingCount, onSubmit }: RadarFormProps)
   const styles = useStyles();
   const { translate, formatSpeed, formatWholeSpeed, unit } = useLocalization();
   const [text, setText] = useState('');
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const [rejection, setRejection] = useState<InputRejection | null>(null);
   const measured = formatSpeed(measuredKmh);
+  const errorMessage = rejection && formatRejection(rejection);
+
+  function formatRejection(inputRejection: InputRejection): string {
+    if (inputRejection.reason === 'notANumber') {
+      return translate('radar.errors.notANumber', { example: formatWholeSpeed(measuredKmh).value });
+    }
+    const speed = formatWholeSpeed(inputRejection.limitKmh).text;
+    return translate(`radar.errors.${inputRejection.reason}`, { speed });
+  }
 
   function changeText(newText: string): void {
     setText(newText);
-    setErrorMessage(null);
+    setRejection(null);
   }
 
   function submitText(): void {
@@ -42,18 +53,13 @@ export function RadarForm({ measuredKmh, swingCount, onSubmit }: RadarFormProps)
       getUnitLabel: (speedUnit) => translate(`units.${speedUnit}`),
     });
     if (radarKmh === null) {
-      const example = formatWholeSpeed(measuredKmh).value;
-      setErrorMessage(translate('radar.errors.notANumber', { example }));
+      setRejection({ reason: 'notANumber' });
       return;
     }
 
-    const rejection = validateRadarMatch({ radarKmh, measuredKmh }, unit);
-    if (rejection) {
-      const speed = formatWholeSpeed(rejection.limitKmh).text;
-      setErrorMessage(translate(`radar.errors.${rejection.reason}`, { speed }));
-      return;
-    }
-    onSubmit({ radarKmh, measuredKmh });
+    const matchRejection = validateRadarMatch({ radarKmh, measuredKmh }, unit);
+    if (matchRejection) setRejection(matchRejection);
+    else onSubmit({ radarKmh, measuredKmh });
   }
 
   return (
