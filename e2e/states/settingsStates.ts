@@ -80,7 +80,7 @@ export const SETTINGS_STATES: ScreenState[] = [
     expectedButton: 'Someone else',
   },
   {
-    name: 'a finished restore',
+    name: 'the restore of a truncated backup',
     seed,
     url: '/data',
     steps: [

@@ -44,7 +44,7 @@ describe('History', () => {
     expect(getHeading('Sat, Jun 20')).toBeOnTheScreen();
   });
 
-  it('keeps the days of the place where the swings were made', async () => {
+  it('keeps the days of the time zone in which the swings were made', async () => {
     const { services } = await renderApp({ url, swings: LOS_ANGELES_SWINGS });
 
     moveToTimeZone(services, 'Europe/Berlin');
@@ -52,7 +52,7 @@ describe('History', () => {
     expect(getHeading('Mon, Jun 1')).toBeOnTheScreen();
   });
 
-  it('keeps the times of the place where the swings were made', async () => {
+  it('keeps the times of the time zone in which the swings were made', async () => {
     const { services } = await renderApp({ url, swings: LOS_ANGELES_SWINGS });
 
     moveToTimeZone(services, 'Europe/Berlin');
@@ -83,7 +83,7 @@ describe('Progress', () => {
     expect(screen.getByText('No swings in this range')).toBeOnTheScreen();
   });
 
-  it('keeps the days of the place where the swings were made', async () => {
+  it('keeps the days of the time zone in which the swings were made', async () => {
     jest.setSystemTime(Date.parse('2026-06-04T12:00:00Z'));
     const { services } = await renderApp({ url, swings: LOS_ANGELES_SWINGS });
 

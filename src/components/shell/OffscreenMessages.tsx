@@ -1,12 +1,11 @@
 import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
 
+import { useServices } from '@/hooks/useServices';
+import { useDataStore, useStores } from '@/hooks/useStores';
 import type { TranslationKey } from '@/i18n/translator';
 import type { TransferResult } from '@/logic/backup/transferResults';
 import { IDLE_TIMEOUT_MINUTES } from '@/store/measurement/sessionController';
-
-import { useServices } from '../../hooks/useServices';
-import { useDataStore, useStores } from '../../hooks/useStores';
 
 /** Twice the default, because the user is not waiting for these messages. */
 const MESSAGE_DURATION_MS = 8000;

@@ -24,14 +24,14 @@ const ENGLISH_TEXTS = Object.fromEntries(
   loadMessages('en').map(([key, message]) => [key, listForms(message)[0]]),
 );
 
-/** Returns the keys that have a form for which `isFaulty` holds. */
-function findFaultyKeys(
+/** Returns the keys that have a form for which `isInvalid` holds. */
+function findInvalidKeys(
   tag: LanguageTag,
-  isFaulty: (text: string, englishText: string) => boolean,
+  isInvalid: (text: string, englishText: string) => boolean,
 ) {
   return loadMessages(tag)
     .filter(([key, message]) =>
-      listForms(message).some((text) => isFaulty(text, ENGLISH_TEXTS[key])),
+      listForms(message).some((text) => isInvalid(text, ENGLISH_TEXTS[key])),
     )
     .map(([key]) => key);
 }
@@ -51,7 +51,7 @@ describe.each(LANGUAGE_TAGS)('%s.json', (tag) => {
 
   it('has the placeholders of English', () => {
     expect(
-      findFaultyKeys(
+      findInvalidKeys(
         tag,
         (text, englishText) => listPlaceholders(text) !== listPlaceholders(englishText),
       ),
@@ -74,12 +74,12 @@ describe.each(LANGUAGE_TAGS)('%s.json', (tag) => {
 
   // A number is a placeholder, so that it is written in the digits of the user's locale.
   it('has no literal digit', () => {
-    expect(findFaultyKeys(tag, (text) => /\p{Nd}/u.test(text))).toEqual([]);
+    expect(findInvalidKeys(tag, (text) => /\p{Nd}/u.test(text))).toEqual([]);
   });
 
   it('does not translate the name Velarc', () => {
     expect(
-      findFaultyKeys(
+      findInvalidKeys(
         tag,
         (text, englishText) => englishText.includes('Velarc') && !text.includes('Velarc'),
       ),
@@ -94,6 +94,6 @@ const IDENTICAL_PHRASE_KEYS: Partial<Record<LanguageTag, string[]>> = {
 
 it.each(LANGUAGE_TAGS.filter((tag) => tag !== 'en'))('%s.json has no English sentence', (tag) => {
   expect(
-    findFaultyKeys(tag, (text, englishText) => text === englishText && text.split(' ').length > 2),
+    findInvalidKeys(tag, (text, englishText) => text === englishText && text.split(' ').length > 2),
   ).toEqual(IDENTICAL_PHRASE_KEYS[tag] ?? []);
 });

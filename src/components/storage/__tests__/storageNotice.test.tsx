@@ -17,7 +17,7 @@ describe('after a change has failed twice', () => {
     return services;
   }
 
-  it('Measure shows a lasting notice', async () => {
+  it('Measure shows a persistent notice', async () => {
     await selectSportOnFullDisk();
 
     expect(screen.getByText(/^Some changes aren’t saved/)).toBeOnTheScreen();
@@ -42,7 +42,7 @@ describe('after the history has failed to load', () => {
     return storage;
   }
 
-  it('Measure shows a lasting notice', async () => {
+  it('Measure shows a persistent notice', async () => {
     await swingWithoutHistory();
 
     expect(screen.getByText(/^Some of your data didn’t load/)).toBeOnTheScreen();
@@ -64,7 +64,7 @@ describe('after the history has failed to load', () => {
     expect(screen.getAllByRole('button', { name: 'Retry' })).toHaveLength(1);
   });
 
-  it('Retry brings back the record', async () => {
+  it('Retry loads the record', async () => {
     const storage = await swingWithoutHistory();
     storage.clearFaults();
 

@@ -2,7 +2,7 @@ import { pairs } from 'd3-array';
 import clamp from 'lodash/clamp';
 
 /** The extent of a label, or of the space for labels, along an axis. */
-export interface Interval {
+interface Interval {
   start: number;
   end: number;
 }

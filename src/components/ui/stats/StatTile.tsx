@@ -51,7 +51,6 @@ export function StatTile({ label, quantity, color }: StatTileProps): ReactNode {
 
 const styles = StyleSheet.create({
   tile: {
-    flexGrow: 1,
     justifyContent: 'space-between',
     paddingVertical: TIGHT_SPACING.md,
     paddingStart: TIGHT_SPACING.md,
