@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLocalization } from '@/hooks/useLocalization';
+import { isolateUserText } from '@/i18n/userTextScript';
 import type { IdentityQuestion as Question } from '@/store/data/dataStore';
 
 import { AppText } from '../ui/AppText';
@@ -18,7 +19,7 @@ export function IdentityQuestion({
 }: {
   question: Question;
 }): ReactNode {
-  const { translate } = useLocalization();
+  const { translate, direction } = useLocalization();
   const title = translate('data.identity.title');
 
   useAnnouncement(title);
@@ -30,7 +31,7 @@ export function IdentityQuestion({
       description={
         backupPlayerName === null
           ? translate('data.identity.unnamed')
-          : translate('data.identity.named', { name: backupPlayerName })
+          : translate('data.identity.named', { name: isolateUserText(backupPlayerName, direction) })
       }
     >
       <AppText variant="caption" color="textSecondary">
