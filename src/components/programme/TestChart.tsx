@@ -1,3 +1,4 @@
+import { sort } from 'd3-array';
 import { curveLinear } from 'd3-shape';
 import type { ReactNode } from 'react';
 
@@ -20,17 +21,25 @@ const CHART_HEIGHT = 150;
 /** The space for a marker at each end of the x axis. */
 const PADDING_DAY_COUNT = 2;
 
-/** `tests`, which must not be empty, on a time axis of at least the programme's six weeks. */
+/** Returns each test's day and, until the final test, the end of the six weeks. Ascending. */
+function getTickDayIndexes(tests: readonly TestResult[]): number[] {
+  const dayIndexes = sort(new Set(tests.map(({ startTime }) => getDayIndex(startTime))));
+  const plannedEndDayIndex = dayIndexes[0] + WEEK_COUNT * DAYS_PER_WEEK;
+  const hasFinalTest = tests.some(({ name }) => name === 'final');
+  const hasReachedPlannedEnd = dayIndexes.some((dayIndex) => dayIndex >= plannedEndDayIndex);
+  return hasFinalTest || hasReachedPlannedEnd ? dayIndexes : [...dayIndexes, plannedEndDayIndex];
+}
+
+/** `tests`, which must not be empty, on a time axis. */
 export function TestChart({ tests }: { tests: readonly TestResult[] }): ReactNode {
   const { translate, formatDate, formatSpeed, unit } = useLocalization();
   const points = tests.map(({ startTime, speedKmh }) => ({
     x: getDayIndex(startTime),
     y: convertFromKmh(speedKmh, unit),
   }));
-  const dayIndexes = points.map(({ x }) => x);
-  const firstDayIndex = Math.min(...dayIndexes);
-  const lastDayIndex = Math.max(...dayIndexes, firstDayIndex + WEEK_COUNT * DAYS_PER_WEEK);
-  const middleDayIndex = Math.round((firstDayIndex + lastDayIndex) / 2);
+  const tickDayIndexes = getTickDayIndexes(tests);
+  const firstDayIndex = Math.min(...tickDayIndexes);
+  const lastDayIndex = Math.max(...tickDayIndexes);
   const [lowKmh, highKmh] = computeSpeedAxis(tests.map((test) => ({ maxSpeedKmh: test.speedKmh })));
 
   function renderSeries(plot: Plot): ReactNode {
@@ -59,7 +68,7 @@ export function TestChart({ tests }: { tests: readonly TestResult[] }): ReactNod
       )}
       height={CHART_HEIGHT}
       xDomain={[firstDayIndex - PADDING_DAY_COUNT, lastDayIndex + PADDING_DAY_COUNT]}
-      xTicks={[firstDayIndex, middleDayIndex, lastDayIndex].map((value) => ({
+      xTicks={tickDayIndexes.map((value) => ({
         value,
         label: formatDate(getDayStart(value), 'monthDay'),
       }))}

@@ -7,6 +7,7 @@ import { createSwing } from '@dev/simulator/swings';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
 import {
   captureSharedView,
+  emitLayoutEvents,
   getButton,
   getHeading,
   playMotion,
@@ -101,6 +102,24 @@ describe('the programme screen', () => {
       await renderProgramme(doneCount, { speedStepKmh });
 
       expect(screen.getAllByRole('group')[0]).toHaveAccessibleName(label);
+    },
+  );
+
+  // The workouts are two days apart, and the latest was on 18 June. Six weeks from 2 June is 14 July.
+  it.each([
+    [9, ['Jun 2', 'Jun 18', 'Jul 14']],
+    [18, ['May 15', 'May 31', 'Jun 18']],
+  ])(
+    'after %i workouts, labels the chart of the tests with %j',
+    async (doneCount, expectedDates) => {
+      await renderProgramme(doneCount);
+
+      emitLayoutEvents();
+
+      const labels = screen.getAllByTestId('x-axis-label');
+      expect(labels.map((label) => within(label).getByText(/./).props.children)).toEqual(
+        expectedDates,
+      );
     },
   );
 
