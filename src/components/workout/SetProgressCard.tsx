@@ -13,6 +13,7 @@ import { useUndoStore } from '@/hooks/useStores';
 import { joinSpokenDetails } from '@/i18n/joinDetails';
 import type { SwingSummary } from '@/logic/models/swing';
 import type { Workout } from '@/logic/models/workout';
+import { compareSpeeds } from '@/logic/speedUnits';
 import type { SessionStats } from '@/logic/stats/sessionStats';
 import { computeSetResults, type SetResult } from '@/logic/workouts/setResults';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/metrics';
@@ -49,7 +50,7 @@ export function SetProgressCard({ workout, stats }: SetProgressCardProps): React
             workout={workout}
             setIndex={setIndex}
             result={results.find((result) => result.setIndex === setIndex)}
-            workoutBestKmh={stats?.bestKmh}
+            workoutBestKmh={stats?.bestKmh ?? 0}
           />
         </CardSegment>
       ))}
@@ -69,7 +70,7 @@ interface SetProgressRowProps {
   workout: Workout;
   setIndex: number;
   result: SetResult | undefined;
-  workoutBestKmh: number | undefined;
+  workoutBestKmh: number;
 }
 
 function SetProgressRow({
@@ -91,7 +92,7 @@ function SetProgressRow({
         <QuantityText
           quantity={formatSpeed(result.bestKmh)}
           variant="valueSmall"
-          color={result.bestKmh === workoutBestKmh ? 'accentText' : 'textPrimary'}
+          color={compareSpeeds(result.bestKmh, workoutBestKmh) === 0 ? 'accentText' : 'textPrimary'}
         />
       ) : (
         <AppText variant="caption" color="textSecondary">

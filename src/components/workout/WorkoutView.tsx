@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useMeasurementStatus } from '@/hooks/useMeasurementStatus';
 import { useSessionStats } from '@/hooks/useSessionStats';
+import { useToastStore } from '@/hooks/useStores';
 import { joinDetails } from '@/i18n/joinDetails';
 import { countSetSwings } from '@/logic/workouts/workoutMachine';
 import type { WorkoutSession } from '@/store/workouts/workoutStore';
-import { SPACING } from '@/theme/metrics';
 
 import { SetProgressCard } from './SetProgressCard';
 import { SwingPips } from './SwingPips';
@@ -24,12 +24,14 @@ export function WorkoutView({ session }: { session: WorkoutSession }): ReactNode
   const { translate } = useLocalization();
   const { id: sessionId, sportId, workout } = session;
   const isPaused = useMeasurementStatus() !== 'measuring';
+  const hasToast = useToastStore((state) => state.toasts.length > 0);
   const stats = useSessionStats(sessionId);
   const swings = stats?.swings ?? [];
 
   return (
     <>
-      <View style={styles.header}>
+      {/* Not flattened, so that a change of opacity does not reparent its native children. */}
+      <View collapsable={false} style={hasToast && styles.hiddenHeader}>
         <SubtitledHeader
           title={translate(`workout.kinds.${workout.plan.kind}`)}
           subtitle={joinDetails(
@@ -51,6 +53,6 @@ export function WorkoutView({ session }: { session: WorkoutSession }): ReactNode
 }
 
 const styles = StyleSheet.create({
-  // Raised, so that a swing's toast covers the subtitle completely.
-  header: { top: -SPACING.xs },
+  // A toast overlays the header, and its rounded corner would expose the start of the subtitle.
+  hiddenHeader: { opacity: 0 },
 });

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { createWorkoutPlan } from '@/logic/workouts/workoutPlans';
+import { COLOR_PALETTES } from '@/theme/colors';
 import { buildWorkoutSeed } from '@dev/fixtures/workoutBuilders';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
 import { TENNIS_SWING } from '@dev/testing/renderMeasuringApp';
@@ -94,6 +95,21 @@ describe('a workout', () => {
     await pressButton(/^Discard last swing, 92/);
 
     expect(screen.getByText('1 swing to go')).toBeOnTheScreen();
+  });
+
+  it('highlights a set that ties with the best set at 0.1 km/h', async () => {
+    await renderResumedWorkout([[90, 92.01], [92.04]]);
+
+    const [firstSetSpeed] = screen.getAllByText('92.0');
+    expect(firstSetSpeed).toHaveStyle({ color: COLOR_PALETTES.dark.accentText });
+  });
+
+  it('hides its header under a toast', async () => {
+    await renderResumedWorkout([[90]]);
+
+    await pressButton(/^Discard last swing/);
+
+    expect(getHeading('Your own workout')).not.toBeVisible();
   });
 
   it('gives the reason for a pause', async () => {
