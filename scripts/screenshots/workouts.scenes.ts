@@ -33,14 +33,17 @@ const SET_SPEEDS_KMH = [
   [106.4, 107.9, 105.2],
 ];
 
+const TEMPO = { backswingMs: 810, downswingMs: 280 };
+
 function buildGolfWorkout(overrides: Partial<WorkoutSeedOptions>): WorkoutSeed {
-  return buildWorkoutSeed({
+  const { sessions, swings } = buildWorkoutSeed({
     sportId: 'golf',
     plan: createSpeedSetsPlan('golf'),
     setSpeedsKmh: SET_SPEEDS_KMH,
     startedAt: new Date(Date.now() - 20 * MS_PER_MINUTE).toISOString(),
     ...overrides,
   });
+  return { sessions, swings: swings.map((swing) => ({ ...swing, tempo: TEMPO })) };
 }
 
 const RESTING_WORKOUT = buildGolfWorkout({
@@ -97,9 +100,11 @@ defineScene('workout-consistency', async ({ app, page }) => {
 });
 
 defineScene('workout-rest', async ({ app, page }) => {
-  await app.openApp({ ...GOLFER, ...RESTING_WORKOUT });
+  const rest = { durationMs: 60_000, remainingMs: 42_000, runningSinceMs: null };
+  const [session] = RESTING_WORKOUT.sessions;
+  const sessions = [{ ...session, workout: { ...session.workout!, rest } }];
+  await app.openApp({ ...GOLFER, ...RESTING_WORKOUT, sessions });
   await pressButton(page, 'Resume');
-  await page.clock.setSystemTime(Date.now() + 18_000);
 });
 
 defineScene('workout-interrupted', async ({ app, page }) => {
