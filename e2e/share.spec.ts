@@ -1,11 +1,12 @@
 import type { Page } from '@playwright/test';
 import mean from 'lodash/mean';
 
+import { buildArcPath } from '@dev/fixtures/arcPath';
 import { buildSwing } from '@dev/fixtures/builders';
 
 import type { AppFixtures } from './support/appDriver';
 import { readBrightnessGrid, WHOLE_IMAGE } from './support/images';
-import { pressButton } from './support/steps';
+import { getButton, pressButton } from './support/steps';
 import { expect, test } from './support/test';
 import { LARGE_PHONE_VIEWPORT, SMALL_PHONE_VIEWPORT } from './support/viewports';
 
@@ -89,4 +90,17 @@ test('the shared image shows the digits of its own speed', async ({ app, page })
 
   const difference = computeMeanDifference(grid, expectedDigits.grid);
   expect(difference).toBeLessThan(computeMeanDifference(grid, otherDigits.grid) / 3);
+});
+
+test('Share image stays in view under an error', async ({ app, page }) => {
+  const swing = buildSwing({ path: buildArcPath() });
+  const devOptions = { isSharingAvailable: false };
+  await app.openApp({ url: `/swing/${swing.id}`, swings: [swing], devOptions });
+  await pressButton(page, 'Share');
+
+  await pressButton(page, 'Share image');
+  await page.getByRole('alert').waitFor();
+
+  // The timeout is shorter than the 4 s for which the error is shown.
+  await expect(getButton(page, 'Share image')).toBeInViewport({ ratio: 1, timeout: 1000 });
 });

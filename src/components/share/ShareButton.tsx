@@ -54,16 +54,21 @@ export function ShareButton({
       ) : (
         <Button glyph={Share} label={label} onPress={openFirstCard} />
       )}
-      <Sheet title={title} {...sheetProps}>
+      <Sheet
+        title={title}
+        footer={
+          <ShareControls
+            previewRef={previewRef}
+            cardIndex={cardIndex}
+            cardCount={cards.length}
+            onCardIndexChange={setCardIndex}
+            onShared={closeAfterLastCard}
+          />
+        }
+        {...sheetProps}
+      >
         {options}
         <ShareCardPreview ref={previewRef}>{cards[cardIndex]}</ShareCardPreview>
-        <ShareControls
-          previewRef={previewRef}
-          cardIndex={cardIndex}
-          cardCount={cards.length}
-          onCardIndexChange={setCardIndex}
-          onShared={closeAfterLastCard}
-        />
       </Sheet>
     </>
   );

@@ -27,6 +27,8 @@ interface SheetProps extends SheetVisibilityProps {
   title: string;
   /** Adds a back button, for a sheet that has replaced its contents with a second page. */
   onBack?: () => void;
+  /** Stays in view under `children`, which scroll. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -47,11 +49,13 @@ export function Sheet({
   onDismiss,
   onBack,
   title,
+  footer,
   children,
 }: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { translate, direction } = useLocalization();
+  const bottomInsetStyle = { paddingBottom: insets.bottom + SPACING.lg };
 
   return (
     <Modal
@@ -96,10 +100,11 @@ export function Sheet({
             key={onBack ? 'secondPage' : 'firstPage'}
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
+            contentContainerStyle={[styles.content, !footer && bottomInsetStyle]}
           >
             {children}
           </ScrollView>
+          {footer && <View style={[styles.footer, bottomInsetStyle]}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
       {/* Blocks touches during the closing animation, in which the controls are still mounted. */}
@@ -122,4 +127,5 @@ const useStyles = createStylesHook((colors) => ({
   },
   header: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
+  footer: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
 }));
