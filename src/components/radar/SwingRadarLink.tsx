@@ -9,7 +9,7 @@ import type { Swing } from '@/logic/models/swing';
 import { RadarEditor } from './RadarEditor';
 import { useRadarMatch } from './useRadarMatch';
 import { CardList } from '../ui/cards/CardList';
-import { LinkRow } from '../ui/cards/ListRow';
+import { DetailRow } from '../ui/cards/DetailRow';
 import { Sheet } from '../ui/screen/Sheet';
 import { useSheet } from '../ui/screen/useSheet';
 
@@ -24,10 +24,10 @@ export function SwingRadarLink({ swing: { sportId, playerId } }: { swing: Swing 
   return (
     <>
       <CardList>
-        <LinkRow
+        <DetailRow
           glyph={Radar}
-          label={title}
-          description={translate(match ? 'radar.matched' : 'radar.prompt')}
+          title={title}
+          details={[translate(match ? 'radar.matched' : 'radar.prompt')]}
           onPress={openSheet}
         />
       </CardList>
