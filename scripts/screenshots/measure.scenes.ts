@@ -61,6 +61,7 @@ defineScene('measure-timed-out', async ({ app, page }) => {
   await app.interruptApp();
   await page.clock.setSystemTime(Date.now() + IDLE_TIMEOUT_MS);
   await app.interruptApp();
+  await page.getByText('Max speed').waitFor({ state: 'hidden' });
 });
 
 defineScene('measure-unsaved', async ({ app, page }) => {

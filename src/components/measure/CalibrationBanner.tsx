@@ -1,6 +1,7 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import type { ReactNode } from 'react';
 
+import { useHasSensors } from '@/hooks/useHasSensors';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useCalibrationStore, useMeasurementStore } from '@/hooks/useStores';
 import { CALIBRATION_DURATION_MS } from '@/logic/motion/calibration';
@@ -14,7 +15,8 @@ export function CalibrationBanner(): ReactNode {
   const { translate } = useLocalization();
   const isCalibrated = useCalibrationStore((state) => state.calibration !== null);
   const source = useMeasurementStore((state) => state.source);
-  if (isCalibrated || source === 'watch') return null;
+  const hasSensors = useHasSensors();
+  if (isCalibrated || !hasSensors || source === 'watch') return null;
 
   return (
     <Banner

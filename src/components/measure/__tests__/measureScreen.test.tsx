@@ -42,10 +42,10 @@ describe('before Start', () => {
     expect(screen.getByLabelText('Record, None yet')).toBeOnTheScreen();
   });
 
-  it("names the gauge's markers", async () => {
+  it("names the gauge's markers with their speeds", async () => {
     await renderApp({ swings, player: { goalsKmh: { tennis: 100 } } });
 
-    expect(screen.getByTestId('gauge-record-legend')).toHaveTextContent('Record');
+    expect(screen.getByTestId('gauge-record-legend')).toHaveTextContent('Record95.0 km/h');
     expect(screen.getByTestId('gauge-goal-legend')).toHaveTextContent('Goal 100 km/h');
   });
 });
@@ -59,6 +59,10 @@ describe('without motion sensors', () => {
 
   it('disables Start', () => {
     expect(getButton('Start')).toBeDisabled();
+  });
+
+  it('offers no calibration', () => {
+    expect(screen.queryByRole('button', { name: 'Calibrate' })).not.toBeOnTheScreen();
   });
 
   it('shows the reason', () => {

@@ -18,7 +18,7 @@ import { Row } from '../../ui/Row';
 
 /** Names the gauge's markers, and highlights those that `lastSwing` reached. */
 export function GaugeLegend({ lastSwing }: { lastSwing: SwingSummary | undefined }): ReactNode {
-  const { translate, formatGoalSpeed } = useLocalization();
+  const { translate, formatSpeed, formatGoalSpeed } = useLocalization();
   const sportId = useSelectedSport();
   const record = useRecord(sportId);
   const goalKmh = useGoalKmh(sportId);
@@ -26,7 +26,14 @@ export function GaugeLegend({ lastSwing }: { lastSwing: SwingSummary | undefined
   function renderRecordEntry(): ReactNode {
     if (record === undefined) return null;
     if (record.id === lastSwing?.id) return <NewRecordEntry record={record} />;
-    return <LegendEntry kind="record" label={translate('common.record')} />;
+    // Without its speed, the label would read as a description of `lastSwing`.
+    return (
+      <LegendEntry kind="record" label={translate('common.record')}>
+        <AppText variant="caption" color="textSecondary">
+          {formatSpeed(record.maxSpeedKmh).text}
+        </AppText>
+      </LegendEntry>
+    );
   }
 
   function renderGoalEntry(): ReactNode {
@@ -90,6 +97,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'center',
     alignContent: 'center',
+    rowGap: 0,
     minHeight: SPACING.xl,
   },
 });
