@@ -1,7 +1,6 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import type { ReactNode } from 'react';
 
-import { useHasSensors } from '@/hooks/useHasSensors';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useCalibrationStore, useMeasurementStore } from '@/hooks/useStores';
 import { CALIBRATION_DURATION_MS } from '@/logic/motion/calibration';
@@ -15,8 +14,7 @@ export function CalibrationBanner(): ReactNode {
   const { translate } = useLocalization();
   const isCalibrated = useCalibrationStore((state) => state.calibration !== null);
   const source = useMeasurementStore((state) => state.source);
-  const hasSensors = useHasSensors();
-  if (isCalibrated || !hasSensors || source === 'watch') return null;
+  if (isCalibrated || source === 'watch') return null;
 
   return (
     <Banner

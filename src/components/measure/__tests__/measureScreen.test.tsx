@@ -61,8 +61,8 @@ describe('without motion sensors', () => {
     expect(getButton('Start')).toBeDisabled();
   });
 
-  it('offers no calibration', () => {
-    expect(screen.queryByRole('button', { name: 'Calibrate' })).not.toBeOnTheScreen();
+  it('keeps the calibration banner', () => {
+    expect(getButton('Calibrate')).toBeOnTheScreen();
   });
 
   it('shows the reason', () => {
