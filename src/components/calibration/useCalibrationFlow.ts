@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { useServices } from '@/hooks/useServices';
-import { useCalibrationStore, useMeasurementStore } from '@/hooks/useStores';
+import { useCalibrationStore, useMeasurementStore, useStorageStore } from '@/hooks/useStores';
 import type { CalibrationResult } from '@/logic/motion/calibration';
 import { startCalibrationCapture } from '@/store/measurement/calibrationCapture';
 
@@ -18,6 +18,7 @@ export function useCalibrationFlow(): CalibrationFlow {
   const { motionSource, keepAwake, appLifecycle } = useServices();
   const stopMeasuring = useMeasurementStore((state) => state.stopMeasuring);
   const saveCalibration = useCalibrationStore((state) => state.saveCalibration);
+  const hasFailedWrites = useStorageStore((state) => state.hasFailedWrites);
   const [status, setStatus] = useState<CalibrationStatus>('ready');
 
   useEffect(() => {
@@ -42,5 +43,6 @@ export function useCalibrationFlow(): CalibrationFlow {
     };
   }, [status, motionSource, keepAwake, appLifecycle, saveCalibration]);
 
-  return { status, startSampling: () => setStatus('sampling') };
+  const isSavedByRetry = status === 'saveFailed' && !hasFailedWrites;
+  return { status: isSavedByRetry ? 'saved' : status, startSampling: () => setStatus('sampling') };
 }

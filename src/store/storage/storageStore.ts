@@ -6,6 +6,8 @@ import { createMirrorStore } from '../mirrorStore';
 import type { ToastStore } from '../toasts/toastStore';
 
 interface StorageStatus {
+  /** True from a failed write until a retry of it succeeds. */
+  hasFailedWrites: boolean;
   /** True while a change exists only in memory, because its retry has failed. */
   hasUnsavedChanges: boolean;
   /** True while read errors leave out some of the stored data. */
@@ -34,8 +36,10 @@ export function createStorageStore(
   const loadStates = userRepositories.map((repository) => repository.state);
 
   function getStatus(): StorageStatus {
+    const { writeStatus } = writeQueue.state.getState();
     return {
-      hasUnsavedChanges: writeQueue.state.getState().writeStatus === 'unsaved',
+      hasFailedWrites: writeStatus !== 'saved',
+      hasUnsavedChanges: writeStatus === 'unsaved',
       hasUnloadedData: loadStates.some((state) =>
         ['partial', 'failed'].includes(state.getState().loadStatus),
       ),

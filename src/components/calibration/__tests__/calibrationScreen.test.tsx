@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { quat } from 'gl-matrix';
 
+import { RETRY_DELAY_MS } from '@/storage/writeQueue';
 import { createFakeMotionSource } from '@dev/fakes/fakeMotionSource';
 import { REST_POSE } from '@dev/simulator/motion';
 import { createShake } from '@dev/simulator/periodicMotions';
@@ -131,6 +132,17 @@ describe('a failed calibration', () => {
 
     expect(getHeading('Calibration not saved')).toBeOnTheScreen();
     expect(getButton('Retry')).toBeEnabled();
+  });
+
+  it('offers Done once the automatic retry of a failed write has succeeded', async () => {
+    const { storage } = await startSampling();
+    storage.failWrites();
+    await advanceTime(SAMPLING_DURATION_MS);
+
+    storage.clearFaults();
+    await advanceTime(RETRY_DELAY_MS);
+
+    expect(getButton('Done')).toBeOnTheScreen();
   });
 });
 
