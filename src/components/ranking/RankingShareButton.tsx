@@ -42,6 +42,7 @@ export function RankingShareButton({
 
   const { density, pages } = computeTableLayout(scores);
   const isTable = scores.length >= MIN_TABLE_ROW_COUNT;
+  const hasChanges = density !== 'compact' && scores.some((score) => score.change);
   const details = joinDetails(
     translate('ranking.playerCount', { count: scores.length + unrankedPlayerIds.length }),
     unrankedPlayerIds.length > 0 &&
@@ -66,6 +67,11 @@ export function RankingShareButton({
             <ShareTable columns={columns} density={density} />
           ) : (
             <ShareScores scores={scores} />
+          )}
+          {hasChanges && (
+            <AppText variant="axis" color="textSecondary" align="end">
+              {translate('ranking.change', { change: '+/−' })}
+            </AppText>
           )}
         </ShareCardFrame>
       ))}

@@ -23,7 +23,7 @@ function getRowLabels() {
 }
 
 /** Each player is slower than the one before. */
-function renderLargeSquad(playerCount: number) {
+function renderSquad(playerCount: number) {
   const otherPlayers = createDemoPlayers(playerCount);
   const swings = otherPlayers.map(({ id }, index) => buildPlayerSwing(id, 0, 120 - index / 10));
   return renderApp({ url, otherPlayers, swings });
@@ -93,7 +93,7 @@ describe('the ranking', () => {
   });
 
   it('keeps the rank of a player found among 200', async () => {
-    await renderLargeSquad(199);
+    await renderSquad(199);
 
     fireEvent.changeText(screen.getByLabelText('Search players'), 'silva');
 
@@ -150,8 +150,24 @@ describe('the shared table', () => {
     expect(card).toHaveTextContent(/Maya96\.4.*Noor88\.7.*Kai71\.2.*4 players · 1 without swings/);
   });
 
+  it('explains the changes in a legend', async () => {
+    const { services } = await renderApp({ url, ...SQUAD_SEED });
+
+    const card = await captureSharedView(services, 'Share ranking');
+
+    expect(card).toHaveTextContent(/\+\/− since last time/);
+  });
+
+  it('has no legend if no player has a change', async () => {
+    const { services } = await renderSquad(3);
+
+    const card = await captureSharedView(services, 'Share ranking');
+
+    expect(card).not.toHaveTextContent(/since last time/);
+  });
+
   it('continues on a second image after the first is shared', async () => {
-    await renderLargeSquad(42);
+    await renderSquad(42);
     await pressButton('Share ranking');
 
     await pressButton('Share image');
