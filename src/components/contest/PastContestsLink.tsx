@@ -1,8 +1,10 @@
 import Podium from 'lucide-react-native/icons/podium';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useLocalization } from '@/hooks/useLocalization';
 import { selectPlayedContests } from '@/logic/contests/contestResult';
+import { SPACING } from '@/theme/metrics';
 
 import { openPastContests } from './navigation';
 import { useContestHistory } from './useContestHistory';
@@ -16,13 +18,19 @@ export function PastContestsLink(): ReactNode {
   if (contestCount === 0) return null;
 
   return (
-    <CardList>
-      <LinkRow
-        glyph={Podium}
-        label={translate('contest.past.title')}
-        value={formatNumber(contestCount)}
-        onPress={openPastContests}
-      />
-    </CardList>
+    <View style={styles.link}>
+      <CardList>
+        <LinkRow
+          glyph={Podium}
+          label={translate('contest.past.title')}
+          value={formatNumber(contestCount)}
+          onPress={openPastContests}
+        />
+      </CardList>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  link: { marginBottom: SPACING.md },
+});
