@@ -3,7 +3,6 @@ import type { Handedness } from './settings';
 import type { SportId } from './sport';
 
 export const MAX_NOTE_LENGTH = 200;
-export const MAX_SWING_SAMPLE_COUNT = 400;
 
 export const STROKE_SIDES = ['forehand', 'backhand'] as const;
 export type StrokeSide = (typeof STROKE_SIDES)[number];

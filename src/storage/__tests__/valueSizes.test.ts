@@ -1,8 +1,8 @@
 import { max, range, sum } from 'd3-array';
 
-import { MAX_NOTE_LENGTH, MAX_SWING_SAMPLE_COUNT } from '@/logic/models/swing';
+import { MAX_NOTE_LENGTH } from '@/logic/models/swing';
 import { createFakeStorage } from '@dev/fakes/fakeStorage';
-import { buildSession, buildSwing } from '@dev/fixtures/builders';
+import { buildSession, buildSwing, MAX_SWING_SAMPLE_COUNT } from '@dev/fixtures/builders';
 import { openRepositories, seedStorage } from '@dev/testing/seedStorage';
 
 import { MAX_PAGE_ITEM_COUNT } from '../pagedCollection';

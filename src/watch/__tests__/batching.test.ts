@@ -1,7 +1,6 @@
 import { range } from 'd3-array';
 
-import { MAX_SWING_SAMPLE_COUNT } from '@/logic/models/swing';
-import { buildSession, buildSwing } from '@dev/fixtures/builders';
+import { buildSession, buildSwing, MAX_SWING_SAMPLE_COUNT } from '@dev/fixtures/builders';
 
 import { buildBatch } from '../batching';
 
