@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useCurrentSession } from '@/hooks/useCurrentSession';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
 import { useSelectedPlayer } from '@/hooks/useSelectedPlayer';
 import { useSelectedSport } from '@/hooks/useSelectedSport';
@@ -23,7 +24,7 @@ import { FullBleed } from '../ui/screen/Screen';
 export function FreeSwingsView(): ReactNode {
   const styles = useIsCompactScreen() ? compactStyles : regularStyles;
   // With large text, a banner above the gauge would push the reading out of view.
-  const hasLargeText = useWindowDimensions().fontScale > 1;
+  const hasLargeText = useHasLargeText();
   const sportId = useSelectedSport();
   const playerId = useSelectedPlayer().id;
   const session = useCurrentSession();

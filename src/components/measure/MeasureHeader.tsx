@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useHasSeveralPlayers } from '@/hooks/usePlayer';
@@ -15,7 +16,7 @@ export function MeasureHeader(): ReactNode {
   const { translate } = useLocalization();
   const hasSeveralPlayers = useHasSeveralPlayers();
   const isCompact = useIsCompactScreen();
-  const hasLargeText = useWindowDimensions().fontScale > 1;
+  const hasLargeText = useHasLargeText();
 
   return (
     <HeaderBar style={!hasLargeText && styles.singleLine}>

@@ -14,7 +14,7 @@ import {
 /** Returns undefined if no programme has been started. */
 export function useProgrammeId(): string | undefined {
   const sportId = useSelectedSport();
-  return useSelectedPlayer().programmeIds?.[sportId];
+  return useSelectedPlayer().programmeIds[sportId];
 }
 
 /** Returns null if no programme has been started. */

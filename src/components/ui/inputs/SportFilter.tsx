@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useLocalization } from '@/hooks/useLocalization';
 import type { SportId } from '@/logic/models/sport';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING, TIGHT_SPACING } from '@/theme/metrics';
@@ -37,7 +38,7 @@ export function SportFilter<Value extends SportId | null>({
 }: SportFilterProps<Value>): ReactNode {
   const { surface, selected } = useSurfaceStyles();
   const { translate } = useLocalization();
-  const hasLargeText = useWindowDimensions().fontScale > 1;
+  const hasLargeText = useHasLargeText();
   const rowWidth = useSafeAreaFrame().width - 2 * SPACING.lg;
   const maxPillWidth = rowWidth - (options.length - 1) * MIN_TOUCH_SIZE;
   const hasGlyphBesideName = hasAllNames || maxPillWidth >= MIN_GLYPH_AND_NAME_WIDTH;
